@@ -1,0 +1,70 @@
+const NON_ASCII_CHARACTERS = /[\u0080-\uffff]/g;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /['’]/g;
+
+// Maps a lowercase character to its unaccented form. It starts with the letters
+// that have no Unicode decomposition and caches the others, because Hermes
+// implements String.prototype.normalize with a slow platform call.
+const foldedCharacters = new Map([
+  ['æ', 'ae'],
+  ['đ', 'd'],
+  ['ð', 'd'],
+  ['ı', 'i'],
+  ['ł', 'l'],
+  ['ø', 'o'],
+  ['œ', 'oe'],
+  ['ß', 'ss'],
+  ['þ', 'th'],
+  ['ς', 'σ'],
+]);
+
+function foldCharacter(character) {
+  if (!foldedCharacters.has(character)) {
+    foldedCharacters.set(
+      character,
+      character.normalize('NFD').replace(COMBINING_MARKS, ''),
+    );
+  }
+  return foldedCharacters.get(character);
+}
+
+/** Lowercases `text` and removes its accents and apostrophes. */
+export function normalizeText(text) {
+  return text
+    .toLowerCase()
+    .replace(APOSTROPHES, '')
+    .replace(NON_ASCII_CHARACTERS, foldCharacter);
+}
+
+/**
+ * Creates a filter that keeps the items whose fields contain every word of a
+ * query, ignoring case and accents. It preserves the order of the items.
+ *
+ * Call it once, at module level: the filter caches each item's normalized text
+ * by object identity, so items must be immutable objects.
+ *
+ * @template {object} Item
+ * @param {(item: Item) => Array<string | null | undefined>} getFields
+ * @returns {(items: Item[], query: string) => Item[]}
+ */
+export function createSearch(getFields) {
+  const textByItem = new WeakMap();
+
+  function getSearchText(item) {
+    let text = textByItem.get(item);
+    if (text === undefined) {
+      text = normalizeText(getFields(item).join(' '));
+      textByItem.set(item, text);
+    }
+    return text;
+  }
+
+  return function searchItems(items, query) {
+    const words = normalizeText(query).split(/\s+/).filter(Boolean);
+    return words.reduce(
+      (matches, word) =>
+        matches.filter(item => getSearchText(item).includes(word)),
+      items,
+    );
+  };
+}
