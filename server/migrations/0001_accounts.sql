@@ -40,6 +40,7 @@ CREATE TABLE users (
     joined_on date,
     left_on date,
     attendance_required boolean NOT NULL,
+    erased_at timestamptz,
     version bigint NOT NULL,
     updated_at timestamptz NOT NULL,
     UNIQUE (company_id, id),
@@ -52,11 +53,14 @@ CREATE INDEX users_by_manager ON users (manager_id);
 CREATE TABLE sessions (
     id uuid PRIMARY KEY,
     secret_hash text NOT NULL,
-    email text NOT NULL,
+    -- NULL after erasure.
+    email text,
     -- NULL until the session's owner creates a company or accepts an invitation.
     user_id uuid REFERENCES users,
     created_at timestamptz NOT NULL,
-    last_used_at timestamptz NOT NULL
+    last_used_at timestamptz NOT NULL,
+    -- A revoked session is kept, so that its token can be told why it is refused.
+    revoked_at timestamptz
 );
 
 CREATE INDEX sessions_by_user ON sessions (user_id);
