@@ -1,0 +1,50 @@
+import {toTimeMs} from '../time';
+
+function applyStart(workDay, payload, {userId, autoEndAt}) {
+  const {startAt, startLat, startLng} = payload;
+  if (workDay) {
+    // A second start for a date merges; the earlier one stands.
+    return toTimeMs(startAt) < toTimeMs(workDay.startAt)
+      ? {...workDay, startAt, startLat, startLng}
+      : workDay;
+  }
+  return {
+    id: payload.id,
+    userId,
+    date: payload.date,
+    workScheduleId: payload.workScheduleId,
+    trackingDeviceId: payload.trackingDeviceId,
+    startAt,
+    startLat,
+    startLng,
+    startSelfieId: payload.startSelfieId ?? null,
+    endAt: null,
+    endLat: null,
+    endLng: null,
+    autoEndAt,
+    status: 'onDuty',
+    hasClockSkew: false,
+  };
+}
+
+function applyEnd(workDay, {endAt, endLat = null, endLng = null}) {
+  return workDay.status === 'ended'
+    ? workDay
+    : {...workDay, status: 'ended', endAt, endLat, endLng};
+}
+
+/** `context.autoEndAt` is the bound that the phone derived for a start. */
+export function applyWorkDayCommand(workDay, payload, context) {
+  switch (payload.action) {
+    case 'start':
+      return applyStart(workDay, payload, context);
+    case 'end':
+      return workDay && applyEnd(workDay, payload);
+    case 'transferTracking':
+      return (
+        workDay && {...workDay, trackingDeviceId: payload.trackingDeviceId}
+      );
+    default:
+      return workDay;
+  }
+}
