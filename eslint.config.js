@@ -2,6 +2,7 @@ const js = require('@eslint/js');
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
+const hermesRules = require('./eslint.hermes');
 
 // Each directory of src/, with the other directories that it may import.
 const DOMAIN_LAYERS = ['constants', 'domain'];
@@ -77,6 +78,7 @@ module.exports = [
     files: ['index.js', 'src/**/*.{js,jsx}'],
     ignores: ['**/*.test.*'],
     rules: {
+      ...hermesRules,
       'import/no-restricted-paths': [
         'error',
         {
