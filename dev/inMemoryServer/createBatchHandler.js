@@ -1,0 +1,80 @@
+import {applyCommand} from '../../src/domain/commands/applyCommand';
+
+const MAX_ITEM_COUNT = 500;
+
+/**
+ * `POST /sync` without business rules: it stores what the app's own command
+ * functions predict, and rejects only what `rejectItems` says.
+ */
+export function createBatchHandler({clock, feed, onChange}) {
+  const resultsByKey = new Map();
+  const pointsById = new Map();
+  const receivedItems = [];
+  const appliedItems = [];
+  let findItemError = () => undefined;
+
+  function applyItem(userId, {entity, payload}) {
+    if (entity === 'locationPoint') {
+      pointsById.set(payload.id, {...payload, userId});
+      return;
+    }
+    const savedAt = new Date(clock.getTime()).toISOString();
+    const {timeZone} = feed.getRecords('workSchedule').at(-1);
+    const record = applyCommand(
+      entity,
+      payload,
+      {userId, savedAt, timeZone},
+      feed.getRecord(entity, payload.id),
+    );
+    feed.saveChange(
+      entity,
+      payload.id,
+      record && {...record, updatedAt: savedAt},
+    );
+    onChange();
+  }
+
+  function processItem(userId, item) {
+    const error = findItemError(item);
+    if (error) {
+      return {id: item.id, status: 'rejected', error: {message: '', ...error}};
+    }
+    applyItem(userId, item);
+    appliedItems.push({...item, userId});
+    return {id: item.id, status: 'applied'};
+  }
+
+  function getResult(userId, item) {
+    const key = `${userId}/${item.id}`;
+    if (!resultsByKey.has(key)) {
+      resultsByKey.set(key, processItem(userId, item));
+    }
+    return resultsByKey.get(key);
+  }
+
+  function handleBatch({userId, body: {items}}) {
+    if (items.length > MAX_ITEM_COUNT) {
+      const message = `items.length must be <= ${MAX_ITEM_COUNT}, got ${items.length}`;
+      return {
+        status: 422,
+        body: {code: 'limitExceeded', message, field: 'items'},
+      };
+    }
+    receivedItems.push(...items);
+    const results = items.map(item => getResult(userId, item));
+    return {
+      body: {results, serverTime: new Date(clock.getTime()).toISOString()},
+    };
+  }
+
+  return {
+    handleBatch,
+    receivedItems,
+    appliedItems,
+    getPoints: () => [...pointsById.values()],
+    /** @param {(item: object) => {code: string} | undefined} findError */
+    rejectItems(findError) {
+      findItemError = findError;
+    },
+  };
+}

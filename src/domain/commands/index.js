@@ -1,0 +1,24 @@
+import {applyWorkDayCommand} from './workDay';
+
+/**
+ * The command function of each entity: `(record, payload, context) => record`.
+ * `undefined` stands for a record that is absent or deleted. A function is
+ * pure, and idempotent because `record` may already include the command.
+ */
+export const COMMAND_FUNCTIONS = {
+  workDay: applyWorkDayCommand,
+};
+
+/**
+ * What a command does to records other than its own. `getChangedRecords`
+ * returns the changed and new records of `targetEntity`, and is pure and
+ * idempotent too.
+ *
+ * @type {Array<{
+ *   entity: string,
+ *   action: string,
+ *   targetEntity: string,
+ *   getChangedRecords: (recordsById: object, payload: object, context: object) => object[],
+ * }>}
+ */
+export const COMMAND_EFFECTS = [];

@@ -1,0 +1,37 @@
+import {DAY_MS, toTimeMs} from './time';
+
+const OWN_RECORD_RETENTION_MS = 62 * DAY_MS;
+const TEAM_RECORD_RETENTION_MS = 2 * DAY_MS;
+const LOCATION_POINT_RETENTION_MS = 2 * DAY_MS;
+
+// The statuses in which a record still awaits an action. An entity that is not
+// listed is reference data, which never expires.
+const OPEN_STATUSES = {
+  deletionRequest: ['open'],
+  dispatch: ['planned', 'inProgress'],
+  leaveRequest: ['pending'],
+  order: ['draft', 'assigned', 'submitted'],
+  payment: [],
+  task: ['todo', 'inProgress'],
+  visit: ['open'],
+  workDay: ['onDuty'],
+};
+
+export const EXPIRING_ENTITIES = Object.keys(OPEN_STATUSES);
+
+/** Whether an initial download by `userId` at `timeMs` omits `record`. */
+export function isRecordExpired(entity, record, {userId, timeMs}) {
+  const isOwn = (record.userId ?? record.assigneeId) === userId;
+  if (
+    OPEN_STATUSES[entity].includes(record.status) ||
+    (isOwn && entity === 'leaveRequest')
+  ) {
+    return false;
+  }
+  const ageMs = timeMs - toTimeMs(record.updatedAt);
+  return ageMs > (isOwn ? OWN_RECORD_RETENTION_MS : TEAM_RECORD_RETENTION_MS);
+}
+
+export function isLocationPointExpired({recordedAt}, timeMs) {
+  return timeMs - toTimeMs(recordedAt) > LOCATION_POINT_RETENTION_MS;
+}

@@ -1,0 +1,76 @@
+/**
+ * @typedef {object} SyncItem
+ * @property {string} id The server stores one result per id.
+ * @property {number} sequence Position in the queue, and the storage key.
+ * @property {string} entity
+ * @property {{action: string, id: string}} payload
+ * @property {{userId: string, savedAt: string, timeZone: string}} context Input
+ *   of the command function; never sent.
+ * @property {'pending' | 'applied' | 'rejected'} status
+ * @property {number} attempts
+ * @property {{code: string, message: string, field?: string} | null} lastError
+ */
+
+const MAX_BATCH_ITEM_COUNT = 500;
+// At most 600 KB in UTF-8: within the server's 2 MB, and short enough to upload
+// on a slow link before the request times out.
+const MAX_BATCH_JSON_LENGTH = 200_000;
+
+export const isPending = ({status}) => status === 'pending';
+export const isApplied = ({status}) => status === 'applied';
+export const isRejected = ({status}) => status === 'rejected';
+export const isLocationPoint = ({entity}) => entity === 'locationPoint';
+
+/** Splits `items` in order. An oversized item gets a batch of its own. */
+export function splitIntoBatches(items) {
+  const batches = [];
+  let batchLength = Infinity;
+  for (const item of items) {
+    const itemLength = JSON.stringify(item.payload).length;
+    if (
+      batchLength + itemLength > MAX_BATCH_JSON_LENGTH ||
+      batches.at(-1).length === MAX_BATCH_ITEM_COUNT
+    ) {
+      batches.push([]);
+      batchLength = 0;
+    }
+    batches.at(-1).push(item);
+    batchLength += itemLength;
+  }
+  return batches;
+}
+
+/** The values of `id` and of every `…Id` field of `payload`, at any depth. */
+function listPayloadIds(payload) {
+  return Object.entries(payload).flatMap(([name, value]) => {
+    if (value && typeof value === 'object') {
+      return listPayloadIds(value);
+    }
+    return value && (name === 'id' || name.endsWith('Id')) ? [value] : [];
+  });
+}
+
+/** The ids of the records and photos that `items` write or refer to. */
+export function getReferencedIds(items) {
+  return new Set(items.flatMap(item => listPayloadIds(item.payload)));
+}
+
+/**
+ * Returns the items with `itemIds`, and each later item that refers to one of
+ * their records, directly or through another such item.
+ */
+export function findItemsWithDependents(items, itemIds) {
+  const requestedIds = new Set(itemIds);
+  const recordIds = new Set();
+  const foundItems = [];
+  for (const item of items) {
+    if (
+      requestedIds.has(item.id) ||
+      listPayloadIds(item.payload).some(id => recordIds.has(id))
+    ) {
+      recordIds.add(item.payload.id);
+      foundItems.push(item);
+    }
+  }
+  return foundItems;
+}

@@ -1,0 +1,47 @@
+import {v7 as uuidv7} from 'uuid';
+import {selectTimeZone, selectUserId} from '../selectors/session';
+import {itemEnqueued} from '../slices/queue';
+import {recordsChanged} from '../slices/records';
+
+/**
+ * Queues a command. Resolves to `payload.id` once it is persisted; when storage
+ * fails, rejects and changes nothing.
+ *
+ * @param {string} entity
+ * @param {{action: string, id: string}} payload
+ * @param {object} [options]
+ * @param {object} [options.context] Values for the command function that the
+ *   server computes itself, and that are therefore not sent.
+ * @param {Array<{entity: string, record: object}>} [options.localRecords]
+ *   Records of `LOCAL_ENTITIES` to save in the same transaction.
+ */
+export const enqueueCommand =
+  (entity, payload, {context, localRecords = []} = {}) =>
+  async (dispatch, getState, {userStorage, getCurrentInstant, requestSync}) => {
+    const item = {
+      id: uuidv7(),
+      sequence: userStorage.allocateSequence(),
+      entity,
+      payload,
+      context: {
+        userId: selectUserId(getState()),
+        savedAt: getCurrentInstant(),
+        timeZone: selectTimeZone(getState()),
+        ...context,
+      },
+      status: 'pending',
+      attempts: 0,
+      lastError: null,
+    };
+    const localChanges = localRecords.map(change => ({
+      ...change,
+      id: change.record.id,
+    }));
+
+    await userStorage.saveItems([item], localChanges);
+    // The item goes first: a photo without its command would upload at once.
+    dispatch(itemEnqueued(item));
+    dispatch(recordsChanged(localChanges));
+    requestSync();
+    return payload.id;
+  };

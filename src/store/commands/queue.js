@@ -1,0 +1,62 @@
+import {v7 as uuidv7} from 'uuid';
+import {
+  findItemsWithDependents,
+  getReferencedIds,
+  isRejected,
+} from '../../domain/syncItems';
+import {selectQueueItems} from '../selectors/queue';
+import {selectRecord} from '../selectors/records';
+import {itemsRemoved, itemsUpdated} from '../slices/queue';
+import {removeLocalRecords} from './localRecords';
+
+export const updateItems =
+  items =>
+  async (dispatch, _getState, {userStorage}) => {
+    if (items.length > 0) {
+      await userStorage.saveItems(items);
+      dispatch(itemsUpdated(items));
+    }
+  };
+
+export const removeItems =
+  items =>
+  async (dispatch, _getState, {userStorage}) => {
+    if (items.length > 0) {
+      await userStorage.removeItems(items);
+      dispatch(itemsRemoved(items));
+    }
+  };
+
+/** Pushes and pulls at once. Resolves when the attempt ends; never rejects. */
+export const syncNow = () => (_dispatch, _getState, services) =>
+  services.syncNow();
+
+/**
+ * Queues rejected items again, with the rejected items that depend on them.
+ * Each gets a new id, since the server repeats its result for a known one.
+ */
+export const retryItems = itemIds => async (dispatch, getState) => {
+  const rejectedItems = selectQueueItems(getState()).filter(isRejected);
+  const items = findItemsWithDependents(rejectedItems, itemIds).map(item => ({
+    ...item,
+    id: uuidv7(),
+    status: 'pending',
+    attempts: 0,
+    lastError: null,
+  }));
+  await dispatch(updateItems(items));
+  dispatch(syncNow());
+};
+
+/** Deletes rejected items, and the photos that were taken for them. */
+export const discardItems = itemIds => async (dispatch, getState) => {
+  const discardedIds = new Set(itemIds);
+  const items = selectQueueItems(getState()).filter(
+    item => isRejected(item) && discardedIds.has(item.id),
+  );
+  const photoIds = [...getReferencedIds(items)].filter(id =>
+    selectRecord(getState(), 'localPhoto', id),
+  );
+  await dispatch(removeItems(items));
+  await dispatch(removeLocalRecords('localPhoto', photoIds));
+};

@@ -1,0 +1,78 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {
+  getReferencedIds,
+  isApplied,
+  isLocationPoint,
+  isPending,
+  isRejected,
+} from '../../domain/syncItems';
+import {createListSelector} from './createListSelector';
+import {selectCommandItems, selectRecordList} from './records';
+
+export const selectQueueItems = state => state.queue;
+
+const selectLocalPhotos = state => selectRecordList(state, 'localPhoto');
+
+const createFilterSelector = (selectList, predicate) =>
+  createListSelector([selectList], list => list.filter(predicate));
+
+export const selectPendingCommands = createFilterSelector(
+  selectCommandItems,
+  isPending,
+);
+
+export const selectRejectedCommands = createFilterSelector(
+  selectCommandItems,
+  isRejected,
+);
+
+export const selectPendingPoints = createFilterSelector(
+  selectQueueItems,
+  item => isPending(item) && isLocationPoint(item),
+);
+
+export const selectRejectedPoints = createFilterSelector(
+  selectQueueItems,
+  item => isRejected(item) && isLocationPoint(item),
+);
+
+export const selectFailedPhotos = createFilterSelector(
+  selectLocalPhotos,
+  photo => photo.status === 'failed',
+);
+
+const selectUnsentPhotos = createFilterSelector(selectLocalPhotos, isPending);
+
+function excludeReferencedPhotos(photos, items) {
+  if (photos.length === 0) {
+    return photos;
+  }
+  const referencedIds = getReferencedIds(items);
+  return photos.filter(photo => !referencedIds.has(photo.id));
+}
+
+/** Unsent photos, without those that a rejected command holds back. */
+export const selectPendingPhotos = createListSelector(
+  [selectUnsentPhotos, selectRejectedCommands],
+  excludeReferencedPhotos,
+);
+
+/** Unsent photos whose command the server has applied. */
+export const selectUploadablePhotos = createListSelector(
+  [selectUnsentPhotos, selectCommandItems],
+  (photos, items) =>
+    excludeReferencedPhotos(
+      photos,
+      items.filter(item => !isApplied(item)),
+    ),
+);
+
+export const selectPendingCount = state =>
+  selectPendingCommands(state).length + selectPendingPhotos(state).length;
+
+/** Rejected location points count as one, as the Sync screen shows them. */
+export const selectFailedCount = createSelector(
+  [selectRejectedCommands, selectFailedPhotos, selectRejectedPoints],
+  (commands, photos, points) =>
+    commands.length + photos.length + Math.min(points.length, 1),
+);

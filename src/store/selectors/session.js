@@ -1,0 +1,27 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {toTimeMs} from '../../domain/time';
+import {selectRecord, selectRecordList} from './records';
+
+export const selectUserId = state => state.session.userId;
+
+export const selectDeviceId = state => state.session.deviceId;
+
+// The records below are undefined until the initial download completes.
+
+export const selectCurrentUser = state =>
+  selectRecord(state, 'user', selectUserId(state));
+
+export const selectCompany = state => selectRecordList(state, 'company')[0];
+
+export const selectCurrentSchedule = createSelector(
+  [state => selectRecordList(state, 'workSchedule')],
+  schedules =>
+    [...schedules]
+      .sort(
+        (left, right) =>
+          toTimeMs(left.effectiveFrom) - toTimeMs(right.effectiveFrom),
+      )
+      .at(-1),
+);
+
+export const selectTimeZone = state => selectCurrentSchedule(state)?.timeZone;

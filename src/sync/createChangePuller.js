@@ -1,0 +1,83 @@
+import {nanoid} from '@reduxjs/toolkit';
+import {fetchChanges} from '../api/sync';
+import {isApplied} from '../domain/syncItems';
+import {baseApi} from '../store/baseApi';
+import {selectQueueItems} from '../store/selectors/queue';
+import {itemsConfirmed} from '../store/slices/queue';
+import {recordsChanged, replicaReplaced} from '../store/slices/records';
+import {pullCompleted, syncStatusChanged} from '../store/slices/syncStatus';
+
+/**
+ * Creates `pullChanges`, which reads the feed to its end. It must not run
+ * concurrently with itself or with a push.
+ *
+ * @param {import('../storage/createUserStorage').ReplicaPointer | null} storedPointer
+ */
+export function createChangePuller(context, storedPointer) {
+  const {adapters, apiClient, store, userStorage} = context;
+  let replicaId = storedPointer?.replicaId;
+  let cursor = storedPointer?.cursor;
+  // Not null during an initial download, which a later pull resumes.
+  let downloadedChanges = null;
+
+  const createPointer = page => ({
+    replicaId,
+    cursor: page.cursor,
+    pulledAtMs: adapters.clock.getTime(),
+  });
+
+  async function saveIncrementalPage(page) {
+    const pointer = createPointer(page);
+    await userStorage.saveReplicaChanges(replicaId, page.changes, pointer);
+    cursor = page.cursor;
+    store.dispatch(recordsChanged(page.changes));
+  }
+
+  // The previous replica stays in use until the last page moves the pointer.
+  async function saveDownloadPage(page) {
+    const pointer = page.hasMore ? null : createPointer(page);
+    await userStorage.saveReplicaChanges(replicaId, page.changes, pointer);
+    cursor = page.cursor;
+    downloadedChanges = downloadedChanges.concat(page.changes);
+    store.dispatch(
+      syncStatusChanged({downloadedRecordCount: downloadedChanges.length}),
+    );
+    if (pointer) {
+      await completeDownload();
+    }
+  }
+
+  async function completeDownload() {
+    store.dispatch(replicaReplaced({replicaId, changes: downloadedChanges}));
+    // Cached responses can hold data that the user may no longer see.
+    store.dispatch(baseApi.util.resetApiState());
+    downloadedChanges = null;
+    await userStorage.removeReplicasExcept(replicaId);
+  }
+
+  async function confirmAppliedItems() {
+    const items = selectQueueItems(store.getState()).filter(isApplied);
+    if (items.length > 0) {
+      await userStorage.removeItems(items);
+      store.dispatch(itemsConfirmed(items));
+    }
+  }
+
+  return async function pullChanges() {
+    let page;
+    do {
+      page = await fetchChanges(apiClient, cursor);
+      if (page.requiresReset) {
+        replicaId = nanoid();
+        cursor = undefined;
+        downloadedChanges = [];
+      }
+      const savePage = downloadedChanges
+        ? saveDownloadPage
+        : saveIncrementalPage;
+      await savePage(page);
+    } while (page.hasMore);
+    await confirmAppliedItems();
+    store.dispatch(pullCompleted());
+  };
+}

@@ -1,0 +1,91 @@
+import {serializeError} from '../api/apiError';
+import {isApplied} from '../domain/syncItems';
+import {DAY_MS, MINUTE_MS} from '../domain/time';
+import {selectQueueItems} from '../store/selectors/queue';
+import {selectIsSocketConnected} from '../store/selectors/syncStatus';
+import {syncStatusChanged} from '../store/slices/syncStatus';
+import {createChangePuller} from './createChangePuller';
+import {createRetryLoop} from './createRetryLoop';
+import {pruneRecords} from './pruneRecords';
+import {pushPendingItems} from './pushPendingItems';
+
+// Without a socket, this bounds how long a tracking phone stays unaware that
+// its day was ended or transferred elsewhere.
+const MAX_PULL_INTERVAL_MS = 10 * MINUTE_MS;
+
+/** The one loop that pushes, pulls and prunes, in that order. */
+export function createSyncLoop(context, storedPointer) {
+  const {adapters, store} = context;
+  const {clock, crashReporter} = adapters;
+  const pullChanges = createChangePuller(context, storedPointer);
+  const setStatus = changes => store.dispatch(syncStatusChanged(changes));
+  let isPullRequested = true;
+  let pulledAtMs = 0;
+  let prunedAtMs = 0;
+
+  // The absolute value keeps an interval finite when the clock moves back.
+  const hasElapsed = (intervalMs, sinceMs) =>
+    Math.abs(clock.getTime() - sinceMs) >= intervalMs;
+
+  // A pull after each location point would nearly double the monthly traffic.
+  function isPullDue() {
+    const state = store.getState();
+    return (
+      isPullRequested ||
+      selectQueueItems(state).some(isApplied) ||
+      (!selectIsSocketConnected(state) &&
+        hasElapsed(MAX_PULL_INTERVAL_MS, pulledAtMs))
+    );
+  }
+
+  async function updateReplica() {
+    if (isPullDue()) {
+      isPullRequested = false;
+      await pullChanges();
+      pulledAtMs = clock.getTime();
+    }
+    if (hasElapsed(DAY_MS, prunedAtMs)) {
+      await store.dispatch(pruneRecords());
+      prunedAtMs = clock.getTime();
+    }
+  }
+
+  async function runAttempt() {
+    setStatus({isSyncing: true, nextAttemptAtMs: null});
+    try {
+      await store.dispatch(pushPendingItems()).finally(updateReplica);
+      setStatus({
+        isSyncing: false,
+        lastError: null,
+        lastSyncedAtMs: clock.getTime(),
+      });
+    } catch (error) {
+      isPullRequested = true;
+      setStatus({isSyncing: false, lastError: serializeError(error)});
+      // Request and storage failures have a code; anything else is a defect.
+      if (!error.code) {
+        crashReporter.reportError(error);
+      }
+      throw error;
+    }
+  }
+
+  const retryLoop = createRetryLoop({
+    clock,
+    runAttempt,
+    onRetryScheduled: nextAttemptAtMs => setStatus({nextAttemptAtMs}),
+  });
+
+  return {
+    requestPush: retryLoop.requestRun,
+    requestPull() {
+      isPullRequested = true;
+      return retryLoop.requestRun();
+    },
+    syncNow() {
+      isPullRequested = true;
+      return retryLoop.runNow();
+    },
+    dispose: retryLoop.dispose,
+  };
+}

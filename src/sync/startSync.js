@@ -1,0 +1,71 @@
+import {selectSyncStatus} from '../store/selectors/syncStatus';
+import {positionReceived, syncStatusChanged} from '../store/slices/syncStatus';
+import {createSocketClient} from './createSocketClient';
+import {createSyncLoop} from './createSyncLoop';
+
+/** Starts the sync loop and connects it to the events that trigger it. */
+export function startSync(context, {token, storedPointer}) {
+  const {adapters, store} = context;
+  const syncLoop = createSyncLoop(context, storedPointer);
+  let isAppActive = false;
+
+  const socketClient = createSocketClient({
+    adapters,
+    token,
+    onMessage(message) {
+      if (message.type === 'changes') {
+        syncLoop.requestPull();
+      } else if (message.type === 'position') {
+        store.dispatch(positionReceived(message));
+      }
+    },
+    onConnectionChange(isSocketConnected) {
+      store.dispatch(syncStatusChanged({isSocketConnected}));
+      // No message announces the changes made while the socket was closed.
+      if (isSocketConnected) {
+        syncLoop.syncNow();
+      }
+    },
+    // The HTTP 401 carries the reason, which decides what the phone deletes.
+    onUnauthorized: syncLoop.syncNow,
+  });
+
+  function handleConnectivityChange(isConnected) {
+    const wasConnected = selectSyncStatus(store.getState()).isConnected;
+    store.dispatch(syncStatusChanged({isConnected}));
+    if (isConnected && !wasConnected) {
+      syncLoop.syncNow();
+      if (isAppActive) {
+        socketClient.connect();
+      }
+    }
+  }
+
+  // In the background no screen shows live data, and heartbeats would keep the
+  // radio awake for a whole shift.
+  function handleAppStateChange(isActive) {
+    isAppActive = isActive;
+    if (isActive) {
+      syncLoop.syncNow();
+      socketClient.connect();
+    } else {
+      socketClient.disconnect();
+    }
+  }
+
+  const unsubscribeFunctions = [
+    adapters.connectivity.subscribe(handleConnectivityChange),
+    adapters.appState.subscribe(handleAppStateChange),
+  ];
+  syncLoop.syncNow();
+
+  return {
+    requestSync: syncLoop.requestPush,
+    syncNow: syncLoop.syncNow,
+    dispose() {
+      unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+      syncLoop.dispose();
+      socketClient.disconnect();
+    },
+  };
+}
