@@ -1,0 +1,5 @@
+import {createRoot} from 'react-dom/client';
+import {ControlPanel} from './ControlPanel';
+import './panel.css';
+
+createRoot(document.getElementById('panel')).render(<ControlPanel />);

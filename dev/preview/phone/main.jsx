@@ -1,0 +1,60 @@
+import {createRoot} from 'react-dom/client';
+import {AppRegistry} from 'react-native';
+import {App} from '../../../src/App';
+import {createApplication} from '../../../src/session/createApplication';
+import {DEVICE_ID_KEY} from '../../../src/storage/storageKeys';
+import {createServerClock} from '../../api/createServerClock';
+import {createIoTracker} from '../adapters/createIoTracker';
+import {API_URL} from '../apiUrl';
+import {createAdapters} from './createAdapters';
+import {createDeviceSettings} from './createDeviceSettings';
+import {simulateDriving} from './simulateDriving';
+import {SystemOverlay} from './SystemOverlay';
+import './phone.css';
+
+// In a browser, React Navigation reads deep links from the page's URL.
+function openLink(link) {
+  history.replaceState(history.state, '', `/${link}`);
+  dispatchEvent(new PopStateEvent('popstate'));
+}
+
+async function startPhone(parameters) {
+  const deviceName = parameters.get('device');
+  const settings = createDeviceSettings(deviceName);
+  settings.updateState({
+    isInBackground: false,
+    ...JSON.parse(parameters.get('settings')),
+  });
+  openLink(parameters.get('link'));
+
+  // A phone has its fonts before the first layout.
+  await Promise.all([...document.fonts].map(font => font.load()));
+
+  const ioTracker = createIoTracker();
+  const adapters = createAdapters({
+    apiUrl: API_URL,
+    clockOffsetMs: await createServerClock(API_URL).getOffsetMs(),
+    deviceName,
+    ioTracker,
+    settings,
+  });
+  simulateDriving({clock: adapters.clock, settings});
+  // A known device id lets a test start a work day that this phone tracks.
+  await adapters.storage.setMany({[DEVICE_ID_KEY]: JSON.stringify(deviceName)});
+
+  const application = createApplication(adapters);
+  const Root = () => <App adapters={adapters} application={application} />;
+  AppRegistry.registerComponent('Fieldstride', () => Root);
+  AppRegistry.runApplication('Fieldstride', {
+    rootTag: document.getElementById('app'),
+  });
+
+  const phone = {adapters, application, ioTracker, settings, openLink};
+  createRoot(document.getElementById('system')).render(
+    <SystemOverlay phone={phone} />,
+  );
+  return phone;
+}
+
+// The control panel and the end-to-end tests operate the phone through this.
+window.phonePromise = startPhone(new URLSearchParams(location.search));

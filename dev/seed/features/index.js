@@ -1,0 +1,19 @@
+import {clientsSeed} from './clients';
+import {usersSeed} from './users';
+import {visitsSeed} from './visits';
+import {workDaysSeed} from './workDays';
+
+/**
+ * Each seed has one or both of:
+ *
+ * - `createRecords(company)`: sends its reference data, once, before the
+ *   history. It sees the records of the seeds listed before it.
+ * - `planDay(day, company)`: returns one employee's planned commands for one
+ *   day. It is pure, and draws its random values from `day.random`.
+ */
+export const FEATURE_SEEDS = {
+  usersSeed,
+  clientsSeed,
+  workDaysSeed,
+  visitsSeed,
+};

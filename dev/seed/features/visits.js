@@ -1,0 +1,47 @@
+import {toTimestamp} from '../../../src/domain/time';
+import {planSelfie} from '../selfies';
+
+const OUTCOME_NOTES = [
+  'Restocked the cooler',
+  'Counted stock and rotated the shelves',
+  'Owner wants to try the new iced tea',
+  'Agreed on a second display by the till',
+  'Put up the new price list',
+  'Asked for deliveries before 10:00',
+  'Collected the empty crates',
+  'Left samples with the manager',
+];
+
+function planVisit(day, {client, position, arrivalMs, departureMs}) {
+  const id = day.random.createId();
+  const photo = planSelfie(day);
+  const accuracyM = day.random.getInteger(6, 20);
+  const checkIn = {
+    action: 'checkIn',
+    id,
+    clientId: client.id,
+    workDayId: day.workDayId,
+    checkInAt: toTimestamp(arrivalMs),
+    checkInLat: position.lat,
+    checkInLng: position.lng,
+    checkInSelfieId: photo.id,
+    accuracyM,
+  };
+  const checkOut = {
+    action: 'checkOut',
+    id,
+    checkOutAt: toTimestamp(departureMs),
+    checkOutLat: position.lat,
+    checkOutLng: position.lng,
+    outcomeNote: day.random.pickItem(OUTCOME_NOTES),
+    accuracyM,
+  };
+  return [
+    {timeMs: arrivalMs, entity: 'visit', payload: checkIn, photo},
+    {timeMs: departureMs, entity: 'visit', payload: checkOut},
+  ];
+}
+
+export const visitsSeed = {
+  planDay: day => day.stops.flatMap(stop => planVisit(day, stop)),
+};

@@ -1,0 +1,93 @@
+import {calculateDistanceM} from '../../src/domain/geo';
+import {MINUTE_MS} from '../../src/domain/time';
+import {toCoordinate, toGridPoint} from '../streetGrid';
+
+const SAMPLE_INTERVAL_MS = 2 * MINUTE_MS;
+const BLOCKS_PER_SAMPLE = 2;
+const TERRITORY_CLIENT_COUNT = 24;
+const AWAY_FROM_CLIENT_PROBABILITY = 0.04;
+
+/** The clients nearest to the grid point `territory`. */
+export function listTerritoryClients(clients, territory) {
+  const center = toCoordinate(territory);
+  return clients
+    .filter(client => client.lat !== null && !client.archived)
+    .sort(
+      (a, b) => calculateDistanceM(center, a) - calculateDistanceM(center, b),
+    )
+    .slice(0, TERRITORY_CLIENT_COUNT);
+}
+
+/** One grid point per sample; consecutive ones are on the same street. */
+function planRoute(origin, destination, random) {
+  const route = [];
+  let point = origin;
+  let axis = 'x';
+  while (point.x !== destination.x || point.y !== destination.y) {
+    const remainingBlocks = destination[axis] - point[axis];
+    if (remainingBlocks !== 0) {
+      const blockCount = Math.min(Math.abs(remainingBlocks), BLOCKS_PER_SAMPLE);
+      point = {
+        ...point,
+        [axis]: point[axis] + Math.sign(remainingBlocks) * blockCount,
+      };
+      route.push(point);
+    }
+    if (remainingBlocks === 0 || random.isBelow(0.3)) {
+      axis = axis === 'x' ? 'y' : 'x';
+    }
+  }
+  return route;
+}
+
+function chooseStopPoint(client, random) {
+  const {x, y} = toGridPoint(client);
+  const offsetBlocks = random.isBelow(AWAY_FROM_CLIENT_PROBABILITY) ? 2 : 0;
+  return {x: Math.round(x), y: Math.round(y) + offsetBlocks};
+}
+
+/**
+ * Plans a loop through the territory's clients that ends by `latestEndMs`.
+ * `track` has a `{timeMs, position}` for every tracking interval.
+ */
+export function planItinerary({
+  clients,
+  territory,
+  startMs,
+  latestEndMs,
+  random,
+}) {
+  const getBearing = client => {
+    const {x, y} = toGridPoint(client);
+    return Math.atan2(y - territory.y, x - territory.x);
+  };
+  const plannedClients = random
+    .pickItems(listTerritoryClients(clients, territory), 11)
+    .sort((a, b) => getBearing(a) - getBearing(b));
+
+  const points = [territory];
+  const stops = [];
+  const getSampleTime = index => startMs + index * SAMPLE_INTERVAL_MS;
+  for (const client of plannedClients) {
+    const stopPoint = chooseStopPoint(client, random);
+    const route = planRoute(points.at(-1), stopPoint, random);
+    const stay = Array(random.getInteger(12, 28)).fill(stopPoint);
+    const arrivalIndex = points.length + route.length;
+    const departureMs = getSampleTime(arrivalIndex + stay.length - 2);
+    if (departureMs + SAMPLE_INTERVAL_MS <= latestEndMs) {
+      points.push(...route, ...stay);
+      stops.push({
+        client,
+        position: toCoordinate(stopPoint),
+        arrivalMs: getSampleTime(arrivalIndex),
+        departureMs,
+      });
+    }
+  }
+
+  const track = points.map((point, index) => ({
+    timeMs: getSampleTime(index),
+    position: toCoordinate(point),
+  }));
+  return {stops, track};
+}

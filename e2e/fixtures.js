@@ -1,0 +1,130 @@
+import {test as baseTest, expect} from '@playwright/test';
+import {v7 as createId} from 'uuid';
+import {preview} from 'vite';
+import {createDevSession} from '../dev/api/members';
+import {startTemporaryBackend} from '../dev/backend/startTemporaryBackend';
+import {createViteConfig} from '../dev/preview/createViteConfig';
+import {DEFAULT_SIZE, parseSize} from '../dev/preview/phoneUrl';
+import {seedCompany} from '../dev/seed/seedCompany';
+import {createTestClock} from './support/createTestClock';
+import {createEmail, createTestCompany} from './support/createTestCompany';
+import {Phone} from './support/Phone';
+
+export {createEmail, createId, expect};
+
+// A Wednesday, one hour into the test company's shift.
+const START_INSTANT = '2027-03-17T10:00:00Z';
+const LANGUAGE_TAGS = {en: 'en-US', es: 'es-MX'};
+
+// Chromium logs every 4xx response, though the app expects and handles them.
+const CLIENT_ERROR_LOG = /^Failed to load resource: .* status of 4\d\d/;
+
+function collectErrors(context, errors) {
+  context.on('weberror', webError => errors.push(webError.error().stack));
+  context.on('console', message => {
+    if (message.type() === 'error' && !CLIENT_ERROR_LOG.test(message.text())) {
+      errors.push(message.text());
+    }
+  });
+}
+
+export const test = baseTest.extend({
+  backend: [
+    async ({}, provide) => {
+      const backend = await startTemporaryBackend();
+      const server = await preview(createViteConfig({...backend, port: 0}));
+      await provide({...backend, previewUrl: server.resolvedUrls.local[0]});
+      await server.close();
+      await backend.stop();
+    },
+    {scope: 'worker'},
+  ],
+
+  baseURL: ({backend}, provide) => provide(backend.previewUrl),
+
+  phones: ({}, provide) => provide([]),
+
+  clock: [
+    async ({backend, phones}, provide) => {
+      const clock = createTestClock(backend.apiUrl, phones);
+      await clock.jumpTo(START_INSTANT);
+      await provide(clock);
+    },
+    {auto: true},
+  ],
+
+  async company({backend}, provide) {
+    await provide(await createTestCompany(backend.apiUrl));
+  },
+
+  historyDayCount: [2, {option: true}],
+
+  async seededCompany({backend, historyDayCount}, provide) {
+    await provide(await seedCompany(backend.apiUrl, {historyDayCount}));
+  },
+
+  async inbox({backend}, provide) {
+    const readMessages = new Set();
+
+    /** Resolves to the newest unread message to `email` that `isMatch`. */
+    async function waitForMessage(email, isMatch = () => true) {
+      const findMessage = () =>
+        backend.inbox.messages.find(
+          message =>
+            message.to === email &&
+            !readMessages.has(message) &&
+            isMatch(message),
+        );
+      await expect.poll(findMessage, `mail to ${email}`).toBeDefined();
+      const message = findMessage();
+      readMessages.add(message);
+      return message;
+    }
+
+    await provide({
+      waitForMessage,
+      waitForCode: async email =>
+        (await waitForMessage(email, ({code}) => code)).code,
+    });
+  },
+
+  async openPhone({backend, browser, phones}, provide) {
+    const errors = [];
+
+    await provide(
+      async ({
+        member,
+        deviceId = member?.id ?? createId(),
+        link,
+        language = 'en',
+        size = DEFAULT_SIZE,
+        theme = 'light',
+        ...settings
+      } = {}) => {
+        const context = await browser.newContext({
+          colorScheme: theme,
+          timezoneId: 'UTC',
+          viewport: parseSize(size),
+        });
+        collectErrors(context, errors);
+        const phone = new Phone(await context.newPage(), deviceId);
+        phones.push(phone);
+        await phone.restart({
+          settings: {languageTag: LANGUAGE_TAGS[language], ...settings},
+        });
+        if (member) {
+          await phone.signIn(
+            await createDevSession(backend.apiUrl, member.email),
+          );
+        }
+        if (link) {
+          await phone.openLink(link);
+        }
+        return phone;
+      },
+    );
+
+    await Promise.all(phones.map(phone => phone.page.context().close()));
+    expect(errors, 'console and page errors').toEqual([]);
+  },
+});
