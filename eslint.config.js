@@ -100,4 +100,11 @@ module.exports = [
     files: ['*.config.*', '{dev,e2e,scripts}/**/*.{js,jsx,mjs}'],
     languageOptions: {globals: {...globals.browser, ...globals.node}},
   },
+  {
+    files: ['e2e/**/*.js'],
+    // Playwright requires a fixture's first parameter to be an object pattern.
+    rules: {
+      'no-empty-pattern': ['error', {allowObjectPatternsAsParameters: true}],
+    },
+  },
 ];
