@@ -3,8 +3,8 @@ const DEFAULT_POSITION = {lat: 48, lng: 11};
 
 /**
  * Reproduces the geolocation library: one watch at a time, no timeout, a cached
- * first fix, and a watch that never registers when it is opened without the
- * permission or with location off. A `position` of null is no signal.
+ * first fix, and a watch that silently never registers when it is opened
+ * without the permission or with location off. A null `position` is no signal.
  */
 export function createFakeLocation({
   clock,
@@ -43,9 +43,7 @@ export function createFakeLocation({
   }
 
   function registerWatch(watch) {
-    const error = findError();
-    if (error) {
-      watch.onError(error);
+    if (findError()) {
       return;
     }
     watch.firstFixMs = watch.openedMs + firstFixDelayMs;

@@ -6,7 +6,7 @@ import {
   resolveLocalTime,
   toTimeMs,
 } from './time';
-import {getNextWorkWindow} from './workWindow';
+import {getNextWorkWindow, getShiftEndMs} from './workWindow';
 
 const AUTO_END_WARNING_MS = 15 * MINUTE_MS;
 const END_CORRECTION_PROMPT_MS = 7 * DAY_MS;
@@ -25,6 +25,17 @@ export function applyAutoEnd(workDay, timeMs) {
   return workDay.status === 'onDuty' && !isOnDuty(workDay, timeMs)
     ? {...workDay, status: 'autoEnded', endAt: workDay.autoEndAt}
     : workDay;
+}
+
+export function getDutyDurationMs({startAt, endAt}, timeMs) {
+  return Math.max(toTimeMs(endAt ?? timeMs) - toTimeMs(startAt), 0);
+}
+
+/** Returns the elapsed share, from 0 to 1, of the time from start to shift end. */
+export function getShiftProgress(workDay, timeMs) {
+  const plannedMs = getShiftEndMs(workDay) - toTimeMs(workDay.startAt);
+  const elapsedMs = getDutyDurationMs(workDay, timeMs);
+  return elapsedMs >= plannedMs ? 1 : elapsedMs / plannedMs;
 }
 
 export function isAutoEndNear(workDay, timeMs) {

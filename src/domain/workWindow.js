@@ -55,6 +55,11 @@ export function findWorkDate(schedule, instant) {
   return toTimeMs(instant) >= earliestStartMs ? date : null;
 }
 
+/** A started day keeps its shift when the schedule changes. */
+export function getShiftEndMs({autoEndAt}) {
+  return toTimeMs(autoEndAt) - AUTO_END_DELAY_MS;
+}
+
 export function isLateStart(schedule, {date, startAt}) {
   const {shiftStartMs} = getWorkWindow(schedule, date);
   return toTimeMs(startAt) > shiftStartMs + START_GRACE_MS;

@@ -7,12 +7,11 @@ const DEFAULT_FIX_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** @returns {Promise<'permissionDenied' | 'locationOff' | null>} */
 export async function findAccessFailure(permissions) {
-  // iOS reports every location permission as missing while location is off.
-  if ((await permissions.getStatus('locationServices')) !== 'granted') {
-    return 'locationOff';
+  if ((await permissions.getStatus('location')) !== 'granted') {
+    return 'permissionDenied';
   }
-  const isGranted = (await permissions.getStatus('location')) === 'granted';
-  return isGranted ? null : 'permissionDenied';
+  const isOn = (await permissions.getStatus('locationServices')) === 'granted';
+  return isOn ? null : 'locationOff';
 }
 
 /**
@@ -52,14 +51,17 @@ export function createLocationWatch(adapters) {
     }
   }
 
-  async function checkAccess(sourceWatch) {
-    const accessFailure = await findAccessFailure(permissions);
-    if (sourceWatch === watch && watch.accessFailure && !accessFailure) {
-      // A watch that was opened without access never registers.
-      restartWatch();
-    } else {
-      updateWatch(sourceWatch, {accessFailure});
-    }
+  function checkAccess(sourceWatch) {
+    findAccessFailure(permissions)
+      .then(accessFailure => {
+        if (sourceWatch === watch && watch.accessFailure && !accessFailure) {
+          // A watch that was opened without access never registers.
+          restartWatch();
+        } else {
+          updateWatch(sourceWatch, {accessFailure});
+        }
+      })
+      .catch(crashReporter.reportError);
   }
 
   // No event reports that location was switched on, or that fixes stopped.
@@ -68,7 +70,7 @@ export function createLocationWatch(adapters) {
     sourceWatch.timeoutId = clock.setTimeout(() => {
       scheduleAccessCheck(sourceWatch);
       if (sourceWatch.fix === previousFix) {
-        checkAccess(sourceWatch).catch(crashReporter.reportError);
+        checkAccess(sourceWatch);
       }
     }, ACCESS_CHECK_INTERVAL_MS);
   }
@@ -90,8 +92,10 @@ export function createLocationWatch(adapters) {
         }
       },
       // An error can be transient, so the permissions decide what it means.
-      () => checkAccess(newWatch).catch(crashReporter.reportError),
+      () => checkAccess(newWatch),
     );
+    // Android emits no error for a watch without the permission.
+    checkAccess(newWatch);
   }
 
   function closeWatch() {

@@ -1,0 +1,147 @@
+import {SECOND_MS, toTimeMs, toTimestamp} from '../../domain/time';
+import {createWorkDayId, getDutyState} from '../../domain/workDay';
+import {
+  selectCurrentSchedule,
+  selectDeviceId,
+  selectUserId,
+} from '../selectors/session';
+import {
+  selectActiveWorkDay,
+  selectEarliestEndMs,
+  selectLastPointMs,
+  selectOwnWorkDays,
+  selectWorkDayPoints,
+} from '../selectors/workDay';
+import {enqueueCommand} from './enqueueCommand';
+import {removeLocalRecords} from './localRecords';
+import {saveTrackingCheckpoint} from './tracking';
+
+const OPTIONAL_FIX_TIMEOUT_MS = 5 * SECOND_MS;
+
+/**
+ * Returns the current time as a command's event time. In case the clock moved
+ * back, it is at least each of `earlierInstants` and, on duty, the last point.
+ */
+export const getEventTimestamp =
+  (...earlierInstants) =>
+  (dispatch, getState, {adapters}) => {
+    const timeMs = adapters.clock.getTime();
+    const workDay = selectActiveWorkDay(getState(), timeMs);
+    const lastPointMs = workDay ? selectLastPointMs(getState(), workDay) : 0;
+    return toTimestamp(
+      Math.max(timeMs, lastPointMs, ...earlierInstants.map(toTimeMs)),
+    );
+  };
+
+/**
+ * Resolves to the position that a command carries: null without a fix, and
+ * null off duty, when the location is not read at all.
+ */
+export const getDutyPosition =
+  () =>
+  async (dispatch, getState, {adapters, getCurrentFix}) => {
+    const isOnDuty = () =>
+      selectActiveWorkDay(getState(), adapters.clock.getTime()) !== null;
+    if (!isOnDuty()) {
+      return null;
+    }
+    const fix = await getCurrentFix({timeoutMs: OPTIONAL_FIX_TIMEOUT_MS});
+    if (!fix || !isOnDuty()) {
+      return null;
+    }
+    const {lat, lng, accuracyM, mocked} = fix;
+    return {lat, lng, accuracyM, mocked};
+  };
+
+export const startWorkDay =
+  ({fix, selfie = null}) =>
+  async (dispatch, getState, {adapters}) => {
+    const state = getState();
+    const timeMs = adapters.clock.getTime();
+    const schedule = selectCurrentSchedule(state);
+    const workDays = selectOwnWorkDays(state);
+    const {status, workWindow} = getDutyState(workDays, schedule, timeMs);
+    if (status !== 'notStarted') {
+      throw Object.assign(
+        new Error(`duty status must be notStarted, got ${status}`),
+        {code: status === 'outsideWorkHours' ? status : 'workDayExists'},
+      );
+    }
+    const payload = {
+      action: 'start',
+      id: createWorkDayId(selectUserId(state), workWindow.date),
+      date: workWindow.date,
+      workScheduleId: schedule.id,
+      trackingDeviceId: selectDeviceId(state),
+      startAt: toTimestamp(timeMs),
+      startLat: fix.lat,
+      startLng: fix.lng,
+      accuracyM: fix.accuracyM,
+      mocked: fix.mocked,
+      startSelfieId: selfie?.id,
+    };
+    const context = {autoEndAt: toTimestamp(workWindow.autoEndMs)};
+    return dispatch(enqueueCommand('workDay', payload, {context}));
+  };
+
+/** Ends the active day now, with or without a fix. */
+export const endWorkDay =
+  () =>
+  async (dispatch, getState, {adapters}) => {
+    const workDay = selectActiveWorkDay(getState(), adapters.clock.getTime());
+    if (!workDay) {
+      return;
+    }
+    const position = await dispatch(getDutyPosition());
+    const earliestEndMs = selectEarliestEndMs(getState(), workDay);
+    const endMs = toTimeMs(dispatch(getEventTimestamp(earliestEndMs)));
+    await dispatch(
+      enqueueCommand('workDay', {
+        action: 'end',
+        id: workDay.id,
+        endAt: toTimestamp(Math.min(endMs, toTimeMs(workDay.autoEndAt))),
+        endLat: position?.lat,
+        endLng: position?.lng,
+        accuracyM: position?.accuracyM,
+        mocked: position?.mocked,
+      }),
+    );
+  };
+
+/** States the real end of an auto-ended day and erases the later points. */
+export const correctWorkDayEnd =
+  (workDayId, endAt) => async (dispatch, getState) => {
+    await dispatch(
+      enqueueCommand('workDay', {
+        action: 'end',
+        id: workDayId,
+        endAt: toTimestamp(endAt),
+      }),
+    );
+    const laterPointIds = selectWorkDayPoints(getState(), workDayId)
+      .filter(point => toTimeMs(point.recordedAt) > toTimeMs(endAt))
+      .map(point => point.id);
+    await dispatch(removeLocalRecords('locationPoint', laterPointIds));
+  };
+
+/** Makes this phone the active day's tracking device, if it is not already. */
+export const transferTracking =
+  () =>
+  async (dispatch, getState, {adapters}) => {
+    const workDay = selectActiveWorkDay(getState(), adapters.clock.getTime());
+    const trackingDeviceId = selectDeviceId(getState());
+    if (!workDay || workDay.trackingDeviceId === trackingDeviceId) {
+      return;
+    }
+    const transferredAt = dispatch(getEventTimestamp());
+    // Earlier deadlines belonged to the other phone, so they are not missed.
+    await dispatch(saveTrackingCheckpoint(workDay, toTimeMs(transferredAt)));
+    await dispatch(
+      enqueueCommand('workDay', {
+        action: 'transferTracking',
+        id: workDay.id,
+        trackingDeviceId,
+        transferredAt,
+      }),
+    );
+  };

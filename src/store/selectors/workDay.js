@@ -1,0 +1,67 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {toTimeMs} from '../../domain/time';
+import {getEarliestEndMs, isOnDuty} from '../../domain/workDay';
+import {selectRecordList, selectUserValue} from './records';
+import {selectDeviceId, selectUserId} from './session';
+
+export const TRACKING_CHECKPOINT_KEY = 'trackingCheckpoint';
+
+/** Returns the user's days, newest first, without the derived auto-end. */
+export const selectOwnWorkDays = createSelector(
+  [state => selectRecordList(state, 'workDay'), selectUserId],
+  (workDays, userId) =>
+    workDays
+      .filter(workDay => workDay.userId === userId)
+      .sort((first, second) => toTimeMs(second.date) - toTimeMs(first.date)),
+);
+
+export function selectActiveWorkDay(state, timeMs) {
+  return (
+    selectOwnWorkDays(state).find(workDay => isOnDuty(workDay, timeMs)) ?? null
+  );
+}
+
+/** Returns the active day when this phone is its tracking device. */
+export function selectTrackedWorkDay(state, timeMs) {
+  const workDay = selectActiveWorkDay(state, timeMs);
+  return workDay?.trackingDeviceId === selectDeviceId(state) ? workDay : null;
+}
+
+export function selectEarliestEndMs(state, workDay) {
+  return getEarliestEndMs(workDay, selectRecordList(state, 'visit'));
+}
+
+/** Returns the interval points that this phone recorded, oldest first. */
+export const selectWorkDayPoints = createSelector(
+  [
+    state => selectRecordList(state, 'locationPoint'),
+    (state, workDayId) => workDayId,
+  ],
+  (points, workDayId) =>
+    points
+      .filter(point => point.workDayId === workDayId)
+      .sort(
+        (first, second) =>
+          toTimeMs(first.recordedAt) - toTimeMs(second.recordedAt),
+      ),
+);
+
+/** Returns the time of the day's last point on this phone, or of its start. */
+export function selectLastPointMs(state, workDay) {
+  const points = selectWorkDayPoints(state, workDay.id);
+  return toTimeMs(points[points.length - 1]?.recordedAt ?? workDay.startAt);
+}
+
+/**
+ * Returns the time up to which this phone has handled the day's deadlines, and
+ * the cause already reported for the current gap, if there is one.
+ *
+ * @returns {{timeMs: number, reportedCause: string | null}}
+ */
+export function selectTrackingCheckpoint(state, workDay) {
+  const lastPointMs = selectLastPointMs(state, workDay);
+  const checkpoint = selectUserValue(state, TRACKING_CHECKPOINT_KEY);
+  return checkpoint?.workDayId === workDay.id && checkpoint.timeMs > lastPointMs
+    ? checkpoint
+    : {timeMs: lastPointMs, reportedCause: null};
+}
