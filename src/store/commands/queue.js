@@ -7,7 +7,7 @@ import {
 import {selectQueueItems} from '../selectors/queue';
 import {selectRecord} from '../selectors/records';
 import {itemsRemoved, itemsUpdated} from '../slices/queue';
-import {removeLocalRecords} from './localRecords';
+import {removeLocalRecords, saveLocalRecord} from './localRecords';
 
 export const updateItems =
   items =>
@@ -45,6 +45,17 @@ export const retryItems = itemIds => async (dispatch, getState) => {
     lastError: null,
   }));
   await dispatch(updateItems(items));
+  dispatch(syncNow());
+};
+
+export const retryPhoto = photo => async dispatch => {
+  await dispatch(
+    saveLocalRecord('localPhoto', {
+      ...photo,
+      status: 'pending',
+      lastError: null,
+    }),
+  );
   dispatch(syncNow());
 };
 

@@ -1,6 +1,10 @@
 import {MINUTE_MS} from '../../domain/time';
 
 const MAX_CLOCK_OFFSET_MS = 5 * MINUTE_MS;
+const PROBLEMS_BY_ERROR_CODE = {
+  network: 'unreachable',
+  storageFailed: 'storageFailed',
+};
 
 export const selectSyncStatus = state => state.syncStatus;
 
@@ -12,9 +16,21 @@ export const selectCompletedPullCount = state =>
 export const selectIsSocketConnected = state =>
   state.syncStatus.isSocketConnected;
 
-/** An unknown connectivity (`null`) counts as online until a request fails. */
-export const selectIsOffline = ({syncStatus}) =>
-  syncStatus.isConnected === false || syncStatus.lastError?.code === 'network';
+/**
+ * Why the phone is not syncing. An unknown connectivity counts as online until
+ * a request fails.
+ *
+ * @returns {'offline' | 'unreachable' | 'storageFailed' | 'serverError' | null}
+ */
+export function selectSyncProblem({syncStatus: {isConnected, lastError}}) {
+  if (isConnected === false) {
+    return 'offline';
+  }
+  return lastError && (PROBLEMS_BY_ERROR_CODE[lastError.code] ?? 'serverError');
+}
+
+export const selectIsOffline = state =>
+  ['offline', 'unreachable'].includes(selectSyncProblem(state));
 
 /** Server time minus phone time. */
 export const selectClockOffsetMs = state => state.syncStatus.clockOffsetMs ?? 0;

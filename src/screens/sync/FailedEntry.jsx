@@ -1,0 +1,89 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  Column,
+  ConfirmationSheet,
+  Notice,
+} from '../../components';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useSheet} from '../../hooks/useSheet';
+import {useSnackbar} from '../../hooks/useSnackbar';
+import {useStyles} from '../../hooks/useStyles';
+import {translateError} from '../../i18n/translateError';
+import {removeLocalRecords} from '../../store/commands/localRecords';
+import {discardItems, retryItems, retryPhoto} from '../../store/commands/queue';
+import {listTypedContent} from './itemDescriptions';
+import {SyncEntryRow} from './SyncEntryRow';
+
+/** A rejected entry with its content, the reason, and Discard and Try again. */
+export function FailedEntry({entry}) {
+  const {t} = useTranslation('sync');
+  const styles = useStyles(createStyles);
+  const dispatch = useDispatch();
+  const showSnackbar = useSnackbar();
+  const discardSheet = useSheet();
+  const {items, photo} = entry;
+  const itemIds = items.map(item => item.id);
+  const content = items.flatMap(item => listTypedContent(item.payload));
+
+  const retry = useAsyncAction(() =>
+    dispatch(photo ? retryPhoto(photo) : retryItems(itemIds)),
+  );
+
+  async function discardEntry() {
+    await dispatch(
+      photo
+        ? removeLocalRecords('localPhoto', [photo.id])
+        : discardItems(itemIds),
+    );
+    showSnackbar(t('discard.done'));
+  }
+
+  return (
+    <>
+      <SyncEntryRow entry={entry} />
+      <Column style={styles.details}>
+        {content.length > 0 && (
+          <AppText color="textSecondary" selectable>
+            {content.join('\n')}
+          </AppText>
+        )}
+        <Notice tone="error" message={translateError(entry.lastError)} />
+        <ButtonRow>
+          <Button
+            variant="outline"
+            isCompact
+            label={t('common:actions.discard')}
+            isDisabled={retry.isRunning}
+            onPress={discardSheet.open}
+          />
+          <Button
+            isCompact
+            label={t('common:actions.retry')}
+            isLoading={retry.isRunning}
+            onPress={retry.run}
+          />
+        </ButtonRow>
+      </Column>
+      <ConfirmationSheet
+        isOpen={discardSheet.isOpen}
+        onClose={discardSheet.close}
+        title={t('discard.title')}
+        message={t('discard.message')}
+        confirmLabel={t('common:actions.discard')}
+        cancelLabel={t('discard.keep')}
+        isDestructive
+        onConfirm={discardEntry}
+      />
+    </>
+  );
+}
+
+const createStyles = ({spacing}) =>
+  StyleSheet.create({
+    details: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+  });

@@ -1,0 +1,49 @@
+/**
+ * How the Sync screen shows each entity's commands. A command's title is the
+ * text `sync:commands.<entity>.<action>`, which can interpolate the result of
+ * `getSummary(fields, formatters)` as `{{summary}}`.
+ */
+export const ITEM_DESCRIPTIONS = {
+  client: {icon: 'storefront-outline', tone: 'info'},
+  company: {icon: 'domain', tone: 'neutral'},
+  deletionRequest: {icon: 'account-remove-outline', tone: 'neutral'},
+  dispatch: {icon: 'truck-outline', tone: 'warning'},
+  holiday: {icon: 'calendar-star', tone: 'accent'},
+  leaveRequest: {
+    icon: 'calendar-remove-outline',
+    tone: 'accent',
+    getSummary: ({fromDate, toDate}, {formatDateRange}) =>
+      fromDate && formatDateRange(fromDate, toDate),
+  },
+  order: {icon: 'cart-outline', tone: 'warning'},
+  payment: {
+    icon: 'cash',
+    tone: 'success',
+    getSummary: ({amount}, {formatMoney}) => amount && formatMoney(amount),
+  },
+  product: {icon: 'package-variant-closed', tone: 'accent'},
+  task: {icon: 'clipboard-check-outline', tone: 'accent'},
+  user: {icon: 'account-outline', tone: 'success'},
+  visit: {icon: 'store-marker-outline', tone: 'info'},
+  workDay: {icon: 'briefcase-clock-outline', tone: 'info'},
+  workSchedule: {icon: 'clock-outline', tone: 'neutral'},
+};
+
+const TEXT_FIELDS = [
+  'email',
+  'contact',
+  'addressLine',
+  'reference',
+  'note',
+  'outcomeNote',
+  'reason',
+];
+
+/** What the user typed into a command, so that they can enter it again. */
+export function listTypedContent(payload) {
+  const orderLines = (payload.items ?? []).map(
+    ({qty, product}) => `${qty} × ${product}`,
+  );
+  const texts = TEXT_FIELDS.map(name => payload[name]).filter(Boolean);
+  return [...orderLines, ...texts];
+}
