@@ -1,0 +1,5 @@
+/** Characters in a name, title or reference. The server enforces the same limits. */
+export const MAX_NAME_LENGTH = 200;
+
+/** Characters in a note or reason. */
+export const MAX_NOTE_LENGTH = 2000;

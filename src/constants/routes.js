@@ -1,0 +1,52 @@
+export const ROUTES = {
+  welcome: 'Welcome',
+  signIn: 'SignIn',
+  verifyCode: 'VerifyCode',
+  createCompany: 'CreateCompany',
+  invitations: 'Invitations',
+
+  tabs: 'Tabs',
+  home: 'Home',
+  more: 'More',
+  sync: 'Sync',
+  profile: 'Profile',
+  privacy: 'Privacy',
+
+  users: 'Users',
+  userDetail: 'UserDetail',
+  userForm: 'UserForm',
+  company: 'Company',
+  companyForm: 'CompanyForm',
+  workSchedule: 'WorkSchedule',
+  holidays: 'Holidays',
+  deletionRequests: 'DeletionRequests',
+
+  startDay: 'StartDay',
+  team: 'Team',
+  myDay: 'MyDay',
+  dayTimeline: 'DayTimeline',
+  camera: 'Camera',
+  photoViewer: 'PhotoViewer',
+
+  clients: 'Clients',
+  clientDetail: 'ClientDetail',
+  clientForm: 'ClientForm',
+  visits: 'Visits',
+  visitDetail: 'VisitDetail',
+  checkIn: 'CheckIn',
+  checkOut: 'CheckOut',
+  visitPlans: 'VisitPlans',
+
+  tasks: 'Tasks',
+  taskDetail: 'TaskDetail',
+  taskForm: 'TaskForm',
+
+  orders: 'Orders',
+  products: 'Products',
+  payments: 'Payments',
+  dispatches: 'Dispatches',
+
+  attendance: 'Attendance',
+  approvals: 'Approvals',
+  reports: 'Reports',
+};

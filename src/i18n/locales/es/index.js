@@ -1,0 +1,11 @@
+export {default as account} from './account.json';
+export {default as auth} from './auth.json';
+export {default as clients} from './clients.json';
+export {default as common} from './common.json';
+export {default as company} from './company.json';
+export {default as photos} from './photos.json';
+export {default as sync} from './sync.json';
+export {default as team} from './team.json';
+export {default as users} from './users.json';
+export {default as visits} from './visits.json';
+export {default as workDay} from './workDay.json';

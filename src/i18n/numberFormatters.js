@@ -1,0 +1,63 @@
+const METERS_PER_KILOMETER = 1000;
+const LAST_DIGIT = /\d(?=\D*$)/;
+
+// Hermes on iOS lacks Intl's compact notation. Each minimum is the smallest
+// amount that rounds up to one unit.
+const COMPACT_UNITS = [
+  {minimum: 999_950_000, divisor: 1e9, suffixKey: 'units.billion'},
+  {minimum: 999_950, divisor: 1e6, suffixKey: 'units.million'},
+  {minimum: 999.5, divisor: 1e3, suffixKey: 'units.thousand'},
+];
+
+export function createNumberFormatters({t, locale, currency}) {
+  const createFormat = options => new Intl.NumberFormat(locale, options);
+  const createMoneyFormat = (minimumFractionDigits, maximumFractionDigits) =>
+    createFormat({
+      style: 'currency',
+      currency,
+      currencyDisplay: 'narrowSymbol',
+      minimumFractionDigits,
+      maximumFractionDigits,
+    });
+
+  const hasMinorUnit =
+    createFormat({style: 'currency', currency}).resolvedOptions()
+      .maximumFractionDigits !== 0;
+  const fractionDigitCount = hasMinorUnit ? 2 : 0;
+  const moneyFormat = createMoneyFormat(fractionDigitCount, 2);
+  const unitPriceFormat = createMoneyFormat(fractionDigitCount, 4);
+  const wholeMoneyFormat = createMoneyFormat(0, 0);
+  const compactMoneyFormat = createMoneyFormat(0, 1);
+  const numberFormat = createFormat({maximumFractionDigits: 2});
+  const kilometerFormat = createFormat({maximumFractionDigits: 1});
+  const percentFormat = createFormat({style: 'percent'});
+
+  function formatCompactMoney(amount) {
+    const unit = COMPACT_UNITS.find(({minimum}) => Math.abs(amount) >= minimum);
+    if (!unit) {
+      return wholeMoneyFormat.format(amount);
+    }
+    return compactMoneyFormat
+      .format(amount / unit.divisor)
+      .replace(LAST_DIGIT, digit => digit + t(unit.suffixKey));
+  }
+
+  function formatDistance(distanceM) {
+    const roundedM = Math.round(distanceM);
+    return roundedM < METERS_PER_KILOMETER
+      ? t('units.meters', {value: roundedM})
+      : t('units.kilometers', {
+          value: kilometerFormat.format(roundedM / METERS_PER_KILOMETER),
+        });
+  }
+
+  return {
+    formatCompactMoney,
+    formatDistance,
+    formatMoney: amount => moneyFormat.format(amount),
+    formatNumber: value => numberFormat.format(value),
+    formatPercent: ratio => percentFormat.format(ratio),
+    formatUnitPrice: amount => unitPriceFormat.format(amount),
+    formatWholeMoney: amount => wholeMoneyFormat.format(amount),
+  };
+}
