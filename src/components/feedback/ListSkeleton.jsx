@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {sizes} from '../../theme/metrics';
+import {ListCard} from '../cards/ListCard';
+import {Column} from '../layout/Column';
+import {Row} from '../layout/Row';
+import {Skeleton} from './Skeleton';
+
+export function ListSkeleton({rowCount = 5}) {
+  const {t} = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')}>
+      <ListCard>
+        {Array.from({length: rowCount}, (_, index) => (
+          <Row key={index} gap="md">
+            <Skeleton
+              width={sizes.disc}
+              height={sizes.disc}
+              radius={sizes.disc / 2}
+            />
+            <Column gap="sm" style={styles.lines}>
+              <Skeleton width="65%" />
+              <Skeleton width="40%" height={10} />
+            </Column>
+          </Row>
+        ))}
+      </ListCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: {flex: 1},
+});

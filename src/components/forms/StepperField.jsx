@@ -1,0 +1,18 @@
+import {useFormField} from '../../hooks/useFormField';
+import {FieldFrame} from '../inputs/FieldFrame';
+import {Stepper} from '../inputs/Stepper';
+
+export function StepperField({name, label, min, max, ...frameProps}) {
+  const {value, error, setValue} = useFormField(name);
+  return (
+    <FieldFrame label={label} error={error} {...frameProps}>
+      <Stepper
+        label={label}
+        value={value}
+        onChange={setValue}
+        min={min}
+        max={max}
+      />
+    </FieldFrame>
+  );
+}

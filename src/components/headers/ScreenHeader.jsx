@@ -1,0 +1,59 @@
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
+import {useContext} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useIsTabScreen} from '../../hooks/useIsTabScreen';
+import {useStyles} from '../../hooks/useStyles';
+import {IconButton} from '../buttons/IconButton';
+import {Row} from '../layout/Row';
+import {AppText} from '../text/AppText';
+
+// The header doesn't scroll, so its growth is capped to leave room for content.
+const MAX_FONT_SCALE = 1.4;
+
+export function ScreenHeader({title, action}) {
+  const {t} = useTranslation();
+  const styles = useStyles(createStyles);
+  const isTabScreen = useIsTabScreen();
+  // Both are undefined on the screens that are shown outside a navigator.
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const isFirstRoute = navigation?.getState().routes[0].key === route?.key;
+
+  return (
+    <Row gap="md" style={styles.header}>
+      {!isTabScreen && !isFirstRoute && (
+        <IconButton
+          icon="chevron-left"
+          size={30}
+          label={t('actions.back')}
+          onPress={navigation.goBack}
+          style={styles.back}
+        />
+      )}
+      <AppText
+        role={title ? 'heading' : undefined}
+        variant={isTabScreen ? 'title' : 'header'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.title}>
+        {title}
+      </AppText>
+      {action}
+    </Row>
+  );
+}
+
+const createStyles = ({sizes, spacing}) =>
+  StyleSheet.create({
+    header: {
+      minHeight: sizes.control,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.xs,
+    },
+    back: {marginHorizontal: -spacing.md},
+    title: {flex: 1},
+  });

@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Column} from '../layout/Column';
+import {Row} from '../layout/Row';
+import {AppText} from '../text/AppText';
+import {Icon} from '../text/Icon';
+
+/** Puts a label above an input, and its error or else its hint below. */
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  isOptional = false,
+  style,
+  children,
+}) {
+  const {t} = useTranslation();
+  return (
+    <Column gap="xs" style={style}>
+      {Boolean(label) && (
+        <AppText variant="label" style={styles.label}>
+          {label}
+          {isOptional && (
+            <AppText variant="labelLight" color="textSecondary">
+              {` ${t('form.optional')}`}
+            </AppText>
+          )}
+        </AppText>
+      )}
+      {children}
+      {Boolean(error) && (
+        <Row gap="xs" align="flex-start">
+          <Icon name="alert-circle-outline" size={18} color="error" />
+          <AppText
+            role="alert"
+            aria-live="polite"
+            variant="detail"
+            color="error"
+            style={styles.error}>
+            {error}
+          </AppText>
+        </Row>
+      )}
+      {!error && Boolean(hint) && (
+        <AppText variant="detail" color="textSecondary">
+          {hint}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {paddingBottom: 2},
+  error: {flex: 1},
+});

@@ -1,0 +1,28 @@
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme/metrics';
+
+export function Row({
+  gap = 'sm',
+  justify,
+  align = 'center',
+  isWrapping = false,
+  style,
+  ...viewProps
+}) {
+  return (
+    <View
+      style={[
+        styles.row,
+        isWrapping && styles.wrapping,
+        {gap: spacing[gap], justifyContent: justify, alignItems: align},
+        style,
+      ]}
+      {...viewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  wrapping: {flexWrap: 'wrap'},
+});

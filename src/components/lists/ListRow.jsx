@@ -1,0 +1,86 @@
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme/metrics';
+import {IconDisc} from '../badges/IconDisc';
+import {NotSyncedMark} from '../badges/NotSyncedMark';
+import {Touchable} from '../buttons/Touchable';
+import {Column} from '../layout/Column';
+import {Row} from '../layout/Row';
+import {AppText} from '../text/AppText';
+import {Icon} from '../text/Icon';
+
+/**
+ * @param {object} props Also accepts the props of Touchable.
+ * @param {React.ReactNode} [props.leading] Defaults to a disc of `icon` and `tone`.
+ * @param {React.ReactNode} [props.value] Text at the right edge.
+ * @param {React.ReactNode} [props.trailing] A status at the right edge, pressed with the row.
+ * @param {React.ReactNode} [props.control] A button at the right edge, pressed by itself.
+ * @param {boolean} [props.isPending] Marks the record as not synced.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading = icon && <IconDisc icon={icon} tone={tone} />,
+  value = null,
+  trailing,
+  control,
+  hasChevron = false,
+  isPending = false,
+  children,
+  ...touchableProps
+}) {
+  const hasValue = value !== null;
+  return (
+    <Row gap="md" style={styles.frame}>
+      <Touchable
+        style={[styles.row, control && styles.rowBeforeControl]}
+        {...touchableProps}>
+        {leading}
+        <Row isWrapping style={styles.body}>
+          <View style={styles.text}>
+            <AppText variant="label">{title}</AppText>
+            {Boolean(subtitle) && (
+              <AppText variant="detail" color="textSecondary">
+                {subtitle}
+              </AppText>
+            )}
+            {children}
+            {isPending && <NotSyncedMark />}
+          </View>
+          {(hasValue || Boolean(trailing)) && (
+            <Column gap="xs" align="flex-end" style={styles.trailing}>
+              {hasValue && <AppText variant="label">{value}</AppText>}
+              {trailing}
+            </Column>
+          )}
+        </Row>
+        {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
+      </Touchable>
+      {control && <View style={styles.control}>{control}</View>}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The press area extends into the padding of the surrounding card or screen.
+  frame: {marginHorizontal: -spacing.lg, marginVertical: -spacing.md},
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  rowBeforeControl: {paddingRight: 0},
+  body: {flex: 1, rowGap: spacing.xs},
+  // A wider trailing element wraps under the text instead of squeezing it.
+  text: {flexGrow: 1, flexBasis: '48%'},
+  trailing: {maxWidth: '100%'},
+  control: {
+    maxWidth: '50%',
+    marginRight: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+});
