@@ -1,0 +1,37 @@
+import {accountRoutes} from './account';
+import {clientRoutes} from './clients';
+import {companyRoutes} from './company';
+import {homeRoutes} from './home';
+import {photoRoutes} from './photos';
+import {syncRoutes} from './sync';
+import {teamRoutes} from './team';
+import {userRoutes} from './users';
+import {visitRoutes} from './visits';
+import {workDayRoutes} from './workDay';
+
+/**
+ * @typedef {object} Route
+ * @property {string} name A value of `ROUTES`.
+ * @property {React.ComponentType} component
+ * @property {string} path The deep link, after `fieldstride://`.
+ * @property {string[]} [roles] Other roles see "Access denied".
+ * @property {object} [options] Options of the native stack.
+ * @property {{labelKey: string, icon: string, activeIcon?: string, useBadgeCount?: () => number}} [tab]
+ *   Required of a route that menus.js lists as a tab.
+ * @property {{labelKey: string, icon: string, tone: string, captionKey?: string, useCaption?: () => string}} [tile]
+ *   Required of a route that menus.js lists in the More grid.
+ */
+
+/** @type {Route[]} */
+export const signedInRoutes = [
+  ...accountRoutes,
+  ...clientRoutes,
+  ...companyRoutes,
+  ...homeRoutes,
+  ...photoRoutes,
+  ...syncRoutes,
+  ...teamRoutes,
+  ...userRoutes,
+  ...visitRoutes,
+  ...workDayRoutes,
+];

@@ -1,0 +1,15 @@
+import {Screen} from '../../components';
+import {useSyncRefresh} from '../../hooks/useSyncRefresh';
+import {HomeHeader} from './HomeHeader';
+import {HOME_SECTIONS} from './homeSections';
+
+export function HomeScreen() {
+  const {refresh} = useSyncRefresh();
+  return (
+    <Screen header={<HomeHeader />} onRefresh={refresh}>
+      {HOME_SECTIONS.map((Section, index) => (
+        <Section key={index} />
+      ))}
+    </Screen>
+  );
+}
