@@ -1,14 +1,15 @@
+import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {ErrorBoundary} from './components';
+import {i18n} from './i18n';
 import {RootNavigator} from './navigation/RootNavigator';
 import {ApplicationProvider} from './providers/ApplicationProvider';
 import {FormattersProvider} from './providers/FormattersProvider';
 import {LandingRouteProvider} from './providers/LandingRouteProvider';
-import {LanguageProvider} from './providers/LanguageProvider';
 import {SnackbarProvider} from './providers/SnackbarProvider';
 import {ThemeProvider} from './providers/ThemeProvider';
 
@@ -22,7 +23,7 @@ export function App({adapters, application}) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ApplicationProvider adapters={adapters} application={application}>
-          <LanguageProvider>
+          <I18nextProvider i18n={i18n}>
             <FormattersProvider>
               <ThemeProvider>
                 <SnackbarProvider>
@@ -34,7 +35,7 @@ export function App({adapters, application}) {
                 </SnackbarProvider>
               </ThemeProvider>
             </FormattersProvider>
-          </LanguageProvider>
+          </I18nextProvider>
         </ApplicationProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,4 +1,6 @@
 import {applyCommand} from '../../src/domain/commands/applyCommand';
+import {toTimestamp} from '../../src/domain/time';
+import {getWorkWindow} from '../../src/domain/workWindow';
 
 const MAX_ITEM_COUNT = 500;
 
@@ -19,11 +21,14 @@ export function createBatchHandler({clock, feed, onChange}) {
       return;
     }
     const savedAt = new Date(clock.getTime()).toISOString();
-    const {timeZone} = feed.getRecords('workSchedule').at(-1);
+    const schedule = feed.getRecords('workSchedule').at(-1);
+    const autoEndAt =
+      payload.workScheduleId &&
+      toTimestamp(getWorkWindow(schedule, payload.date).autoEndMs);
     const record = applyCommand(
       entity,
       payload,
-      {userId, savedAt, timeZone},
+      {userId, savedAt, timeZone: schedule.timeZone, autoEndAt},
       feed.getRecord(entity, payload.id),
     );
     feed.saveChange(

@@ -1,3 +1,4 @@
+import {applyLanguage} from '../i18n';
 import {createDeviceStorage} from '../storage/createDeviceStorage';
 import {createJsonStorage} from '../storage/createJsonStorage';
 import {createAccountManager} from './createAccountManager';
@@ -10,7 +11,7 @@ import {createApplicationState} from './createApplicationState';
  * @param {import('../native/adapterTypes').Adapters} adapters
  */
 export function createApplication(adapters) {
-  const {crashReporter, keychain, storage} = adapters;
+  const {crashReporter, keychain, locale, storage} = adapters;
   const {getState, setState, subscribe} = createApplicationState();
   const jsonStorage = createJsonStorage(storage);
   const deviceStorage = createDeviceStorage({jsonStorage, keychain});
@@ -21,6 +22,10 @@ export function createApplication(adapters) {
     closeAccount,
     getAuthApi,
   } = createAccountManager({adapters, jsonStorage, deviceStorage, setState});
+  // Outside React, because a headless start shows the tracking notification.
+  subscribe(() =>
+    applyLanguage(getState().preferences.language, locale.languageTag),
+  );
   let restoration = loadStoredState();
 
   async function loadStoredState() {

@@ -1,10 +1,18 @@
 import {createApiClient, createFileDownloader} from '../api/createApiClient';
 import {toTimestamp} from '../domain/time';
+import {i18n} from '../i18n';
 import {createUserStorage} from '../storage/createUserStorage';
 import {baseApi} from '../store/baseApi';
 import {createStore} from '../store/createStore';
 import {startSync} from '../sync/startSync';
+import {startDutyTracker} from '../tracking/dutyTracker';
+import {createLocationWatch} from '../tracking/locationWatch';
 import {tagCrashReports} from './tagCrashReports';
+
+const getTrackingNotification = () => ({
+  title: i18n.t('workDay:notification.title'),
+  description: i18n.t('workDay:notification.description'),
+});
 
 /**
  * Loads one user's data and starts everything that works on their behalf.
@@ -30,6 +38,7 @@ export async function createSession({
     .removeReplicasExcept(userData.pointer?.replicaId)
     .catch(adapters.crashReporter.reportError);
 
+  const locationWatch = createLocationWatch(adapters);
   const store = createStore({
     userId,
     deviceId,
@@ -39,6 +48,7 @@ export async function createSession({
       apiClient,
       userStorage,
       downloadFile: createFileDownloader(apiOptions),
+      getCurrentFix: locationWatch.getCurrentFix,
       getCurrentInstant: () => toTimestamp(adapters.clock.getTime()),
       requestSync: () => sync.requestSync(),
       syncNow: () => sync.syncNow(),
@@ -47,6 +57,11 @@ export async function createSession({
 
   const context = {adapters, apiClient, store, userStorage, userId, signal};
   const sync = startSync(context, {token, storedPointer: userData.pointer});
+  const dutyTracker = startDutyTracker({
+    ...context,
+    locationWatch,
+    getNotification: getTrackingNotification,
+  });
   const removeCrashTags = tagCrashReports(context);
 
   async function dispose() {
@@ -54,7 +69,17 @@ export async function createSession({
     sync.dispose();
     removeCrashTags();
     store.dispatch(baseApi.util.resetApiState());
+    locationWatch.dispose();
+    await dutyTracker.dispose();
   }
 
-  return {userId, deviceId, store, apiClient, dispose};
+  return {
+    userId,
+    deviceId,
+    store,
+    apiClient,
+    locationWatch,
+    dutyTracker,
+    dispose,
+  };
 }
