@@ -1,9 +1,14 @@
-<resources>
-
-    <!-- Base application theme. -->
+<resources xmlns:tools="http://schemas.android.com/tools">
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="colorAccent">@color/accent</item>
+        <item name="android:windowBackground">@color/page</item>
+        <!-- AppCompat's default background can crash a TextInput; the app draws its own outline. -->
+        <item name="android:editTextBackground">@android:color/transparent</item>
     </style>
 
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+        <item name="android:statusBarColor">@color/brand</item>
+        <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/brand</item>
+    </style>
 </resources>
