@@ -25,8 +25,6 @@ export const ROUTES = {
   team: 'Team',
   myDay: 'MyDay',
   dayTimeline: 'DayTimeline',
-  camera: 'Camera',
-  photoViewer: 'PhotoViewer',
 
   clients: 'Clients',
   clientDetail: 'ClientDetail',

@@ -2,7 +2,6 @@ import {accountRoutes} from './account';
 import {clientRoutes} from './clients';
 import {companyRoutes} from './company';
 import {homeRoutes} from './home';
-import {photoRoutes} from './photos';
 import {syncRoutes} from './sync';
 import {teamRoutes} from './team';
 import {userRoutes} from './users';
@@ -28,7 +27,6 @@ export const signedInRoutes = [
   ...clientRoutes,
   ...companyRoutes,
   ...homeRoutes,
-  ...photoRoutes,
   ...syncRoutes,
   ...teamRoutes,
   ...userRoutes,

@@ -1,4 +1,6 @@
+import {ClockSkewBanner} from '../../components/sync/ClockSkewBanner';
+import {FailedItemsBanner} from '../../components/sync/FailedItemsBanner';
 import {HomeStats} from './HomeStats';
 
 /** Home's content, in order. A section renders nothing when it doesn't apply. */
-export const HOME_SECTIONS = [HomeStats];
+export const HOME_SECTIONS = [FailedItemsBanner, ClockSkewBanner, HomeStats];
