@@ -22,6 +22,8 @@ export const ROUTES = {
   deletionRequests: 'DeletionRequests',
 
   startDay: 'StartDay',
+  transferTracking: 'TransferTracking',
+  correctDayEnd: 'CorrectDayEnd',
   team: 'Team',
   myDay: 'MyDay',
   dayTimeline: 'DayTimeline',

@@ -1,5 +1,6 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {baseApi} from './baseApi';
+import {livePositionsSlice} from './slices/livePositions';
 import {queueSlice} from './slices/queue';
 import {recordsSlice} from './slices/records';
 import {syncStatusSlice} from './slices/syncStatus';
@@ -7,6 +8,7 @@ import {syncStatusSlice} from './slices/syncStatus';
 const reducer = combineSlices(
   {session: (session = null) => session},
   baseApi,
+  livePositionsSlice,
   queueSlice,
   recordsSlice,
   syncStatusSlice,

@@ -1,6 +1,16 @@
 import {ClockSkewBanner} from '../../components/sync/ClockSkewBanner';
 import {FailedItemsBanner} from '../../components/sync/FailedItemsBanner';
+import {
+  EmployeeDutySection,
+  SupervisorDutySection,
+} from '../workDay/DutySection';
 import {HomeStats} from './HomeStats';
 
 /** Home's content, in order. A section renders nothing when it doesn't apply. */
-export const HOME_SECTIONS = [FailedItemsBanner, ClockSkewBanner, HomeStats];
+export const HOME_SECTIONS = [
+  FailedItemsBanner,
+  ClockSkewBanner,
+  EmployeeDutySection,
+  HomeStats,
+  SupervisorDutySection,
+];

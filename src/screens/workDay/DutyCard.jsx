@@ -1,0 +1,121 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {AppText, Button, Card, Row, StatusChip} from '../../components';
+import {getDutyDurationMs} from '../../domain/workDay';
+import {useFormatters} from '../../hooks/useFormatters';
+import {selectDeviceId} from '../../store/selectors/session';
+import {selectLastPointMs} from '../../store/selectors/workDay';
+import {DUTY_STATUSES} from './dutyStatuses';
+import {ShiftProgress} from './ShiftProgress';
+import {useNextStartText} from './useNextStartText';
+
+const CARDS = {
+  notStarted: NotStartedCard,
+  outsideWorkHours: OutsideWorkHoursCard,
+  onDuty: OnDutyCard,
+  ended: EndedCard,
+  autoEnded: EndedCard,
+};
+
+/** Takes the result of `useDutyState`, with `onStart` and `onEnd`. */
+export function DutyCard(props) {
+  const StatusCard = CARDS[props.status];
+  return <StatusCard {...props} />;
+}
+
+function NotStartedCard({status, workWindow, onStart}) {
+  const {t} = useTranslation('workDay');
+  return (
+    <Card variant="primary">
+      <CardHeader status={status} detail={useShiftText(workWindow)} isInverse />
+      <AppText variant="title" color="onPrimary">
+        {t('card.readyTitle')}
+      </AppText>
+      <Button
+        variant="inverse"
+        icon="play"
+        label={t('card.start')}
+        onPress={onStart}
+      />
+    </Card>
+  );
+}
+
+function OutsideWorkHoursCard({status, workWindow}) {
+  return (
+    <Card>
+      <CardHeader status={status} detail={useShiftText(workWindow)} />
+      <AppText variant="header">{useNextStartText(workWindow)}</AppText>
+    </Card>
+  );
+}
+
+function OnDutyCard({status, workDay, timeMs, onEnd}) {
+  const {t} = useTranslation('workDay');
+  const {formatAge, formatDuration} = useFormatters();
+  const deviceId = useSelector(selectDeviceId);
+  const lastPointMs = useSelector(state => selectLastPointMs(state, workDay));
+  const detail =
+    workDay.trackingDeviceId === deviceId
+      ? t('card.locationSaved', {age: formatAge(lastPointMs)})
+      : t('card.trackedElsewhere');
+
+  return (
+    <Card variant="primary">
+      <CardHeader status={status} detail={detail} isInverse />
+      <Row justify="space-between" isWrapping>
+        <AppText variant="display" color="onPrimary">
+          {formatDuration(getDutyDurationMs(workDay, timeMs))}
+        </AppText>
+        <Button
+          variant="inverseOutline"
+          isCompact
+          label={t('card.end')}
+          onPress={onEnd}
+        />
+      </Row>
+      <ShiftProgress workDay={workDay} timeMs={timeMs} isInverse />
+    </Card>
+  );
+}
+
+function EndedCard({status, workDay, timeMs}) {
+  const {t} = useTranslation('workDay');
+  const {formatDuration} = useFormatters();
+  return (
+    <Card>
+      <CardHeader status={status} detail={t('card.trackingOff')} />
+      <AppText variant="display">
+        {formatDuration(getDutyDurationMs(workDay, timeMs))}
+      </AppText>
+      <ShiftProgress workDay={workDay} timeMs={timeMs} />
+    </Card>
+  );
+}
+
+function CardHeader({status, detail, isInverse = false}) {
+  const {t} = useTranslation('workDay');
+  return (
+    <Row justify="space-between" isWrapping>
+      <StatusChip
+        {...DUTY_STATUSES[status]}
+        label={t(`status.${status}`)}
+        isInverse={isInverse}
+      />
+      <AppText
+        variant="detail"
+        color={isInverse ? 'onPrimary' : 'textSecondary'}>
+        {detail}
+      </AppText>
+    </Row>
+  );
+}
+
+function useShiftText({shiftStartMs, shiftEndMs}) {
+  const {t} = useTranslation('workDay');
+  const {formatTime} = useFormatters();
+  return t('card.shift', {
+    start: formatTime(shiftStartMs),
+    end: formatTime(shiftEndMs),
+  });
+}

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {Button, Card, ListRow} from '../../components';
+import {getDutyDurationMs} from '../../domain/workDay';
+import {useFormatters} from '../../hooks/useFormatters';
+import {DUTY_STATUSES} from './dutyStatuses';
+import {useNextStartText} from './useNextStartText';
+
+/** The compact form of `DutyCard`, with the same props. */
+export function DutyRow({status, workDay, workWindow, timeMs, onStart, onEnd}) {
+  const {t} = useTranslation('workDay');
+  const {formatDuration} = useFormatters();
+  const nextStartText = useNextStartText(workWindow);
+  const statusText = workDay
+    ? t('row.statusWithDuration', {
+        status: t(`status.${status}`),
+        duration: formatDuration(getDutyDurationMs(workDay, timeMs)),
+      })
+    : t(`status.${status}`);
+  const action = {
+    notStarted: {label: t('card.start'), onPress: onStart},
+    onDuty: {label: t('card.end'), onPress: onEnd},
+  }[status];
+
+  return (
+    <Card>
+      <ListRow
+        {...DUTY_STATUSES[status]}
+        title={t('row.title')}
+        subtitle={status === 'outsideWorkHours' ? nextStartText : statusText}
+        control={action && <Button variant="outline" isCompact {...action} />}
+      />
+    </Card>
+  );
+}

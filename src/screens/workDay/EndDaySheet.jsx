@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {ConfirmationSheet, Notice} from '../../components';
+import {getDutyDurationMs} from '../../domain/workDay';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useRecordList} from '../../hooks/useRecordList';
+import {useSnackbar} from '../../hooks/useSnackbar';
+import {endWorkDay} from '../../store/commands/workDay';
+
+export function EndDaySheet({workDay, timeMs, isOpen, onClose}) {
+  const {t} = useTranslation('workDay');
+  const {formatDuration} = useFormatters();
+  const dispatch = useDispatch();
+  const showSnackbar = useSnackbar();
+  const hasOpenVisit = useRecordList('visit').some(
+    visit => visit.workDayId === workDay.id && visit.status === 'open',
+  );
+
+  async function handleConfirm() {
+    await dispatch(endWorkDay());
+    showSnackbar(t('endDay.success'));
+  }
+
+  return (
+    <ConfirmationSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('endDay.title')}
+      message={t('endDay.message', {
+        duration: formatDuration(getDutyDurationMs(workDay, timeMs)),
+      })}
+      confirmLabel={t('endDay.confirm')}
+      cancelLabel={t('endDay.cancel')}
+      onConfirm={handleConfirm}>
+      {hasOpenVisit && (
+        <Notice
+          tone="warning"
+          icon="storefront-outline"
+          message={t('endDay.openVisit')}
+        />
+      )}
+    </ConfirmationSheet>
+  );
+}

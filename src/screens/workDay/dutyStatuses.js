@@ -1,0 +1,8 @@
+/** How each status of `getDutyState` is drawn. */
+export const DUTY_STATUSES = {
+  notStarted: {icon: 'clock-outline', tone: 'neutral'},
+  outsideWorkHours: {icon: 'weather-night', tone: 'neutral'},
+  onDuty: {icon: 'map-marker-radius-outline', tone: 'success'},
+  ended: {icon: 'check', tone: 'info'},
+  autoEnded: {icon: 'timer-off-outline', tone: 'warning'},
+};
