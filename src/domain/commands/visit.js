@@ -1,0 +1,45 @@
+import {canCloseVisitAt, isAwayFromClient} from '../visit';
+
+function createVisit(fields, {userId, date, distanceM}) {
+  return {
+    mocked: false,
+    note: null,
+    ...fields,
+    userId,
+    date,
+    distanceM,
+    awayFromClient: isAwayFromClient(distanceM),
+    checkOutAt: null,
+    checkOutLat: null,
+    checkOutLng: null,
+    outcomeNote: null,
+    status: 'open',
+    autoClosed: false,
+  };
+}
+
+function applyCheckOut(visit, fields) {
+  const {checkOutAt, checkOutLat = null, checkOutLng = null} = fields;
+  const outcomeNote = fields.outcomeNote ?? visit.outcomeNote;
+  if (canCloseVisitAt(visit, checkOutAt)) {
+    return {
+      ...visit,
+      status: 'closed',
+      autoClosed: false,
+      checkOutAt,
+      checkOutLat,
+      checkOutLng,
+      outcomeNote,
+    };
+  }
+  // A check-out dated after the auto-close adds only its note.
+  return visit.autoClosed ? {...visit, outcomeNote} : visit;
+}
+
+/** A check-in's `context` has the `date` and `distanceM` that the phone derived. */
+export function applyVisitCommand(visit, {action, ...fields}, context) {
+  if (action === 'checkIn') {
+    return visit ?? createVisit(fields, context);
+  }
+  return visit && applyCheckOut(visit, fields);
+}
