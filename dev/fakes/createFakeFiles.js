@@ -12,7 +12,7 @@ const getDownloadPath = (userId, fileName = '') =>
  * An in-memory files adapter. Downloads go through `httpTransport`.
  * `writeCacheFile` stands for the camera, and `purgeCache` for the system.
  */
-export function createFakeFiles({httpTransport} = {}) {
+export function createFakeFiles({httpTransport}) {
   const contentsByUri = new Map();
 
   const findFileUri = uri => (contentsByUri.has(uri) ? uri : null);

@@ -26,7 +26,7 @@ export function createTestAdapters({clock, server}) {
     backgroundService: createFakeBackgroundService({permissions}),
     connectivity: createFakeConnectivity(),
     crashReporter: createFakeCrashReporter(),
-    files: createFakeFiles(),
+    files: createFakeFiles(server),
     keychain: createFakeKeychain(),
     location: createFakeLocation({clock, permissions}),
     permissions,

@@ -1,5 +1,6 @@
 import {calculateDistanceM} from './geo';
 import {createSearch} from './search';
+import {sortBy} from './sortBy';
 
 // 7 to 15 digits, with the punctuation that people type between them.
 const PHONE_NUMBER_PATTERN = /\+?\(?\d(?:[\s().-]{0,3}\d){6,14}/;
@@ -25,13 +26,10 @@ export function getClientDistanceM(client, position) {
 
 /** Returns the nearest first, and the clients without a pin last. */
 export function sortClientsByDistance(clients, position) {
-  return clients
-    .map(client => ({
-      client,
-      distanceM: getClientDistanceM(client, position) ?? Number.MAX_VALUE,
-    }))
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .map(({client}) => client);
+  return sortBy(
+    clients,
+    client => getClientDistanceM(client, position) ?? Infinity,
+  );
 }
 
 /** Returns the first phone number in a free-text contact, ready to dial. */

@@ -3,6 +3,7 @@ import {DAY_MS, toTimeMs} from './time';
 const OWN_RECORD_RETENTION_MS = 62 * DAY_MS;
 const TEAM_RECORD_RETENTION_MS = 2 * DAY_MS;
 const LOCATION_POINT_RETENTION_MS = 2 * DAY_MS;
+const UPLOADED_PHOTO_RETENTION_MS = 2 * DAY_MS;
 
 // The statuses in which a record still awaits an action. An entity that is not
 // listed is reference data, which never expires.
@@ -34,4 +35,10 @@ export function isRecordExpired(entity, record, {userId, timeMs}) {
 
 export function isLocationPointExpired({recordedAt}, timeMs) {
   return timeMs - toTimeMs(recordedAt) > LOCATION_POINT_RETENTION_MS;
+}
+
+/** A photo that is not uploaded never expires: the phone has its only copy. */
+export function isLocalPhotoExpired({status, takenAt}, timeMs) {
+  const ageMs = timeMs - toTimeMs(takenAt);
+  return status === 'uploaded' && ageMs > UPLOADED_PHOTO_RETENTION_MS;
 }

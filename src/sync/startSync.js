@@ -1,13 +1,20 @@
 import {selectSyncStatus} from '../store/selectors/syncStatus';
 import {positionReceived, syncStatusChanged} from '../store/slices/syncStatus';
+import {createPhotoLoop} from './createPhotoLoop';
 import {createSocketClient} from './createSocketClient';
 import {createSyncLoop} from './createSyncLoop';
 
-/** Starts the sync loop and connects it to the events that trigger it. */
+/** Starts the sync and photo loops and connects them to their triggers. */
 export function startSync(context, {token, storedPointer}) {
   const {adapters, store} = context;
   const syncLoop = createSyncLoop(context, storedPointer);
+  const photoLoop = createPhotoLoop(context);
   let isAppActive = false;
+
+  function syncNow() {
+    photoLoop.uploadNow();
+    return syncLoop.syncNow();
+  }
 
   const socketClient = createSocketClient({
     adapters,
@@ -23,18 +30,18 @@ export function startSync(context, {token, storedPointer}) {
       store.dispatch(syncStatusChanged({isSocketConnected}));
       // No message announces the changes made while the socket was closed.
       if (isSocketConnected) {
-        syncLoop.syncNow();
+        syncNow();
       }
     },
     // The HTTP 401 carries the reason, which decides what the phone deletes.
-    onUnauthorized: syncLoop.syncNow,
+    onUnauthorized: syncNow,
   });
 
   function handleConnectivityChange(isConnected) {
     const wasConnected = selectSyncStatus(store.getState()).isConnected;
     store.dispatch(syncStatusChanged({isConnected}));
     if (isConnected && !wasConnected) {
-      syncLoop.syncNow();
+      syncNow();
       if (isAppActive) {
         socketClient.connect();
       }
@@ -46,7 +53,7 @@ export function startSync(context, {token, storedPointer}) {
   function handleAppStateChange(isActive) {
     isAppActive = isActive;
     if (isActive) {
-      syncLoop.syncNow();
+      syncNow();
       socketClient.connect();
     } else {
       socketClient.disconnect();
@@ -57,14 +64,15 @@ export function startSync(context, {token, storedPointer}) {
     adapters.connectivity.subscribe(handleConnectivityChange),
     adapters.appState.subscribe(handleAppStateChange),
   ];
-  syncLoop.syncNow();
+  syncNow();
 
   return {
     requestSync: syncLoop.requestPush,
-    syncNow: syncLoop.syncNow,
+    syncNow,
     dispose() {
       unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
       syncLoop.dispose();
+      photoLoop.dispose();
       socketClient.disconnect();
     },
   };

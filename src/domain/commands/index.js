@@ -1,3 +1,5 @@
+import {applyClientCommand} from './client';
+import {applyVisitCommand} from './visit';
 import {applyWorkDayCommand} from './workDay';
 
 /**
@@ -6,6 +8,8 @@ import {applyWorkDayCommand} from './workDay';
  * pure, and idempotent because `record` may already include the command.
  */
 export const COMMAND_FUNCTIONS = {
+  client: applyClientCommand,
+  visit: applyVisitCommand,
   workDay: applyWorkDayCommand,
 };
 

@@ -11,11 +11,25 @@ const LIST_PATHS = {
   visit: '/visits',
 };
 
+/**
+ * Call it before a request. The returned function puts the response's records
+ * into the record tables.
+ */
+function createRecordReceiver({dispatch, getState}, entity) {
+  const getReplicaId = () => selectSyncStatus(getState()).replicaId;
+  const replicaIdAtRequest = getReplicaId();
+  return records => {
+    // A response requested before a reset can hold records that are now hidden.
+    if (getReplicaId() === replicaIdAtRequest) {
+      dispatch(pageReceived({entity, records}));
+    }
+  };
+}
+
 /** The records go into the record tables; the cache keeps only the cursor. */
 async function fetchPage({queryArg, pageParam}, api, _options, sendRequest) {
   const {entity, filters} = queryArg;
-  const getReplicaId = () => selectSyncStatus(api.getState()).replicaId;
-  const replicaIdAtRequest = getReplicaId();
+  const receiveRecords = createRecordReceiver(api, entity);
   const {data, error} = await sendRequest({
     url: LIST_PATHS[entity],
     params: {...filters, cursor: pageParam},
@@ -23,11 +37,20 @@ async function fetchPage({queryArg, pageParam}, api, _options, sendRequest) {
   if (error) {
     return {error};
   }
-  // A page requested before a reset can hold records that are now hidden.
-  if (getReplicaId() === replicaIdAtRequest) {
-    api.dispatch(pageReceived({entity, records: data.items}));
-  }
+  receiveRecords(data.items);
   return {data: {nextCursor: data.nextCursor}};
+}
+
+async function fetchRecord({entity, id}, api, _options, sendRequest) {
+  const receiveRecords = createRecordReceiver(api, entity);
+  const {data, error} = await sendRequest({
+    url: `${LIST_PATHS[entity]}/${encodeURIComponent(id)}`,
+  });
+  if (error) {
+    return {error};
+  }
+  receiveRecords([data]);
+  return {data: null};
 }
 
 export const recordsApi = baseApi.injectEndpoints({
@@ -39,5 +62,6 @@ export const recordsApi = baseApi.injectEndpoints({
       },
       queryFn: fetchPage,
     }),
+    getRecord: build.query({queryFn: fetchRecord}),
   }),
 });
