@@ -2,8 +2,8 @@
 CREATE TABLE sync_results (
     user_id uuid NOT NULL REFERENCES users,
     item_id uuid NOT NULL,
-    -- {code, message, field?} of a rejected item; NULL for an applied one.
-    error jsonb,
+    -- The JSON error of a rejected item; NULL for an applied one. jsonb would refuse a quoted NUL.
+    error text,
     processed_at timestamptz NOT NULL,
     PRIMARY KEY (user_id, item_id)
 );

@@ -7,6 +7,8 @@ CREATE TABLE work_days (
     date date NOT NULL,
     work_schedule_id uuid NOT NULL,
     tracking_device_id text NOT NULL,
+    -- Points that other devices recorded after this instant are dropped.
+    tracking_transferred_at timestamptz,
     start_at timestamptz NOT NULL,
     -- NULL after erasure.
     start_lat double precision,
@@ -54,14 +56,6 @@ CREATE TABLE location_points (
 -- does not outrank the points that arrive after it.
 CREATE INDEX location_points_latest
     ON location_points (work_day_id, least(recorded_at, received_at), recorded_at);
-
--- From transferred_at until the day's next transfer, only device_id's points are stored.
-CREATE TABLE tracking_transfers (
-    work_day_id uuid NOT NULL REFERENCES work_days,
-    transferred_at timestamptz NOT NULL,
-    device_id text NOT NULL,
-    PRIMARY KEY (work_day_id, transferred_at)
-);
 
 CREATE TYPE interruption_cause AS ENUM ('locationOff', 'permissionRevoked', 'appStopped', 'noSignal');
 

@@ -1,0 +1,60 @@
+use std::sync::Arc;
+
+use axum::Router;
+use axum::extract::State;
+use axum::http::StatusCode;
+use axum::routing::{get, put};
+use fieldstride_server::error::ApiResult;
+use fieldstride_server::extract::Json;
+use fieldstride_server::jobs::run_due_jobs;
+use fieldstride_server::state::AppState;
+use serde::{Deserialize, Serialize};
+use serde_json::{Value, json};
+
+use crate::clock::OffsetClock;
+use crate::database;
+
+#[derive(Clone)]
+struct DevState {
+    app: AppState,
+    clock: Arc<OffsetClock>,
+}
+
+#[derive(Serialize, Deserialize)]
+#[serde(rename_all = "camelCase")]
+struct ClockOffset {
+    offset_ms: i64,
+}
+
+pub fn create_router(state: &AppState, clock: Arc<OffsetClock>) -> Router {
+    Router::new()
+        .route("/clock", get(get_clock).put(set_clock))
+        .route("/database", get(describe_database))
+        .route("/database/seed-mark", put(mark_as_seeded))
+        .with_state(DevState {
+            app: state.clone(),
+            clock,
+        })
+}
+
+async fn get_clock(State(state): State<DevState>) -> Json<ClockOffset> {
+    Json(ClockOffset {
+        offset_ms: state.clock.get_offset_ms(),
+    })
+}
+
+async fn set_clock(State(state): State<DevState>, Json(body): Json<ClockOffset>) -> StatusCode {
+    state.clock.set_offset_ms(body.offset_ms);
+    run_due_jobs(&state.app).await;
+    StatusCode::NO_CONTENT
+}
+
+async fn describe_database(State(state): State<DevState>) -> ApiResult<Json<Value>> {
+    let has_company = database::has_company(&mut *state.app.pool.acquire().await?).await?;
+    Ok(Json(json!({"hasCompany": has_company})))
+}
+
+async fn mark_as_seeded(State(state): State<DevState>) -> ApiResult<StatusCode> {
+    database::mark_as_seeded(&mut *state.app.pool.acquire().await?).await?;
+    Ok(StatusCode::NO_CONTENT)
+}

@@ -1,0 +1,48 @@
+use std::time::Duration;
+
+use anyhow::Context;
+use sqlx::migrate::Migrator;
+use sqlx::postgres::PgPoolOptions;
+use sqlx::{Connection, PgConnection, PgPool, PgTransaction};
+
+pub const MAX_CONNECTIONS: u32 = 20;
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+const MAX_IDLE_WITHOUT_PING: Duration = Duration::from_secs(1);
+
+pub static MIGRATOR: Migrator = sqlx::migrate!();
+
+pub async fn connect_and_migrate(database_url: &str) -> anyhow::Result<PgPool> {
+    // A pool would hide a refused connection behind its acquire timeout.
+    let mut connection = PgConnection::connect(database_url)
+        .await
+        .context("cannot connect to DATABASE_URL")?;
+    MIGRATOR
+        .run(&mut connection)
+        .await
+        .context("cannot migrate the database")?;
+    connection.close().await?;
+
+    Ok(create_pool_options().connect_lazy(database_url)?)
+}
+
+/// Begins a read-only transaction whose queries all see the same committed state.
+pub async fn begin_snapshot(pool: &PgPool) -> sqlx::Result<PgTransaction<'static>> {
+    pool.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
+        .await
+}
+
+/// A ping costs a round trip, so only a connection that has been idle gets one.
+fn create_pool_options() -> PgPoolOptions {
+    PgPoolOptions::new()
+        .max_connections(MAX_CONNECTIONS)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_IDLE_WITHOUT_PING {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
+}

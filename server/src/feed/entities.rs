@@ -1,0 +1,57 @@
+use serde::Serialize;
+use sqlx::PgConnection;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::FeedQuery;
+
+pub struct VersionedChange {
+    pub version: i64,
+    pub change: Change,
+}
+
+/// Takes one `Record => module::function` per entity. `module::Record` has the fields `id` and
+/// `version`; `function` returns the records that match a [`FeedQuery`].
+macro_rules! define_entities {
+    ($($record:ident => $module:ident::$list_changes:ident,)+) => {
+        $(use crate::$module::$record;)+
+
+        #[derive(Clone, Copy, Debug, sqlx::Type)]
+        #[sqlx(type_name = "text", rename_all = "camelCase")]
+        pub enum Entity {
+            $($record,)+
+        }
+
+        /// The current state of one record; `record` is null after a deletion.
+        #[derive(Serialize, ToSchema)]
+        #[serde(tag = "entity", rename_all = "camelCase")]
+        pub enum Change {
+            $($record { id: Uuid, #[schema(required)] record: Option<Box<$record>> },)+
+        }
+
+        pub fn create_deletion(entity: Entity, id: Uuid) -> Change {
+            match entity {
+                $(Entity::$record => Change::$record { id, record: None },)+
+            }
+        }
+
+        /// Returns up to `query.limit` changes of each entity.
+        pub async fn list_record_changes(
+            connection: &mut PgConnection,
+            query: &FeedQuery,
+        ) -> sqlx::Result<Vec<VersionedChange>> {
+            let mut changes = Vec::new();
+            $(for record in crate::$module::$list_changes(connection, query).await? {
+                changes.push(VersionedChange {
+                    version: record.version,
+                    change: Change::$record { id: record.id, record: Some(Box::new(record)) },
+                });
+            })+
+            Ok(changes)
+        }
+    };
+}
+
+define_entities! {
+    WorkDay => work_days::list_changes,
+}

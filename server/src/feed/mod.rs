@@ -1,0 +1,12 @@
+//! `GET /changes`: the records that a user works with offline, in version order.
+
+mod cursor;
+mod deletions;
+mod entities;
+mod page;
+mod routes;
+
+pub use deletions::record_deletion;
+pub use entities::Entity;
+pub use page::FeedQuery;
+pub use routes::create_router;

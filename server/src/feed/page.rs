@@ -1,0 +1,116 @@
+use chrono::{DateTime, TimeDelta, Utc};
+use serde::Serialize;
+use sqlx::PgConnection;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::cursor::Cursor;
+use super::deletions::list_deletions;
+use super::entities::{Change, VersionedChange, list_record_changes};
+use crate::auth::Actor;
+use crate::visibility::{hash_scope, list_visible_user_ids};
+
+const PAGE_SIZE: usize = 500;
+const OWN_HISTORY: TimeDelta = TimeDelta::days(62);
+const OTHERS_HISTORY: TimeDelta = TimeDelta::days(2);
+
+/// Asks an entity for the first `limit` records above `after_version` that `actor` replicates,
+/// in version order.
+pub struct FeedQuery {
+    pub actor: Actor,
+    pub visible_user_ids: Vec<Uuid>,
+    pub after_version: i64,
+    pub limit: i64,
+    /// The actor's records in a final status are left out if last updated before this. It is the
+    /// epoch except during an initial download.
+    pub own_cutoff: DateTime<Utc>,
+    /// The same for other users' records.
+    pub others_cutoff: DateTime<Utc>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ChangePage {
+    changes: Vec<Change>,
+    /// The `since` of the next request.
+    cursor: String,
+    has_more: bool,
+    /// This page starts an initial download, which replaces the phone's replica.
+    requires_reset: bool,
+}
+
+/// `snapshot` must be a repeatable-read transaction, so that the page and its cursor agree.
+pub async fn read_page(
+    snapshot: &mut PgConnection,
+    actor: &Actor,
+    since: Option<Cursor>,
+    now: DateTime<Utc>,
+) -> sqlx::Result<ChangePage> {
+    let last_version = sqlx::query_scalar!(
+        "SELECT last_version FROM companies WHERE id = $1",
+        actor.company_id
+    )
+    .fetch_one(&mut *snapshot)
+    .await?;
+    let scope_hash = hash_scope(snapshot, actor).await?;
+
+    let since = since.filter(|cursor| {
+        cursor.scope_hash == scope_hash && (0..=last_version).contains(&cursor.version)
+    });
+    let start = since.unwrap_or(Cursor {
+        version: 0,
+        scope_hash,
+        download_started_at: Some(now),
+    });
+
+    let mut changes = if start.version < last_version {
+        list_changes(snapshot, actor, start).await?
+    } else {
+        Vec::new()
+    };
+    let has_more = changes.len() > PAGE_SIZE;
+    changes.truncate(PAGE_SIZE);
+    let end = match changes.last() {
+        Some(last) if has_more => Cursor {
+            version: last.version,
+            ..start
+        },
+        _ => Cursor {
+            version: last_version,
+            scope_hash,
+            download_started_at: None,
+        },
+    };
+
+    Ok(ChangePage {
+        changes: changes.into_iter().map(|entry| entry.change).collect(),
+        cursor: end.to_string(),
+        has_more,
+        requires_reset: since.is_none(),
+    })
+}
+
+async fn list_changes(
+    snapshot: &mut PgConnection,
+    actor: &Actor,
+    start: Cursor,
+) -> sqlx::Result<Vec<VersionedChange>> {
+    let get_cutoff = |history| {
+        start
+            .download_started_at
+            .map_or(DateTime::UNIX_EPOCH, |started_at| started_at - history)
+    };
+    let query = FeedQuery {
+        actor: *actor,
+        visible_user_ids: list_visible_user_ids(snapshot, actor).await?,
+        after_version: start.version,
+        limit: PAGE_SIZE as i64 + 1,
+        own_cutoff: get_cutoff(OWN_HISTORY),
+        others_cutoff: get_cutoff(OTHERS_HISTORY),
+    };
+
+    let mut changes = list_record_changes(snapshot, &query).await?;
+    changes.extend(list_deletions(snapshot, &query).await?);
+    changes.sort_by_key(|entry| entry.version);
+    Ok(changes)
+}

@@ -1,0 +1,29 @@
+use serde::{Deserialize, Serialize};
+use uuid::Uuid;
+
+use crate::location_points::Position;
+
+#[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize)]
+pub enum Audience {
+    Company,
+    /// This user and their supervisors.
+    Owner(Uuid),
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize)]
+pub enum Event {
+    /// A record changed.
+    Changes(Audience),
+    /// A location point was stored.
+    Position(Position),
+    /// A user was added, or a role or manager changed: sockets reload whom they may see.
+    VisibilityChanged,
+    /// This user's sockets check their session again.
+    SessionsRevoked { user_id: Uuid },
+}
+
+#[derive(Serialize, Deserialize)]
+pub struct CompanyEvent {
+    pub company_id: Uuid,
+    pub event: Event,
+}

@@ -1,0 +1,126 @@
+//! Filters and keyset pagination for the record lists, which are ordered by a time and an id,
+//! newest first.
+
+use chrono::{DateTime, NaiveDate, NaiveTime, Utc};
+use serde::{Deserialize, Serialize};
+use sqlx::PgConnection;
+use utoipa::{IntoParams, ToSchema};
+use uuid::Uuid;
+
+use crate::auth::Actor;
+use crate::error::{ApiError, ApiResult};
+use crate::validation::validate_date;
+use crate::visibility::list_visible_user_ids;
+
+const PAGE_SIZE: usize = 50;
+const MIN_DATE: NaiveDate = NaiveDate::from_ymd_opt(1, 1, 1).expect("valid date");
+const MAX_DATE: NaiveDate = NaiveDate::from_ymd_opt(9999, 12, 31).expect("valid date");
+
+type SortKey = (DateTime<Utc>, Uuid);
+
+#[derive(Default, Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct ListFilter {
+    pub user_id: Option<Uuid>,
+    pub client_id: Option<Uuid>,
+    /// The first company date, inclusive.
+    pub from: Option<NaiveDate>,
+    /// The last company date, inclusive.
+    pub to: Option<NaiveDate>,
+    /// The `nextCursor` of the previous page.
+    pub cursor: Option<String>,
+}
+
+/// The parameters of a list's SQL, with visibility applied and absent bounds filled in.
+pub struct ListQuery {
+    pub company_id: Uuid,
+    pub user_ids: Vec<Uuid>,
+    pub client_id: Option<Uuid>,
+    pub from: NaiveDate,
+    pub to: NaiveDate,
+    pub before_time: DateTime<Utc>,
+    pub before_id: Uuid,
+    /// One more than a page: the extra row shows that another page follows.
+    pub limit: i64,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Page<T> {
+    pub items: Vec<T>,
+    /// Null on the last page.
+    #[schema(required)]
+    pub next_cursor: Option<String>,
+}
+
+impl ListFilter {
+    pub async fn resolve(
+        &self,
+        connection: &mut PgConnection,
+        actor: &Actor,
+    ) -> ApiResult<ListQuery> {
+        let from = self
+            .from
+            .map_or(Ok(MIN_DATE), |date| validate_date("from", date))?;
+        let to = self
+            .to
+            .map_or(Ok(MAX_DATE), |date| validate_date("to", date))?;
+        if to < from {
+            return Err(ApiError::invalid(
+                "to",
+                format!("to must be >= {from}, got {to}"),
+            ));
+        }
+        let (before_time, before_id) = match &self.cursor {
+            None => (MAX_DATE.and_time(NaiveTime::MIN).and_utc(), Uuid::max()),
+            Some(cursor) => decode_cursor(cursor)
+                .ok_or_else(|| ApiError::invalid("cursor", "cursor must be a nextCursor value"))?,
+        };
+
+        let mut user_ids = list_visible_user_ids(connection, actor).await?;
+        if let Some(user_id) = self.user_id {
+            user_ids.retain(|visible_id| *visible_id == user_id);
+        }
+
+        Ok(ListQuery {
+            company_id: actor.company_id,
+            user_ids,
+            client_id: self.client_id,
+            from,
+            to,
+            before_time,
+            before_id,
+            limit: PAGE_SIZE as i64 + 1,
+        })
+    }
+}
+
+impl<T> Page<T> {
+    /// `get_sort_key` returns the two columns of the query's `ORDER BY`.
+    pub fn from_rows(mut rows: Vec<T>, get_sort_key: impl Fn(&T) -> SortKey) -> Self {
+        let has_more = rows.len() > PAGE_SIZE;
+        rows.truncate(PAGE_SIZE);
+        let next_cursor = rows
+            .last()
+            .filter(|_| has_more)
+            .map(get_sort_key)
+            .map(encode_cursor);
+        Self {
+            items: rows,
+            next_cursor,
+        }
+    }
+}
+
+fn encode_cursor((time, id): SortKey) -> String {
+    format!("{}.{}", time.timestamp_micros(), id.simple())
+}
+
+fn decode_cursor(cursor: &str) -> Option<SortKey> {
+    let (time_us, id) = cursor.split_once('.')?;
+    Some((
+        DateTime::from_timestamp_micros(time_us.parse().ok()?)?,
+        id.parse().ok()?,
+    ))
+}

@@ -1,0 +1,57 @@
+use std::time::Duration;
+
+use axum::extract::DefaultBodyLimit;
+use axum::http::StatusCode;
+use axum::response::IntoResponse;
+use axum::{Router, middleware};
+use tower_http::catch_panic::CatchPanicLayer;
+use tower_http::compression::predicate::SizeAbove;
+use tower_http::compression::{CompressionLayer, DefaultPredicate, Predicate};
+use tower_http::timeout::{RequestBodyDeadlineLayer, RequestBodyTimeoutLayer};
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::error::ApiError;
+use crate::extract::MAX_JSON_BODY_MB;
+use crate::logging::log_request;
+use crate::state::AppState;
+
+const BODY_IDLE_TIMEOUT: Duration = Duration::from_secs(30);
+const BODY_TOTAL_TIMEOUT: Duration = Duration::from_mins(10);
+/// Below this size, gzip saves less than its framing and headers cost.
+const MIN_COMPRESSED_BYTES: u64 = 512;
+
+pub(crate) fn collect_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .merge(crate::feed::create_router())
+        .merge(crate::health::create_router())
+        .merge(crate::live::create_router())
+        .merge(crate::sync::create_router())
+        .merge(crate::team_positions::create_router())
+}
+
+pub fn create_router(state: &AppState) -> Router {
+    let should_compress = DefaultPredicate::new().and(SizeAbove::new(MIN_COMPRESSED_BYTES));
+    let handle_panic = |_| ApiError::Internal(anyhow::anyhow!("handler panicked")).into_response();
+
+    Router::from(collect_routes())
+        .fallback(reject_path)
+        .method_not_allowed_fallback(reject_method)
+        .layer((
+            middleware::from_fn(log_request),
+            CompressionLayer::new().compress_when(should_compress),
+            CatchPanicLayer::custom(handle_panic),
+            RequestBodyDeadlineLayer::new(BODY_TOTAL_TIMEOUT),
+            RequestBodyTimeoutLayer::new(BODY_IDLE_TIMEOUT),
+            DefaultBodyLimit::max(MAX_JSON_BODY_MB * 1024 * 1024),
+        ))
+        .with_state(state.clone())
+}
+
+async fn reject_path() -> ApiError {
+    ApiError::rejected("notFound", "no route matches the path").with_status(StatusCode::NOT_FOUND)
+}
+
+async fn reject_method() -> ApiError {
+    ApiError::rejected("malformed", "the route does not accept this method")
+        .with_status(StatusCode::METHOD_NOT_ALLOWED)
+}

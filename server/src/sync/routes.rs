@@ -1,0 +1,75 @@
+use std::iter::zip;
+
+use axum::extract::State;
+use chrono::{DateTime, Utc};
+use serde::{Deserialize, Serialize};
+use serde_json::value::RawValue;
+use utoipa::ToSchema;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+use super::batch::Batch;
+use super::item::{ItemHeader, SyncItem, SyncResult};
+use crate::auth::Actor;
+use crate::error::ApiResult;
+use crate::extract::Json;
+use crate::state::AppState;
+use crate::validation::validate_count;
+use crate::work_days;
+
+const MAX_ITEM_COUNT: usize = 500;
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct SyncRequest {
+    /// The phone's clock at the time of sending.
+    sent_at: DateTime<Utc>,
+    // Left undecoded, so that a malformed item is rejected alone.
+    #[schema(value_type = Vec<SyncItem>)]
+    items: Vec<Box<RawValue>>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct SyncResponse {
+    /// One per item, in the request's order.
+    results: Vec<SyncResult>,
+    server_time: DateTime<Utc>,
+}
+
+pub fn create_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new().routes(routes!(sync_items))
+}
+
+/// Applies queued items in order. A rejected item does not affect the others.
+#[utoipa::path(post, path = "/sync", tag = "sync", responses((status = OK, body = SyncResponse)))]
+async fn sync_items(
+    State(state): State<AppState>,
+    actor: Actor,
+    Json(request): Json<SyncRequest>,
+) -> ApiResult<Json<SyncResponse>> {
+    validate_count("items", request.items.len(), MAX_ITEM_COUNT)?;
+    let server_time = state.clock.now();
+
+    let headers: Vec<_> = request
+        .items
+        .iter()
+        .map(|json| ItemHeader::decode(json))
+        .collect();
+    let items = zip(&headers, &request.items).map(|(header, json)| SyncItem::decode(header, json));
+    let batch = Batch::new(items, server_time);
+
+    let work_day_ids = batch.list_work_day_ids();
+    let outcomes = batch.apply(&state, &actor).await?;
+    if work_days::is_clock_skewed(request.sent_at, server_time) {
+        work_days::flag_clock_skew(&state, &actor, &work_day_ids).await?;
+    }
+
+    let results = zip(headers, outcomes)
+        .map(|(header, outcome)| SyncResult::new(header, outcome))
+        .collect();
+    Ok(Json(SyncResponse {
+        results,
+        server_time,
+    }))
+}

@@ -1,0 +1,99 @@
+//! Who sees whose records: an employee their own, a manager also those of their direct and
+//! indirect reports, an admin the whole company's. History follows the current manager.
+
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use crate::auth::Actor;
+use crate::error::{ApiError, ApiResult};
+use crate::users::Role;
+
+/// The actor's relation to the owner of a visible record.
+#[derive(Clone, Copy, Debug)]
+pub struct Access {
+    pub is_owner: bool,
+    /// An admin, or a manager above the owner.
+    pub is_supervisor: bool,
+}
+
+impl Access {
+    pub fn require_owner(self) -> ApiResult<()> {
+        require_permission(self.is_owner)
+    }
+
+    pub fn require_supervisor(self) -> ApiResult<()> {
+        require_permission(self.is_supervisor)
+    }
+}
+
+pub fn require_permission(is_permitted: bool) -> ApiResult<()> {
+    if is_permitted {
+        Ok(())
+    } else {
+        Err(ApiError::Forbidden)
+    }
+}
+
+/// Returns the sorted ids of the users whose records `actor` sees, their own included.
+pub async fn list_visible_user_ids(
+    connection: &mut PgConnection,
+    actor: &Actor,
+) -> sqlx::Result<Vec<Uuid>> {
+    match actor.role {
+        Role::Employee => Ok(vec![actor.user_id]),
+        Role::Manager => {
+            sqlx::query_scalar!(
+                r#"WITH RECURSIVE team (id) AS (
+                       SELECT $1::uuid
+                       UNION
+                       SELECT users.id FROM users JOIN team ON users.manager_id = team.id
+                   )
+                   SELECT id AS "id!" FROM team ORDER BY id"#,
+                actor.user_id,
+            )
+            .fetch_all(connection)
+            .await
+        }
+        Role::Admin => {
+            sqlx::query_scalar!(
+                "SELECT id FROM users WHERE company_id = $1 ORDER BY id",
+                actor.company_id
+            )
+            .fetch_all(connection)
+            .await
+        }
+    }
+}
+
+/// Answers `NotFound(field)` unless `actor` sees the records of `owner_id`, so that a hidden
+/// record cannot be told from a missing one.
+pub async fn require_visible(
+    connection: &mut PgConnection,
+    actor: &Actor,
+    owner_id: Uuid,
+    field: &'static str,
+) -> ApiResult<Access> {
+    let is_owner = owner_id == actor.user_id;
+    if !is_owner
+        && !list_visible_user_ids(connection, actor)
+            .await?
+            .contains(&owner_id)
+    {
+        return Err(ApiError::NotFound(field));
+    }
+    Ok(Access {
+        is_owner,
+        is_supervisor: !is_owner || actor.role == Role::Admin,
+    })
+}
+
+/// Returns a hash that changes whenever existing records enter or leave the actor's view: with
+/// their role, their manager or, for a manager, their reports.
+pub async fn hash_scope(connection: &mut PgConnection, actor: &Actor) -> sqlx::Result<Uuid> {
+    let team_ids = match actor.role {
+        Role::Manager => list_visible_user_ids(connection, actor).await?,
+        Role::Employee | Role::Admin => Vec::new(),
+    };
+    let scope = serde_json::json!([actor.role, actor.manager_id, team_ids]).to_string();
+    Ok(Uuid::new_v5(&actor.user_id, scope.as_bytes()))
+}
