@@ -96,6 +96,7 @@ module.exports = [
     ignores: ['src/native/**'],
     rules: {'no-restricted-imports': ['error', ...DEVICE_LIBRARIES]},
   },
+  {files: ['**/*.test.jsx'], languageOptions: {globals: globals.jest}},
   {
     files: ['*.config.*', '{dev,e2e,scripts}/**/*.{js,jsx,mjs}'],
     languageOptions: {globals: {...globals.browser, ...globals.node}},

@@ -1,7 +1,29 @@
-module.exports = {
+// These packages ship ES modules or Flow syntax only.
+const TRANSFORMED_PACKAGES = [
+  '@react-native',
+  'kdbush',
+  'react-native',
+  'supercluster',
+  'uuid',
+];
+
+const sharedConfig = {
   restoreMocks: true,
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   transform: {'\\.(js|jsx|mjs)$': 'babel-jest'},
-  // uuid ships ES modules only.
-  transformIgnorePatterns: ['node_modules/(?!uuid/)'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  ],
+};
+
+module.exports = {
+  projects: [
+    {...sharedConfig, displayName: 'logic', testMatch: ['**/*.test.js']},
+    {
+      ...sharedConfig,
+      displayName: 'components',
+      preset: '@react-native/jest-preset',
+      testMatch: ['**/*.test.jsx'],
+    },
+  ],
 };

@@ -93,6 +93,8 @@
  *   Idempotent. Needs the location permission; Android can reject it while the
  *   app is in the background.
  * @property {() => Promise<void>} stop Idempotent.
+ * @property {(waitUntilTrackingStops: () => Promise<void>) => void} [registerResumeTask]
+ *   Only `index.js` calls it.
  */
 
 /**
@@ -136,7 +138,8 @@
  * @property {(request: DownloadRequest) => Promise<string>} downloadFile Sends
  *   a GET with the bearer token and resolves to the cached file's URI. As in
  *   axios, an error status rejects with `error.response = {status, data}`, and
- *   a network error has no `response`. A failure caches nothing.
+ *   a network error has no `response`. A failure caches nothing. Concurrent
+ *   calls for one file share the first call's request and `signal`.
  * @property {(userId: string, fileName: string) => Promise<string | null>} getDownloadUri
  *   `null` when the file is not cached.
  * @property {(userId: string) => Promise<void>} clearDownloads

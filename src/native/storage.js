@@ -1,0 +1,36 @@
+// Android binds each key as an SQLite parameter; older versions allow 999.
+const MAX_KEYS_PER_CALL = 500;
+
+function splitIntoBatches(keys) {
+  const batches = [];
+  for (let index = 0; index < keys.length; index += MAX_KEYS_PER_CALL) {
+    batches.push(keys.slice(index, index + MAX_KEYS_PER_CALL));
+  }
+  return batches;
+}
+
+/** @returns {import('./adapterTypes').Storage} */
+export function createStorage(createAsyncStorage) {
+  // Unlike the library's default export, a named database has an atomic setMany.
+  const database = createAsyncStorage('fieldstride');
+
+  return {
+    getAllKeys: () => database.getAllKeys(),
+
+    async getMany(keys) {
+      const valuesByKey = Object.fromEntries(keys.map(key => [key, null]));
+      for (const batch of splitIntoBatches(keys)) {
+        Object.assign(valuesByKey, await database.getMany(batch));
+      }
+      return valuesByKey;
+    },
+
+    setMany: valuesByKey => database.setMany(valuesByKey),
+
+    async removeMany(keys) {
+      for (const batch of splitIntoBatches(keys)) {
+        await database.removeMany(batch);
+      }
+    },
+  };
+}
