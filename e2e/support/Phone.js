@@ -74,6 +74,14 @@ export class Phone {
     );
   }
 
+  /** Sets the status with which the user answers the system's prompt. */
+  setPermissionAnswer(name, status) {
+    return this.evaluate(
+      ({adapters}, args) => adapters.permissions.setAnswer(...args),
+      [name, status],
+    );
+  }
+
   getNotification() {
     return this.evaluate(({adapters}) =>
       adapters.backgroundService.getNotification(),
