@@ -23,6 +23,7 @@ pub mod server;
 pub mod state;
 pub mod sync;
 pub mod team_positions;
+pub mod track_analysis;
 pub mod transaction;
 pub mod users;
 pub mod validation;
