@@ -37,7 +37,9 @@ function TabButton({
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.label}>
         {t(labelKey)}
       </AppText>
     </Touchable>
@@ -74,8 +76,9 @@ const createStyles = ({colors, spacing}) =>
       flexShrink: 1,
       alignItems: 'center',
       gap: 2,
-      minWidth: '17%',
       paddingVertical: spacing.sm,
     },
+    // Tabs are equally wide, unless a label is longer than this.
+    label: {minWidth: 58},
     badge: {position: 'absolute', top: -spacing.xs, right: -spacing.md},
   });

@@ -1,4 +1,4 @@
-export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
+export const spacing = {none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 
 export const radii = {sheet: 24, card: 16, control: 12, chip: 8};
 

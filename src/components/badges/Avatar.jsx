@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {getInitials} from '../../domain/initials';
 import {IconDisc} from './IconDisc';
 
-const AVATAR_TONES = ['accent', 'info', 'success', 'warning'];
+const AVATAR_TONES = ['info', 'success', 'accent', 'warning'];
 
 /** Gives a name the same tone on every screen and phone. */
 function getNameTone(name) {

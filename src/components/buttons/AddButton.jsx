@@ -20,5 +20,5 @@ export function AddButton({label, onPress, icon = 'plus'}) {
 const createStyles = ({radii, shadows, spacing}) =>
   StyleSheet.create({
     shadow: {borderRadius: radii.card, boxShadow: shadows.floating},
-    button: {paddingLeft: spacing.lg, borderRadius: radii.card},
+    button: {paddingRight: spacing.xl, borderRadius: radii.card},
   });

@@ -37,7 +37,7 @@ export function EmptyState({
           </AppText>
         )}
       </Column>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
       {secondaryAction && (
         <Button variant="text" isCompact {...secondaryAction} />
       )}
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
+  action: {paddingHorizontal: spacing.xl},
   text: {maxWidth: 288, marginBottom: spacing.sm},
 });

@@ -2,6 +2,7 @@ import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {useStyles} from '../../hooks/useStyles';
 import {CountBadge} from '../badges/CountBadge';
 import {Touchable} from '../buttons/Touchable';
+import {Row} from '../layout/Row';
 import {AppText} from '../text/AppText';
 
 /** @param {{options: Array<{value: string, label: string, count?: number}>, value: string, onChange: (value: string) => void}} props */
@@ -27,16 +28,18 @@ export function UnderlineTabs({options, value, onChange}) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, {minWidth}, isSelected && styles.selectedTab]}>
-            <AppText
-              variant={isSelected ? 'labelStrong' : 'labelLight'}
-              color={isSelected ? 'link' : 'textSecondary'}>
-              {option.label}
-            </AppText>
-            <CountBadge
-              count={option.count}
-              tone={isSelected ? 'info' : 'neutral'}
-            />
+            style={[styles.tab, isSelected && styles.selectedTab]}>
+            <Row justify="center" style={{minWidth}}>
+              <AppText
+                variant={isSelected ? 'labelStrong' : 'labelLight'}
+                color={isSelected ? 'link' : 'textSecondary'}>
+                {option.label}
+              </AppText>
+              <CountBadge
+                count={option.count}
+                tone={isSelected ? 'info' : 'neutral'}
+              />
+            </Row>
           </Touchable>
         );
       })}
@@ -50,12 +53,9 @@ const createStyles = ({colors, sizes, spacing}) =>
     tabs: {minWidth: '100%'},
     tab: {
       flexGrow: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
       justifyContent: 'center',
-      gap: spacing.sm,
       minHeight: sizes.touchTarget,
-      paddingHorizontal: spacing.sm,
+      paddingHorizontal: spacing.xs,
       paddingBottom: 1,
       borderBottomWidth: 1,
       borderBottomColor: colors.divider,

@@ -1,4 +1,3 @@
-import {StyleSheet} from 'react-native';
 import {useFormField} from '../../hooks/useFormField';
 import {ChoiceChip} from '../filters/ChoiceChip';
 import {FieldFrame} from '../inputs/FieldFrame';
@@ -19,7 +18,7 @@ export function ChipsField({name, options, isMultiple = false, ...frameProps}) {
 
   return (
     <FieldFrame error={error} {...frameProps}>
-      <Row isWrapping style={styles.chips}>
+      <Row rowGap="none" isWrapping>
         {options.map(option => (
           <ChoiceChip
             key={option.value}
@@ -35,7 +34,3 @@ export function ChipsField({name, options, isMultiple = false, ...frameProps}) {
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {rowGap: 0},
-});

@@ -7,7 +7,7 @@ import {FieldFrame} from '../inputs/FieldFrame';
 import {Row} from '../layout/Row';
 
 export function SwitchField({name, label, hint}) {
-  const {colors} = useAppTheme();
+  const {colors, tones} = useAppTheme();
   const {value, error, setValue} = useFormField(name);
   return (
     <Row gap="lg" style={styles.row}>
@@ -15,6 +15,7 @@ export function SwitchField({name, label, hint}) {
       <Switch
         aria-label={label}
         color={colors.link}
+        trackColor={{false: colors.outline, true: tones.info.chart}}
         value={value}
         onValueChange={setValue}
       />
@@ -24,5 +25,5 @@ export function SwitchField({name, label, hint}) {
 
 const styles = StyleSheet.create({
   row: {minHeight: sizes.touchTarget},
-  text: {flex: 1, gap: 0},
+  text: {flex: 1},
 });

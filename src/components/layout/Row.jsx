@@ -3,6 +3,7 @@ import {spacing} from '../../theme/metrics';
 
 export function Row({
   gap = 'sm',
+  rowGap = gap,
   justify,
   align = 'center',
   isWrapping = false,
@@ -14,7 +15,12 @@ export function Row({
       style={[
         styles.row,
         isWrapping && styles.wrapping,
-        {gap: spacing[gap], justifyContent: justify, alignItems: align},
+        {
+          columnGap: spacing[gap],
+          rowGap: spacing[rowGap],
+          justifyContent: justify,
+          alignItems: align,
+        },
         style,
       ]}
       {...viewProps}

@@ -37,7 +37,7 @@ export function ListRow({
         style={[styles.row, control && styles.rowBeforeControl]}
         {...touchableProps}>
         {leading}
-        <Row isWrapping style={styles.body}>
+        <Row rowGap="xs" isWrapping style={styles.body}>
           <View style={styles.text}>
             <AppText variant="label">{title}</AppText>
             {Boolean(subtitle) && (
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   rowBeforeControl: {paddingRight: 0},
-  body: {flex: 1, rowGap: spacing.xs},
+  body: {flex: 1},
   // A wider trailing element wraps under the text instead of squeezing it.
   text: {flexGrow: 1, flexBasis: '48%'},
   trailing: {maxWidth: '100%'},

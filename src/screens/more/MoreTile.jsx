@@ -1,10 +1,19 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AppText, Card, IconDisc} from '../../components';
+import {spacing} from '../../theme/metrics';
 
 const SINGLE_COLUMN_FONT_SCALE = 1.5;
 
 const useNoCaption = () => null;
+
+function useTileWidth() {
+  const {width, fontScale} = useWindowDimensions();
+  const gridWidth = width - 2 * spacing.lg;
+  return fontScale < SINGLE_COLUMN_FONT_SCALE
+    ? Math.floor((gridWidth - spacing.md) / 2)
+    : gridWidth;
+}
 
 /** Its caption is live, from the `useCaption` hook, or fixed, from `captionKey`. */
 export function MoreTile({
@@ -16,7 +25,7 @@ export function MoreTile({
   onPress,
 }) {
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
+  const tileWidth = useTileWidth();
   const caption = useCaption() ?? t(captionKey);
 
   return (
@@ -24,11 +33,7 @@ export function MoreTile({
       accessibilityLabel={t(labelKey)}
       accessibilityHint={caption}
       onPress={onPress}
-      style={
-        fontScale < SINGLE_COLUMN_FONT_SCALE
-          ? styles.halfWidth
-          : styles.fullWidth
-      }>
+      style={{width: tileWidth}}>
       <IconDisc icon={icon} tone={tone} />
       <View>
         <AppText variant="button">{t(labelKey)}</AppText>
@@ -39,8 +44,3 @@ export function MoreTile({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  halfWidth: {flexGrow: 1, flexBasis: '40%'},
-  fullWidth: {width: '100%'},
-});
