@@ -1,8 +1,12 @@
 // These packages ship ES modules or Flow syntax only.
 const TRANSFORMED_PACKAGES = [
   '@react-native',
+  '@react-navigation',
+  'immer',
   'kdbush',
   'react-native',
+  'react-redux',
+  'standard-navigation',
   'supercluster',
   'uuid',
 ];

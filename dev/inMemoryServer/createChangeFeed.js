@@ -46,6 +46,12 @@ export function createChangeFeed({clock, pageSize}) {
 
   function invalidateCursors() {
     generation += 1;
+    // Only a phone with an older cursor could need a deletion.
+    for (const [key, {record}] of changesByKey) {
+      if (!record) {
+        changesByKey.delete(key);
+      }
+    }
   }
 
   return {saveChange, getRecord, getRecords, getPage, invalidateCursors};

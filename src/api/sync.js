@@ -17,7 +17,7 @@ export async function postSyncBatch(apiClient, {sentAt, items}) {
 
 /**
  * @param {string} [cursor] Omitted to start an initial download.
- * @returns {Promise<Schemas['ChangesPage']>}
+ * @returns {Promise<Schemas['ChangePage']>}
  */
 export async function fetchChanges(apiClient, cursor) {
   const response = await apiClient.get('/changes', {

@@ -96,10 +96,20 @@ export function createAccountManager({
     return createAuthApi(createApiClient({adapters, token, onUnauthorized}));
   }
 
+  /** @param {(authApi: object) => Promise<object>} sendRequest Resolves to `{user, invitations?}`. */
+  async function updateMembership(sendRequest) {
+    const {token} = account;
+    const {user, invitations = []} = await sendRequest(getAuthApi());
+    // The user can sign out, or another request can sign in, in the meantime.
+    if (token === account?.token && !account.userId) {
+      await replaceAccount({...account, userId: user?.id ?? null, invitations});
+    }
+  }
+
   return {
     restoreAccount,
     replaceAccount,
-    updateAccount: changes => replaceAccount({...account, ...changes}),
+    updateMembership,
     closeAccount,
     getAuthApi,
   };

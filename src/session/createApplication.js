@@ -18,7 +18,7 @@ export function createApplication(adapters) {
   const {
     restoreAccount,
     replaceAccount,
-    updateAccount,
+    updateMembership,
     closeAccount,
     getAuthApi,
   } = createAccountManager({adapters, jsonStorage, deviceStorage, setState});
@@ -59,9 +59,6 @@ export function createApplication(adapters) {
     });
   }
 
-  const saveMembership = ({user, invitations = []}) =>
-    updateAccount({userId: user?.id ?? null, invitations});
-
   async function signOut() {
     // Signing out works offline; the server's session then expires when idle.
     getAuthApi()
@@ -84,12 +81,12 @@ export function createApplication(adapters) {
     requestCode: (email, language) => getAuthApi().requestCode(email, language),
     verifyCode: async (email, code) =>
       startSession(await getAuthApi().verifyCode(email, code), email),
-    createCompany: async fields =>
-      saveMembership(await getAuthApi().createCompany(fields)),
-    acceptInvitation: async id =>
-      saveMembership(await getAuthApi().acceptInvitation(id)),
-    refreshInvitations: async () =>
-      saveMembership(await getAuthApi().fetchMembership()),
+    createCompany: fields =>
+      updateMembership(authApi => authApi.createCompany(fields)),
+    acceptInvitation: id =>
+      updateMembership(authApi => authApi.acceptInvitation(id)),
+    refreshInvitations: () =>
+      updateMembership(authApi => authApi.fetchMembership()),
     signOut,
     setPreferences,
   };

@@ -39,6 +39,6 @@ export function createStore({userId, deviceId, userData, services}) {
         // Both checks traverse the whole replica on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(baseApi.middleware),
   });
 }

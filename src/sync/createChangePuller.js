@@ -14,7 +14,7 @@ import {pullCompleted, syncStatusChanged} from '../store/slices/syncStatus';
  * @param {import('../storage/createUserStorage').ReplicaPointer | null} storedPointer
  */
 export function createChangePuller(context, storedPointer) {
-  const {adapters, apiClient, store, userStorage} = context;
+  const {adapters, apiClient, store, userId, userStorage} = context;
   let replicaId = storedPointer?.replicaId;
   let cursor = storedPointer?.cursor;
   // Not null during an initial download, which a later pull resumes.
@@ -31,6 +31,16 @@ export function createChangePuller(context, storedPointer) {
     await userStorage.saveReplicaChanges(replicaId, page.changes, pointer);
     cursor = page.cursor;
     store.dispatch(recordsChanged(page.changes));
+  }
+
+  async function startDownload() {
+    replicaId = nanoid();
+    cursor = undefined;
+    downloadedChanges = [];
+    // Cached photos can belong to users who are no longer visible.
+    await adapters.files
+      .clearDownloads(userId)
+      .catch(adapters.crashReporter.reportError);
   }
 
   // The previous replica stays in use until the last page moves the pointer.
@@ -68,9 +78,7 @@ export function createChangePuller(context, storedPointer) {
     do {
       page = await fetchChanges(apiClient, cursor);
       if (page.requiresReset) {
-        replicaId = nanoid();
-        cursor = undefined;
-        downloadedChanges = [];
+        await startDownload();
       }
       const savePage = downloadedChanges
         ? saveDownloadPage

@@ -9,15 +9,18 @@ import {getRetryDelayMs} from '../domain/retryDelay';
  * @param {(retryAtMs: number) => void} [options.onRetryScheduled]
  */
 export function createRetryLoop({clock, runAttempt, onRetryScheduled}) {
-  let activeRun = null;
+  // The resolvers of the requests that the next attempt serves.
+  const waitingRequests = [];
   let retryTimeoutId = null;
   let failureCount = 0;
-  let isRequested = false;
   let skipsBackoff = false;
+  let isRunning = false;
   let isDisposed = false;
 
   const isAttemptDue = () =>
-    isRequested && !isDisposed && (failureCount === 0 || skipsBackoff);
+    waitingRequests.length > 0 &&
+    !isDisposed &&
+    (failureCount === 0 || skipsBackoff);
 
   function scheduleRetry() {
     const retryDelayMs = getRetryDelayMs(failureCount);
@@ -27,7 +30,7 @@ export function createRetryLoop({clock, runAttempt, onRetryScheduled}) {
 
   async function runDueAttempts() {
     while (isAttemptDue()) {
-      isRequested = false;
+      const servedRequests = waitingRequests.splice(0);
       skipsBackoff = false;
       clock.clearTimeout(retryTimeoutId);
       try {
@@ -39,16 +42,19 @@ export function createRetryLoop({clock, runAttempt, onRetryScheduled}) {
           scheduleRetry();
         }
       }
+      servedRequests.forEach(resolve => resolve());
     }
-    activeRun = null;
+    isRunning = false;
   }
 
-  /** Waits for a pending backoff. Resolves when no attempt is running. */
+  /** Waits for a pending backoff. Resolves when the requested attempt ends. */
   function requestRun() {
-    isRequested = true;
-    // Deferred, so that requests made in the same tick share one attempt.
-    activeRun ??= Promise.resolve().then(runDueAttempts);
-    return activeRun;
+    if (!isRunning) {
+      isRunning = true;
+      // Deferred, so that requests made in the same tick share one attempt.
+      Promise.resolve().then(runDueAttempts);
+    }
+    return new Promise(resolve => waitingRequests.push(resolve));
   }
 
   /** Like `requestRun`, but skips a pending backoff. */

@@ -83,5 +83,5 @@ export function createSocketClient({
     }
   }
 
-  return {connect, disconnect};
+  return {connect, disconnect, reconnect};
 }

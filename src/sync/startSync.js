@@ -42,9 +42,10 @@ export function startSync(context, {token, storedPointer}) {
     store.dispatch(syncStatusChanged({isConnected}));
     if (isConnected && !wasConnected) {
       syncNow();
-      if (isAppActive) {
-        socketClient.connect();
-      }
+    }
+    // A socket that outlived the outage is bound to the previous network.
+    if (isConnected && wasConnected === false && isAppActive) {
+      socketClient.reconnect();
     }
   }
 

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {
   AppText,
@@ -12,7 +11,6 @@ import {
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useSheet} from '../../hooks/useSheet';
 import {useSnackbar} from '../../hooks/useSnackbar';
-import {useStyles} from '../../hooks/useStyles';
 import {translateError} from '../../i18n/translateError';
 import {removeLocalRecords} from '../../store/commands/localRecords';
 import {discardItems, retryItems, retryPhoto} from '../../store/commands/queue';
@@ -22,7 +20,6 @@ import {SyncEntryRow} from './SyncEntryRow';
 /** A rejected entry with its content, the reason, and Discard and Try again. */
 export function FailedEntry({entry}) {
   const {t} = useTranslation('sync');
-  const styles = useStyles(createStyles);
   const dispatch = useDispatch();
   const showSnackbar = useSnackbar();
   const discardSheet = useSheet();
@@ -45,8 +42,8 @@ export function FailedEntry({entry}) {
 
   return (
     <>
-      <SyncEntryRow entry={entry} />
-      <Column style={styles.details}>
+      <Column>
+        <SyncEntryRow entry={entry} />
         {content.length > 0 && (
           <AppText color="textSecondary" selectable>
             {content.join('\n')}
@@ -82,8 +79,3 @@ export function FailedEntry({entry}) {
     </>
   );
 }
-
-const createStyles = ({spacing}) =>
-  StyleSheet.create({
-    details: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
-  });

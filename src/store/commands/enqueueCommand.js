@@ -22,7 +22,8 @@ export const enqueueCommand =
       id: uuidv7(),
       sequence: userStorage.allocateSequence(),
       entity,
-      payload,
+      // As a restart reads it: without undefined fields or shared references.
+      payload: JSON.parse(JSON.stringify(payload)),
       context: {
         userId: selectUserId(getState()),
         savedAt: getCurrentInstant(),

@@ -68,6 +68,7 @@ export const discardItems = itemIds => async (dispatch, getState) => {
   const photoIds = [...getReferencedIds(items)].filter(id =>
     selectRecord(getState(), 'localPhoto', id),
   );
-  await dispatch(removeItems(items));
+  // The photos go first: without their command they would upload at once.
   await dispatch(removeLocalRecords('localPhoto', photoIds));
+  await dispatch(removeItems(items));
 };

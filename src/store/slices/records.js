@@ -36,21 +36,26 @@ export const recordsSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    // No pull delivers the result of a command on a paged record.
     builder.addCase(itemsConfirmed, (tables, {payload: items}) => {
-      const pagedItems = items.filter(
-        ({entity, payload}) => original(tables)[entity]?.[payload.id]?.isPaged,
-      );
-      for (const entity of new Set(pagedItems.map(item => item.entity))) {
-        tables[entity] = applyItems(
-          entity,
-          original(tables)[entity],
-          pagedItems,
-        );
-      }
+      applyItemsToPagedRecords(tables, items);
     });
   },
 });
+
+// No pull delivers the result of a command on a record outside the feed.
+function applyItemsToPagedRecords(tables, items) {
+  const pagedItems = items.filter(
+    ({entity, payload}) => original(tables)[entity]?.[payload.id]?.isPaged,
+  );
+  for (const entity of new Set(pagedItems.map(item => item.entity))) {
+    const table = original(tables)[entity];
+    for (const record of Object.values(applyItems(entity, table, pagedItems))) {
+      if (record !== table[record.id]) {
+        tables[entity][record.id] = {...record, isPaged: true};
+      }
+    }
+  }
+}
 
 function applyChanges(tables, changes) {
   for (const {entity, id, record} of changes) {

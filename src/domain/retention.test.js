@@ -1,0 +1,21 @@
+import {isRecordExpired} from './retention';
+import {DAY_MS} from './time';
+
+const TIME_MS = Date.parse('2027-03-10T10:00:00Z');
+
+it.each([
+  ['visit', {userId: 'self', status: 'closed'}, 62, false],
+  ['visit', {userId: 'self', status: 'closed'}, 63, true],
+  ['order', {userId: 'self', status: 'submitted'}, 400, false],
+  ['payment', {userId: 'self'}, 63, true],
+  ['task', {assigneeId: 'self', status: 'done'}, 3, false],
+  ['task', {assigneeId: 'other', status: 'done'}, 3, true],
+  ['leaveRequest', {userId: 'self', status: 'approved'}, 400, false],
+  ['leaveRequest', {userId: 'other', status: 'approved'}, 3, true],
+])('%s %j at %i days has expired: %s', (entity, fields, ageDays, expected) => {
+  const record = {...fields, updatedAt: TIME_MS - ageDays * DAY_MS};
+
+  expect(
+    isRecordExpired(entity, record, {userId: 'self', timeMs: TIME_MS}),
+  ).toBe(expected);
+});
