@@ -3,7 +3,7 @@ export const ROUTES = {
   signIn: 'SignIn',
   verifyCode: 'VerifyCode',
   createCompany: 'CreateCompany',
-  invitations: 'Invitations',
+  companySetup: 'CompanySetup',
 
   tabs: 'Tabs',
   home: 'Home',

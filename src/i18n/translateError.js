@@ -7,8 +7,11 @@ import {i18n, NAMESPACES} from '.';
  * @param {{code?: string}} [error]
  */
 export function translateError(error) {
+  const retryAfterMinutes =
+    error?.retryAfterS && Math.ceil(error.retryAfterS / 60);
   return i18n.t([`errors.${error?.code}`, 'errors.unknown'], {
     ns: NAMESPACES,
-    replace: {...error},
+    context: retryAfterMinutes ? 'timed' : undefined,
+    replace: {...error, retryAfterMinutes},
   });
 }

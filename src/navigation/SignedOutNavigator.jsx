@@ -1,20 +1,14 @@
+import {useMemo} from 'react';
 import {createSignedOutLinking} from './linking';
-import {authRoutes} from './routes/auth';
 import {Stack, StackContainer} from './StackContainer';
 
-const linking = createSignedOutLinking(authRoutes);
-
-/** The screens before a session starts. The first of `authRoutes` opens first. */
-export function SignedOutNavigator() {
+/** The screens before a session starts. Without `initialState`, the first of `routes` opens. */
+export function SignedOutNavigator({routes, initialState}) {
+  const linking = useMemo(() => createSignedOutLinking(routes), [routes]);
   return (
-    <StackContainer linking={linking}>
-      {authRoutes.map(({name, component, options}) => (
-        <Stack.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={options}
-        />
+    <StackContainer linking={linking} initialState={initialState}>
+      {routes.map(({name, component}) => (
+        <Stack.Screen key={name} name={name} component={component} />
       ))}
     </StackContainer>
   );

@@ -1,6 +1,9 @@
 import {applyClientCommand} from './client';
+import {applyCompanyCommand} from './company';
+import {applyUserCommand, reassignReports} from './user';
 import {applyVisitCommand} from './visit';
 import {applyWorkDayCommand} from './workDay';
+import {applyWorkScheduleCommand} from './workSchedule';
 
 /**
  * The command function of each entity: `(record, payload, context) => record`.
@@ -10,7 +13,10 @@ import {applyWorkDayCommand} from './workDay';
 export const COMMAND_FUNCTIONS = {
   client: applyClientCommand,
   visit: applyVisitCommand,
+  company: applyCompanyCommand,
+  user: applyUserCommand,
   workDay: applyWorkDayCommand,
+  workSchedule: applyWorkScheduleCommand,
 };
 
 /**
@@ -25,4 +31,11 @@ export const COMMAND_FUNCTIONS = {
  *   getChangedRecords: (recordsById: object, payload: object, context: object) => object[],
  * }>}
  */
-export const COMMAND_EFFECTS = [];
+export const COMMAND_EFFECTS = [
+  {
+    entity: 'user',
+    action: 'update',
+    targetEntity: 'user',
+    getChangedRecords: reassignReports,
+  },
+];

@@ -1,1 +1,32 @@
-export const userRoutes = [];
+import {ADMIN_ROLES} from '../../constants/roles';
+import {ROUTES} from '../../constants/routes';
+import {UserDetailScreen} from '../../screens/users/UserDetailScreen';
+import {UserFormScreen} from '../../screens/users/UserFormScreen';
+import {UsersScreen, useUsersCaption} from '../../screens/users/UsersScreen';
+
+export const userRoutes = [
+  {
+    name: ROUTES.users,
+    component: UsersScreen,
+    path: 'users',
+    roles: ADMIN_ROLES,
+    tile: {
+      labelKey: 'users:title',
+      icon: 'account-group-outline',
+      tone: 'success',
+      useCaption: useUsersCaption,
+    },
+  },
+  {
+    name: ROUTES.userForm,
+    component: UserFormScreen,
+    path: 'users/edit/:userId?',
+    roles: ADMIN_ROLES,
+  },
+  {
+    name: ROUTES.userDetail,
+    component: UserDetailScreen,
+    path: 'users/:userId',
+    roles: ADMIN_ROLES,
+  },
+];

@@ -1,0 +1,44 @@
+import {ROLES} from '../../constants/roles';
+import {getLocalDate} from '../time';
+
+function createInvitedUser(fields) {
+  return {
+    managerId: null,
+    active: true,
+    joinedOn: null,
+    leftOn: null,
+    attendanceRequired: fields.role !== ROLES.admin,
+    erasedAt: null,
+    ...fields,
+  };
+}
+
+function deactivateUser(user, {savedAt, timeZone}) {
+  const leftOn = user.leftOn ?? getLocalDate(savedAt, timeZone);
+  return {...user, active: false, leftOn: user.joinedOn && leftOn};
+}
+
+const UPDATES = {
+  update: (user, fields) => ({...user, ...fields}),
+  resendInvitation: user => user,
+  deactivate: (user, _fields, context) => deactivateUser(user, context),
+  reactivate: user => ({...user, active: true, leftOn: null}),
+};
+
+export function applyUserCommand(user, {action, ...fields}, context) {
+  if (action === 'invite') {
+    return user ?? createInvitedUser(fields);
+  }
+  return user && UPDATES[action](user, fields, context);
+}
+
+/** The direct reports of a user who becomes an employee move to that user's manager. */
+export function reassignReports(usersById, {id, role}) {
+  const demotedUser = usersById[id];
+  if (role !== ROLES.employee || !demotedUser) {
+    return [];
+  }
+  return Object.values(usersById)
+    .filter(user => user.managerId === id)
+    .map(user => ({...user, managerId: demotedUser.managerId}));
+}

@@ -1,0 +1,8 @@
+export function applyWorkScheduleCommand(
+  schedule,
+  {id, workStart, workEnd, timeZone, workingDays, effectiveFrom},
+) {
+  return (
+    schedule ?? {id, workStart, workEnd, timeZone, workingDays, effectiveFrom}
+  );
+}

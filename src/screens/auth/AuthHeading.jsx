@@ -1,0 +1,28 @@
+import {StyleSheet} from 'react-native';
+import {AppText, Column, Logo} from '../../components';
+import {useStyles} from '../../hooks/useStyles';
+
+/** The logo, title and prompt of a sign-in step. `email` ends the prompt, in bold. */
+export function AuthHeading({title, message, email}) {
+  const styles = useStyles(createStyles);
+  return (
+    <Column gap="lg" align="center" style={styles.heading}>
+      <Logo />
+      <Column gap="sm" style={styles.text}>
+        <AppText role="heading" variant="headline" align="center">
+          {title}
+        </AppText>
+        <AppText variant="input" color="textSecondary" align="center">
+          {message}
+          {email && <AppText variant="strong">{`\n${email}`}</AppText>}
+        </AppText>
+      </Column>
+    </Column>
+  );
+}
+
+const createStyles = ({spacing}) =>
+  StyleSheet.create({
+    heading: {paddingTop: spacing.sm, paddingBottom: spacing.lg},
+    text: {alignSelf: 'stretch'},
+  });

@@ -1,0 +1,148 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {
+  Avatar,
+  DetailRow,
+  LinkButton,
+  ListCard,
+  ListRow,
+  NotFoundState,
+  Notice,
+  NotSyncedMark,
+  Screen,
+  SectionHeader,
+} from '../../components';
+import {ManagerRow} from '../../components/users/ManagerRow';
+import {UserSummaryCard} from '../../components/users/UserSummaryCard';
+import {ROUTES} from '../../constants/routes';
+import {getUserStatus, listDirectReports} from '../../domain/users';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useRecord} from '../../hooks/useRecord';
+import {useSyncRefresh} from '../../hooks/useSyncRefresh';
+import {selectIsRecordPending} from '../../store/selectors/records';
+import {selectUsers} from '../../store/selectors/user';
+import {UserActions} from './UserActions';
+import {UserStatusChip} from './UserStatusChip';
+
+function StatusNotice({user}) {
+  const {t} = useTranslation('users');
+  if (user.erasedAt) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="delete-outline"
+        title={t('detail.erasedTitle')}
+        message={t('errors.userErased')}
+      />
+    );
+  }
+  if (getUserStatus(user) === 'invited') {
+    return (
+      <Notice
+        icon="email-outline"
+        title={t('invitation.waitingTitle')}
+        message={t('invitation.waitingMessage')}
+      />
+    );
+  }
+  return null;
+}
+
+function EmploymentCard({user}) {
+  const {t} = useTranslation('users');
+  const {formatDate} = useFormatters();
+  return (
+    <ListCard>
+      <ManagerRow user={user} />
+      {user.joinedOn && (
+        <DetailRow
+          label={t('fields.joinedOn')}
+          value={formatDate(user.joinedOn)}
+        />
+      )}
+      {user.leftOn && (
+        <DetailRow label={t('fields.leftOn')} value={formatDate(user.leftOn)} />
+      )}
+      <DetailRow
+        label={t('attendance')}
+        value={t(
+          user.attendanceRequired ? 'detail.required' : 'detail.notRequired',
+        )}
+      />
+    </ListCard>
+  );
+}
+
+function DirectReports({user, onPressReport}) {
+  const {t} = useTranslation('users');
+  const reports = listDirectReports(useSelector(selectUsers), user.id);
+  if (reports.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader
+        title={t('detail.directReports', {count: reports.length})}
+      />
+      <ListCard>
+        {reports.map(report => (
+          <ListRow
+            key={report.id}
+            leading={<Avatar name={report.name} />}
+            title={report.name}
+            subtitle={t(`common:roles.${report.role}`)}
+            hasChevron
+            onPress={() => onPressReport(report.id)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+export function UserDetailScreen({navigation, route}) {
+  const {userId} = route.params;
+  const {t} = useTranslation('users');
+  const {refresh} = useSyncRefresh();
+  const user = useRecord('user', userId);
+  const isPending = useSelector(state =>
+    selectIsRecordPending(state, 'user', userId),
+  );
+
+  if (!user) {
+    return (
+      <Screen title={t('detail.title')} layout="fill">
+        <NotFoundState />
+      </Screen>
+    );
+  }
+
+  const isEditable = !user.erasedAt;
+  return (
+    <Screen
+      title={t('detail.title')}
+      headerAction={
+        isEditable && (
+          <LinkButton
+            label={t('common:actions.edit')}
+            onPress={() => navigation.navigate(ROUTES.userForm, {userId})}
+          />
+        )
+      }
+      footer={isEditable && <UserActions user={user} />}
+      onRefresh={refresh}>
+      <UserSummaryCard user={user}>
+        <UserStatusChip user={user} />
+        {isPending && <NotSyncedMark />}
+      </UserSummaryCard>
+      <StatusNotice user={user} />
+      <EmploymentCard user={user} />
+      <DirectReports
+        user={user}
+        onPressReport={reportId =>
+          navigation.push(ROUTES.userDetail, {userId: reportId})
+        }
+      />
+    </Screen>
+  );
+}
