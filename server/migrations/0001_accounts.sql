@@ -2,6 +2,8 @@ CREATE TABLE companies (
     id uuid PRIMARY KEY,
     name text NOT NULL,
     currency text NOT NULL,
+    -- Set by the first order or payment.
+    currency_locked boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL,
     -- The highest version of any row of this company. Writers lock this row, so versions commit in order.
     last_version bigint NOT NULL,
@@ -35,6 +37,8 @@ CREATE TABLE users (
     name text NOT NULL,
     role user_role NOT NULL,
     manager_id uuid,
+    -- NULL for the company's creator.
+    invited_by_id uuid,
     active boolean NOT NULL,
     -- NULL until the invitation is accepted.
     joined_on date,
@@ -44,9 +48,13 @@ CREATE TABLE users (
     version bigint NOT NULL,
     updated_at timestamptz NOT NULL,
     UNIQUE (company_id, id),
-    FOREIGN KEY (company_id, manager_id) REFERENCES users (company_id, id)
+    CONSTRAINT users_one_per_email_and_company UNIQUE (email, company_id),
+    CONSTRAINT users_left_after_joining CHECK (left_on >= joined_on),
+    FOREIGN KEY (company_id, manager_id) REFERENCES users (company_id, id),
+    FOREIGN KEY (company_id, invited_by_id) REFERENCES users (company_id, id)
 );
 
+CREATE UNIQUE INDEX users_one_membership_per_email ON users (email) WHERE active AND joined_on IS NOT NULL;
 CREATE INDEX users_feed ON users (company_id, version);
 CREATE INDEX users_by_manager ON users (manager_id);
 
@@ -64,3 +72,36 @@ CREATE TABLE sessions (
 );
 
 CREATE INDEX sessions_by_user ON sessions (user_id);
+CREATE INDEX sessions_without_user ON sessions (email) WHERE user_id IS NULL;
+
+-- The latest code of each address; requesting another replaces it.
+CREATE TABLE sign_in_codes (
+    email text PRIMARY KEY,
+    code_hash text NOT NULL,
+    attempt_count integer NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+
+-- One row per request that counts against a sliding-window limit.
+CREATE TABLE rate_limit_entries (
+    id uuid PRIMARY KEY,
+    limit_name text NOT NULL,
+    -- An email address or an IP address.
+    subject text NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+
+CREATE INDEX rate_limit_entries_by_subject ON rate_limit_entries (subject, limit_name, expires_at);
+
+CREATE TYPE mail_language AS ENUM ('en', 'es');
+
+-- Invitation mails that the SMTP server has not accepted yet.
+CREATE TABLE invitation_mails (
+    id uuid PRIMARY KEY,
+    user_id uuid NOT NULL UNIQUE REFERENCES users,
+    language mail_language NOT NULL,
+    attempt_count integer NOT NULL,
+    next_attempt_at timestamptz NOT NULL
+);
+
+CREATE INDEX invitation_mails_due ON invitation_mails (next_attempt_at);

@@ -10,10 +10,20 @@ use crate::state::AppState;
 
 const JOB_INTERVAL: Duration = Duration::from_secs(30);
 
-const JOBS: &[Job] = &[Job {
-    name: "auto_end_work_days",
-    run: |state| Box::pin(crate::work_days::auto_end_overdue_days(state)),
-}];
+const JOBS: &[Job] = &[
+    Job {
+        name: "auto_end_work_days",
+        run: |state| Box::pin(crate::work_days::auto_end_overdue_days(state)),
+    },
+    Job {
+        name: "delete_expired_credentials",
+        run: |state| Box::pin(crate::auth::delete_expired_credentials(state)),
+    },
+    Job {
+        name: "send_invitation_mails",
+        run: |state| Box::pin(crate::invitations::send_invitation_mails(state)),
+    },
+];
 
 struct Job {
     name: &'static str,

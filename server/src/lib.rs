@@ -3,6 +3,7 @@
 
 pub mod auth;
 pub mod clock;
+pub mod companies;
 pub mod company_calendar;
 pub mod config;
 pub mod database;
@@ -11,6 +12,7 @@ pub mod extract;
 pub mod feed;
 pub mod geo;
 pub mod health;
+pub mod invitations;
 pub mod jobs;
 pub mod live;
 pub mod location_points;
@@ -29,4 +31,5 @@ pub mod users;
 pub mod validation;
 pub mod visibility;
 pub mod work_days;
+pub mod work_schedules;
 pub mod work_window;

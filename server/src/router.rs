@@ -22,11 +22,15 @@ const MIN_COMPRESSED_BYTES: u64 = 512;
 
 pub(crate) fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(crate::auth::create_router())
+        .merge(crate::companies::create_router())
         .merge(crate::feed::create_router())
         .merge(crate::health::create_router())
+        .merge(crate::invitations::create_router())
         .merge(crate::live::create_router())
         .merge(crate::sync::create_router())
         .merge(crate::team_positions::create_router())
+        .merge(crate::users::create_router())
 }
 
 pub fn create_router(state: &AppState) -> Router {

@@ -3,10 +3,12 @@ use std::sync::Arc;
 use axum::Router;
 use axum::extract::State;
 use axum::http::StatusCode;
-use axum::routing::{get, put};
+use axum::routing::{get, post, put};
+use fieldstride_server::auth::{SignIn, sign_in};
 use fieldstride_server::error::ApiResult;
 use fieldstride_server::extract::Json;
 use fieldstride_server::jobs::run_due_jobs;
+use fieldstride_server::mail::validate_email;
 use fieldstride_server::state::AppState;
 use serde::{Deserialize, Serialize};
 use serde_json::{Value, json};
@@ -26,11 +28,17 @@ struct ClockOffset {
     offset_ms: i64,
 }
 
+#[derive(Deserialize)]
+struct SessionRequest {
+    email: String,
+}
+
 pub fn create_router(state: &AppState, clock: Arc<OffsetClock>) -> Router {
     Router::new()
         .route("/clock", get(get_clock).put(set_clock))
         .route("/database", get(describe_database))
         .route("/database/seed-mark", put(mark_as_seeded))
+        .route("/sessions", post(create_session))
         .with_state(DevState {
             app: state.clone(),
             clock,
@@ -57,4 +65,14 @@ async fn describe_database(State(state): State<DevState>) -> ApiResult<Json<Valu
 async fn mark_as_seeded(State(state): State<DevState>) -> ApiResult<StatusCode> {
     database::mark_as_seeded(&mut *state.app.pool.acquire().await?).await?;
     Ok(StatusCode::NO_CONTENT)
+}
+
+/// Answers like `POST /auth/verify`, without a code or a rate limit.
+async fn create_session(
+    State(state): State<DevState>,
+    Json(body): Json<SessionRequest>,
+) -> ApiResult<Json<SignIn>> {
+    Ok(Json(
+        sign_in(&state.app, &validate_email(&body.email)?).await?,
+    ))
 }

@@ -53,5 +53,8 @@ macro_rules! define_entities {
 }
 
 define_entities! {
+    Company => companies::list_changes,
+    User => users::list_changes,
     WorkDay => work_days::list_changes,
+    WorkSchedule => work_schedules::list_changes,
 }

@@ -1,7 +1,11 @@
+mod address;
 mod smtp;
+mod templates;
 
+pub use address::validate_email;
 use futures_util::future::BoxFuture;
 pub use smtp::SmtpMailer;
+pub use templates::{InvitationDetails, MailLanguage, create_code_mail, create_invitation_mail};
 
 #[derive(Clone, Debug)]
 pub struct Mail {

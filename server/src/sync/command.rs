@@ -2,15 +2,21 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 
 use crate::auth::Actor;
+use crate::companies::{self, CompanyCommand};
 use crate::error::ApiResult;
 use crate::transaction::CompanyTransaction;
+use crate::users::{self, UserCommand};
 use crate::work_days::{self, WorkDayCommand};
+use crate::work_schedules::{self, WorkScheduleCommand};
 
 /// A write that runs under the company lock.
 #[derive(Deserialize, ToSchema)]
 #[serde(tag = "entity", content = "payload", rename_all = "camelCase")]
 pub enum Command {
+    Company(CompanyCommand),
+    User(UserCommand),
     WorkDay(WorkDayCommand),
+    WorkSchedule(WorkScheduleCommand),
 }
 
 pub async fn apply_command(
@@ -19,6 +25,11 @@ pub async fn apply_command(
     command: Command,
 ) -> ApiResult<()> {
     match command {
+        Command::Company(command) => companies::apply_command(transaction, actor, command).await,
+        Command::User(command) => users::apply_command(transaction, actor, command).await,
         Command::WorkDay(command) => work_days::apply_command(transaction, actor, command).await,
+        Command::WorkSchedule(command) => {
+            work_schedules::apply_command(transaction, actor, command).await
+        }
     }
 }
