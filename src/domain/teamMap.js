@@ -3,7 +3,7 @@ import {MINUTE_MS, toTimeMs} from './time';
 const STALE_POSITION_AGE_MS = 6 * MINUTE_MS;
 
 /** In the order of the team list: those who may need attention come first. */
-export const MEMBER_STATUSES = ['stale', 'inVisit', 'onDuty', 'offDuty'];
+const MEMBER_STATUSES = ['stale', 'outdated', 'inVisit', 'onDuty', 'offDuty'];
 
 /** Uses the earlier time, so that a future-dated point cannot freeze a marker. */
 function getPositionTimeMs({recordedAt, receivedAt}) {
@@ -18,7 +18,7 @@ export function getLatestPosition(position, otherPosition) {
     : position;
 }
 
-function describeDuty(teamPosition, livePosition, timeMs) {
+function describeDuty(teamPosition, livePosition, {timeMs, isLive}) {
   if (!teamPosition || timeMs >= toTimeMs(teamPosition.autoEndAt)) {
     return {status: 'offDuty'};
   }
@@ -26,9 +26,11 @@ function describeDuty(teamPosition, livePosition, timeMs) {
   const position = getLatestPosition(teamPosition, livePosition);
   const positionTimeMs = getPositionTimeMs(position);
   const isStale = timeMs - positionTimeMs > STALE_POSITION_AGE_MS;
-  const activity = openVisitClientId ? 'inVisit' : 'onDuty';
+  const freshStatus = openVisitClientId ? 'inVisit' : 'onDuty';
+  // Without live updates, an old position says nothing about the member's phone.
+  const staleStatus = isLive ? 'stale' : 'outdated';
   return {
-    status: isStale ? 'stale' : activity,
+    status: isStale ? staleStatus : freshStatus,
     date,
     visitCount,
     openVisitClientId,
@@ -46,15 +48,25 @@ function describeDuty(teamPosition, livePosition, timeMs) {
  * @param {object} team
  * @param {import('../api/schema').components['schemas']['TeamPosition'][]} team.positions
  * @param {Record<string, object>} team.livePositions Socket messages by user id.
+ * @param {boolean} team.isLive Whether the viewer's phone receives updates.
  */
-export function listTeamMembers({users, positions, livePositions, timeMs}) {
+export function listTeamMembers({
+  users,
+  positions,
+  livePositions,
+  timeMs,
+  isLive,
+}) {
   const positionsByUserId = new Map(
     positions.map(position => [position.userId, position]),
   );
   const members = users.map(({id, name}) => ({
     id,
     name,
-    ...describeDuty(positionsByUserId.get(id), livePositions[id], timeMs),
+    ...describeDuty(positionsByUserId.get(id), livePositions[id], {
+      timeMs,
+      isLive,
+    }),
   }));
   return MEMBER_STATUSES.flatMap(status =>
     members.filter(member => member.status === status),

@@ -19,6 +19,7 @@ function listMembersAt(time, overrides) {
     users: [{id: 'maya'}],
     positions: [createPosition('10:00')],
     livePositions: {},
+    isLive: true,
     timeMs: Date.parse(toInstant(time)),
     ...overrides,
   });
@@ -51,6 +52,12 @@ describe('listTeamMembers', () => {
     ['17:30:00', 'offDuty'],
   ])('at %s describes a position from 10:00 as %s', (time, status) => {
     expect(listMembersAt(time)).toMatchObject([{status}]);
+  });
+
+  it('describes an old position as outdated while the viewer is offline', () => {
+    expect(listMembersAt('10:30', {isLive: false})).toMatchObject([
+      {status: 'outdated'},
+    ]);
   });
 
   it('prefers a newer socket position to the response', () => {

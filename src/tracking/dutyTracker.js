@@ -77,7 +77,15 @@ export function startDutyTracker({
         timeMs + TRACKING_INTERVAL_MS,
       );
       clock.clearTimeout(timeoutId);
-      timeoutId = clock.setTimeout(runDueSteps, nextStepMs - timeMs);
+      timeoutId = clock.setTimeout(resumeTracking, nextStepMs - timeMs);
+    }
+  }
+
+  function resumeTracking() {
+    runDueSteps();
+    // Android refuses a start in the background and without the permission.
+    if (sampler) {
+      updateService();
     }
   }
 
@@ -88,10 +96,8 @@ export function startDutyTracker({
     }
   });
   const unsubscribeFromAppState = appState.subscribe(isActive => {
-    runDueSteps();
-    // Android refuses a start in the background and without the permission.
-    if (isActive && sampler) {
-      updateService();
+    if (isActive) {
+      resumeTracking();
     }
   });
 

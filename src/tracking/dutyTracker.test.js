@@ -260,6 +260,17 @@ describe('foreground service', () => {
     expect(start).not.toHaveBeenCalled();
   });
 
+  it('starts again when the permission returns', async () => {
+    const context = await createOnDutyContext();
+    context.adapters.permissions.setStatus('location', 'denied');
+    await runUntil(context, '10:03');
+
+    context.adapters.permissions.setStatus('location', 'granted');
+    await runUntil(context, '10:04');
+
+    expect(getDeviceActivity(context).hasNotification).toBe(true);
+  });
+
   it('starts in the foreground after a refused background start', async () => {
     const context = await createOnDutyContext();
     const {appState, backgroundService} = context.adapters;

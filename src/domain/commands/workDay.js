@@ -28,7 +28,8 @@ function applyStart(workDay, payload, {userId, autoEndAt}) {
 }
 
 function applyEnd(workDay, {endAt, endLat = null, endLng = null}) {
-  return workDay.status === 'ended'
+  // The earliest end stands, whether the other one is manual or automatic.
+  return workDay.endAt && toTimeMs(workDay.endAt) < toTimeMs(endAt)
     ? workDay
     : {...workDay, status: 'ended', endAt, endLat, endLng};
 }

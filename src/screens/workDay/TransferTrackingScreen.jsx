@@ -36,7 +36,7 @@ function TransferTrackingForm() {
       title={t('transfer.title')}
       initialValues={{}}
       onSubmit={() => dispatch(transferTracking())}
-      submitLabel={t('transfer.title')}
+      submitLabel={t('common:actions.confirm')}
       successMessage={t('transfer.success')}>
       <CurrentPosition {...liveFix} />
       <TrackingHealthCard />

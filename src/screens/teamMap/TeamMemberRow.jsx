@@ -1,0 +1,45 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Avatar, ListCell, ListRow, StatusChip} from '../../components';
+import {useRecord} from '../../hooks/useRecord';
+import {MEMBER_STATUS_TONES} from './memberStatuses';
+
+/** Memoized, so that one member's new position renders no other row. */
+export const TeamMemberRow = memo(function MemberRow({
+  id,
+  name,
+  status,
+  date,
+  visitCount,
+  openVisitClientId,
+  mocked,
+  ageText,
+  hasDivider,
+  onPress,
+}) {
+  const {t} = useTranslation('team');
+  const client = useRecord('client', openVisitClientId);
+  const {tone, chipTone} = MEMBER_STATUS_TONES[status];
+
+  return (
+    <ListCell hasDivider={hasDivider}>
+      <ListRow
+        leading={<Avatar name={name} tone={tone} />}
+        title={name}
+        subtitle={
+          ageText &&
+          `${client?.name ?? t('visitCount', {count: visitCount})} · ${ageText}`
+        }
+        trailing={<StatusChip tone={chipTone} label={t(`status.${status}`)} />}
+        onPress={() => onPress(id, date)}>
+        {mocked && (
+          <StatusChip
+            tone="warning"
+            icon="map-marker-alert-outline"
+            label={t('mocked')}
+          />
+        )}
+      </ListRow>
+    </ListCell>
+  );
+});
