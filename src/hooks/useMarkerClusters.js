@@ -76,7 +76,7 @@ export function useMarkerClusters({
           .map(convertToMarker)
       : markers,
     fitCoordinates:
-      clusterFit?.overriddenCoordinates === fitCoordinates
+      clusterFit && clusterFit.overriddenCoordinates === fitCoordinates
         ? clusterFit.coordinates
         : fitCoordinates,
     onMarkerPress: handleMarkerPress,

@@ -65,6 +65,12 @@ test('prefers new fitCoordinates to a cluster pressed earlier', () => {
   expect(result.current.fitCoordinates).toEqual([{lat: 52, lng: 13}]);
 });
 
+test('accepts a map without fitCoordinates', () => {
+  const {result} = renderClusters(2, {fitCoordinates: undefined});
+
+  expect(result.current.fitCoordinates).toBeUndefined();
+});
+
 test('forwards a press on an individual marker', () => {
   const onMarkerPress = jest.fn();
 

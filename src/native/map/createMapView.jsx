@@ -23,7 +23,7 @@ function useContentFit({fitCoordinates, edgePadding, layout, isReady}) {
   });
 
   useEffect(() => {
-    if (canFit && fitCoordinates.length > 0) {
+    if (canFit && fitCoordinates?.length > 0) {
       fitMap(fitCoordinates);
     }
   }, [canFit, fitCoordinates]);

@@ -74,8 +74,8 @@ test('fits a single coordinate with its surroundings', () => {
   ]);
 });
 
-test('does not fit an empty array', () => {
-  const {map} = renderReadyMap({fitCoordinates: []});
+test.each([[[]], [undefined]])('does not fit to %j', fitCoordinates => {
+  const {map} = renderReadyMap({fitCoordinates});
 
   expect(map.fitToCoordinates).not.toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
 <resources>
     <color name="accent">#6CB6FF</color>
-    <color name="page">#040B11</color>
+    <color name="window_background">#0D1B2A</color>
 </resources>
