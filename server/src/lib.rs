@@ -2,6 +2,7 @@
 //! routes; `work_days` is a complete example.
 
 pub mod auth;
+pub mod clients;
 pub mod clock;
 pub mod companies;
 pub mod company_calendar;
@@ -18,8 +19,10 @@ pub mod live;
 pub mod location_points;
 pub mod logging;
 pub mod mail;
+pub mod money;
 pub mod openapi;
 pub mod paging;
+pub mod photos;
 pub mod router;
 pub mod server;
 pub mod state;
@@ -30,6 +33,7 @@ pub mod transaction;
 pub mod users;
 pub mod validation;
 pub mod visibility;
+pub mod visits;
 pub mod work_days;
 pub mod work_schedules;
 pub mod work_window;

@@ -28,9 +28,11 @@ pub(crate) fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::health::create_router())
         .merge(crate::invitations::create_router())
         .merge(crate::live::create_router())
+        .merge(crate::photos::create_router())
         .merge(crate::sync::create_router())
         .merge(crate::team_positions::create_router())
         .merge(crate::users::create_router())
+        .merge(crate::visits::create_router())
 }
 
 pub fn create_router(state: &AppState) -> Router {

@@ -32,6 +32,9 @@ struct TeamPosition {
     mocked: bool,
     recorded_at: DateTime<Utc>,
     received_at: DateTime<Utc>,
+    /// Includes the open visit.
+    visit_count: i64,
+    open_visit_client_id: Option<Uuid>,
 }
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -54,7 +57,10 @@ async fn list_team_positions(
                   day.start_at AS "start_at!", day.auto_end_at AS "auto_end_at!",
                   point.lat AS "lat!", point.lng AS "lng!", point.accuracy_m AS "accuracy_m!",
                   point.mocked AS "mocked!", point.recorded_at AS "recorded_at!",
-                  point.received_at AS "received_at!"
+                  point.received_at AS "received_at!",
+                  (SELECT count(*) FROM visits WHERE work_day_id = day.id) AS "visit_count!",
+                  (SELECT client_id FROM visits WHERE work_day_id = day.id AND status = 'open')
+                      AS "open_visit_client_id?"
            FROM work_days AS day
            CROSS JOIN LATERAL (
                SELECT * FROM location_points

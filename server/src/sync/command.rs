@@ -2,10 +2,12 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 
 use crate::auth::Actor;
+use crate::clients::{self, ClientCommand};
 use crate::companies::{self, CompanyCommand};
 use crate::error::ApiResult;
 use crate::transaction::CompanyTransaction;
 use crate::users::{self, UserCommand};
+use crate::visits::{self, VisitCommand};
 use crate::work_days::{self, WorkDayCommand};
 use crate::work_schedules::{self, WorkScheduleCommand};
 
@@ -13,8 +15,10 @@ use crate::work_schedules::{self, WorkScheduleCommand};
 #[derive(Deserialize, ToSchema)]
 #[serde(tag = "entity", content = "payload", rename_all = "camelCase")]
 pub enum Command {
+    Client(ClientCommand),
     Company(CompanyCommand),
     User(UserCommand),
+    Visit(VisitCommand),
     WorkDay(WorkDayCommand),
     WorkSchedule(WorkScheduleCommand),
 }
@@ -25,8 +29,10 @@ pub async fn apply_command(
     command: Command,
 ) -> ApiResult<()> {
     match command {
+        Command::Client(command) => clients::apply_command(transaction, actor, command).await,
         Command::Company(command) => companies::apply_command(transaction, actor, command).await,
         Command::User(command) => users::apply_command(transaction, actor, command).await,
+        Command::Visit(command) => visits::apply_command(transaction, actor, command).await,
         Command::WorkDay(command) => work_days::apply_command(transaction, actor, command).await,
         Command::WorkSchedule(command) => {
             work_schedules::apply_command(transaction, actor, command).await

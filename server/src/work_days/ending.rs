@@ -12,6 +12,7 @@ use crate::location_points::add_event_point;
 use crate::state::AppState;
 use crate::transaction::CompanyTransaction;
 use crate::validation::validate_event_time;
+use crate::visits::{close_work_day_visits, get_last_visit_event_time};
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -103,7 +104,8 @@ async fn end_manually(
         return end_automatically(transaction, work_day).await;
     }
 
-    let end_at = requested_end_at.max(work_day.start_at);
+    let last_event_at = get_last_visit_event_time(transaction.connection(), work_day.id).await?;
+    let end_at = requested_end_at.max(last_event_at.unwrap_or(work_day.start_at));
     end_work_day(transaction, work_day, WorkDayStatus::Ended, end_at, fix).await?;
     if let Some(fix) = fix {
         add_event_point(transaction, work_day.user_id, fix, end_at).await?;
@@ -160,5 +162,6 @@ async fn end_work_day(
     )
     .execute(transaction.connection())
     .await?;
-    Ok(())
+
+    Ok(close_work_day_visits(transaction, work_day.id, end_at).await?)
 }

@@ -11,6 +11,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::geo::Fix;
 use crate::live::Audience;
 use crate::location_points::add_event_point;
+use crate::photos::{PhotoKind, register_photo};
 use crate::transaction::CompanyTransaction;
 use crate::validation::{MAX_NAME_LENGTH, validate_date, validate_event_time, validate_text};
 use crate::work_window::{Shift, WorkHours};
@@ -73,6 +74,17 @@ pub async fn apply_start(
     )?;
     let shift = validate_shift(transaction, &command).await?;
 
+    if let Some(selfie_id) = command.start_selfie_id {
+        let connection = transaction.connection();
+        register_photo(
+            connection,
+            actor,
+            selfie_id,
+            PhotoKind::Selfie,
+            "startSelfieId",
+        )
+        .await?;
+    }
     match find_work_day(transaction.connection(), command.id).await? {
         Some(work_day) => merge_start(transaction, &work_day, &command).await?,
         None => insert_work_day(transaction, actor, &command, shift).await?,

@@ -1,0 +1,7 @@
+//! The company's client list: every user reads it; managers and admins edit it.
+
+mod commands;
+mod record;
+
+pub use commands::{ClientCommand, apply_command};
+pub use record::{Client, find_client, list_changes};

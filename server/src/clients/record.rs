@@ -1,0 +1,75 @@
+use chrono::{DateTime, NaiveDate, Utc};
+use rust_decimal::Decimal;
+use serde::Serialize;
+use sqlx::PgConnection;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::auth::Actor;
+use crate::error::{ApiError, ApiResult};
+use crate::feed::FeedQuery;
+use crate::geo::Coordinate;
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Client {
+    pub id: Uuid,
+    pub company_id: Uuid,
+    pub name: String,
+    /// Unique within the company.
+    pub code: Option<String>,
+    pub contact: Option<String>,
+    pub address_line: Option<String>,
+    /// `lat` and `lng` are null only for an imported client that has no pin yet.
+    pub lat: Option<f64>,
+    pub lng: Option<f64>,
+    /// What the client owed at the start of `openingBalanceDate`; negative for a credit.
+    pub opening_balance: Option<Decimal>,
+    pub opening_balance_date: Option<NaiveDate>,
+    pub archived: bool,
+    pub version: i64,
+    pub updated_at: DateTime<Utc>,
+}
+
+impl Client {
+    pub fn get_pin(&self) -> Option<Coordinate> {
+        Some(Coordinate {
+            lat: self.lat?,
+            lng: self.lng?,
+        })
+    }
+}
+
+/// Also finds an archived client, since a record may have been made offline before the archiving.
+pub async fn find_client(
+    connection: &mut PgConnection,
+    actor: &Actor,
+    id: Uuid,
+    field: &'static str,
+) -> ApiResult<Client> {
+    sqlx::query_as!(
+        Client,
+        "SELECT * FROM clients WHERE company_id = $1 AND id = $2",
+        actor.company_id,
+        id,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or(ApiError::NotFound(field))
+}
+
+/// Includes archived clients, whose names older records still need.
+pub async fn list_changes(
+    connection: &mut PgConnection,
+    query: &FeedQuery,
+) -> sqlx::Result<Vec<Client>> {
+    sqlx::query_as!(
+        Client,
+        "SELECT * FROM clients WHERE company_id = $1 AND version > $2 ORDER BY version LIMIT $3",
+        query.actor.company_id,
+        query.after_version,
+        query.limit,
+    )
+    .fetch_all(connection)
+    .await
+}

@@ -1,0 +1,74 @@
+//! Photo files under `PHOTO_DIRECTORY`.
+
+use std::fs::{self, File};
+use std::io::Write;
+use std::path::{Path, PathBuf};
+
+use anyhow::Context;
+use serde::Deserialize;
+use tempfile::NamedTempFile;
+use utoipa::ToSchema;
+
+use super::jpeg::SanitizedPhoto;
+
+#[derive(Clone, Copy, Default, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub enum PhotoSize {
+    #[default]
+    Full,
+    Thumbnail,
+}
+
+pub async fn read_photo_file(
+    photo_directory: &Path,
+    storage_key: &str,
+    size: PhotoSize,
+) -> anyhow::Result<Vec<u8>> {
+    let path = get_photo_path(photo_directory, storage_key, size);
+    tokio::fs::read(&path)
+        .await
+        .with_context(|| format!("failed to read {}", path.display()))
+}
+
+/// Returns once both files would survive a power failure, since the phone then deletes its copy.
+pub async fn write_photo_files(
+    photo_directory: &Path,
+    storage_key: &str,
+    photo: SanitizedPhoto,
+) -> anyhow::Result<()> {
+    let full_path = get_photo_path(photo_directory, storage_key, PhotoSize::Full);
+    let thumbnail_path = get_photo_path(photo_directory, storage_key, PhotoSize::Thumbnail);
+
+    tokio::task::spawn_blocking(move || {
+        write_file_atomically(&full_path, &photo.full)?;
+        write_file_atomically(&thumbnail_path, &photo.thumbnail)
+    })
+    .await?
+    .with_context(|| {
+        format!(
+            "failed to write {storage_key} in {}",
+            photo_directory.display()
+        )
+    })
+}
+
+fn get_photo_path(photo_directory: &Path, storage_key: &str, size: PhotoSize) -> PathBuf {
+    let extension = match size {
+        PhotoSize::Full => "jpg",
+        PhotoSize::Thumbnail => "thumbnail.jpg",
+    };
+    photo_directory.join(storage_key).with_extension(extension)
+}
+
+/// The temporary file is in the owner's directory, so erasure also removes one that a crash left.
+fn write_file_atomically(path: &Path, contents: &[u8]) -> anyhow::Result<()> {
+    let directory = path.parent().context("path has no parent directory")?;
+    fs::create_dir_all(directory)?;
+
+    let mut temporary_file = NamedTempFile::new_in(directory)?;
+    temporary_file.write_all(contents)?;
+    temporary_file.as_file().sync_all()?;
+    temporary_file.persist(path)?;
+    File::open(directory)?.sync_all()?;
+    Ok(())
+}

@@ -1,0 +1,10 @@
+//! Selfies and receipts. A command registers a photo's id, and its owner uploads the file later.
+
+mod files;
+mod jpeg;
+mod record;
+mod routes;
+mod upload_form;
+
+pub use record::{PhotoKind, register_photo};
+pub use routes::create_router;

@@ -1,0 +1,56 @@
+use axum::extract::State;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+use uuid::Uuid;
+
+use super::record::{self, Visit, find_visible_visit};
+use crate::auth::Actor;
+use crate::error::ApiResult;
+use crate::extract::{Json, Path, Query};
+use crate::paging::{ListFilter, Page};
+use crate::state::AppState;
+
+pub fn create_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(list_visits))
+        .routes(routes!(get_visit))
+}
+
+/// Lists the visits of the caller and of everyone they supervise, latest check-in first.
+#[utoipa::path(
+    get,
+    path = "/visits",
+    tag = "visits",
+    params(ListFilter),
+    responses((status = OK, body = Page<Visit>)),
+)]
+async fn list_visits(
+    State(state): State<AppState>,
+    actor: Actor,
+    Query(filter): Query<ListFilter>,
+) -> ApiResult<Json<Page<Visit>>> {
+    let mut connection = state.pool.acquire().await?;
+    let query = filter.resolve(&mut connection, &actor).await?;
+    let visits = record::list_visits(&mut connection, &query).await?;
+    Ok(Json(Page::from_rows(visits, |visit| {
+        (visit.check_in_at, visit.id)
+    })))
+}
+
+/// Returns one visit to its owner or one of their supervisors.
+#[utoipa::path(
+    get,
+    path = "/visits/{id}",
+    tag = "visits",
+    params(("id" = Uuid, Path)),
+    responses((status = OK, body = Visit)),
+)]
+async fn get_visit(
+    State(state): State<AppState>,
+    actor: Actor,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<Visit>> {
+    let mut connection = state.pool.acquire().await?;
+    let (visit, _access) = find_visible_visit(&mut connection, &actor, id, "id").await?;
+    Ok(Json(visit))
+}
