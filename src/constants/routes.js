@@ -31,6 +31,7 @@ export const ROUTES = {
   clients: 'Clients',
   clientDetail: 'ClientDetail',
   clientForm: 'ClientForm',
+  clientVisits: 'ClientVisits',
   visits: 'Visits',
   visitDetail: 'VisitDetail',
   checkIn: 'CheckIn',

@@ -1,6 +1,6 @@
 import {calculateDistanceM} from './geo';
 import {createSearch} from './search';
-import {sortBy} from './sortBy';
+import {sortBy} from './sorting';
 
 // 7 to 15 digits, with the punctuation that people type between them.
 const PHONE_NUMBER_PATTERN = /\+?\(?\d(?:[\s().-]{0,3}\d){6,14}/;

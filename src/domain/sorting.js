@@ -1,15 +1,28 @@
 import {normalizeText} from './search';
 
 /**
+ * Returns a copy of `items` in ascending order of a number or string key. It
+ * calls `getKey` once per item, not once per comparison.
+ */
+export function sortBy(items, getKey) {
+  return items
+    .map(item => ({item, key: getKey(item)}))
+    .sort((first, second) => {
+      if (first.key === second.key) {
+        return 0;
+      }
+      return first.key < second.key ? -1 : 1;
+    })
+    .map(({item}) => item);
+}
+
+/**
  * Returns a copy of `records` in order of `name`, ignoring case and accents.
  * Hermes implements localeCompare with a slow platform call, so keys are compared.
  */
 export function sortByName(records) {
-  return records
-    .map(record => ({
-      record,
-      key: `${normalizeText(record.name)}\0${record.id}`,
-    }))
-    .sort((left, right) => (left.key < right.key ? -1 : 1))
-    .map(({record}) => record);
+  return sortBy(
+    records,
+    record => `${normalizeText(record.name)}\0${record.id}`,
+  );
 }

@@ -13,7 +13,15 @@ export function isVisitOpen(visit) {
   return visit.status === 'open';
 }
 
-/** Is null for an auto-closed visit, whose real end is unknown. */
+/** Is null once the owner's data is erased. */
+export function getCheckInPosition({checkInLat, checkInLng}) {
+  return checkInLat === null ? null : {lat: checkInLat, lng: checkInLng};
+}
+
+/**
+ * An open visit lasts until `timeMs`. Is null for an auto-closed visit, whose
+ * real end is unknown.
+ */
 export function getVisitDurationMs(visit, timeMs) {
   if (visit.autoClosed) {
     return null;

@@ -1,1 +1,30 @@
-export const visitRoutes = [];
+import {ROUTES} from '../../constants/routes';
+import {CheckInScreen} from '../../screens/visits/CheckInScreen';
+import {CheckOutScreen} from '../../screens/visits/CheckOutScreen';
+import {VisitDetailScreen} from '../../screens/visits/VisitDetailScreen';
+import {VisitsScreen} from '../../screens/visits/VisitsScreen';
+
+export const visitRoutes = [
+  {
+    name: ROUTES.visits,
+    component: VisitsScreen,
+    path: 'visits',
+    tile: {
+      labelKey: 'visits:title',
+      icon: 'store-marker-outline',
+      tone: 'info',
+      captionKey: 'visits:caption',
+    },
+  },
+  {
+    name: ROUTES.visitDetail,
+    component: VisitDetailScreen,
+    path: 'visits/:visitId',
+  },
+  {name: ROUTES.checkIn, component: CheckInScreen, path: 'check-in/:clientId?'},
+  {
+    name: ROUTES.checkOut,
+    component: CheckOutScreen,
+    path: 'visits/:visitId/check-out',
+  },
+];

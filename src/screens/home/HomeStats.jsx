@@ -1,7 +1,8 @@
 import {StatRow} from '../../components';
+import {VisitsStat} from '../visits/VisitsStat';
 
 /** Today's figures, in order. Each renders one StatCard. */
-const HOME_STATS = [];
+const HOME_STATS = [VisitsStat];
 
 export function HomeStats() {
   return (

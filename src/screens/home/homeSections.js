@@ -1,5 +1,6 @@
 import {ClockSkewBanner} from '../../components/sync/ClockSkewBanner';
 import {FailedItemsBanner} from '../../components/sync/FailedItemsBanner';
+import {HomeVisitSection} from '../visits/HomeVisitSection';
 import {
   EmployeeDutySection,
   SupervisorDutySection,
@@ -12,5 +13,6 @@ export const HOME_SECTIONS = [
   ClockSkewBanner,
   EmployeeDutySection,
   HomeStats,
+  HomeVisitSection,
   SupervisorDutySection,
 ];

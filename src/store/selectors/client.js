@@ -1,12 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {normalizeText} from '../../domain/search';
-import {sortBy} from '../../domain/sortBy';
+import {sortByName} from '../../domain/sorting';
 import {selectRecordList} from './records';
 
-// On Hermes localeCompare is a platform call, too slow for thousands of clients.
 const selectSortedClients = createSelector(
   [state => selectRecordList(state, 'client')],
-  clients => sortBy(clients, client => normalizeText(client.name)),
+  sortByName,
 );
 
 /** Returns the clients that are not archived, by name. */

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {sortBy} from '../../domain/sortBy';
+import {sortBy} from '../../domain/sorting';
 import {toTimeMs} from '../../domain/time';
 import {applyAutoCloses, isVisitOpen} from '../../domain/visit';
 import {selectRecordList} from './records';

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {getClientDistanceM, hasPin} from '../../domain/client';
+import {useFormatters} from '../../hooks/useFormatters';
+import {selectIsRecordPending} from '../../store/selectors/records';
+import {StatusChip} from '../badges/StatusChip';
+import {ListRow} from '../lists/ListRow';
+
+/** Shows the distance from `position`, if given. Also accepts the props of ListRow. */
+export function ClientRow({client, position = null, ...rowProps}) {
+  const {t} = useTranslation('clients');
+  const {formatDistance} = useFormatters();
+  const isPending = useSelector(state =>
+    selectIsRecordPending(state, 'client', client.id),
+  );
+  const distanceM = position && getClientDistanceM(client, position);
+
+  return (
+    <ListRow
+      icon={client.archived ? 'archive-outline' : 'storefront-outline'}
+      tone={client.archived ? 'neutral' : 'info'}
+      title={client.name}
+      subtitle={client.addressLine ?? client.code}
+      value={distanceM === null ? null : formatDistance(distanceM)}
+      trailing={
+        !hasPin(client) && (
+          <StatusChip icon="map-marker-off-outline" label={t('noPin')} />
+        )
+      }
+      isPending={isPending}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import * as yup from 'yup';
+import {MAX_NAME_LENGTH} from '../../constants/limits';
+import {parseAmount} from '../amountText';
+import {formatCoordinate, parseCoordinate} from '../coordinateText';
+import {createAmountSchema} from './amount';
+
+const lineSchema = yup.string().trim().max(MAX_NAME_LENGTH);
+
+const pinSchema = yup
+  .string()
+  .trim()
+  .test(
+    'coordinate',
+    'clients:validation.pinInvalid',
+    text => !text || parseCoordinate(text) !== null,
+  );
+
+/**
+ * @param {object} options
+ * @param {object[]} options.otherClients Whose codes are taken, archived or not.
+ * @param {boolean} options.isPinOptional True for an imported client without one.
+ */
+export function createClientSchema({otherClients, isPinOptional}) {
+  return yup.object({
+    name: lineSchema.required(),
+    contact: lineSchema,
+    addressLine: lineSchema,
+    pin: isPinOptional
+      ? pinSchema
+      : pinSchema.required('clients:validation.pinRequired'),
+    code: lineSchema.test(
+      'unique',
+      'clients:errors.clientCodeInUse',
+      code => !code || otherClients.every(client => client.code !== code),
+    ),
+    openingBalance: createAmountSchema(),
+    openingBalanceDate: yup
+      .string()
+      .when('openingBalance', {is: Boolean, then: schema => schema.required()}),
+  });
+}
+
+/** Converts a client, or nothing for a new one, to the form's texts. */
+export function toClientFormValues(client = {}) {
+  return {
+    name: client.name ?? '',
+    contact: client.contact ?? '',
+    addressLine: client.addressLine ?? '',
+    pin: Number.isFinite(client.lat) ? formatCoordinate(client) : '',
+    code: client.code ?? '',
+    openingBalance: client.openingBalance?.toFixed(2) ?? '',
+    openingBalanceDate: client.openingBalanceDate ?? '',
+  };
+}
+
+/** Converts valid form values to the fields of a client. */
+export function toClientFields(values) {
+  const {lat = null, lng = null} = parseCoordinate(values.pin) ?? {};
+  const openingBalance = parseAmount(values.openingBalance);
+  return {
+    name: values.name.trim(),
+    contact: values.contact.trim() || null,
+    addressLine: values.addressLine.trim() || null,
+    lat,
+    lng,
+    code: values.code.trim() || null,
+    openingBalance: openingBalance && Number(openingBalance),
+    openingBalanceDate: openingBalance && (values.openingBalanceDate || null),
+  };
+}

@@ -1,0 +1,43 @@
+import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
+import {selectUserId} from '../store/selectors/session';
+import {selectOpenVisit, selectVisits} from '../store/selectors/visit';
+import {useCurrentTime} from './useCurrentTime';
+import {useToday} from './useToday';
+import {useDutyState} from './useWorkDay';
+
+/** Returns the visits on this phone, of all users, latest check-in first. */
+export function useVisits() {
+  const timeMs = useCurrentTime();
+  return useSelector(state => selectVisits(state, timeMs));
+}
+
+export function useVisit(visitId) {
+  return useVisits().find(visit => visit.id === visitId);
+}
+
+export function useClientVisits(clientId) {
+  const visits = useVisits();
+  return useMemo(
+    () => visits.filter(visit => visit.clientId === clientId),
+    [visits, clientId],
+  );
+}
+
+export function useOpenVisit() {
+  const timeMs = useCurrentTime();
+  return useSelector(state => selectOpenVisit(state, timeMs));
+}
+
+/** Returns the user's visits of today, or of an overnight shift that reaches into it. */
+export function useOwnVisitsToday() {
+  const visits = useVisits();
+  const userId = useSelector(selectUserId);
+  const today = useToday();
+  const date = useDutyState().workDay?.date ?? today;
+  return useMemo(
+    () =>
+      visits.filter(visit => visit.userId === userId && visit.date === date),
+    [visits, userId, date],
+  );
+}

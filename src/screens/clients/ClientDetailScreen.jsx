@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {Button, LinkButton, NotFoundState, Screen} from '../../components';
+import {OpenVisitCard} from '../../components/visits/OpenVisitCard';
+import {ROUTES} from '../../constants/routes';
+import {useIsSupervisor} from '../../hooks/useIsSupervisor';
+import {useRecord} from '../../hooks/useRecord';
+import {useSyncRefresh} from '../../hooks/useSyncRefresh';
+import {useOpenVisit} from '../../hooks/useVisits';
+import {useActiveWorkDay} from '../../hooks/useWorkDay';
+import {ArchiveButton, ArchivedNotice} from './archiveControls';
+import {ClientContactCard} from './ClientContactCard';
+import {ClientPinCard} from './ClientPinCard';
+import {RecentVisits} from './RecentVisits';
+
+export function ClientDetailScreen({navigation, route}) {
+  const {clientId} = route.params;
+  const {t} = useTranslation('clients');
+  const client = useRecord('client', clientId);
+  const isSupervisor = useIsSupervisor();
+  const isOnDuty = useActiveWorkDay() !== null;
+  const openVisit = useOpenVisit();
+  const {refresh} = useSyncRefresh();
+
+  if (!client) {
+    return (
+      <Screen title={t('client')} layout="fill">
+        <NotFoundState />
+      </Screen>
+    );
+  }
+
+  const isInVisit = openVisit?.clientId === clientId;
+  const offersCheckIn =
+    !client.archived && !isInVisit && (isOnDuty || !isSupervisor);
+  const editButton = isSupervisor && (
+    <LinkButton
+      label={t('common:actions.edit')}
+      onPress={() => navigation.navigate(ROUTES.clientForm, {clientId})}
+    />
+  );
+  const checkInButton = offersCheckIn && (
+    <Button
+      label={t('visits:checkIn.title')}
+      onPress={() => navigation.navigate(ROUTES.checkIn, {clientId})}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('client')}
+      headerAction={editButton}
+      footer={checkInButton}
+      onRefresh={refresh}>
+      {client.archived && <ArchivedNotice client={client} />}
+      <ClientContactCard client={client} />
+      {isInVisit && <OpenVisitCard visit={openVisit} />}
+      <ClientPinCard client={client} />
+      <RecentVisits client={client} />
+      {isSupervisor && !client.archived && <ArchiveButton client={client} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ListCard, MapSurface, Notice} from '../../components';
+import {
+  createClientMarker,
+  createPositionMarker,
+} from '../../components/clients/mapMarkers';
+import {hasPin} from '../../domain/client';
+import {useAppTheme} from '../../hooks/useAppTheme';
+import {useStyles} from '../../hooks/useStyles';
+
+/**
+ * Returns the corners of the box around `coordinates`. Their identity survives a
+ * new order of the same clients, so the map holds still while the user moves.
+ */
+function useBoundingCorners(coordinates) {
+  const [south, west, north, east] = coordinates.reduce(
+    (box, {lat, lng}) => [
+      Math.min(box[0], lat),
+      Math.min(box[1], lng),
+      Math.max(box[2], lat),
+      Math.max(box[3], lng),
+    ],
+    [90, 180, -90, -180],
+  );
+  return useMemo(
+    () =>
+      south > north
+        ? []
+        : [
+            {lat: south, lng: west},
+            {lat: north, lng: east},
+          ],
+    [south, west, north, east],
+  );
+}
+
+/** Pressing a marker shows that client's row over the map. */
+export function ClientsMap({clients, position, renderClient}) {
+  const {t} = useTranslation('clients');
+  const {colors, tones} = useAppTheme();
+  const styles = useStyles(createStyles);
+  const [selectedId, setSelectedId] = useState(null);
+  const pinnedClients = useMemo(() => clients.filter(hasPin), [clients]);
+  const fitCoordinates = useBoundingCorners(pinnedClients);
+
+  const markers = useMemo(() => {
+    const clientMarkers = pinnedClients.map(client =>
+      createClientMarker(
+        client,
+        client.id === selectedId ? tones.accent.fill : colors.primary,
+      ),
+    );
+    return position
+      ? [
+          ...clientMarkers,
+          createPositionMarker(position, tones.success.fill, t('map.position')),
+        ]
+      : clientMarkers;
+  }, [pinnedClients, position, selectedId, colors, tones, t]);
+
+  const selectedClient = clients.find(client => client.id === selectedId);
+  const unpinnedCount = clients.length - pinnedClients.length;
+
+  return (
+    <>
+      <MapSurface
+        isClustered
+        markers={markers}
+        fitCoordinates={fitCoordinates}
+        onMarkerPress={setSelectedId}
+        onPress={() => setSelectedId(null)}
+      />
+      {selectedClient && (
+        <View style={styles.overlay}>
+          <ListCard>{renderClient(selectedClient)}</ListCard>
+        </View>
+      )}
+      {!selectedClient && unpinnedCount > 0 && (
+        <View style={styles.overlay}>
+          <Notice
+            icon="map-marker-off-outline"
+            message={t('map.unpinned', {count: unpinnedCount})}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const createStyles = ({radii, shadows, spacing}) =>
+  StyleSheet.create({
+    overlay: {
+      position: 'absolute',
+      right: spacing.lg,
+      bottom: spacing.lg,
+      left: spacing.lg,
+      borderRadius: radii.card,
+      boxShadow: shadows.floating,
+    },
+  });

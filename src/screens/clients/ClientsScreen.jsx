@@ -1,0 +1,118 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {
+  AddButton,
+  EmptyState,
+  RecordList,
+  Screen,
+  SearchField,
+  UnderlineTabs,
+} from '../../components';
+import {ClientRow} from '../../components/clients/ClientRow';
+import {NoClientsState} from '../../components/clients/NoClientsState';
+import {ROUTES} from '../../constants/routes';
+import {useClientSearch} from '../../hooks/useClientSearch';
+import {useIsSupervisor} from '../../hooks/useIsSupervisor';
+import {useSyncRefresh} from '../../hooks/useSyncRefresh';
+import {
+  selectActiveClients,
+  selectArchivedClients,
+} from '../../store/selectors/client';
+import {ClientsMap} from './ClientsMap';
+
+const EMPLOYEE_VIEWS = ['list', 'map'];
+const SUPERVISOR_VIEWS = [...EMPLOYEE_VIEWS, 'archived'];
+
+export function ClientsScreen({navigation}) {
+  const {t} = useTranslation('clients');
+  const isSupervisor = useIsSupervisor();
+  const [view, setView] = useState('list');
+  const [query, setQuery] = useState('');
+  const clients = useSelector(
+    view === 'archived' ? selectArchivedClients : selectActiveClients,
+  );
+  const {matches, position} = useClientSearch(clients, query);
+  const {refresh} = useSyncRefresh();
+
+  const viewOptions = (isSupervisor ? SUPERVISOR_VIEWS : EMPLOYEE_VIEWS).map(
+    value => ({
+      value,
+      label: t(`views.${value}`),
+    }),
+  );
+  const toolbar = (
+    <>
+      <UnderlineTabs options={viewOptions} value={view} onChange={setView} />
+      <SearchField
+        value={query}
+        onChangeText={setQuery}
+        placeholder={t('search')}
+      />
+    </>
+  );
+  const addButton = isSupervisor && view === 'list' && clients.length > 0 && (
+    <AddButton
+      label={t('add')}
+      onPress={() => navigation.navigate(ROUTES.clientForm)}
+    />
+  );
+
+  const renderClient = client => (
+    <ClientRow
+      client={client}
+      position={position}
+      hasChevron={view === 'map' || !position}
+      onPress={() =>
+        navigation.navigate(ROUTES.clientDetail, {clientId: client.id})
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      layout="fill"
+      toolbar={toolbar}
+      floatingAction={addButton}>
+      {view === 'map' && matches.length > 0 ? (
+        <ClientsMap
+          clients={matches}
+          position={position}
+          renderClient={renderClient}
+        />
+      ) : (
+        <RecordList
+          records={matches}
+          renderRow={renderClient}
+          isFiltered={clients.length > 0}
+          emptyState={
+            view === 'archived' ? (
+              <NoArchivedClientsState />
+            ) : (
+              <NoClientsState />
+            )
+          }
+          onRefresh={refresh}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function NoArchivedClientsState() {
+  const {t} = useTranslation('clients');
+  return (
+    <EmptyState
+      icon="archive-outline"
+      badgeIcon={null}
+      title={t('empty.archived.title')}
+      message={t('empty.archived.message')}
+    />
+  );
+}
+
+export function useClientsCaption() {
+  const {t} = useTranslation('clients');
+  return t('activeCount', {count: useSelector(selectActiveClients).length});
+}

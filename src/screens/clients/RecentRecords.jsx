@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import {
+  AppText,
+  Card,
+  ListCard,
+  ListSkeleton,
+  SectionHeader,
+} from '../../components';
+import {translateError} from '../../i18n/translateError';
+
+const RECENT_RECORD_COUNT = 3;
+
+/**
+ * A section of the client page with the first few of `records`. `query` is the
+ * result of the `usePagedRecords` call that loads them.
+ */
+export function RecentRecords({
+  title,
+  records,
+  query,
+  renderRow,
+  emptyMessage,
+  onSeeAll,
+}) {
+  const {t} = useTranslation();
+  const hasMore = records.length > RECENT_RECORD_COUNT;
+  return (
+    <>
+      <SectionHeader
+        title={title}
+        action={hasMore && {label: t('actions.seeAll'), onPress: onSeeAll}}
+      />
+      {records.length > 0 ? (
+        <ListCard>
+          {records.slice(0, RECENT_RECORD_COUNT).map(renderRow)}
+        </ListCard>
+      ) : (
+        <Placeholder query={query} emptyMessage={emptyMessage} />
+      )}
+    </>
+  );
+}
+
+function Placeholder({query: {isLoading, isOffline, error}, emptyMessage}) {
+  const {t} = useTranslation();
+  if (isLoading) {
+    return <ListSkeleton rowCount={1} />;
+  }
+  const failureMessage = isOffline
+    ? t('states.partialList.offline')
+    : translateError(error);
+  return (
+    <Card>
+      <AppText color="textSecondary">
+        {error ? failureMessage : emptyMessage}
+      </AppText>
+    </Card>
+  );
+}

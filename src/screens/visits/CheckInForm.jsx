@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {FormScreen, LinkButton, TextField} from '../../components';
+import {ClientRow} from '../../components/clients/ClientRow';
+import {ClientSheet} from '../../components/clients/ClientSheet';
+import {PhotoField} from '../../components/photos/PhotoField';
+import {ROUTES} from '../../constants/routes';
+import {checkInSchema} from '../../domain/validation/visit';
+import {useLiveFix} from '../../hooks/useLiveFix';
+import {useSheet} from '../../hooks/useSheet';
+import {checkIn} from '../../store/commands/visit';
+import {DistanceNotice} from './DistanceNotice';
+import {VisitMap} from './VisitMap';
+
+const INITIAL_VALUES = {selfie: null, note: ''};
+
+export function CheckInForm({visitId, client, onClientChange}) {
+  const {t} = useTranslation('visits');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const liveFix = useLiveFix();
+  const clientSheet = useSheet();
+
+  return (
+    <FormScreen
+      title={t('checkIn.title')}
+      initialValues={INITIAL_VALUES}
+      validationSchema={checkInSchema}
+      onSubmit={values =>
+        dispatch(checkIn({id: visitId, clientId: client.id, ...values}))
+      }
+      onSuccess={() => navigation.replace(ROUTES.visitDetail, {visitId})}
+      isSubmitDisabled={!liveFix.fix}
+      submitLabel={t('checkIn.title')}
+      successMessage={t('checkIn.success')}>
+      <VisitMap
+        client={client}
+        position={liveFix.fix}
+        positionLabel={t('checkIn.position')}
+      />
+      <ClientRow
+        client={client}
+        trailing={null}
+        control={
+          <LinkButton
+            label={t('common:actions.change')}
+            onPress={clientSheet.open}
+          />
+        }
+      />
+      <DistanceNotice client={client} liveFix={liveFix} />
+      <PhotoField
+        name="selfie"
+        kind="selfie"
+        deniedMessage={t('checkIn.cameraDenied')}
+      />
+      <TextField
+        name="note"
+        label={t('note')}
+        placeholder={t('checkIn.notePlaceholder')}
+        isOptional
+      />
+      <ClientSheet
+        isOpen={clientSheet.isOpen}
+        onClose={clientSheet.close}
+        clientId={client.id}
+        onSelect={onClientChange}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {EmptyState, ScopeTabs, Screen} from '../../components';
+import {VisitList} from '../../components/visits/VisitList';
+import {VisitRow} from '../../components/visits/VisitRow';
+import {ROUTES} from '../../constants/routes';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useIsSupervisor} from '../../hooks/useIsSupervisor';
+import {useRecord} from '../../hooks/useRecord';
+import {useVisits} from '../../hooks/useVisits';
+import {selectUserId} from '../../store/selectors/session';
+
+export function VisitsScreen({navigation, route}) {
+  const {t} = useTranslation('visits');
+  const userId = useSelector(selectUserId);
+  const startsOnTeam = useIsSupervisor() && route.params?.scope !== 'mine';
+  const [scope, setScope] = useState(startsOnTeam ? 'team' : 'mine');
+  const isOwnScope = scope === 'mine';
+  const allVisits = useVisits();
+  const visits = useMemo(
+    () => allVisits.filter(visit => (visit.userId === userId) === isOwnScope),
+    [allVisits, userId, isOwnScope],
+  );
+
+  const emptyState = (
+    <EmptyState
+      icon="store-marker-outline"
+      title={t(`empty.${scope}.title`)}
+      message={t(`empty.${scope}.message`)}
+      action={
+        isOwnScope && {
+          label: t('checkIn.title'),
+          onPress: () => navigation.navigate(ROUTES.checkIn),
+        }
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      layout="fill"
+      toolbar={<ScopeTabs value={scope} onChange={setScope} />}>
+      <VisitList
+        key={scope}
+        visits={visits}
+        filters={isOwnScope ? {userId} : {}}
+        renderRow={visit => (
+          <ScopedVisitRow visit={visit} showsUser={!isOwnScope} />
+        )}
+        emptyState={emptyState}
+      />
+    </Screen>
+  );
+}
+
+function ScopedVisitRow({visit, showsUser}) {
+  const {formatTime} = useFormatters();
+  const user = useRecord('user', visit.userId);
+  const client = useRecord('client', visit.clientId);
+  const details = [
+    formatTime(visit.checkInAt),
+    showsUser ? user?.name : client?.addressLine,
+  ];
+  return (
+    <VisitRow visit={visit} subtitle={details.filter(Boolean).join(' · ')} />
+  );
+}
