@@ -78,6 +78,7 @@ function createReleaseBundle(platform) {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
   );
   return bundlePath;
 }
