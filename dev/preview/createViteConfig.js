@@ -1,5 +1,6 @@
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
+import {createLogger} from 'vite';
 
 const PREVIEW_DIRECTORY = path.resolve('dev/preview');
 
@@ -10,6 +11,18 @@ const EXTENSIONS = ['.mjs', '.js', '.ts', '.jsx', '.tsx']
 
 // Some React Native libraries publish JSX in `.js` files.
 const MODULE_TYPES = {'.js': 'jsx'};
+
+// Closing or reloading a phone resets its proxied socket, which is no fault.
+function createErrorLogger() {
+  const logger = createLogger('error', {allowClearScreen: false});
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!message.includes('ws proxy')) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
 
 function createInboxPlugin(inbox) {
   function addInboxRoute({middlewares}) {
@@ -47,7 +60,7 @@ export function createViteConfig({apiUrl, inbox, port} = {}) {
     configFile: false,
     root: PREVIEW_DIRECTORY,
     logLevel: 'error',
-    clearScreen: false,
+    customLogger: createErrorLogger(),
     plugins: [react(), createInboxPlugin(inbox)],
     define: {
       global: 'globalThis',

@@ -27,9 +27,21 @@ function pickDocument() {
  * @returns {import('../../../src/native/adapterTypes').Files}
  */
 export function createBlobFiles({storage, httpTransport}) {
+  // As on a phone, an unchanged file keeps its URI.
+  const urisByPath = {};
+
+  async function writeFile(path, blob) {
+    await storage.setMany({[path]: blob});
+    delete urisByPath[path];
+  }
+
   async function getFileUri(path) {
     const {[path]: blob} = await storage.getMany([path]);
-    return blob && URL.createObjectURL(blob);
+    if (!blob) {
+      return null;
+    }
+    urisByPath[path] ??= URL.createObjectURL(blob);
+    return urisByPath[path];
   }
 
   async function listPaths(directory) {
@@ -60,8 +72,7 @@ export function createBlobFiles({storage, httpTransport}) {
 
   return {
     async savePhoto(userId, photoId, sourceUri) {
-      const blob = await readBlob(sourceUri);
-      await storage.setMany({[getPhotoPath(userId, photoId)]: blob});
+      await writeFile(getPhotoPath(userId, photoId), await readBlob(sourceUri));
     },
     getPhotoUri: (userId, photoId) => getFileUri(getPhotoPath(userId, photoId)),
     async listPhotoIds(userId) {
@@ -75,7 +86,7 @@ export function createBlobFiles({storage, httpTransport}) {
       new File([await readBlob(uri)], name, {type}),
     async downloadFile({userId, fileName, ...request}) {
       const path = getDownloadPath(userId, fileName);
-      await storage.setMany({[path]: await downloadBlob(request)});
+      await writeFile(path, await downloadBlob(request));
       return getFileUri(path);
     },
     getDownloadUri: (userId, fileName) =>
