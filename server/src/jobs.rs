@@ -20,6 +20,10 @@ const JOBS: &[Job] = &[
         run: |state| Box::pin(crate::auth::delete_expired_credentials(state)),
     },
     Job {
+        name: "remove_erased_files",
+        run: |state| Box::pin(crate::deletion_requests::remove_erased_files(state)),
+    },
+    Job {
         name: "send_invitation_mails",
         run: |state| Box::pin(crate::invitations::send_invitation_mails(state)),
     },

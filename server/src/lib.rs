@@ -8,6 +8,7 @@ pub mod companies;
 pub mod company_calendar;
 pub mod config;
 pub mod database;
+pub mod deletion_requests;
 pub mod error;
 pub mod extract;
 pub mod feed;

@@ -8,7 +8,6 @@ const UPLOADED_PHOTO_RETENTION_MS = 2 * DAY_MS;
 // The statuses in which a record still awaits an action. An entity that is not
 // listed is reference data, which never expires.
 const OPEN_STATUSES = {
-  deletionRequest: ['open'],
   dispatch: ['planned', 'inProgress'],
   leaveRequest: ['pending'],
   order: ['draft', 'assigned', 'submitted'],

@@ -55,6 +55,7 @@ macro_rules! define_entities {
 define_entities! {
     Client => clients::list_changes,
     Company => companies::list_changes,
+    DeletionRequest => deletion_requests::list_changes,
     User => users::list_changes,
     Visit => visits::list_changes,
     WorkDay => work_days::list_changes,

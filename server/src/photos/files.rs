@@ -1,13 +1,14 @@
 //! Photo files under `PHOTO_DIRECTORY`.
 
 use std::fs::{self, File};
-use std::io::Write;
+use std::io::{ErrorKind, Write};
 use std::path::{Path, PathBuf};
 
 use anyhow::Context;
 use serde::Deserialize;
 use tempfile::NamedTempFile;
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 use super::jpeg::SanitizedPhoto;
 
@@ -50,6 +51,15 @@ pub async fn write_photo_files(
             photo_directory.display()
         )
     })
+}
+
+/// Removes every photo and thumbnail of `owner_id`. Succeeds when there are none.
+pub async fn remove_owner_files(photo_directory: &Path, owner_id: Uuid) -> anyhow::Result<()> {
+    let directory = photo_directory.join(owner_id.to_string());
+    match tokio::fs::remove_dir_all(&directory).await {
+        Err(error) if error.kind() == ErrorKind::NotFound => Ok(()),
+        result => result.with_context(|| format!("failed to remove {}", directory.display())),
+    }
 }
 
 fn get_photo_path(photo_directory: &Path, storage_key: &str, size: PhotoSize) -> PathBuf {

@@ -6,5 +6,6 @@ mod record;
 mod routes;
 mod upload_form;
 
+pub use files::remove_owner_files;
 pub use record::{PhotoKind, register_photo};
 pub use routes::create_router;

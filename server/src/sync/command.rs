@@ -4,6 +4,7 @@ use utoipa::ToSchema;
 use crate::auth::Actor;
 use crate::clients::{self, ClientCommand};
 use crate::companies::{self, CompanyCommand};
+use crate::deletion_requests::{self, DeletionRequestCommand};
 use crate::error::ApiResult;
 use crate::transaction::CompanyTransaction;
 use crate::users::{self, UserCommand};
@@ -17,6 +18,7 @@ use crate::work_schedules::{self, WorkScheduleCommand};
 pub enum Command {
     Client(ClientCommand),
     Company(CompanyCommand),
+    DeletionRequest(DeletionRequestCommand),
     User(UserCommand),
     Visit(VisitCommand),
     WorkDay(WorkDayCommand),
@@ -31,6 +33,9 @@ pub async fn apply_command(
     match command {
         Command::Client(command) => clients::apply_command(transaction, actor, command).await,
         Command::Company(command) => companies::apply_command(transaction, actor, command).await,
+        Command::DeletionRequest(command) => {
+            deletion_requests::apply_command(transaction, actor, command).await
+        }
         Command::User(command) => users::apply_command(transaction, actor, command).await,
         Command::Visit(command) => visits::apply_command(transaction, actor, command).await,
         Command::WorkDay(command) => work_days::apply_command(transaction, actor, command).await,

@@ -1,5 +1,6 @@
 import {applyClientCommand} from './client';
 import {applyCompanyCommand} from './company';
+import {applyDeletionRequestCommand} from './deletionRequest';
 import {applyUserCommand, reassignReports} from './user';
 import {applyVisitCommand} from './visit';
 import {applyWorkDayCommand} from './workDay';
@@ -14,6 +15,7 @@ export const COMMAND_FUNCTIONS = {
   client: applyClientCommand,
   visit: applyVisitCommand,
   company: applyCompanyCommand,
+  deletionRequest: applyDeletionRequestCommand,
   user: applyUserCommand,
   workDay: applyWorkDayCommand,
   workSchedule: applyWorkScheduleCommand,

@@ -1,5 +1,9 @@
 import {ADMIN_ROLES} from '../../constants/roles';
 import {ROUTES} from '../../constants/routes';
+import {
+  DeletionRequestsScreen,
+  useDeletionRequestsCaption,
+} from '../../screens/deletion/DeletionRequestsScreen';
 import {UserDetailScreen} from '../../screens/users/UserDetailScreen';
 import {UserFormScreen} from '../../screens/users/UserFormScreen';
 import {UsersScreen, useUsersCaption} from '../../screens/users/UsersScreen';
@@ -28,5 +32,17 @@ export const userRoutes = [
     component: UserDetailScreen,
     path: 'users/:userId',
     roles: ADMIN_ROLES,
+  },
+  {
+    name: ROUTES.deletionRequests,
+    component: DeletionRequestsScreen,
+    path: 'deletion-requests',
+    roles: ADMIN_ROLES,
+    tile: {
+      labelKey: 'deletion:title',
+      icon: 'account-remove-outline',
+      tone: 'error',
+      useCaption: useDeletionRequestsCaption,
+    },
   },
 ];

@@ -14,6 +14,7 @@ import {ROUTES} from '../../constants/routes';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useAdapters} from '../../providers/ApplicationProvider';
 import {selectCompany, selectCurrentUser} from '../../store/selectors/session';
+import {DeletionRequestRow} from './DeletionRequestRow';
 import {LanguageRow, ThemeRow} from './PreferenceRows';
 import {SignOutButton} from './SignOutButton';
 import {SignOutOtherPhonesRow} from './SignOutOtherPhonesRow';
@@ -52,6 +53,7 @@ export function ProfileScreen({navigation}) {
           onPress={() => navigation.navigate(ROUTES.privacy)}
         />
         <SignOutOtherPhonesRow />
+        <DeletionRequestRow />
       </ListCard>
       <SignOutButton />
       <AppText variant="detail" color="textSecondary" align="center">

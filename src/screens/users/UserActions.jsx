@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button, ConfirmationSheet, Notice} from '../../components';
+import {LastSyncNotice} from '../../components/users/LastSyncNotice';
 import {
   canDeactivateUser,
   getUserStatus,
@@ -17,7 +18,6 @@ import {
 import {selectUserId} from '../../store/selectors/session';
 import {selectIsOffline} from '../../store/selectors/syncStatus';
 import {selectUsers} from '../../store/selectors/user';
-import {LastSyncNotice} from './LastSyncNotice';
 
 function ActiveUserActions({user}) {
   const {t} = useTranslation('users');

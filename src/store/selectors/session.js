@@ -19,7 +19,8 @@ export const selectCurrentSchedule = createSelector(
     [...schedules]
       .sort(
         (left, right) =>
-          toTimeMs(left.effectiveFrom) - toTimeMs(right.effectiveFrom),
+          toTimeMs(left.effectiveFrom) - toTimeMs(right.effectiveFrom) ||
+          left.version - right.version,
       )
       .at(-1),
 );

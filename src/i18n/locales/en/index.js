@@ -4,6 +4,7 @@ export {default as clients} from './clients.json';
 export {default as common} from './common.json';
 export {default as company} from './company.json';
 export {default as currencies} from './currencies.json';
+export {default as deletion} from './deletion.json';
 export {default as photos} from './photos.json';
 export {default as sync} from './sync.json';
 export {default as team} from './team.json';

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../components';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useOnlineQuery} from '../../hooks/useOnlineQuery';
 import {accountsApi} from '../../store/endpoints/accounts';
+import {Notice} from '../feedback/Notice';
 
 /** Says when `userId` last synced; `message` says what becomes of their unsent work. */
 export function LastSyncNotice({userId, message}) {

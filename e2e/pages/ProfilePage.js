@@ -1,0 +1,28 @@
+import {BasePage} from './BasePage';
+
+export class ProfilePage extends BasePage {
+  getSheetButton(name) {
+    return this.page
+      .getByRole('dialog')
+      .getByRole('button', {name, exact: true});
+  }
+
+  async openRow(title) {
+    await this.page.getByRole('button', {name: title}).click();
+  }
+
+  async choosePreference(title, optionLabel) {
+    await this.openRow(title);
+    await this.page.getByRole('radio', {name: optionLabel}).click();
+  }
+
+  async signOutOtherPhones() {
+    await this.openRow('Sign out other phones');
+    await this.pressButton('Sign them out');
+  }
+
+  async requestDeletion() {
+    await this.openRow('Request data deletion');
+    await this.pressButton('Send request');
+  }
+}
