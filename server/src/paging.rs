@@ -124,3 +124,33 @@ fn decode_cursor(cursor: &str) -> Option<SortKey> {
         id.parse().ok()?,
     ))
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn get_sort_key(index: &i64) -> SortKey {
+        (
+            DateTime::from_timestamp_micros(*index).unwrap(),
+            Uuid::max(),
+        )
+    }
+
+    #[test]
+    fn exactly_full_page_has_no_cursor() {
+        let page = Page::from_rows((1..=50).collect(), get_sort_key);
+
+        assert_eq!(page.next_cursor, None);
+    }
+
+    #[test]
+    fn cursor_names_last_item_of_page() {
+        let page = Page::from_rows((1..=51).collect(), get_sort_key);
+
+        assert_eq!(page.items.last(), Some(&50));
+        assert_eq!(
+            decode_cursor(&page.next_cursor.unwrap()),
+            Some(get_sort_key(&50))
+        );
+    }
+}

@@ -1,6 +1,8 @@
 //! Converts a schedule's local hours to instants. The app has the same rule, and
 //! `test-vectors/workWindow.json` checks both.
 
+use std::ops::RangeInclusive;
+
 use chrono::{DateTime, NaiveDate, NaiveDateTime, NaiveTime, TimeDelta, Utc};
 use jiff::Timestamp;
 use jiff::tz::{AmbiguousOffset, TimeZone};
@@ -84,8 +86,12 @@ impl WorkHours {
 }
 
 impl Shift {
+    pub fn get_start_window(&self) -> RangeInclusive<DateTime<Utc>> {
+        self.start_at - START_GRACE..=self.end_at + START_GRACE
+    }
+
     pub fn allows_start_at(&self, instant: DateTime<Utc>) -> bool {
-        (self.start_at - START_GRACE..=self.end_at + START_GRACE).contains(&instant)
+        self.get_start_window().contains(&instant)
     }
 
     pub fn get_auto_end_at(&self) -> DateTime<Utc> {

@@ -1,6 +1,13 @@
 //! API tests against the real router and PostgreSQL, in one binary so that they link once.
 
+mod feed;
 mod http;
+mod live;
+mod location_points;
 mod openapi;
+mod process;
 mod support;
+mod sync;
+mod team_positions;
+mod vectors;
 mod work_days;

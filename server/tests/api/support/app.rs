@@ -12,6 +12,7 @@ use fieldstride_server::state::AppState;
 use serde_json::Value;
 use sqlx::PgPool;
 use tempfile::TempDir;
+use tokio::sync::OnceCell;
 
 use super::fakes::{FakeClock, FakeMailer};
 use super::{TestUser, parse_time};
@@ -23,6 +24,7 @@ pub struct TestApp {
     pub pool: PgPool,
     pub clock: Arc<FakeClock>,
     pub mailer: Arc<FakeMailer>,
+    pub(super) relay: OnceCell<()>,
     _photo_directory: TempDir,
 }
 
@@ -59,6 +61,7 @@ impl TestApp {
             pool,
             clock,
             mailer,
+            relay: OnceCell::new(),
             _photo_directory: photo_directory,
         }
     }

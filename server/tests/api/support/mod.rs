@@ -1,5 +1,8 @@
 mod app;
+mod concurrency;
 mod fakes;
+mod process;
+mod socket;
 mod sync;
 mod team;
 mod values;
@@ -7,6 +10,8 @@ mod work_days;
 
 pub use app::*;
 pub use axum::http::StatusCode;
+pub use concurrency::*;
+pub use process::*;
 pub use serde_json::{Value, json};
 pub use sqlx::PgPool;
 pub use sync::*;

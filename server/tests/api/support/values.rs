@@ -1,5 +1,6 @@
 use chrono::{DateTime, NaiveDateTime, Utc};
 use fieldstride_server::geo::Coordinate;
+use serde::de::DeserializeOwned;
 use serde_json::Value;
 
 /// A, B and C lie on one meridian, 1,112 m apart.
@@ -47,4 +48,15 @@ pub fn collect_field<'a>(records: impl IntoIterator<Item = &'a Value>, key: &str
         .into_iter()
         .map(|record| record[key].clone())
         .collect()
+}
+
+#[track_caller]
+pub fn parse_json<T: DeserializeOwned>(value: &Value) -> T {
+    T::deserialize(value).unwrap()
+}
+
+/// Reads `test-vectors/<name>.json`.
+pub fn read_vectors(name: &str) -> Value {
+    let text = std::fs::read_to_string(format!("../test-vectors/{name}.json")).unwrap();
+    serde_json::from_str(&text).unwrap()
 }

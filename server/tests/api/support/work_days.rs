@@ -1,9 +1,10 @@
 use fieldstride_server::geo::Coordinate;
 use fieldstride_server::work_days::derive_work_day_id;
 use serde_json::{Value, json};
+use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{POINT_A, TestApp, TestUser, parse_time};
+use super::{POINT_A, Team, TestApp, TestUser, parse_time};
 
 pub const DEVICE_ID: &str = "first-phone";
 
@@ -79,4 +80,26 @@ impl TestApp {
         .await
         .unwrap()
     }
+}
+
+/// Returns an app, an employee, and the id of the day that they started on 03-10 at 09:00.
+pub async fn start_app_on_duty(pool: PgPool) -> (TestApp, TestUser, Uuid) {
+    let (app, employee) = start_app_with_employee(pool).await;
+    let work_day_id = app.start_work_day(&employee, "03-10 09:00").await;
+    (app, employee, work_day_id)
+}
+
+pub async fn start_app_with_employee(pool: PgPool) -> (TestApp, TestUser) {
+    let app = TestApp::start(pool).await;
+    let employee = app.create_team().await.employee;
+    (app, employee)
+}
+
+/// Returns an app at 10:05, a team, and the id of the day that `team.employee` started at 09:00.
+pub async fn start_team_on_duty(pool: PgPool) -> (TestApp, Team, Uuid) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    let work_day_id = app.start_work_day(&team.employee, "03-10 09:00").await;
+    app.set_time("03-10 10:05");
+    (app, team, work_day_id)
 }

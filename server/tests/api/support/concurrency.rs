@@ -1,0 +1,49 @@
+use std::time::Duration;
+
+use fieldstride_server::transaction::CompanyTransaction;
+
+use super::{TestApp, TestUser};
+
+const HANG_TIMEOUT: Duration = Duration::from_secs(60);
+const POLL_INTERVAL: Duration = Duration::from_millis(10);
+
+/// Fails a test that would otherwise hang.
+pub async fn await_with_timeout<T>(future: impl Future<Output = T>) -> T {
+    tokio::time::timeout(HANG_TIMEOUT, future).await.unwrap()
+}
+
+impl TestApp {
+    /// Starts `request`, and commits `transaction` once the request waits for one of its locks.
+    pub async fn race_with_commit<T>(
+        &self,
+        transaction: CompanyTransaction,
+        request: impl IntoFuture<Output = T>,
+    ) -> T {
+        let commit = async {
+            await_with_timeout(self.wait_for_blocked_query()).await;
+            transaction.commit().await.unwrap();
+        };
+        tokio::join!(request.into_future(), commit).0
+    }
+
+    /// Returns an uncommitted transaction in which `user` is inactive.
+    pub async fn begin_deactivation(&self, user: &TestUser) -> CompanyTransaction {
+        let mut transaction = self.begin_transaction(user.company_id).await;
+        let update = sqlx::query("UPDATE users SET active = false WHERE id = $1").bind(user.id);
+        update.execute(transaction.connection()).await.unwrap();
+        transaction
+    }
+
+    async fn wait_for_blocked_query(&self) {
+        let sql = "SELECT FROM pg_stat_activity
+                   WHERE datname = current_database() AND wait_event_type = 'Lock'";
+        while sqlx::query(sql)
+            .fetch_all(&self.pool)
+            .await
+            .unwrap()
+            .is_empty()
+        {
+            tokio::time::sleep(POLL_INTERVAL).await;
+        }
+    }
+}
