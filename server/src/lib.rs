@@ -28,6 +28,7 @@ pub mod router;
 pub mod server;
 pub mod state;
 pub mod sync;
+pub mod tasks;
 pub mod team_positions;
 pub mod track_analysis;
 pub mod transaction;

@@ -30,6 +30,7 @@ pub(crate) fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::live::create_router())
         .merge(crate::photos::create_router())
         .merge(crate::sync::create_router())
+        .merge(crate::tasks::create_router())
         .merge(crate::team_positions::create_router())
         .merge(crate::users::create_router())
         .merge(crate::visits::create_router())

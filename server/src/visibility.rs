@@ -87,6 +87,24 @@ pub async fn require_visible(
     })
 }
 
+/// Requires `assignee_id` to be an active user who is the actor or whom the actor supervises.
+pub async fn require_assignable(
+    connection: &mut PgConnection,
+    actor: &Actor,
+    assignee_id: Uuid,
+    field: &'static str,
+) -> ApiResult<Access> {
+    let access = require_visible(connection, actor, assignee_id, field).await?;
+    let is_active = sqlx::query_scalar!("SELECT active FROM users WHERE id = $1", assignee_id)
+        .fetch_one(connection)
+        .await?;
+    if !is_active {
+        let message = format!("{field} must name an active user");
+        return Err(ApiError::rejected("assigneeInactive", message).with_field(field));
+    }
+    Ok(access)
+}
+
 /// Returns a hash that changes whenever existing records enter or leave the actor's view: with
 /// their role, their manager or, for a manager, their reports.
 pub async fn hash_scope(connection: &mut PgConnection, actor: &Actor) -> sqlx::Result<Uuid> {

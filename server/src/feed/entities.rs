@@ -56,6 +56,7 @@ define_entities! {
     Client => clients::list_changes,
     Company => companies::list_changes,
     DeletionRequest => deletion_requests::list_changes,
+    Task => tasks::list_changes,
     User => users::list_changes,
     Visit => visits::list_changes,
     WorkDay => work_days::list_changes,

@@ -6,6 +6,7 @@ use crate::clients::{self, ClientCommand};
 use crate::companies::{self, CompanyCommand};
 use crate::deletion_requests::{self, DeletionRequestCommand};
 use crate::error::ApiResult;
+use crate::tasks::{self, TaskCommand};
 use crate::transaction::CompanyTransaction;
 use crate::users::{self, UserCommand};
 use crate::visits::{self, VisitCommand};
@@ -19,6 +20,7 @@ pub enum Command {
     Client(ClientCommand),
     Company(CompanyCommand),
     DeletionRequest(DeletionRequestCommand),
+    Task(TaskCommand),
     User(UserCommand),
     Visit(VisitCommand),
     WorkDay(WorkDayCommand),
@@ -36,6 +38,7 @@ pub async fn apply_command(
         Command::DeletionRequest(command) => {
             deletion_requests::apply_command(transaction, actor, command).await
         }
+        Command::Task(command) => tasks::apply_command(transaction, actor, command).await,
         Command::User(command) => users::apply_command(transaction, actor, command).await,
         Command::Visit(command) => visits::apply_command(transaction, actor, command).await,
         Command::WorkDay(command) => work_days::apply_command(transaction, actor, command).await,

@@ -8,6 +8,7 @@ mod openapi;
 mod process;
 mod support;
 mod sync;
+mod tasks;
 mod team_positions;
 mod vectors;
 mod work_days;

@@ -1,0 +1,11 @@
+//! Work that users set for themselves or supervisors assign. A task goes from `todo` through
+//! `inProgress` to `done`, unless it is cancelled.
+
+mod commands;
+mod record;
+mod routes;
+mod transitions;
+
+pub use commands::{TaskCommand, apply_command};
+pub use record::{Task, TaskStatus, list_changes};
+pub use routes::create_router;

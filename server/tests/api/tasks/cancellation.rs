@@ -1,0 +1,127 @@
+use super::*;
+
+#[sqlx::test(migrations = false)]
+async fn supervisor_cancels_with_a_reason(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    let id = add_task(&app, &team.manager, &team.employee).await;
+
+    app.apply(&team.manager, "task", create_cancel_command(id))
+        .await;
+
+    let task = app.get_record(&team.employee, "task", id).await;
+    assert_fields(
+        &task,
+        json!({
+            "status": "cancelled",
+            "cancelledById": team.manager.id,
+            "cancelReason": "Shop closed",
+        }),
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn assignee_cancels_a_self_created_task(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    let id = add_task(&app, &team.employee, &team.employee).await;
+
+    app.apply(&team.employee, "task", create_cancel_command(id))
+        .await;
+
+    let task = app.get_record(&team.employee, "task", id).await;
+    assert_fields(&task, json!({"status": "cancelled"}));
+}
+
+#[sqlx::test(migrations = false)]
+async fn assignee_cannot_cancel_an_assigned_task(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    let id = add_task(&app, &team.manager, &team.employee).await;
+
+    let error = app
+        .reject(&team.employee, "task", create_cancel_command(id))
+        .await;
+
+    assert_eq!(error["code"], "forbidden");
+}
+
+#[sqlx::test(migrations = false)]
+async fn cancel_rejects_a_done_task(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    let id = add_task(&app, &team.manager, &team.employee).await;
+    finish_task(&app, &team.employee, id, "03-10 10:30").await;
+
+    let error = app
+        .reject(&team.manager, "task", create_cancel_command(id))
+        .await;
+
+    assert_eq!(error["code"], "taskAlreadyDone");
+}
+
+#[sqlx::test(migrations = false)]
+async fn first_cancellation_stands(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    let id = add_task(&app, &team.manager, &team.employee).await;
+    app.apply(&team.manager, "task", create_cancel_command(id))
+        .await;
+
+    app.apply(&team.admin, "task", create_cancel_command(id))
+        .await;
+
+    let task = app.get_record(&team.employee, "task", id).await;
+    assert_fields(&task, json!({"cancelledById": team.manager.id}));
+}
+
+#[sqlx::test(migrations = false)]
+async fn late_start_clears_the_cancellation_and_flags_the_task(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    let id = add_task(&app, &team.manager, &team.employee).await;
+    app.apply(&team.manager, "task", create_cancel_command(id))
+        .await;
+
+    app.apply(&team.employee, "task", create_start_command(id))
+        .await;
+
+    let task = app.get_record(&team.employee, "task", id).await;
+    assert_fields(
+        &task,
+        json!({
+            "status": "inProgress",
+            "cancelledAt": null,
+            "cancelReason": null,
+            "workedAfterCancellation": true,
+        }),
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn late_end_clears_the_cancellation_and_flags_the_task(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    let id = add_task(&app, &team.manager, &team.employee).await;
+    app.apply(&team.employee, "task", create_start_command(id))
+        .await;
+    app.apply(&team.manager, "task", create_cancel_command(id))
+        .await;
+
+    app.apply(
+        &team.employee,
+        "task",
+        create_end_command(id, "03-10 10:30"),
+    )
+    .await;
+
+    let task = app.get_record(&team.employee, "task", id).await;
+    assert_fields(
+        &task,
+        json!({
+            "status": "done",
+            "cancelledAt": null,
+            "workedAfterCancellation": true,
+        }),
+    );
+}
