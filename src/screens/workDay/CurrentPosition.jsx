@@ -1,10 +1,12 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow, MapCard, Notice, Skeleton, StatusChip} from '../../components';
+import {createPositionMarker} from '../../components/clients/mapMarkers';
 import {LocationStatusNotice} from '../../components/feedback/LocationStatusNotice';
 import {isLowAccuracy} from '../../domain/geo';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useFormatters} from '../../hooks/useFormatters';
+import {radii} from '../../theme/metrics';
 
 const MAP_HEIGHT = 200;
 
@@ -15,7 +17,7 @@ export function CurrentPosition({fix, status, retry}) {
   if (status === 'locating') {
     return (
       <>
-        <Skeleton width="100%" height={MAP_HEIGHT} radius={16} />
+        <Skeleton width="100%" height={MAP_HEIGHT} radius={radii.card} />
         <ListRow
           icon="crosshairs"
           tone="neutral"
@@ -38,7 +40,7 @@ function FixDetails({fix}) {
   const {colors} = useAppTheme();
   const {lat, lng, accuracyM} = fix;
   const fitCoordinates = useMemo(() => [{lat, lng}], [lat, lng]);
-  const shape = {id: 'position', lat, lng, color: colors.primary};
+  const color = colors.primary;
   const title = t('position.title');
 
   return (
@@ -46,8 +48,8 @@ function FixDetails({fix}) {
       <MapCard
         height={MAP_HEIGHT}
         fitCoordinates={fitCoordinates}
-        markers={[{...shape, label: '', size: 20, accessibilityLabel: title}]}
-        circles={[{...shape, radiusM: accuracyM}]}
+        markers={[createPositionMarker(fix, color, title)]}
+        circles={[{id: 'accuracy', lat, lng, color, radiusM: accuracyM}]}
       />
       <ListRow
         icon="crosshairs-gps"

@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 import {AppText, Button, Card, Row, StatusChip} from '../../components';
 import {getDutyDurationMs} from '../../domain/workDay';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {selectDeviceId} from '../../store/selectors/session';
 import {selectLastPointMs} from '../../store/selectors/workDay';
 import {DUTY_STATUSES} from './dutyStatuses';
@@ -17,7 +18,7 @@ const CARDS = {
   autoEnded: EndedCard,
 };
 
-/** Takes the result of `useDutyState`, with `onStart` and `onEnd`. */
+/** Takes the result of `useDutyState`, `onStart`, `onEnd` and `onView`. */
 export function DutyCard(props) {
   const StatusCard = CARDS[props.status];
   return <StatusCard {...props} />;
@@ -25,9 +26,10 @@ export function DutyCard(props) {
 
 function NotStartedCard({status, workWindow, onStart}) {
   const {t} = useTranslation('workDay');
+  const shiftText = useShiftText(workWindow);
   return (
     <Card variant="primary">
-      <CardHeader status={status} detail={useShiftText(workWindow)} isInverse />
+      <CardHeader status={status} detail={shiftText} isInverse />
       <AppText variant="title" color="onPrimary">
         {t('card.readyTitle')}
       </AppText>
@@ -42,17 +44,19 @@ function NotStartedCard({status, workWindow, onStart}) {
 }
 
 function OutsideWorkHoursCard({status, workWindow}) {
+  const shiftText = useShiftText(workWindow);
+  const nextStartText = useNextStartText(workWindow);
   return (
     <Card>
-      <CardHeader status={status} detail={useShiftText(workWindow)} />
-      <AppText variant="header">{useNextStartText(workWindow)}</AppText>
+      <CardHeader status={status} detail={shiftText} />
+      <AppText variant="header">{nextStartText}</AppText>
     </Card>
   );
 }
 
 function OnDutyCard({status, workDay, timeMs, onEnd}) {
   const {t} = useTranslation('workDay');
-  const {formatAge, formatDuration} = useFormatters();
+  const {formatAge} = useFormatters();
   const deviceId = useSelector(selectDeviceId);
   const lastPointMs = useSelector(state => selectLastPointMs(state, workDay));
   const detail =
@@ -64,9 +68,7 @@ function OnDutyCard({status, workDay, timeMs, onEnd}) {
     <Card variant="primary">
       <CardHeader status={status} detail={detail} isInverse />
       <Row justify="space-between" isWrapping>
-        <AppText variant="display" color="onPrimary">
-          {formatDuration(getDutyDurationMs(workDay, timeMs))}
-        </AppText>
+        <DutyDuration workDay={workDay} timeMs={timeMs} color="onPrimary" />
         <Button
           variant="inverseOutline"
           isCompact
@@ -79,15 +81,20 @@ function OnDutyCard({status, workDay, timeMs, onEnd}) {
   );
 }
 
-function EndedCard({status, workDay, timeMs}) {
+function EndedCard({status, workDay, timeMs, onView}) {
   const {t} = useTranslation('workDay');
-  const {formatDuration} = useFormatters();
   return (
     <Card>
       <CardHeader status={status} detail={t('card.trackingOff')} />
-      <AppText variant="display">
-        {formatDuration(getDutyDurationMs(workDay, timeMs))}
-      </AppText>
+      <Row justify="space-between" isWrapping>
+        <DutyDuration workDay={workDay} timeMs={timeMs} />
+        <Button
+          variant="outline"
+          isCompact
+          label={t('card.view')}
+          onPress={onView}
+        />
+      </Row>
       <ShiftProgress workDay={workDay} timeMs={timeMs} />
     </Card>
   );
@@ -108,6 +115,16 @@ function CardHeader({status, detail, isInverse = false}) {
         {detail}
       </AppText>
     </Row>
+  );
+}
+
+function DutyDuration({workDay, timeMs, color}) {
+  const {formatDuration} = useFormatters();
+  const variant = useIsNarrowScreen() ? 'headline' : 'display';
+  return (
+    <AppText variant={variant} color={color}>
+      {formatDuration(getDutyDurationMs(workDay, timeMs))}
+    </AppText>
   );
 }
 

@@ -2,13 +2,23 @@ import {useTranslation} from 'react-i18next';
 import {Button, Card, ListRow} from '../../components';
 import {getDutyDurationMs} from '../../domain/workDay';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {DUTY_STATUSES} from './dutyStatuses';
 import {useNextStartText} from './useNextStartText';
 
 /** The compact form of `DutyCard`, with the same props. */
-export function DutyRow({status, workDay, workWindow, timeMs, onStart, onEnd}) {
+export function DutyRow({
+  status,
+  workDay,
+  workWindow,
+  timeMs,
+  onStart,
+  onEnd,
+  onView,
+}) {
   const {t} = useTranslation('workDay');
   const {formatDuration} = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const nextStartText = useNextStartText(workWindow);
   const statusText = workDay
     ? t('row.statusWithDuration', {
@@ -16,10 +26,14 @@ export function DutyRow({status, workDay, workWindow, timeMs, onStart, onEnd}) {
         duration: formatDuration(getDutyDurationMs(workDay, timeMs)),
       })
     : t(`status.${status}`);
+  const viewAction = {label: t('card.view'), onPress: onView};
   const action = {
     notStarted: {label: t('card.start'), onPress: onStart},
     onDuty: {label: t('card.end'), onPress: onEnd},
+    ended: viewAction,
+    autoEnded: viewAction,
   }[status];
+  const button = action && <Button variant="outline" isCompact {...action} />;
 
   return (
     <Card>
@@ -27,8 +41,9 @@ export function DutyRow({status, workDay, workWindow, timeMs, onStart, onEnd}) {
         {...DUTY_STATUSES[status]}
         title={t('row.title')}
         subtitle={status === 'outsideWorkHours' ? nextStartText : statusText}
-        control={action && <Button variant="outline" isCompact {...action} />}
+        control={!isNarrowScreen && button}
       />
+      {isNarrowScreen && button}
     </Card>
   );
 }

@@ -3,8 +3,8 @@ import {useDispatch} from 'react-redux';
 import {ConfirmationSheet, Notice} from '../../components';
 import {getDutyDurationMs} from '../../domain/workDay';
 import {useFormatters} from '../../hooks/useFormatters';
-import {useRecordList} from '../../hooks/useRecordList';
 import {useSnackbar} from '../../hooks/useSnackbar';
+import {useOpenVisit} from '../../hooks/useVisits';
 import {endWorkDay} from '../../store/commands/workDay';
 
 export function EndDaySheet({workDay, timeMs, isOpen, onClose}) {
@@ -12,9 +12,7 @@ export function EndDaySheet({workDay, timeMs, isOpen, onClose}) {
   const {formatDuration} = useFormatters();
   const dispatch = useDispatch();
   const showSnackbar = useSnackbar();
-  const hasOpenVisit = useRecordList('visit').some(
-    visit => visit.workDayId === workDay.id && visit.status === 'open',
-  );
+  const openVisit = useOpenVisit();
 
   async function handleConfirm() {
     await dispatch(endWorkDay());
@@ -32,7 +30,7 @@ export function EndDaySheet({workDay, timeMs, isOpen, onClose}) {
       confirmLabel={t('endDay.confirm')}
       cancelLabel={t('endDay.cancel')}
       onConfirm={handleConfirm}>
-      {hasOpenVisit && (
+      {openVisit && (
         <Notice
           tone="warning"
           icon="storefront-outline"

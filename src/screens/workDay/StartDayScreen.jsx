@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {EmptyState, FormScreen, Notice, Screen} from '../../components';
+import {PhotoField} from '../../components/photos/PhotoField';
 import {ROUTES} from '../../constants/routes';
 import {useLiveFix} from '../../hooks/useLiveFix';
 import {useDutyState} from '../../hooks/useWorkDay';
@@ -64,6 +65,7 @@ function StartDayForm() {
       successMessage={t('startDay.success')}>
       <CurrentPosition {...liveFix} />
       <TrackingHealthCard />
+      <PhotoField name="selfie" kind="selfie" isOptional />
       <Notice
         icon="shield-check-outline"
         message={t('startDay.trackingNote')}

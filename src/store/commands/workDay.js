@@ -1,3 +1,4 @@
+import {CodedError} from '../../domain/codedError';
 import {SECOND_MS, toTimeMs, toTimestamp} from '../../domain/time';
 import {createWorkDayId, getDutyState} from '../../domain/workDay';
 import {
@@ -14,6 +15,7 @@ import {
 } from '../selectors/workDay';
 import {enqueueCommand} from './enqueueCommand';
 import {removeLocalRecords} from './localRecords';
+import {enqueueCommandWithPhoto} from './photo';
 import {saveTrackingCheckpoint} from './tracking';
 
 const OPTIONAL_FIX_TIMEOUT_MS = 5 * SECOND_MS;
@@ -62,9 +64,9 @@ export const startWorkDay =
     const workDays = selectOwnWorkDays(state);
     const {status, workWindow} = getDutyState(workDays, schedule, timeMs);
     if (status !== 'notStarted') {
-      throw Object.assign(
-        new Error(`duty status must be notStarted, got ${status}`),
-        {code: status === 'outsideWorkHours' ? status : 'workDayExists'},
+      throw new CodedError(
+        status === 'outsideWorkHours' ? status : 'workDayExists',
+        `duty status must be notStarted, got ${status}`,
       );
     }
     const payload = {
@@ -81,7 +83,9 @@ export const startWorkDay =
       startSelfieId: selfie?.id,
     };
     const context = {autoEndAt: toTimestamp(workWindow.autoEndMs)};
-    return dispatch(enqueueCommand('workDay', payload, {context}));
+    return dispatch(
+      enqueueCommandWithPhoto('workDay', payload, {photo: selfie, context}),
+    );
   };
 
 /** Ends the active day now, with or without a fix. */

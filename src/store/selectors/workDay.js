@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {sortBy} from '../../domain/sorting';
 import {toTimeMs} from '../../domain/time';
 import {getEarliestEndMs, isOnDuty} from '../../domain/workDay';
 import {selectRecordList, selectUserValue} from './records';
@@ -10,9 +11,10 @@ export const TRACKING_CHECKPOINT_KEY = 'trackingCheckpoint';
 export const selectOwnWorkDays = createSelector(
   [state => selectRecordList(state, 'workDay'), selectUserId],
   (workDays, userId) =>
-    workDays
-      .filter(workDay => workDay.userId === userId)
-      .sort((first, second) => toTimeMs(second.date) - toTimeMs(first.date)),
+    sortBy(
+      workDays.filter(workDay => workDay.userId === userId),
+      workDay => workDay.date,
+    ).reverse(),
 );
 
 export function selectActiveWorkDay(state, timeMs) {
@@ -38,12 +40,10 @@ export const selectWorkDayPoints = createSelector(
     (state, workDayId) => workDayId,
   ],
   (points, workDayId) =>
-    points
-      .filter(point => point.workDayId === workDayId)
-      .sort(
-        (first, second) =>
-          toTimeMs(first.recordedAt) - toTimeMs(second.recordedAt),
-      ),
+    sortBy(
+      points.filter(point => point.workDayId === workDayId),
+      point => toTimeMs(point.recordedAt),
+    ),
 );
 
 /** Returns the time of the day's last point on this phone, or of its start. */
