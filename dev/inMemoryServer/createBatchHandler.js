@@ -1,12 +1,19 @@
 import {applyCommand} from '../../src/domain/commands/applyCommand';
 import {toTimestamp} from '../../src/domain/time';
 import {getWorkWindow} from '../../src/domain/workWindow';
+import {findSchemaError} from '../api/findSchemaError';
 
 const MAX_ITEM_COUNT = 500;
 
+function findDecodingError(item) {
+  const message = findSchemaError('SyncItem', item);
+  return message && {code: 'malformed', message};
+}
+
 /**
  * `POST /sync` without business rules: it stores what the app's own command
- * functions predict, and rejects only what `rejectItems` says.
+ * functions predict, and rejects only an item that violates the OpenAPI schema
+ * or that `rejectItems` names.
  */
 export function createBatchHandler({clock, feed, onChange}) {
   const resultsByKey = new Map();
@@ -21,6 +28,7 @@ export function createBatchHandler({clock, feed, onChange}) {
       return;
     }
     const savedAt = new Date(clock.getTime()).toISOString();
+    const {companyId} = feed.getRecord('user', userId);
     const schedule = feed.getRecords('workSchedule').at(-1);
     const autoEndAt =
       payload.workScheduleId &&
@@ -34,13 +42,13 @@ export function createBatchHandler({clock, feed, onChange}) {
     feed.saveChange(
       entity,
       payload.id,
-      record && {...record, updatedAt: savedAt},
+      record && {...record, companyId, updatedAt: savedAt},
     );
     onChange();
   }
 
   function processItem(userId, item) {
-    const error = findItemError(item);
+    const error = findDecodingError(item) ?? findItemError(item);
     if (error) {
       return {id: item.id, status: 'rejected', error: {message: '', ...error}};
     }

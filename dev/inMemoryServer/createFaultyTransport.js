@@ -65,7 +65,7 @@ export function createFaultyTransport({clock, handleRequest, isReachable}) {
       : handleRequest(request));
 
     const response = {status, data: JSON.stringify(body), headers: {}, config};
-    if (status >= 400) {
+    if (!config.validateStatus(status)) {
       throw new AxiosError(`status ${status}`, undefined, config, {}, response);
     }
     return response;

@@ -6,6 +6,7 @@ export const COMPANY = {
   id: '01960000-0000-7000-8000-000000000001',
   name: 'Bluewater Beverages',
   currency: 'USD',
+  currencyLocked: false,
   createdAt: CREATED_AT,
 };
 

@@ -22,7 +22,11 @@ export function createApiClient(options) {
   const apiClient = axios.create({
     adapter: adapters.httpTransport,
     baseURL: adapters.config.apiBaseUrl,
-    headers: token ? {Authorization: `Bearer ${token}`} : {},
+    headers: {
+      // The server ignores it, and axios's default costs 0.5 MB a month.
+      Accept: false,
+      Authorization: token && `Bearer ${token}`,
+    },
     timeout: REQUEST_TIMEOUT_MS,
     signal,
   });

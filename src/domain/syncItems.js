@@ -40,20 +40,20 @@ export function splitIntoBatches(items) {
   return batches;
 }
 
-/** The values of `id` and of every `…Id` field of `payload`, at any depth. */
-function listPayloadIds(payload) {
-  return Object.entries(payload).flatMap(([name, value]) => {
+/** The values of the fields whose name matches `namePattern`, at any depth. */
+function listFieldValues(fields, namePattern) {
+  return Object.entries(fields).flatMap(([name, value]) => {
     if (value && typeof value === 'object') {
-      return listPayloadIds(value);
+      return listFieldValues(value, namePattern);
     }
-    return value && (name === 'id' || name.endsWith('Id')) ? [value] : [];
+    return value && namePattern.test(name) ? [value] : [];
   });
 }
 
-/** The ids of the records and photos that `items` write or refer to. */
-export function getReferencedIds(items) {
-  return new Set(items.flatMap(item => listPayloadIds(item.payload)));
-}
+const listRecordIds = payload => listFieldValues(payload, /^id$|Id$/);
+
+export const listPhotoIds = payload =>
+  listFieldValues(payload, /(Photo|Selfie)Id$/);
 
 /**
  * Returns the items with `itemIds`, and each later item that refers to one of
@@ -66,7 +66,7 @@ export function findItemsWithDependents(items, itemIds) {
   for (const item of items) {
     if (
       requestedIds.has(item.id) ||
-      listPayloadIds(item.payload).some(id => recordIds.has(id))
+      listRecordIds(item.payload).some(id => recordIds.has(id))
     ) {
       recordIds.add(item.payload.id);
       foundItems.push(item);

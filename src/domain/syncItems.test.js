@@ -1,6 +1,6 @@
 import {
   findItemsWithDependents,
-  getReferencedIds,
+  listPhotoIds,
   splitIntoBatches,
 } from './syncItems';
 
@@ -29,16 +29,16 @@ describe('splitIntoBatches', () => {
   });
 });
 
-describe('getReferencedIds', () => {
-  it('finds ids at any depth and ignores other fields', () => {
+describe('listPhotoIds', () => {
+  it('finds photo ids at any depth and ignores other ids', () => {
     const payload = {
       id: 'a',
-      note: 'b',
-      managerId: null,
-      stops: [{clientId: 'c'}],
+      clientId: 'b',
+      checkInSelfieId: 'c',
+      replacement: {receiptPhotoId: 'd'},
     };
 
-    expect([...getReferencedIds([{payload}])]).toEqual(['a', 'c']);
+    expect(listPhotoIds(payload)).toEqual(['c', 'd']);
   });
 });
 

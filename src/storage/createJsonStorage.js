@@ -1,14 +1,8 @@
-export class StorageError extends Error {
-  constructor(message) {
-    super(message);
-    this.name = 'StorageError';
-    this.code = 'storageFailed';
-  }
-}
+import {CodedError} from '../domain/codedError';
 
 /**
  * Stores JSON values. Calls run one at a time, in call order, which the
- * adapter does not guarantee. A failure rejects with `StorageError`.
+ * adapter does not guarantee. A failure rejects with the code `storageFailed`.
  *
  * @param {import('../native/adapterTypes').Storage} storage
  */
@@ -18,7 +12,7 @@ export function createJsonStorage(storage) {
   function runInOrder(operation) {
     lastOperation = lastOperation.then(operation, operation);
     return lastOperation.catch(error => {
-      throw new StorageError(error.message);
+      throw new CodedError('storageFailed', error.message);
     });
   }
 

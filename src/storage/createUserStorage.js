@@ -1,4 +1,4 @@
-import {StorageError} from './createJsonStorage';
+import {CodedError} from '../domain/codedError';
 import {getUserPrefixes, REPLICA_POINTER_KEY} from './storageKeys';
 
 /**
@@ -20,7 +20,10 @@ export function createUserStorage({jsonStorage, userId, signal}) {
 
   function getWritableStorage() {
     if (signal.aborted) {
-      throw new StorageError('cannot write: the session is disposed');
+      throw new CodedError(
+        'storageFailed',
+        'cannot write: the session is disposed',
+      );
     }
     return jsonStorage;
   }

@@ -21,6 +21,9 @@ const reducer = combineSlices(
  */
 export function createStore({userId, deviceId, userData, services}) {
   const {items, pointer, tables} = userData;
+  // Immer would otherwise freeze every record during the first save.
+  Object.values(tables).forEach(Object.freeze);
+
   return configureStore({
     reducer,
     preloadedState: {

@@ -27,9 +27,10 @@ export function FailedEntry({entry}) {
   const itemIds = items.map(item => item.id);
   const content = items.flatMap(item => listTypedContent(item.payload));
 
-  const retry = useAsyncAction(() =>
-    dispatch(photo ? retryPhoto(photo) : retryItems(itemIds)),
-  );
+  const retry = useAsyncAction(async () => {
+    await dispatch(photo ? retryPhoto(photo) : retryItems(itemIds));
+    showSnackbar(t('retrying'));
+  });
 
   async function discardEntry() {
     await dispatch(

@@ -1,11 +1,10 @@
 import {v7 as uuidv7} from 'uuid';
 import {
   findItemsWithDependents,
-  getReferencedIds,
   isRejected,
+  listPhotoIds,
 } from '../../domain/syncItems';
 import {selectQueueItems} from '../selectors/queue';
-import {selectRecord} from '../selectors/records';
 import {itemsRemoved, itemsUpdated} from '../slices/queue';
 import {removeLocalRecords, saveLocalRecord} from './localRecords';
 
@@ -65,9 +64,7 @@ export const discardItems = itemIds => async (dispatch, getState) => {
   const items = selectQueueItems(getState()).filter(
     item => isRejected(item) && discardedIds.has(item.id),
   );
-  const photoIds = [...getReferencedIds(items)].filter(id =>
-    selectRecord(getState(), 'localPhoto', id),
-  );
+  const photoIds = items.flatMap(item => listPhotoIds(item.payload));
   // The photos go first: without their command they would upload at once.
   await dispatch(removeLocalRecords('localPhoto', photoIds));
   await dispatch(removeItems(items));

@@ -1,10 +1,10 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {
-  getReferencedIds,
   isApplied,
   isLocationPoint,
   isPending,
   isRejected,
+  listPhotoIds,
 } from '../../domain/syncItems';
 import {createListSelector} from './createListSelector';
 import {selectCommandItems, selectRecordList} from './records';
@@ -43,11 +43,12 @@ export const selectFailedPhotos = createFilterSelector(
 
 const selectUnsentPhotos = createFilterSelector(selectLocalPhotos, isPending);
 
+const listPhotoIdsOnce = weakMapMemoize(listPhotoIds);
+
 function excludeReferencedPhotos(photos, items) {
-  if (photos.length === 0) {
-    return photos;
-  }
-  const referencedIds = getReferencedIds(items);
+  const referencedIds = new Set(
+    items.flatMap(item => listPhotoIdsOnce(item.payload)),
+  );
   return photos.filter(photo => !referencedIds.has(photo.id));
 }
 
@@ -71,8 +72,7 @@ export const selectPendingCount = state =>
   selectPendingCommands(state).length + selectPendingPhotos(state).length;
 
 /** Rejected location points count as one, as the Sync screen shows them. */
-export const selectFailedCount = createSelector(
-  [selectRejectedCommands, selectFailedPhotos, selectRejectedPoints],
-  (commands, photos, points) =>
-    commands.length + photos.length + Math.min(points.length, 1),
-);
+export const selectFailedCount = state =>
+  selectRejectedCommands(state).length +
+  selectFailedPhotos(state).length +
+  Math.min(selectRejectedPoints(state).length, 1);
