@@ -1,9 +1,10 @@
 /** The photo of a planned command: `day.member`'s portrait in dev/photos/. */
-export function planSelfie({member, random}) {
+export function planSelfie({isToday, member, random}) {
   const [firstName] = member.email.split('@');
   return {
     id: random.createId(),
     kind: 'selfie',
-    fileName: `staff/${firstName}.jpg`,
+    // Re-encoding photos dominates the seed's duration on a debug build.
+    fileName: `staff/${firstName}${isToday ? '' : '-small'}.jpg`,
   };
 }

@@ -2,28 +2,35 @@ import {toCoordinate, toGridPoint} from '../../streetGrid';
 
 // One block in 30 s is 24 km/h.
 const BLOCK_DURATION_MS = 30_000;
-const TURN_PROBABILITY = 0.25;
+const CITY_RADIUS_BLOCKS = 16;
 
-/** Moves the device along the streets whenever its `isDriving` setting is on. */
+const chooseStreet = () =>
+  Math.round((2 * Math.random() - 1) * CITY_RADIUS_BLOCKS);
+const chooseCrossing = () => ({x: chooseStreet(), y: chooseStreet()});
+
+/** Drives the device between random crossings while `isDriving` is on. */
 export function simulateDriving({clock, settings}) {
-  let heading = {x: 0, y: 1};
+  let destination = chooseCrossing();
 
-  function driveOneBlock() {
-    const {isDriving, position} = settings.getState();
-    if (isDriving) {
-      const {x, y} = toGridPoint(position);
-      const coordinate = toCoordinate({
-        x: Math.round(x) + heading.x,
-        y: Math.round(y) + heading.y,
-      });
-      settings.updateState({position: {...position, ...coordinate}});
+  function driveOneBlock(position) {
+    const gridPoint = toGridPoint(position);
+    const crossing = {x: Math.round(gridPoint.x), y: Math.round(gridPoint.y)};
+    const axis = ['x', 'y'].find(name => crossing[name] !== destination[name]);
+    if (axis) {
+      crossing[axis] += Math.sign(destination[axis] - crossing[axis]);
+    } else {
+      destination = chooseCrossing();
     }
-    if (Math.random() < TURN_PROBABILITY) {
-      const sign = Math.random() < 0.5 ? 1 : -1;
-      heading = {x: heading.y * sign, y: heading.x * sign};
-    }
-    clock.setTimeout(driveOneBlock, BLOCK_DURATION_MS);
+    settings.updateState({position: {...position, ...toCoordinate(crossing)}});
   }
 
-  clock.setTimeout(driveOneBlock, BLOCK_DURATION_MS);
+  function handleTimer() {
+    const {isDriving, position} = settings.getState();
+    if (isDriving) {
+      driveOneBlock(position);
+    }
+    clock.setTimeout(handleTimer, BLOCK_DURATION_MS);
+  }
+
+  clock.setTimeout(handleTimer, BLOCK_DURATION_MS);
 }
