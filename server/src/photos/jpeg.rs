@@ -40,7 +40,7 @@ pub async fn sanitize_jpeg(file: Bytes) -> ApiResult<SanitizedPhoto> {
         let image = decode_jpeg(&file)?;
         Ok(SanitizedPhoto {
             full: encode_jpeg(&image)?,
-            thumbnail: encode_jpeg(&image.thumbnail(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX))?,
+            thumbnail: encode_jpeg(&create_thumbnail(&image))?,
         })
     })
     .await
@@ -82,6 +82,14 @@ fn validate_dimensions(width: usize, height: usize) -> ApiResult<()> {
             format!("file must have <= {MAX_PIXEL_COUNT} pixels, got {width} x {height}"),
         )),
     }
+}
+
+/// `DynamicImage::thumbnail` alone would enlarge an image that is smaller than a thumbnail.
+fn create_thumbnail(image: &DynamicImage) -> DynamicImage {
+    image.thumbnail(
+        image.width().min(THUMBNAIL_SIZE_PX),
+        image.height().min(THUMBNAIL_SIZE_PX),
+    )
 }
 
 fn encode_jpeg(image: &DynamicImage) -> anyhow::Result<Vec<u8>> {
