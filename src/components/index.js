@@ -56,6 +56,7 @@ export {ScreenBannerContext} from './layout/screenContexts';
 export {DetailRow} from './lists/DetailRow';
 export {ListCell} from './lists/ListCell';
 export {ListRow} from './lists/ListRow';
+export {PagedRecordList} from './lists/PagedRecordList';
 export {RecordList} from './lists/RecordList';
 export {MapCard} from './maps/MapCard';
 export {MapSurface} from './maps/MapSurface';

@@ -1,11 +1,18 @@
 import {StyleSheet} from 'react-native';
 import {useStyles} from '../../hooks/useStyles';
+import {CountBadge} from '../badges/CountBadge';
 import {Touchable} from '../buttons/Touchable';
 import {Row} from '../layout/Row';
 import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
 
-export function ChoiceChip({label, isSelected, onPress, role = 'radio'}) {
+export function ChoiceChip({
+  label,
+  count,
+  isSelected,
+  onPress,
+  role = 'radio',
+}) {
   const styles = useStyles(createStyles);
   return (
     <Touchable
@@ -22,6 +29,7 @@ export function ChoiceChip({label, isSelected, onPress, role = 'radio'}) {
         <AppText variant="link" color={isSelected ? 'info' : 'textSecondary'}>
           {label}
         </AppText>
+        <CountBadge count={count} tone={isSelected ? 'info' : 'neutral'} />
       </Row>
     </Touchable>
   );

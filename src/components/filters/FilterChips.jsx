@@ -15,6 +15,7 @@ export function FilterChips({options, value, onChange}) {
         <ChoiceChip
           key={String(option.value)}
           label={option.label}
+          count={option.count}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme/metrics';
 import {IconDisc} from '../badges/IconDisc';
 import {NotSyncedMark} from '../badges/NotSyncedMark';
+import {StatusChip} from '../badges/StatusChip';
 import {Touchable} from '../buttons/Touchable';
 import {Column} from '../layout/Column';
 import {Row} from '../layout/Row';
@@ -14,6 +15,7 @@ import {Icon} from '../text/Icon';
  * @param {React.ReactNode} [props.value] Text at the right edge.
  * @param {React.ReactNode} [props.trailing] A status at the right edge, pressed with the row.
  * @param {React.ReactNode} [props.control] A button at the right edge, pressed by itself.
+ * @param {Array<object | false>} [props.chips] The props of StatusChips under the subtitle.
  * @param {boolean} [props.isPending] Marks the record as not synced.
  */
 export function ListRow({
@@ -25,11 +27,13 @@ export function ListRow({
   value = null,
   trailing,
   control,
+  chips = [],
   hasChevron = false,
   isPending = false,
   children,
   ...touchableProps
 }) {
+  const visibleChips = chips.filter(Boolean);
   const hasValue = value !== null;
   return (
     <Row gap="md" style={styles.frame}>
@@ -46,7 +50,14 @@ export function ListRow({
               </AppText>
             )}
             {children}
-            {isPending && <NotSyncedMark />}
+            {(visibleChips.length > 0 || isPending) && (
+              <Row rowGap="xs" isWrapping style={styles.marks}>
+                {visibleChips.map(chip => (
+                  <StatusChip key={chip.label} {...chip} />
+                ))}
+                {isPending && <NotSyncedMark />}
+              </Row>
+            )}
           </View>
           {(hasValue || Boolean(trailing)) && (
             <Column gap="xs" align="flex-end" style={styles.trailing}>
@@ -77,6 +88,7 @@ const styles = StyleSheet.create({
   body: {flex: 1},
   // A wider trailing element wraps under the text instead of squeezing it.
   text: {flexGrow: 1, flexBasis: '48%'},
+  marks: {marginTop: spacing.xs},
   trailing: {maxWidth: '100%'},
   control: {
     maxWidth: '50%',

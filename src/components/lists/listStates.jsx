@@ -12,16 +12,19 @@ import {ListSkeleton} from '../feedback/ListSkeleton';
 import {Column} from '../layout/Column';
 import {AppText} from '../text/AppText';
 
-/** Explains why a list has no rows. */
+/** Explains why a list has no rows. `onLoadMore` is set while older pages remain. */
 export function ListPlaceholder({
   isLoading,
   isLoadingMore,
   isOffline,
   error,
   onRetry,
+  onLoadMore,
   isFiltered,
   emptyState,
 }) {
+  const {t} = useTranslation();
+
   if (isOffline) {
     return <OfflineState onRetry={onRetry} />;
   }
@@ -30,6 +33,14 @@ export function ListPlaceholder({
   }
   if (error) {
     return <ErrorState error={error} onRetry={onRetry} />;
+  }
+  if (onLoadMore) {
+    return (
+      <NoResultsState
+        message={t('states.partialList.noRecentResults')}
+        action={{label: t('actions.loadOlder'), onPress: onLoadMore}}
+      />
+    );
   }
   return isFiltered ? <NoResultsState /> : emptyState;
 }
@@ -41,6 +52,7 @@ export function ListFooter({
   isOffline,
   error,
   onRetry,
+  onLoadMore,
 }) {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
@@ -61,13 +73,20 @@ export function ListFooter({
       </Column>
     );
   }
-  return (
-    (isLoading || isLoadingMore) && (
+  if (isLoading || isLoadingMore) {
+    return (
       <ActivityIndicator
         aria-label={t('loading')}
         color={colors.link}
         style={styles.footer}
       />
+    );
+  }
+  return (
+    onLoadMore && (
+      <Column align="center" style={styles.footer}>
+        <LinkButton label={t('actions.loadOlder')} onPress={onLoadMore} />
+      </Column>
     )
   );
 }
