@@ -1,4 +1,5 @@
 import {clientsSeed} from './clients';
+import {tasksSeed} from './tasks';
 import {usersSeed} from './users';
 import {visitsSeed} from './visits';
 import {workDaysSeed} from './workDays';
@@ -16,4 +17,5 @@ export const FEATURE_SEEDS = {
   clientsSeed,
   workDaysSeed,
   visitsSeed,
+  tasksSeed,
 };

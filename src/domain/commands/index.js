@@ -1,6 +1,7 @@
 import {applyClientCommand} from './client';
 import {applyCompanyCommand} from './company';
 import {applyDeletionRequestCommand} from './deletionRequest';
+import {applyTaskCommand} from './task';
 import {applyUserCommand, reassignReports} from './user';
 import {applyVisitCommand} from './visit';
 import {applyWorkDayCommand} from './workDay';
@@ -16,6 +17,7 @@ export const COMMAND_FUNCTIONS = {
   visit: applyVisitCommand,
   company: applyCompanyCommand,
   deletionRequest: applyDeletionRequestCommand,
+  task: applyTaskCommand,
   user: applyUserCommand,
   workDay: applyWorkDayCommand,
   workSchedule: applyWorkScheduleCommand,

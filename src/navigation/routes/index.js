@@ -3,6 +3,7 @@ import {clientRoutes} from './clients';
 import {companyRoutes} from './company';
 import {homeRoutes} from './home';
 import {syncRoutes} from './sync';
+import {taskRoutes} from './tasks';
 import {teamRoutes} from './team';
 import {userRoutes} from './users';
 import {visitRoutes} from './visits';
@@ -28,6 +29,7 @@ export const signedInRoutes = [
   ...companyRoutes,
   ...homeRoutes,
   ...syncRoutes,
+  ...taskRoutes,
   ...teamRoutes,
   ...userRoutes,
   ...visitRoutes,

@@ -1,8 +1,9 @@
 import {StatRow} from '../../components';
+import {TasksStat} from '../tasks/TasksStat';
 import {VisitsStat} from '../visits/VisitsStat';
 
 /** Today's figures, in order. Each renders one StatCard. */
-const HOME_STATS = [VisitsStat];
+const HOME_STATS = [VisitsStat, TasksStat];
 
 export function HomeStats() {
   return (

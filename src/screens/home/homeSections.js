@@ -1,5 +1,6 @@
 import {ClockSkewBanner} from '../../components/sync/ClockSkewBanner';
 import {FailedItemsBanner} from '../../components/sync/FailedItemsBanner';
+import {NewTasksSection} from '../tasks/NewTasksSection';
 import {HomeVisitSection} from '../visits/HomeVisitSection';
 import {
   EmployeeDutySection,
@@ -14,5 +15,6 @@ export const HOME_SECTIONS = [
   EmployeeDutySection,
   HomeStats,
   HomeVisitSection,
+  NewTasksSection,
   SupervisorDutySection,
 ];

@@ -34,6 +34,7 @@ const TEXT_FIELDS = [
   'contact',
   'addressLine',
   'reference',
+  'details',
   'note',
   'outcomeNote',
   'reason',

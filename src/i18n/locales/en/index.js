@@ -7,6 +7,7 @@ export {default as currencies} from './currencies.json';
 export {default as deletion} from './deletion.json';
 export {default as photos} from './photos.json';
 export {default as sync} from './sync.json';
+export {default as tasks} from './tasks.json';
 export {default as team} from './team.json';
 export {default as users} from './users.json';
 export {default as visits} from './visits.json';
