@@ -2,6 +2,7 @@
 //! routes; `work_days` is a complete example.
 
 pub mod auth;
+pub mod balances;
 pub mod clients;
 pub mod clock;
 pub mod companies;
@@ -22,8 +23,11 @@ pub mod logging;
 pub mod mail;
 pub mod money;
 pub mod openapi;
+pub mod orders;
 pub mod paging;
+pub mod payments;
 pub mod photos;
+pub mod products;
 pub mod router;
 pub mod server;
 pub mod state;

@@ -68,3 +68,10 @@ pub fn validate_date(field: &str, date: NaiveDate) -> ApiResult<NaiveDate> {
     }
     Ok(date)
 }
+
+/// Returns the first date of a `YYYY-MM` month.
+pub fn parse_month(field: &str, month: &str) -> ApiResult<NaiveDate> {
+    let first_date = NaiveDate::parse_from_str(&format!("{month}-01"), "%F")
+        .map_err(|_| ApiError::invalid(field, format!("{field} must have the form YYYY-MM")))?;
+    validate_date(field, first_date)
+}

@@ -15,6 +15,7 @@ pub async fn erase_user(transaction: &mut CompanyTransaction, user_id: Uuid) -> 
     users::deactivate_user(transaction, user_id).await?;
     clear_email(transaction, user_id).await?;
     clear_visits(transaction, user_id).await?;
+    clear_receipts(transaction, user_id).await?;
     delete_photos(transaction, user_id).await
 }
 
@@ -83,6 +84,27 @@ async fn clear_visits(transaction: &mut CompanyTransaction, user_id: Uuid) -> Ap
         "UPDATE visits
          SET check_in_lat = NULL, check_in_lng = NULL, check_out_lat = NULL, check_out_lng = NULL,
              check_in_selfie_id = NULL,
+             version = $2::bigint + array_position($1::uuid[], id) - 1, updated_at = $3
+         WHERE id = ANY($1)",
+        &ids,
+        transaction.allocate_versions(Audience::Owner(user_id), ids.len()),
+        transaction.now(),
+    )
+    .execute(transaction.connection())
+    .await?;
+    Ok(())
+}
+
+async fn clear_receipts(transaction: &mut CompanyTransaction, user_id: Uuid) -> ApiResult<()> {
+    let ids = sqlx::query_scalar!(
+        "SELECT id FROM payments WHERE user_id = $1 AND receipt_photo_id IS NOT NULL",
+        user_id
+    )
+    .fetch_all(transaction.connection())
+    .await?;
+    sqlx::query!(
+        "UPDATE payments
+         SET receipt_photo_id = NULL,
              version = $2::bigint + array_position($1::uuid[], id) - 1, updated_at = $3
          WHERE id = ANY($1)",
         &ids,

@@ -6,6 +6,9 @@ use crate::clients::{self, ClientCommand};
 use crate::companies::{self, CompanyCommand};
 use crate::deletion_requests::{self, DeletionRequestCommand};
 use crate::error::ApiResult;
+use crate::orders::{self, OrderCommand};
+use crate::payments::{self, PaymentCommand};
+use crate::products::{self, ProductCommand};
 use crate::tasks::{self, TaskCommand};
 use crate::transaction::CompanyTransaction;
 use crate::users::{self, UserCommand};
@@ -20,6 +23,9 @@ pub enum Command {
     Client(ClientCommand),
     Company(CompanyCommand),
     DeletionRequest(DeletionRequestCommand),
+    Order(OrderCommand),
+    Payment(PaymentCommand),
+    Product(ProductCommand),
     Task(TaskCommand),
     User(UserCommand),
     Visit(VisitCommand),
@@ -38,6 +44,9 @@ pub async fn apply_command(
         Command::DeletionRequest(command) => {
             deletion_requests::apply_command(transaction, actor, command).await
         }
+        Command::Order(command) => orders::apply_command(transaction, actor, command).await,
+        Command::Payment(command) => payments::apply_command(transaction, actor, command).await,
+        Command::Product(command) => products::apply_command(transaction, actor, command).await,
         Command::Task(command) => tasks::apply_command(transaction, actor, command).await,
         Command::User(command) => users::apply_command(transaction, actor, command).await,
         Command::Visit(command) => visits::apply_command(transaction, actor, command).await,

@@ -1,0 +1,69 @@
+CREATE TYPE payment_method AS ENUM ('cash', 'cheque', 'transfer', 'other');
+CREATE TYPE payment_status AS ENUM ('recorded', 'voided');
+
+CREATE TABLE payments (
+    id uuid PRIMARY KEY,
+    company_id uuid NOT NULL,
+    user_id uuid NOT NULL,
+    client_id uuid NOT NULL,
+    amount numeric(15, 2) NOT NULL CHECK (amount > 0),
+    method payment_method NOT NULL,
+    reference text,
+    -- A replacement shares the receipt of the payment that it corrects.
+    receipt_photo_id uuid,
+    recorded_at timestamptz NOT NULL,
+    -- The company date of recorded_at.
+    date date NOT NULL,
+    status payment_status NOT NULL DEFAULT 'recorded',
+    voided_at timestamptz,
+    voided_by_id uuid,
+    void_reason text,
+    -- A correction links the voided payment and its replacement in both directions.
+    replacement_id uuid,
+    original_id uuid,
+    -- The version with which this row was inserted.
+    posted_version bigint NOT NULL,
+    version bigint NOT NULL,
+    updated_at timestamptz NOT NULL,
+    UNIQUE (company_id, id),
+    CONSTRAINT payments_void_matches_status CHECK (
+        num_nonnulls(voided_at, voided_by_id, void_reason) = CASE WHEN status = 'voided' THEN 3 ELSE 0 END
+    ),
+    FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id),
+    FOREIGN KEY (company_id, voided_by_id) REFERENCES users (company_id, id),
+    FOREIGN KEY (company_id, client_id) REFERENCES clients (company_id, id),
+    FOREIGN KEY (company_id, replacement_id) REFERENCES payments (company_id, id),
+    FOREIGN KEY (company_id, original_id) REFERENCES payments (company_id, id),
+    FOREIGN KEY (company_id, receipt_photo_id) REFERENCES photos (company_id, id)
+        ON DELETE SET NULL (receipt_photo_id)
+);
+
+CREATE INDEX payments_feed ON payments (user_id, version);
+CREATE INDEX payments_by_date ON payments (company_id, date);
+CREATE INDEX payments_by_company ON payments (company_id, recorded_at, id);
+CREATE INDEX payments_by_user ON payments (user_id, recorded_at, id);
+CREATE INDEX payments_by_client ON payments (client_id, recorded_at, id);
+CREATE INDEX payments_by_receipt ON payments (receipt_photo_id) WHERE receipt_photo_id IS NOT NULL;
+
+CREATE TYPE ledger_entry_kind AS ENUM ('openingBalance', 'sale', 'breakage', 'payment');
+
+-- A client's balance is the sum of its entries' amounts. The opening balance already contains
+-- everything dated before it.
+CREATE VIEW ledger_entries AS
+SELECT entries.*
+FROM (
+    SELECT company_id, id AS client_id, 'openingBalance'::ledger_entry_kind AS kind, id,
+           NULL::uuid AS user_id, coalesce(opening_balance_date, '-infinity') AS date,
+           NULL::timestamptz AS occurred_at, opening_balance::numeric AS amount
+    FROM clients WHERE opening_balance <> 0
+    UNION ALL
+    SELECT company_id, client_id,
+           CASE WHEN type = 'breakage' THEN 'breakage' ELSE 'sale'::ledger_entry_kind END, id,
+           user_id, date, ordered_at, net_amount
+    FROM orders WHERE net_amount <> 0
+    UNION ALL
+    SELECT company_id, client_id, 'payment', id, user_id, date, recorded_at, -amount
+    FROM payments WHERE status = 'recorded'
+) AS entries
+JOIN clients ON clients.company_id = entries.company_id AND clients.id = entries.client_id
+WHERE entries.date >= coalesce(clients.opening_balance_date, '-infinity');

@@ -1,0 +1,15 @@
+//! What clients owe. Both routes read the view `ledger_entries`, which defines the balance.
+
+mod client_balances;
+mod statement;
+
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+use crate::state::AppState;
+
+pub fn create_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(client_balances::list_client_balances))
+        .routes(routes!(statement::get_statement))
+}
