@@ -1,10 +1,14 @@
 // These packages ship ES modules or Flow syntax only.
 const TRANSFORMED_PACKAGES = [
   '@react-native',
+  '@react-native-picker',
+  '@react-native-vector-icons',
   '@react-navigation',
   'immer',
   'kdbush',
   'react-native',
+  'react-native-paper',
+  'react-native-raw-bottom-sheet',
   'react-redux',
   'standard-navigation',
   'supercluster',

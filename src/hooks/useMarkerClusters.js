@@ -72,7 +72,7 @@ export function useMarkerClusters({
   return {
     markers: isClustered
       ? clusterIndex
-          .getClusters(viewport.bounds, viewport.zoom)
+          .getClusters(viewport.bounds, Math.round(viewport.zoom))
           .map(convertToMarker)
       : markers,
     fitCoordinates:

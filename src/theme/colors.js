@@ -40,6 +40,7 @@ export const LIGHT_PALETTE = {
     divider: '#E3E3ED',
     outline: '#8B8D97',
     scrim: 'rgba(4, 11, 17, 0.5)',
+    mapCluster: '#2E2929',
   },
   tones: createTones({
     info: {foreground: '#005A9E', background: '#E0EFFB'},
@@ -61,6 +62,7 @@ export const DARK_PALETTE = {
     textSecondary: '#A4A4AD',
     divider: '#243447',
     scrim: 'rgba(0, 0, 0, 0.7)',
+    mapCluster: '#2E2929',
   },
   tones: createTones({
     info: {foreground: '#8CC6FF', background: '#0F3254'},

@@ -27,13 +27,13 @@ export function MapSurface({
 }) {
   const {t} = useTranslation();
   const {MapView} = useAdapters();
-  const {isDark, tones} = useAppTheme();
+  const {colors, isDark} = useAppTheme();
   const styles = useStyles(createStyles);
   const markerProps = useMarkerClusters({
     markers,
     fitCoordinates,
     onMarkerPress,
-    clusterColor: tones.neutral.fill,
+    clusterColor: colors.mapCluster,
     getClusterLabel: count => t('mapCluster', {count}),
     isEnabled: isClustered,
   });
