@@ -12,6 +12,10 @@ module.exports = defineConfig({
   use: {
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: {
+      executablePath: findChromium(),
+      // Hinting rounds glyph widths, so text would wrap unlike on a phone.
+      args: ['--font-render-hinting=none'],
+    },
   },
 });

@@ -91,6 +91,10 @@ async function startServices() {
   if (company) {
     warnOutsideWorkHours(company);
     await simulateStaff(apiUrl, company);
+  } else {
+    console.log(
+      "Nobody is simulated: this database lacks some of the sample company's staff.",
+    );
   }
 }
 

@@ -6,6 +6,7 @@ import {startTemporaryBackend} from '../dev/backend/startTemporaryBackend';
 import {createViteConfig} from '../dev/preview/createViteConfig';
 import {DEFAULT_SIZE, parseSize} from '../dev/preview/phoneUrl';
 import {seedCompany} from '../dev/seed/seedCompany';
+import {createInboxReader} from './support/createInboxReader';
 import {createTestClock} from './support/createTestClock';
 import {createEmail, createTestCompany} from './support/createTestCompany';
 import {Phone} from './support/Phone';
@@ -57,74 +58,65 @@ export const test = baseTest.extend({
     await provide(await createTestCompany(backend.apiUrl));
   },
 
-  historyDayCount: [2, {option: true}],
+  historyDayCount: [2, {option: true, scope: 'worker'}],
 
-  async seededCompany({backend, historyDayCount}, provide) {
-    await provide(await seedCompany(backend.apiUrl, {historyDayCount}));
+  // Its addresses are fixed, so the tests of a worker share one company.
+  seededCompany: [
+    async ({backend: {apiUrl}, historyDayCount}, provide) => {
+      await createTestClock(apiUrl, []).jumpTo(START_INSTANT);
+      await provide(await seedCompany(apiUrl, {historyDayCount}));
+    },
+    {scope: 'worker'},
+  ],
+
+  inbox: ({backend}, provide) => provide(createInboxReader(backend.inbox)),
+
+  async browserErrors({}, provide) {
+    const errors = [];
+    await provide(errors);
+    expect(errors, 'console and page errors').toEqual([]);
   },
 
-  async inbox({backend}, provide) {
-    const readMessages = new Set();
+  async context({browserErrors, context}, provide) {
+    collectErrors(context, browserErrors);
+    await provide(context);
+  },
 
-    /** Resolves to the newest unread message to `email` that `isMatch`. */
-    async function waitForMessage(email, isMatch = () => true) {
-      const findMessage = () =>
-        backend.inbox.messages.find(
-          message =>
-            message.to === email &&
-            !readMessages.has(message) &&
-            isMatch(message),
+  async openPhone({backend, browser, browserErrors, phones}, provide) {
+    async function openPhone({
+      member,
+      deviceId = member?.id ?? createId(),
+      link,
+      language = 'en',
+      size = DEFAULT_SIZE,
+      theme = 'light',
+      ...settings
+    } = {}) {
+      const context = await browser.newContext({
+        colorScheme: theme,
+        // Chromium applies `text-size-adjust` only when it emulates a phone.
+        isMobile: 'fontScale' in settings,
+        timezoneId: 'UTC',
+        viewport: parseSize(size),
+      });
+      collectErrors(context, browserErrors);
+      const phone = new Phone(await context.newPage(), deviceId);
+      phones.push(phone);
+      await phone.restart({
+        settings: {languageTag: LANGUAGE_TAGS[language], ...settings},
+      });
+      if (member) {
+        await phone.signIn(
+          await createDevSession(backend.apiUrl, member.email),
         );
-      await expect.poll(findMessage, `mail to ${email}`).toBeDefined();
-      const message = findMessage();
-      readMessages.add(message);
-      return message;
+      }
+      if (link) {
+        await phone.openLink(link);
+      }
+      return phone;
     }
 
-    await provide({
-      waitForMessage,
-      waitForCode: async email =>
-        (await waitForMessage(email, ({code}) => code)).code,
-    });
-  },
-
-  async openPhone({backend, browser, phones}, provide) {
-    const errors = [];
-
-    await provide(
-      async ({
-        member,
-        deviceId = member?.id ?? createId(),
-        link,
-        language = 'en',
-        size = DEFAULT_SIZE,
-        theme = 'light',
-        ...settings
-      } = {}) => {
-        const context = await browser.newContext({
-          colorScheme: theme,
-          timezoneId: 'UTC',
-          viewport: parseSize(size),
-        });
-        collectErrors(context, errors);
-        const phone = new Phone(await context.newPage(), deviceId);
-        phones.push(phone);
-        await phone.restart({
-          settings: {languageTag: LANGUAGE_TAGS[language], ...settings},
-        });
-        if (member) {
-          await phone.signIn(
-            await createDevSession(backend.apiUrl, member.email),
-          );
-        }
-        if (link) {
-          await phone.openLink(link);
-        }
-        return phone;
-      },
-    );
-
+    await provide(openPhone);
     await Promise.all(phones.map(phone => phone.page.context().close()));
-    expect(errors, 'console and page errors').toEqual([]);
   },
 });

@@ -1,7 +1,5 @@
 import {expect, test} from './fixtures';
 
-test.use({historyDayCount: 1});
-
 test('the control panel signs in as a seeded manager with the emailed code', async ({
   page,
   seededCompany,

@@ -25,7 +25,7 @@ export function startDevServer({
       cwd: SERVER_DIRECTORY,
       stdio: ['ignore', 'pipe', 'inherit'],
       env: {
-        RUST_LOG: 'warn',
+        RUST_LOG: 'warn,sqlx=error',
         ...process.env,
         DATABASE_URL,
         LISTEN_ADDRESS: listenAddress,

@@ -113,6 +113,8 @@ export class Phone {
       await this.page.setViewportSize(parseSize(size));
     }
     await this.page.emulateMedia({colorScheme: theme});
+    // A phone has no hover state.
+    await this.page.mouse.move(0, 0);
     await this.waitUntilIdle();
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
     await this.page.screenshot({path});

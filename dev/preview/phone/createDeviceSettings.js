@@ -2,6 +2,7 @@ import {CITY_CENTER} from '../../streetGrid';
 
 const DEFAULT_SETTINGS = {
   languageTag: 'en-US',
+  fontScale: 1,
   position: CITY_CENTER,
   hasSignal: true,
   isDriving: false,

@@ -45,6 +45,8 @@ async function startPhone(parameters) {
   const application = createApplication(adapters);
   const Root = () => <App adapters={adapters} application={application} />;
   AppRegistry.registerComponent('Fieldstride', () => Root);
+  const {fontScale} = settings.getState();
+  document.body.style.textSizeAdjust = `${fontScale * 100}%`;
   AppRegistry.runApplication('Fieldstride', {
     rootTag: document.getElementById('app'),
   });

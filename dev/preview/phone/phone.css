@@ -35,6 +35,12 @@ body > [style*='safe-area-inset'] {
   padding-bottom: var(--bottom-inset) !important;
 }
 
+/* The system font scale leaves the status bar and icons unchanged. */
+#system,
+[style*='MaterialDesignIcons'] {
+  text-size-adjust: 100%;
+}
+
 /* A phone draws no focus ring. */
 :focus-visible {
   outline: none;
