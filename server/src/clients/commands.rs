@@ -5,14 +5,12 @@ use serde_with::rust::double_option;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::find_client;
+use super::{ClientFields, find_client};
 use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult, ConstraintResultExt};
 use crate::geo::Coordinate;
 use crate::live::Audience;
-use crate::money::validate_amount;
 use crate::transaction::CompanyTransaction;
-use crate::validation::{MAX_NAME_LENGTH, validate_date, validate_optional_text, validate_text};
 
 #[derive(Deserialize, ToSchema)]
 #[serde(tag = "action", rename_all = "camelCase")]
@@ -55,41 +53,6 @@ pub struct UpdateClient {
     opening_balance: Option<Option<Decimal>>,
     #[serde(default, with = "double_option")]
     opening_balance_date: Option<Option<NaiveDate>>,
-}
-
-/// The editable fields of a client.
-struct ClientFields {
-    name: String,
-    code: Option<String>,
-    contact: Option<String>,
-    address_line: Option<String>,
-    pin: Option<Coordinate>,
-    opening_balance: Option<Decimal>,
-    opening_balance_date: Option<NaiveDate>,
-}
-
-impl ClientFields {
-    fn validate(self) -> ApiResult<Self> {
-        let validate_line = |field, text: Option<String>| {
-            validate_optional_text(field, text.as_deref(), MAX_NAME_LENGTH)
-        };
-
-        Ok(Self {
-            name: validate_text("name", &self.name, MAX_NAME_LENGTH)?,
-            code: validate_line("code", self.code)?,
-            contact: validate_line("contact", self.contact)?,
-            address_line: validate_line("addressLine", self.address_line)?,
-            pin: self.pin,
-            opening_balance: self
-                .opening_balance
-                .map(|amount| validate_amount("openingBalance", amount))
-                .transpose()?,
-            opening_balance_date: self
-                .opening_balance_date
-                .map(|date| validate_date("openingBalanceDate", date))
-                .transpose()?,
-        })
-    }
 }
 
 pub async fn apply_command(

@@ -1,14 +1,17 @@
 //! API tests against the real router and PostgreSQL, in one binary so that they link once.
 
+mod clients;
 mod feed;
 mod http;
 mod live;
 mod location_points;
 mod openapi;
+mod photos;
 mod process;
 mod support;
 mod sync;
 mod tasks;
 mod team_positions;
 mod vectors;
+mod visits;
 mod work_days;

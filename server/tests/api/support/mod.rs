@@ -1,16 +1,19 @@
 mod app;
 mod concurrency;
 mod fakes;
+mod photos;
 mod process;
 mod socket;
 mod sync;
 mod team;
 mod values;
+mod visits;
 mod work_days;
 
 pub use app::*;
 pub use axum::http::StatusCode;
 pub use concurrency::*;
+pub use photos::*;
 pub use process::*;
 pub use serde_json::{Value, json};
 pub use sqlx::PgPool;
@@ -18,4 +21,5 @@ pub use sync::*;
 pub use team::*;
 pub use uuid::Uuid;
 pub use values::*;
+pub use visits::*;
 pub use work_days::*;

@@ -1,0 +1,168 @@
+use super::VisitTest;
+use crate::support::*;
+
+#[sqlx::test(migrations = false)]
+async fn check_in_opens_visit(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+
+    let overrides = json!({"note": " Monthly order ", "mocked": true});
+    let visit = test
+        .apply(test.create_check_in("03-10 10:00", overrides))
+        .await;
+
+    assert_fields(
+        &visit,
+        json!({
+            "userId": test.team.employee.id,
+            "date": "2027-03-10",
+            "checkInAt": "2027-03-10T10:00:00Z",
+            "note": "Monthly order",
+            "mocked": true,
+            "status": "open",
+        }),
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn check_in_at_200_m_is_not_flagged(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+
+    let payload = test.create_check_in("03-10 10:00", json!({"checkInLat": 48.001799}));
+    let visit = test.apply(payload).await;
+
+    assert_fields(&visit, json!({"distanceM": 200, "awayFromClient": false}));
+}
+
+#[sqlx::test(migrations = false)]
+async fn check_in_above_200_m_is_flagged(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+
+    let payload = test.create_check_in("03-10 10:00", json!({"checkInLat": 48.001808}));
+    let visit = test.apply(payload).await;
+
+    assert_fields(&visit, json!({"distanceM": 201, "awayFromClient": true}));
+}
+
+#[sqlx::test(migrations = false)]
+async fn check_in_ignores_distance_in_payload(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+
+    let overrides = json!({"checkInLat": POINT_B.lat, "distanceM": 0});
+    let visit = test
+        .apply(test.create_check_in("03-10 10:00", overrides))
+        .await;
+
+    assert_eq!(visit["distanceM"], 1112);
+}
+
+#[sqlx::test(migrations = false)]
+async fn check_in_at_client_without_pin_has_no_distance(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+    let remove_pin = sqlx::query("UPDATE clients SET lat = NULL, lng = NULL");
+    remove_pin.execute(&test.app.pool).await.unwrap();
+
+    let visit_id = test.check_in("03-10 10:00").await;
+
+    let visit = test.get_visit(visit_id).await;
+    assert_fields(&visit, json!({"distanceM": null, "awayFromClient": false}));
+}
+
+#[sqlx::test(migrations = false)]
+async fn moving_pin_keeps_distance(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+    let visit_id = test.check_in("03-10 10:00").await;
+
+    let payload = json!({"action": "update", "id": test.client_id, "lat": 49, "lng": 11});
+    test.app.apply(&test.team.manager, "client", payload).await;
+
+    assert_eq!(test.get_visit(visit_id).await["distanceM"], 0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn check_in_accepts_archived_client(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+    let payload = json!({"action": "archive", "id": test.client_id});
+    test.app.apply(&test.team.manager, "client", payload).await;
+
+    let visit_id = test.check_in("03-10 10:00").await;
+
+    assert_eq!(test.get_visit(visit_id).await["status"], "open");
+}
+
+#[sqlx::test(migrations = false)]
+async fn check_in_rejects_second_open_visit(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+    test.check_in("03-10 10:00").await;
+
+    let error = test
+        .reject(test.create_check_in("03-10 10:30", json!({})))
+        .await;
+
+    assert_eq!(error["code"], "visitAlreadyOpen");
+}
+
+#[sqlx::test(migrations = false)]
+async fn check_in_rejects_time_outside_work_day(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+    test.end_work_day("03-10 11:00").await;
+
+    for check_in_at in ["03-10 08:59", "03-10 11:01"] {
+        let error = test
+            .reject(test.create_check_in(check_in_at, json!({})))
+            .await;
+
+        assert_eq!(error["code"], "checkInOffDuty", "{check_in_at}");
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn check_in_requires_selfie(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+
+    let payload = test.create_check_in("03-10 10:00", json!({"checkInSelfieId": null}));
+
+    assert_eq!(test.reject(payload).await["code"], "malformed");
+}
+
+#[sqlx::test(migrations = false)]
+async fn check_in_rejects_reused_selfie(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+    let visit_id = test.check_in("03-10 10:00").await;
+    test.check_out(visit_id, "03-10 10:20").await;
+    let selfie_id = &test.get_visit(visit_id).await["checkInSelfieId"];
+
+    let payload = test.create_check_in("03-10 11:00", json!({"checkInSelfieId": selfie_id}));
+
+    assert_eq!(test.reject(payload).await["code"], "photoAlreadyUsed");
+}
+
+#[sqlx::test(migrations = false)]
+async fn check_in_rejects_zero_coordinate(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+
+    let payload = test.create_check_in("03-10 10:00", json!({"checkInLat": 0, "checkInLng": 0}));
+
+    assert_eq!(test.reject(payload).await["field"], "checkInLat");
+}
+
+#[sqlx::test(migrations = false)]
+async fn check_in_rejects_other_companys_client(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+    let foreign = test.app.create_team().await;
+    let client_id = test.app.create_client(&foreign.admin, json!({})).await;
+
+    let payload = test.create_check_in("03-10 10:00", json!({"clientId": client_id}));
+    let error = test.reject(payload).await;
+
+    assert_fields(&error, json!({"code": "notFound", "field": "clientId"}));
+}
+
+#[sqlx::test(migrations = false)]
+async fn check_in_rejects_peers_work_day(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+
+    let payload = test.create_check_in("03-10 10:00", json!({}));
+    let error = test.app.reject(&test.team.peer, "visit", payload).await;
+
+    assert_fields(&error, json!({"code": "notFound", "field": "workDayId"}));
+}
