@@ -3,7 +3,7 @@ use std::time::Duration;
 use anyhow::Context;
 use sqlx::migrate::Migrator;
 use sqlx::postgres::PgPoolOptions;
-use sqlx::{Connection, PgConnection, PgPool, PgTransaction};
+use sqlx::{Connection, Executor, PgConnection, PgPool, PgTransaction};
 
 pub const MAX_CONNECTIONS: u32 = 20;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
@@ -31,11 +31,20 @@ pub async fn begin_snapshot(pool: &PgPool) -> sqlx::Result<PgTransaction<'static
         .await
 }
 
-/// A ping costs a round trip, so only a connection that has been idle gets one.
 fn create_pool_options() -> PgPoolOptions {
     PgPoolOptions::new()
         .max_connections(MAX_CONNECTIONS)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        // Releases the company lock of an instance that hangs or loses its network.
+        .after_connect(|connection, _| {
+            Box::pin(async move {
+                connection
+                    .execute("SET idle_in_transaction_session_timeout = '60s'")
+                    .await?;
+                Ok(())
+            })
+        })
+        // A ping costs a round trip, so only a connection that has been idle gets one.
         .test_before_acquire(false)
         .before_acquire(|connection, metadata| {
             Box::pin(async move {

@@ -12,7 +12,13 @@ pub fn create_router() -> OpenApiRouter<AppState> {
 }
 
 /// Reports whether the database answers.
-#[utoipa::path(get, path = "/health", tag = "health", security(()), responses((status = NO_CONTENT)))]
+#[utoipa::path(
+    get,
+    path = "/health",
+    tag = "health",
+    security(()),
+    responses((status = NO_CONTENT))
+)]
 async fn check_health(State(state): State<AppState>) -> ApiResult<StatusCode> {
     state.pool.acquire().await?.ping().await?;
     Ok(StatusCode::NO_CONTENT)

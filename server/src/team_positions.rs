@@ -42,7 +42,12 @@ pub fn create_router() -> OpenApiRouter<AppState> {
 }
 
 /// Returns the latest position of each on-duty user whom the caller sees.
-#[utoipa::path(get, path = "/team/positions", tag = "team", responses((status = OK, body = TeamPositions)))]
+#[utoipa::path(
+    get,
+    path = "/team/positions",
+    tag = "team",
+    responses((status = OK, body = TeamPositions))
+)]
 async fn list_team_positions(
     State(state): State<AppState>,
     actor: Actor,

@@ -6,14 +6,16 @@
 
 use std::time::Duration;
 
-use sqlx::PgPool;
-use sqlx::postgres::{PgListener, PgPoolOptions};
+use sqlx::postgres::{PgListener, PgNotification, PgPoolOptions};
+use sqlx::{Executor, PgPool};
+use tokio::time::{sleep, timeout};
 
 use super::{Event, EventBus};
 use crate::state::AppState;
 
 const CHANNEL: &str = "fieldstride_events";
 const BATCH_INTERVAL: Duration = Duration::from_millis(25);
+const SILENCE_TIMEOUT: Duration = Duration::from_secs(30);
 const RETRY_DELAY: Duration = Duration::from_secs(1);
 
 /// Returns once this instance is listening.
@@ -40,7 +42,7 @@ async fn send_events(state: AppState) {
             .execute(&state.pool)
         })
         .await;
-        tokio::time::sleep(BATCH_INTERVAL).await;
+        sleep(BATCH_INTERVAL).await;
     }
 }
 
@@ -57,10 +59,24 @@ async fn receive_events(state: AppState, mut listener: PgListener) {
 }
 
 async fn deliver_until_disconnected(bus: &EventBus, mut listener: PgListener) {
-    while let Ok(Some(notification)) = listener.try_recv().await {
+    while let Some(notification) = receive_notification(&mut listener).await {
         match serde_json::from_str(notification.payload()) {
             Ok(event) => bus.deliver(event),
             Err(_) => tracing::warn!("notification payload is not an event"),
+        }
+    }
+}
+
+/// Returns `None` when the connection is lost. A network failure can leave it open but silent, so
+/// silence is followed by a probe.
+async fn receive_notification(listener: &mut PgListener) -> Option<PgNotification> {
+    loop {
+        if let Ok(result) = timeout(SILENCE_TIMEOUT, listener.try_recv()).await {
+            return result.ok().flatten();
+        }
+        let probe = timeout(SILENCE_TIMEOUT, listener.execute("SELECT")).await;
+        if !matches!(probe, Ok(Ok(_))) {
+            return None;
         }
     }
 }
@@ -85,6 +101,6 @@ where
             Ok(value) => return value,
             Err(error) => tracing::warn!(operation, %error, "event relay failed; retrying"),
         }
-        tokio::time::sleep(RETRY_DELAY).await;
+        sleep(RETRY_DELAY).await;
     }
 }

@@ -38,7 +38,13 @@ pub fn create_router() -> OpenApiRouter<AppState> {
 ///
 /// The client sends `SocketCredentials`, then any `ClientMessage`; the server sends
 /// `ServerMessage`. A refused or revoked token closes the socket with code 4401.
-#[utoipa::path(get, path = "/ws", tag = "sync", security(()), responses((status = SWITCHING_PROTOCOLS)))]
+#[utoipa::path(
+    get,
+    path = "/ws",
+    tag = "sync",
+    security(()),
+    responses((status = SWITCHING_PROTOCOLS))
+)]
 async fn open_socket(
     State(state): State<AppState>,
     upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
@@ -114,7 +120,7 @@ async fn probe_peer(socket: &mut WebSocket, idle_duration: Duration) -> Result<(
     Ok(())
 }
 
-/// Reading once more after a close frame sends its reply and ends the stream.
+/// Returns the payload of a frame of any type, since each one shows that the peer is alive.
 async fn receive_frame(socket: &mut WebSocket) -> Result<Bytes, CloseReason> {
     match socket.recv().await {
         Some(Ok(message)) => Ok(message.into_data()),

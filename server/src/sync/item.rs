@@ -10,6 +10,8 @@ use crate::location_points::LocationPointCommand;
 
 pub type Outcome = Result<(), ErrorBody>;
 
+// The serde attributes only shape the schema. `decode` reads the JSON, because an untagged enum
+// would discard the reason for an error.
 #[derive(Deserialize, ToSchema)]
 pub struct SyncItem {
     /// The idempotency key: an item that is sent again gets its first result.

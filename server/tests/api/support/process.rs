@@ -10,6 +10,7 @@ use tokio::io::{AsyncReadExt, AsyncWriteExt};
 use tokio::net::TcpStream;
 use tokio_rustls::TlsConnector;
 use tokio_rustls::client::TlsStream;
+use tokio_rustls::rustls::crypto::ring;
 use tokio_rustls::rustls::{ClientConfig, RootCertStore};
 
 use super::parse_json;
@@ -120,7 +121,9 @@ fn generate_certificate(directory: &TempDir) -> TlsConnector {
 
     let mut roots = RootCertStore::empty();
     roots.add(certified_key.cert.der().clone()).unwrap();
-    let config = ClientConfig::builder()
+    let config = ClientConfig::builder_with_provider(ring::default_provider().into())
+        .with_safe_default_protocol_versions()
+        .unwrap()
         .with_root_certificates(roots)
         .with_no_client_auth();
     Arc::new(config).into()
