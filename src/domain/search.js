@@ -1,11 +1,12 @@
-const NON_ASCII_CHARACTERS = /[\u0080-\uffff]/g;
+const FOLDABLE_CHARACTERS = /['\u0080-\uffff]/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const APOSTROPHES = /['’]/g;
 
-// Maps a lowercase character to its unaccented form. It starts with the letters
+// Maps a lowercase character to its unaccented form. It starts with those
 // that have no Unicode decomposition and caches the others, because Hermes
 // implements String.prototype.normalize with a slow platform call.
 const foldedCharacters = new Map([
+  ["'", ''],
+  ['’', ''],
   ['æ', 'ae'],
   ['đ', 'd'],
   ['ð', 'd'],
@@ -19,21 +20,17 @@ const foldedCharacters = new Map([
 ]);
 
 function foldCharacter(character) {
-  if (!foldedCharacters.has(character)) {
-    foldedCharacters.set(
-      character,
-      character.normalize('NFD').replace(COMBINING_MARKS, ''),
-    );
+  let foldedText = foldedCharacters.get(character);
+  if (foldedText === undefined) {
+    foldedText = character.normalize('NFD').replace(COMBINING_MARKS, '');
+    foldedCharacters.set(character, foldedText);
   }
-  return foldedCharacters.get(character);
+  return foldedText;
 }
 
 /** Lowercases `text` and removes its accents and apostrophes. */
 export function normalizeText(text) {
-  return text
-    .toLowerCase()
-    .replace(APOSTROPHES, '')
-    .replace(NON_ASCII_CHARACTERS, foldCharacter);
+  return text.toLowerCase().replace(FOLDABLE_CHARACTERS, foldCharacter);
 }
 
 /**

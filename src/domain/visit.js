@@ -9,6 +9,10 @@ export function isAwayFromClient(distanceM) {
   return distanceM !== null && distanceM > CLIENT_RADIUS_M;
 }
 
+export function getVisitDate(visit) {
+  return visit.date;
+}
+
 export function isVisitOpen(visit) {
   return visit.status === 'open';
 }

@@ -12,12 +12,14 @@ const NO_MARKERS = [];
 
 /**
  * Fills its parent with the map, or with a message in a build without one.
- * `isClustered` merges nearby markers once there are many.
+ * `isClustered` merges nearby `markers` once there are many; `unclusteredMarkers`
+ * are always drawn by themselves.
  *
  * @param {Partial<import('../../native/adapterTypes').MapViewProps>} props
  */
 export function MapSurface({
   markers = NO_MARKERS,
+  unclusteredMarkers = NO_MARKERS,
   fitCoordinates,
   onMarkerPress,
   isClustered = false,
@@ -45,6 +47,7 @@ export function MapSurface({
         isInteractive={isInteractive}
         style={[styles.map, style]}
         {...markerProps}
+        markers={[...markerProps.markers, ...unclusteredMarkers]}
         {...mapProps}
       />
     );

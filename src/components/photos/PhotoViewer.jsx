@@ -1,19 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  ActivityIndicator,
-  Image,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {IconButton} from '../buttons/IconButton';
 import {OfflineState} from '../feedback/emptyStatePresets';
 import {PhotoModal} from './PhotoModal';
 import {MISSING_PHOTO_ICONS, usePhotoSource} from './usePhotoSource';
-
-const ZOOM_SCALE = 2.5;
-const CAMERA_ASPECT_RATIO = 3 / 4;
+import {ZoomableImage} from './ZoomableImage';
 
 export function PhotoViewer({kind, onClose, ...photo}) {
   const {t} = useTranslation('photos');
@@ -50,28 +42,6 @@ export function PhotoViewer({kind, onClose, ...photo}) {
         />
       )}
     </PhotoModal>
-  );
-}
-
-function ZoomableImage({uri, label, isZoomed}) {
-  const width = useWindowDimensions().width * ZOOM_SCALE;
-  const image = (
-    <Image
-      source={{uri}}
-      resizeMode="contain"
-      accessibilityLabel={label}
-      style={
-        isZoomed ? {width, height: width / CAMERA_ASPECT_RATIO} : styles.fill
-      }
-    />
-  );
-  // Android's ScrollView pans along one axis only, so two are nested.
-  return isZoomed ? (
-    <ScrollView>
-      <ScrollView horizontal>{image}</ScrollView>
-    </ScrollView>
-  ) : (
-    image
   );
 }
 

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Screen} from '../../components';
-import {VisitList} from '../../components/visits/VisitList';
+import {EmptyState, PagedRecordList, Screen} from '../../components';
+import {getVisitDate} from '../../domain/visit';
+import {usePagedRecords} from '../../hooks/usePagedRecords';
 import {useRecord} from '../../hooks/useRecord';
 import {useClientVisits} from '../../hooks/useVisits';
 import {ClientVisitRow} from './ClientVisitRow';
@@ -10,15 +11,17 @@ export function ClientVisitsScreen({route}) {
   const {t} = useTranslation('clients');
   const client = useRecord('client', clientId);
   const visits = useClientVisits(clientId);
+  const paging = usePagedRecords('visit', {clientId});
   return (
     <Screen
       title={
         client ? t('detail.allVisits', {name: client.name}) : t('visits:title')
       }
       layout="fill">
-      <VisitList
-        visits={visits}
-        filters={{clientId}}
+      <PagedRecordList
+        paging={paging}
+        records={visits}
+        getDate={getVisitDate}
         renderRow={visit => <ClientVisitRow visit={visit} />}
         emptyState={
           <EmptyState

@@ -39,28 +39,29 @@ function useBoundingCorners(coordinates) {
 /** Pressing a marker shows that client's row over the map. */
 export function ClientsMap({clients, position, renderClient}) {
   const {t} = useTranslation('clients');
-  const {colors, tones} = useAppTheme();
+  const {colors, sizes, tones} = useAppTheme();
   const styles = useStyles(createStyles);
   const [selectedId, setSelectedId] = useState(null);
   const pinnedClients = useMemo(() => clients.filter(hasPin), [clients]);
   const fitCoordinates = useBoundingCorners(pinnedClients);
 
-  const markers = useMemo(() => {
-    const clientMarkers = pinnedClients.map(client =>
-      createClientMarker(
-        client,
-        client.id === selectedId ? tones.accent.fill : colors.primary,
-      ),
-    );
-    return position
-      ? [
-          ...clientMarkers,
-          createPositionMarker(position, tones.success.fill, t('map.position')),
-        ]
-      : clientMarkers;
-  }, [pinnedClients, position, selectedId, colors, tones, t]);
+  const markers = useMemo(
+    () =>
+      pinnedClients.map(client => createClientMarker(client, colors.primary)),
+    [pinnedClients, colors.primary],
+  );
 
-  const selectedClient = clients.find(client => client.id === selectedId);
+  const selectedClient = pinnedClients.find(({id}) => id === selectedId);
+  // Separate from `markers`, so that a selection or a fix rebuilds no cluster.
+  const unclusteredMarkers = [
+    position &&
+      createPositionMarker(position, tones.success.fill, t('map.position')),
+    selectedClient && {
+      ...createClientMarker(selectedClient, tones.accent.fill),
+      id: 'selection',
+      size: sizes.touchTarget,
+    },
+  ].filter(Boolean);
   const unpinnedCount = clients.length - pinnedClients.length;
 
   return (
@@ -68,6 +69,7 @@ export function ClientsMap({clients, position, renderClient}) {
       <MapSurface
         isClustered
         markers={markers}
+        unclusteredMarkers={unclusteredMarkers}
         fitCoordinates={fitCoordinates}
         onMarkerPress={setSelectedId}
         onPress={() => setSelectedId(null)}

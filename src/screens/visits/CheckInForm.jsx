@@ -37,6 +37,7 @@ export function CheckInForm({visitId, client, onClientChange}) {
       <VisitMap
         client={client}
         position={liveFix.fix}
+        accuracyM={liveFix.fix?.accuracyM}
         positionLabel={t('checkIn.position')}
       />
       <ClientRow

@@ -68,6 +68,7 @@ export function VisitDetailScreen({navigation, route}) {
       <VisitMap
         client={client}
         position={getCheckInPosition(visit)}
+        accuracyM={visit.accuracyM}
         positionLabel={t('detail.position')}
       />
       <PositionDetails visit={visit} />

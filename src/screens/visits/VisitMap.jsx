@@ -25,7 +25,7 @@ function getRadiusCorners({lat, lng}) {
  * The client's pin in its check-in radius, and a dashed line to `position`.
  * Either can be absent; without both it renders nothing.
  */
-export function VisitMap({client, position, positionLabel}) {
+export function VisitMap({client, position, accuracyM, positionLabel}) {
   const {colors} = useAppTheme();
   const pin = useMemo(
     () =>
@@ -42,6 +42,10 @@ export function VisitMap({client, position, positionLabel}) {
   const positionMarker =
     position && createPositionMarker(position, colors.primary, positionLabel);
   const markers = [pin, positionMarker].filter(Boolean);
+  const circles = [
+    pin && {...pin, radiusM: CLIENT_RADIUS_M},
+    position && {...positionMarker, radiusM: accuracyM},
+  ].filter(Boolean);
   const line = {
     id: 'distance',
     coordinates: markers,
@@ -53,7 +57,7 @@ export function VisitMap({client, position, positionLabel}) {
     markers.length > 0 && (
       <MapCard
         markers={markers}
-        circles={pin ? [{...pin, radiusM: CLIENT_RADIUS_M}] : []}
+        circles={circles}
         polylines={pin && position ? [line] : []}
         fitCoordinates={fitCoordinates}
         edgePadding={EDGE_PADDING}

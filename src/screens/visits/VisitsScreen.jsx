@@ -1,12 +1,13 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {EmptyState, ScopeTabs, Screen} from '../../components';
-import {VisitList} from '../../components/visits/VisitList';
+import {EmptyState, PagedRecordList, ScopeTabs, Screen} from '../../components';
 import {VisitRow} from '../../components/visits/VisitRow';
 import {ROUTES} from '../../constants/routes';
+import {getVisitDate} from '../../domain/visit';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';
+import {usePagedRecords} from '../../hooks/usePagedRecords';
 import {useRecord} from '../../hooks/useRecord';
 import {useVisits} from '../../hooks/useVisits';
 import {selectUserId} from '../../store/selectors/session';
@@ -17,6 +18,7 @@ export function VisitsScreen({navigation, route}) {
   const startsOnTeam = useIsSupervisor() && route.params?.scope !== 'mine';
   const [scope, setScope] = useState(startsOnTeam ? 'team' : 'mine');
   const isOwnScope = scope === 'mine';
+  const paging = usePagedRecords('visit', isOwnScope ? {userId} : {});
   const allVisits = useVisits();
   const visits = useMemo(
     () => allVisits.filter(visit => (visit.userId === userId) === isOwnScope),
@@ -42,10 +44,11 @@ export function VisitsScreen({navigation, route}) {
       title={t('title')}
       layout="fill"
       toolbar={<ScopeTabs value={scope} onChange={setScope} />}>
-      <VisitList
+      <PagedRecordList
         key={scope}
-        visits={visits}
-        filters={isOwnScope ? {userId} : {}}
+        paging={paging}
+        records={visits}
+        getDate={getVisitDate}
         renderRow={visit => (
           <ScopedVisitRow visit={visit} showsUser={!isOwnScope} />
         )}
