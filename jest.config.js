@@ -1,15 +1,10 @@
 // These packages ship ES modules or Flow syntax only.
 const TRANSFORMED_PACKAGES = [
-  '@react-native',
-  '@react-native-picker',
-  '@react-native-vector-icons',
+  '@react-native[^/]*',
   '@react-navigation',
   'immer',
   'kdbush',
-  'react-native',
-  'react-native-gesture-handler',
-  'react-native-paper',
-  'react-native-raw-bottom-sheet',
+  'react-native[^/]*',
   'react-redux',
   'standard-navigation',
   'supercluster',
