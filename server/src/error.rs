@@ -176,7 +176,8 @@ impl From<sqlx::Error> for ApiError {
             sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => {
                 Self::Unavailable(error)
             }
-            _ => Self::Internal(error.into()),
+            // The message already quotes its source, which an error chain would repeat.
+            _ => Self::Internal(anyhow::anyhow!("{error}")),
         }
     }
 }

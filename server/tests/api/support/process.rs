@@ -10,7 +10,6 @@ use tokio::io::{AsyncReadExt, AsyncWriteExt};
 use tokio::net::TcpStream;
 use tokio_rustls::TlsConnector;
 use tokio_rustls::client::TlsStream;
-use tokio_rustls::rustls::crypto::ring;
 use tokio_rustls::rustls::{ClientConfig, RootCertStore};
 
 use super::parse_json;
@@ -113,6 +112,10 @@ pub async fn read_first_line(stream: &mut TlsStream<TcpStream>) -> String {
 }
 
 /// Writes `cert.pem` and `key.pem`, and returns a client that trusts only that certificate.
+#[expect(
+    deprecated,
+    reason = "rustls deprecates ring, the provider that builds without CMake"
+)]
 fn generate_certificate(directory: &TempDir) -> TlsConnector {
     let certified_key = rcgen::generate_simple_self_signed(["localhost".to_owned()]).unwrap();
     let write_file = |name, pem| std::fs::write(directory.path().join(name), pem).unwrap();
@@ -121,9 +124,7 @@ fn generate_certificate(directory: &TempDir) -> TlsConnector {
 
     let mut roots = RootCertStore::empty();
     roots.add(certified_key.cert.der().clone()).unwrap();
-    let config = ClientConfig::builder_with_provider(ring::default_provider().into())
-        .with_safe_default_protocol_versions()
-        .unwrap()
+    let config = ClientConfig::builder()
         .with_root_certificates(roots)
         .with_no_client_auth();
     Arc::new(config).into()
