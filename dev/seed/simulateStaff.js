@@ -10,13 +10,12 @@ const POLL_INTERVAL_MS = 2000;
 async function sendDueCommands(commands, nowMs) {
   try {
     await sendPlannedCommands(commands.filter(({timeMs}) => timeMs <= nowMs));
-    return commands.filter(({timeMs}) => timeMs > nowMs);
   } catch (error) {
-    // Expected when someone acts as this employee in the preview.
+    // Expected after someone changes this employee's records in the preview.
     const {actor} = commands.at(-1);
-    console.log(`Stopped simulating ${actor.name}'s day: ${error.message}`);
-    return [];
+    console.log(`Skipped part of ${actor.name}'s day: ${error.message}`);
   }
+  return commands.filter(({timeMs}) => timeMs > nowMs);
 }
 
 /** Sends the staff's commands as the server's clock reaches them, forever. */
