@@ -2,6 +2,7 @@ import {useFormikContext} from 'formik';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {sortByName} from '../../domain/sorting';
 import {listTimeZones} from '../../domain/time';
 import {formatTimeZone} from '../../domain/timeZoneLabel';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -13,17 +14,23 @@ import {Row} from '../layout/Row';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
+/** `firstTimeZone` heads the list; it may be an alias that listTimeZones omits. */
+function createTimeZoneOptions(firstTimeZone, timeMs) {
+  const [firstZone, ...otherZones] = [
+    ...new Set([firstTimeZone, ...listTimeZones()]),
+  ].map(id => ({id, name: formatTimeZone(id, timeMs)}));
+  return [firstZone, ...sortByName(otherZones)].map(({id, name}) => ({
+    value: id,
+    label: name,
+  }));
+}
+
 function TimeZoneField() {
   const {t} = useTranslation('company');
   const {clock} = useAdapters();
   const initialTimeZone = useFormikContext().initialValues.timeZone;
   const options = useMemo(
-    () =>
-      // The initial zone comes first; it may be an alias that listTimeZones omits.
-      [...new Set([initialTimeZone, ...listTimeZones()])].map(timeZone => ({
-        value: timeZone,
-        label: formatTimeZone(timeZone, clock.getTime()),
-      })),
+    () => createTimeZoneOptions(initialTimeZone, clock.getTime()),
     [initialTimeZone, clock],
   );
 

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {Avatar} from '../badges/Avatar';
 import {StatusChip} from '../badges/StatusChip';
 import {Card} from '../cards/Card';
@@ -9,19 +10,16 @@ import {AppText} from '../text/AppText';
 
 const ROLE_TONES = {employee: 'neutral', manager: 'info', admin: 'accent'};
 
-export function RoleChip({role}) {
-  const {t} = useTranslation();
-  return <StatusChip label={t(`roles.${role}`)} tone={ROLE_TONES[role]} />;
-}
-
 /** Heads a user's page. `children` are further chips, shown beside the role. */
 export function UserSummaryCard({user, children}) {
+  const {t} = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card>
-      <Row gap="lg">
+      <Row gap="md">
         <Avatar
           name={user.name}
-          size={64}
+          size={isNarrow ? 40 : 64}
           tone={user.active ? undefined : 'neutral'}
         />
         <Column gap="xs" style={styles.details}>
@@ -32,7 +30,10 @@ export function UserSummaryCard({user, children}) {
             </AppText>
           )}
           <Row isWrapping>
-            <RoleChip role={user.role} />
+            <StatusChip
+              label={t(`roles.${user.role}`)}
+              tone={ROLE_TONES[user.role]}
+            />
             {children}
           </Row>
         </Column>

@@ -13,7 +13,7 @@ import {isTimeZone} from '../../domain/time';
 import {newCompanySchema} from '../../domain/validation/accounts';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useSnackbar} from '../../hooks/useSnackbar';
-import {i18n} from '../../i18n';
+import {CURRENCY_CODES} from '../../i18n/currencies';
 import {
   useAdapters,
   useApplication,
@@ -29,9 +29,7 @@ function getInitialValues({timeZone, currencyCode}) {
     workEnd: '17:00',
     workingDays: [1, 2, 3, 4, 5],
     timeZone: isTimeZone(timeZone) ? timeZone : 'UTC',
-    currency: i18n.exists(`currencies:names.${currencyCode}`)
-      ? currencyCode
-      : '',
+    currency: CURRENCY_CODES.includes(currencyCode) ? currencyCode : '',
   };
 }
 

@@ -1,39 +1,54 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, ListCard, ListRow, Screen} from '../../components';
+import {Button, Card, ListRow, Screen} from '../../components';
 import {ROUTES} from '../../constants/routes';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useSnackbar} from '../../hooks/useSnackbar';
 import {
   useApplication,
   useApplicationState,
 } from '../../providers/ApplicationProvider';
 import {AuthHeading} from './AuthHeading';
 
-function InvitationRow({invitation}) {
+function InvitationCard({invitation}) {
   const {id, companyName, inviterName, role} = invitation;
   const {t} = useTranslation('auth');
   const application = useApplication();
-  const acceptance = useAsyncAction(() => application.acceptInvitation(id));
+  const showSnackbar = useSnackbar();
+
+  async function acceptInvitation() {
+    try {
+      await application.acceptInvitation(id);
+    } catch (error) {
+      if (error.code !== 'notFound') {
+        throw error;
+      }
+      showSnackbar(t('invitations.withdrawn'));
+      await application.refreshInvitations();
+    }
+  }
+
+  const acceptance = useAsyncAction(acceptInvitation);
 
   return (
-    <ListRow
-      icon="domain"
-      tone="info"
-      title={companyName}
-      subtitle={t('invitations.details', {
-        role: t(`common:roles.${role}`),
-        inviterName,
-      })}
-      control={
-        <Button
-          isCompact
-          label={t('invitations.join')}
-          accessibilityLabel={t('invitations.joinCompany', {companyName})}
-          isLoading={acceptance.isRunning}
-          onPress={acceptance.run}
-        />
-      }
-    />
+    <Card>
+      <ListRow
+        icon="domain"
+        tone="info"
+        title={companyName}
+        subtitle={t('invitations.details', {
+          role: t(`common:roles.${role}`),
+          inviterName,
+        })}
+      />
+      <Button
+        isCompact
+        label={t('invitations.join')}
+        accessibilityLabel={t('invitations.joinCompany', {companyName})}
+        isLoading={acceptance.isRunning}
+        onPress={acceptance.run}
+      />
+    </Card>
   );
 }
 
@@ -51,11 +66,11 @@ export function InvitationsScreen({navigation}) {
         message={t('invitations.message', {count: invitations.length})}
         email={email}
       />
-      <ListCard>
-        {invitations.map(invitation => (
-          <InvitationRow key={invitation.id} invitation={invitation} />
-        ))}
-      </ListCard>
+
+      {invitations.map(invitation => (
+        <InvitationCard key={invitation.id} invitation={invitation} />
+      ))}
+
       <View>
         <Button
           variant="text"

@@ -1,5 +1,6 @@
+import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {AppText, FormScreen, Notice, TextField} from '../../components';
+import {FormScreen, Notice, TextField} from '../../components';
 import {EMAIL_INPUT_PROPS} from '../../components/users/emailInputProps';
 import {ROUTES} from '../../constants/routes';
 import {normalizeEmail} from '../../domain/users';
@@ -26,6 +27,23 @@ function SignOutNotice({reason}) {
   );
 }
 
+function EmailField() {
+  const {t} = useTranslation('auth');
+  const {submitForm} = useFormikContext();
+  return (
+    <TextField
+      name="email"
+      label={t('signIn.email')}
+      placeholder={t('signIn.emailPlaceholder')}
+      hint={t('signIn.newCompanyHint')}
+      autoComplete="email"
+      enterKeyHint="send"
+      onSubmitEditing={submitForm}
+      {...EMAIL_INPUT_PROPS}
+    />
+  );
+}
+
 export function SignInScreen({navigation}) {
   const {t, i18n} = useTranslation('auth');
   const application = useApplication();
@@ -47,16 +65,7 @@ export function SignInScreen({navigation}) {
       confirmsDiscard={false}>
       <AuthHeading title={t('signIn.title')} message={t('signIn.message')} />
       {signOutReason && <SignOutNotice reason={signOutReason} />}
-      <TextField
-        name="email"
-        label={t('signIn.email')}
-        placeholder={t('signIn.emailPlaceholder')}
-        autoComplete="email"
-        {...EMAIL_INPUT_PROPS}
-      />
-      <AppText variant="detail" color="textSecondary">
-        {t('signIn.newCompanyHint')}
-      </AppText>
+      <EmailField />
     </FormScreen>
   );
 }

@@ -1,7 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
-import {AppText, Logo, Row} from '../../components';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useStyles} from '../../hooks/useStyles';
 
@@ -16,7 +14,6 @@ const VISITED_STOPS = [
 
 /** A day's route on a street map: its start, two finished visits and the next client. */
 export function WelcomeIllustration() {
-  const {t} = useTranslation();
   const {colors, tones} = useAppTheme();
   const styles = useStyles(createStyles);
 
@@ -26,8 +23,7 @@ export function WelcomeIllustration() {
         aria-hidden
         width="100%"
         height="100%"
-        viewBox="0 0 360 320"
-        preserveAspectRatio="xMidYMid slice"
+        viewBox="20 64 340 208"
         style={StyleSheet.absoluteFill}>
         <G
           transform="rotate(-8 180 160)"
@@ -93,32 +89,17 @@ export function WelcomeIllustration() {
           </G>
         </G>
       </Svg>
-      <Row style={styles.brand}>
-        <Logo size={32} />
-        <AppText aria-hidden variant="section">
-          {t('appName')}
-        </AppText>
-      </Row>
     </View>
   );
 }
 
-const createStyles = ({colors, radii, spacing, tones}) =>
+const createStyles = ({radii, tones}) =>
   StyleSheet.create({
     frame: {
       flexGrow: 1,
-      minHeight: 180,
-      marginTop: spacing.sm,
-      padding: spacing.md,
+      minHeight: 140,
       overflow: 'hidden',
       borderRadius: radii.card,
       backgroundColor: tones.info.background,
-    },
-    brand: {
-      alignSelf: 'flex-start',
-      padding: spacing.sm,
-      paddingRight: spacing.md,
-      borderRadius: radii.control,
-      backgroundColor: colors.card,
     },
   });

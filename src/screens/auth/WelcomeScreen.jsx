@@ -1,5 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {AppText, Button, Column, ListRow, Screen} from '../../components';
+import {
+  AppText,
+  Button,
+  Column,
+  ListRow,
+  Logo,
+  Row,
+  Screen,
+} from '../../components';
 import {ROUTES} from '../../constants/routes';
 import {WelcomeIllustration} from './WelcomeIllustration';
 
@@ -21,6 +29,12 @@ export function WelcomeScreen({navigation}) {
           onPress={() => navigation.navigate(ROUTES.signIn)}
         />
       }>
+      <Row gap="md">
+        <Logo size={40} />
+        <AppText aria-hidden variant="title">
+          {t('common:appName')}
+        </AppText>
+      </Row>
       <WelcomeIllustration />
       <AppText role="heading" variant="headline">
         {t('welcome.title')}

@@ -9,10 +9,12 @@ import {
   SectionHeader,
   SwitchField,
 } from '../../components';
+import {ROLES} from '../../constants/roles';
 import {getUserStatus, normalizeEmail} from '../../domain/users';
 import {createUserSchema} from '../../domain/validation/accounts';
 import {useRecord} from '../../hooks/useRecord';
 import {inviteUser, updateUser} from '../../store/commands/user';
+import {selectUserId} from '../../store/selectors/session';
 import {selectIsOffline} from '../../store/selectors/syncStatus';
 import {selectUsers} from '../../store/selectors/user';
 import {UserFields} from './UserFields';
@@ -76,16 +78,27 @@ function InviteForm() {
   );
 }
 
-function EditForm({user}) {
+function EditForm({user, navigation}) {
   const {t, i18n} = useTranslation('users');
   const dispatch = useDispatch();
+  const isCurrentUser = useSelector(selectUserId) === user.id;
   // Changes are taken against the user as opened, so that another admin's edit is not overwritten.
   const [initialUser] = useState(user);
   const status = getUserStatus(initialUser);
 
-  function saveUser(values) {
+  async function saveUser(values) {
     const fields = {...toUserFields(values), leftOn: values.leftOn || null};
-    return dispatch(updateUser(initialUser, fields, i18n.language));
+    await dispatch(updateUser(initialUser, fields, i18n.language));
+    return fields;
+  }
+
+  function closeForm({role}) {
+    if (isCurrentUser && role !== ROLES.admin) {
+      // The screens under this one are for admins only.
+      navigation.popToTop();
+    } else {
+      navigation.goBack();
+    }
   }
 
   return (
@@ -94,6 +107,7 @@ function EditForm({user}) {
       initialValues={toFormValues(initialUser)}
       validationSchema={useUserSchema(user.id)}
       onSubmit={saveUser}
+      onSuccess={closeForm}
       successMessage={t('form.saved')}>
       <UserFields user={initialUser} />
       <SectionHeader title={t('attendance')} />
@@ -121,7 +135,7 @@ function EditForm({user}) {
   );
 }
 
-export function UserFormScreen({route}) {
+export function UserFormScreen({navigation, route}) {
   const {t} = useTranslation('users');
   const userId = route.params?.userId;
   const user = useRecord('user', userId);
@@ -136,5 +150,5 @@ export function UserFormScreen({route}) {
       </Screen>
     );
   }
-  return <EditForm user={user} />;
+  return <EditForm user={user} navigation={navigation} />;
 }
