@@ -10,7 +10,7 @@ export async function startInbox({onMessage} = {}) {
 
   async function storeMessage(stream, to) {
     const {subject, text} = await PostalMime.parse(await buffer(stream));
-    const code = text.match(/\b\d{6}\b/)?.[0] ?? null;
+    const code = text.match(/^\d{6}$/m)?.[0] ?? null;
     const message = {id: randomUUID(), to, subject, text, code};
     messages.unshift(message);
     onMessage?.(message);

@@ -20,6 +20,8 @@ CREATE TABLE work_schedules (
     -- ISO weekdays: 1 is Monday.
     working_days smallint[] NOT NULL CHECK (working_days <@ '{1,2,3,4,5,6,7}'),
     effective_from timestamptz NOT NULL,
+    -- NULL for the company's first schedule.
+    created_by_id uuid,
     version bigint NOT NULL,
     updated_at timestamptz NOT NULL,
     UNIQUE (company_id, id)
@@ -57,6 +59,8 @@ CREATE TABLE users (
 CREATE UNIQUE INDEX users_one_membership_per_email ON users (email) WHERE active AND joined_on IS NOT NULL;
 CREATE INDEX users_feed ON users (company_id, version);
 CREATE INDEX users_by_manager ON users (manager_id);
+
+ALTER TABLE work_schedules ADD FOREIGN KEY (company_id, created_by_id) REFERENCES users (company_id, id);
 
 CREATE TABLE sessions (
     id uuid PRIMARY KEY,

@@ -33,7 +33,14 @@ struct CodeRequest {
 }
 
 /// Mails a sign-in code. The answer is the same for known and unknown addresses.
-#[utoipa::path(post, path = "/auth/request", tag = "auth", security(()), request_body = CodeRequest, responses((status = NO_CONTENT)))]
+#[utoipa::path(
+    post,
+    path = "/auth/request",
+    tag = "auth",
+    security(()),
+    request_body = CodeRequest,
+    responses((status = NO_CONTENT))
+)]
 async fn request_code(
     State(state): State<AppState>,
     ClientAddress(address): ClientAddress,
@@ -52,7 +59,14 @@ struct CodeVerification {
 }
 
 /// Exchanges a mailed code for a session token.
-#[utoipa::path(post, path = "/auth/verify", tag = "auth", security(()), request_body = CodeVerification, responses((status = OK, body = SignIn)))]
+#[utoipa::path(
+    post,
+    path = "/auth/verify",
+    tag = "auth",
+    security(()),
+    request_body = CodeVerification,
+    responses((status = OK, body = SignIn))
+)]
 async fn verify_code(
     State(state): State<AppState>,
     ClientAddress(address): ClientAddress,
@@ -75,7 +89,12 @@ struct Account {
 }
 
 /// Describes the owner of the session.
-#[utoipa::path(get, path = "/me", tag = "auth", responses((status = OK, body = Account)))]
+#[utoipa::path(
+    get,
+    path = "/me",
+    tag = "auth",
+    responses((status = OK, body = Account))
+)]
 async fn get_account(State(state): State<AppState>, session: Session) -> ApiResult<Json<Account>> {
     let mut connection = state.pool.acquire().await?;
     let email = session.email;
@@ -97,7 +116,12 @@ async fn get_account(State(state): State<AppState>, session: Session) -> ApiResu
 }
 
 /// Signs this session out.
-#[utoipa::path(delete, path = "/auth/session", tag = "auth", responses((status = NO_CONTENT)))]
+#[utoipa::path(
+    delete,
+    path = "/auth/session",
+    tag = "auth",
+    responses((status = NO_CONTENT))
+)]
 async fn revoke_session(State(state): State<AppState>, session: Session) -> ApiResult<StatusCode> {
     sqlx::query!(
         "UPDATE sessions SET revoked_at = $2 WHERE id = $1",
@@ -113,7 +137,12 @@ async fn revoke_session(State(state): State<AppState>, session: Session) -> ApiR
 }
 
 /// Signs out every session of the user except this one.
-#[utoipa::path(delete, path = "/auth/other-sessions", tag = "auth", responses((status = NO_CONTENT)))]
+#[utoipa::path(
+    delete,
+    path = "/auth/other-sessions",
+    tag = "auth",
+    responses((status = NO_CONTENT))
+)]
 async fn revoke_other_sessions(
     State(state): State<AppState>,
     actor: Actor,

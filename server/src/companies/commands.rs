@@ -59,8 +59,6 @@ pub async fn lock_currency(transaction: &mut CompanyTransaction) -> ApiResult<()
 }
 
 async fn save_company(transaction: &mut CompanyTransaction, company: &Company) -> ApiResult<()> {
-    let version = transaction.allocate_version(Audience::Company);
-    let now = transaction.now();
     sqlx::query!(
         "UPDATE companies
          SET name = $2, currency = $3, currency_locked = $4, version = $5, updated_at = $6
@@ -69,8 +67,8 @@ async fn save_company(transaction: &mut CompanyTransaction, company: &Company) -
         company.name,
         company.currency,
         company.currency_locked,
-        version,
-        now,
+        transaction.allocate_version(Audience::Company),
+        transaction.now(),
     )
     .execute(transaction.connection())
     .await?;

@@ -12,7 +12,7 @@ use crate::extract::Json;
 use crate::state::AppState;
 use crate::users::{self, User};
 use crate::validation::{MAX_NAME_LENGTH, validate_text};
-use crate::work_schedules::{self, ScheduleSettings};
+use crate::work_schedules::{ScheduleMetadata, ScheduleSettings};
 
 // The versions of a new company's first three records.
 const COMPANY_VERSION: i64 = 1;
@@ -40,7 +40,13 @@ struct CreatedCompany {
 }
 
 /// Creates a company with the caller as its admin. The token stays valid.
-#[utoipa::path(post, path = "/companies", tag = "companies", request_body = CreateCompany, responses((status = OK, body = CreatedCompany)))]
+#[utoipa::path(
+    post,
+    path = "/companies",
+    tag = "companies",
+    request_body = CreateCompany,
+    responses((status = OK, body = CreatedCompany))
+)]
 async fn create_company(
     State(state): State<AppState>,
     session: Session,
@@ -68,10 +74,16 @@ async fn create_company(
     .fetch_one(&mut *transaction)
     .await?;
 
-    let schedule = request
+    let metadata = ScheduleMetadata {
+        id: Uuid::now_v7(),
+        company_id: company.id,
+        created_by_id: None,
+        version: SCHEDULE_VERSION,
+    };
+    request
         .schedule
-        .into_record(Uuid::now_v7(), now, SCHEDULE_VERSION, now);
-    work_schedules::insert_schedule(&mut transaction, company.id, &schedule).await?;
+        .insert(&mut transaction, metadata, now)
+        .await?;
 
     let user_id = Uuid::now_v7();
     sqlx::query!(

@@ -26,8 +26,9 @@ async fn clear_work_days(transaction: &mut CompanyTransaction, user_id: Uuid) ->
     sqlx::query!(
         "UPDATE work_days
          SET start_lat = NULL, start_lng = NULL, end_lat = NULL, end_lng = NULL, start_selfie_id = NULL,
-             version = $2::bigint + array_position($1::uuid[], id) - 1, updated_at = $3
-         WHERE id = ANY($1)",
+             version = $2 + ordinal - 1, updated_at = $3
+         FROM unnest($1::uuid[]) WITH ORDINALITY AS targets (target_id, ordinal)
+         WHERE id = target_id",
         &ids,
         transaction.allocate_versions(Audience::Owner(user_id), ids.len()),
         transaction.now(),
@@ -84,8 +85,9 @@ async fn clear_visits(transaction: &mut CompanyTransaction, user_id: Uuid) -> Ap
         "UPDATE visits
          SET check_in_lat = NULL, check_in_lng = NULL, check_out_lat = NULL, check_out_lng = NULL,
              check_in_selfie_id = NULL,
-             version = $2::bigint + array_position($1::uuid[], id) - 1, updated_at = $3
-         WHERE id = ANY($1)",
+             version = $2 + ordinal - 1, updated_at = $3
+         FROM unnest($1::uuid[]) WITH ORDINALITY AS targets (target_id, ordinal)
+         WHERE id = target_id",
         &ids,
         transaction.allocate_versions(Audience::Owner(user_id), ids.len()),
         transaction.now(),
@@ -95,18 +97,18 @@ async fn clear_visits(transaction: &mut CompanyTransaction, user_id: Uuid) -> Ap
     Ok(())
 }
 
+/// The foreign key would clear the reference too, but phones notice only a new version.
 async fn clear_receipts(transaction: &mut CompanyTransaction, user_id: Uuid) -> ApiResult<()> {
     let ids = sqlx::query_scalar!(
-        "SELECT id FROM payments WHERE user_id = $1 AND receipt_photo_id IS NOT NULL",
-        user_id
+        "SELECT id FROM payments WHERE receipt_photo_id IN (SELECT id FROM photos WHERE owner_id = $1)",
+        user_id,
     )
     .fetch_all(transaction.connection())
     .await?;
     sqlx::query!(
-        "UPDATE payments
-         SET receipt_photo_id = NULL,
-             version = $2::bigint + array_position($1::uuid[], id) - 1, updated_at = $3
-         WHERE id = ANY($1)",
+        "UPDATE payments SET receipt_photo_id = NULL, version = $2 + ordinal - 1, updated_at = $3
+         FROM unnest($1::uuid[]) WITH ORDINALITY AS targets (target_id, ordinal)
+         WHERE id = target_id",
         &ids,
         transaction.allocate_versions(Audience::Owner(user_id), ids.len()),
         transaction.now(),

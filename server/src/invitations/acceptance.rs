@@ -34,7 +34,13 @@ struct AcceptedInvitation {
 }
 
 /// Joins the inviting company. The token stays valid.
-#[utoipa::path(post, path = "/invitations/{id}/accept", tag = "auth", params(("id" = Uuid, Path)), responses((status = OK, body = AcceptedInvitation)))]
+#[utoipa::path(
+    post,
+    path = "/invitations/{id}/accept",
+    tag = "auth",
+    params(("id" = Uuid, Path)),
+    responses((status = OK, body = AcceptedInvitation))
+)]
 async fn accept_invitation(
     State(state): State<AppState>,
     session: Session,

@@ -68,7 +68,7 @@ pub fn create_invitation_mail(language: MailLanguage, details: InvitationDetails
                  {inviter_name} invited you to join {company_name} on Fieldstride, the app for \
                  your work days, client visits and orders.\n\n\
                  1. Open Fieldstride on your phone. If you don't have it yet, ask {inviter_name}.\n\
-                 2. Sign in with {email}\n\
+                 2. Sign in with this email address.\n\
                  3. Enter the code that we email you. There is no password.\n\n\
                  Fieldstride records your location only during a work day that you start yourself.\n\n\
                  If you weren't expecting this invitation, you can ignore this email.\n"
@@ -81,7 +81,7 @@ pub fn create_invitation_mail(language: MailLanguage, details: InvitationDetails
                  {inviter_name} te invitó a unirte a {company_name} en Fieldstride, la aplicación \
                  para tus jornadas, visitas a clientes y pedidos.\n\n\
                  1. Abre Fieldstride en tu teléfono. Si aún no la tienes, pídesela a {inviter_name}.\n\
-                 2. Inicia sesión con {email}\n\
+                 2. Inicia sesión con esta dirección de correo.\n\
                  3. Escribe el código que te enviaremos por correo. No hay contraseña.\n\n\
                  Fieldstride solo registra tu ubicación durante una jornada que inicias tú.\n\n\
                  Si no esperabas esta invitación, puedes ignorar este correo.\n"

@@ -56,15 +56,13 @@ async fn save_activation(
     active: bool,
     left_on: Option<NaiveDate>,
 ) -> ApiResult<()> {
-    let version = transaction.allocate_version(Audience::Company);
-    let now = transaction.now();
     sqlx::query!(
         "UPDATE users SET active = $2, left_on = $3, version = $4, updated_at = $5 WHERE id = $1",
         user_id,
         active,
         left_on,
-        version,
-        now,
+        transaction.allocate_version(Audience::Company),
+        transaction.now(),
     )
     .execute(transaction.connection())
     .await

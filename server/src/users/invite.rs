@@ -45,8 +45,6 @@ pub async fn invite_user(
     }
 
     transaction.publish(Event::VisibilityChanged);
-    let version = transaction.allocate_version(Audience::Owner(command.id));
-    let now = transaction.now();
     sqlx::query!(
         "INSERT INTO users (id, company_id, email, name, role, manager_id, invited_by_id, active,
                             attendance_required, version, updated_at)
@@ -59,8 +57,8 @@ pub async fn invite_user(
         command.manager_id,
         actor.user_id,
         command.role != Role::Admin,
-        version,
-        now,
+        transaction.allocate_version(Audience::Owner(command.id)),
+        transaction.now(),
     )
     .execute(transaction.connection())
     .await

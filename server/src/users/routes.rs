@@ -25,7 +25,13 @@ struct LastSync {
 }
 
 /// Tells an admin when any of the user's phones last reached the server.
-#[utoipa::path(get, path = "/users/{id}/last-sync", tag = "users", params(("id" = Uuid, Path)), responses((status = OK, body = LastSync)))]
+#[utoipa::path(
+    get,
+    path = "/users/{id}/last-sync",
+    tag = "users",
+    params(("id" = Uuid, Path)),
+    responses((status = OK, body = LastSync))
+)]
 async fn get_last_sync(
     State(state): State<AppState>,
     actor: Actor,

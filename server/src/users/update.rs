@@ -85,9 +85,6 @@ fn apply_changes(user: &mut User, command: &UpdateUser) -> ApiResult<()> {
 }
 
 async fn save_user(transaction: &mut CompanyTransaction, user: &User) -> ApiResult<()> {
-    // Audience::Owner would omit the user's reports, who also hold this record.
-    let version = transaction.allocate_version(Audience::Company);
-    let now = transaction.now();
     sqlx::query!(
         "UPDATE users
          SET name = $2, role = $3, manager_id = $4, joined_on = $5, left_on = $6,
@@ -100,8 +97,9 @@ async fn save_user(transaction: &mut CompanyTransaction, user: &User) -> ApiResu
         user.joined_on,
         user.left_on,
         user.attendance_required,
-        version,
-        now,
+        // Audience::Owner would omit the user's reports, who also hold this record.
+        transaction.allocate_version(Audience::Company),
+        transaction.now(),
     )
     .execute(transaction.connection())
     .await

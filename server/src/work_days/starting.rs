@@ -72,7 +72,7 @@ pub async fn apply_start(
         command.accuracy_m,
         command.mocked,
     )?;
-    let shift = validate_shift(transaction, &command).await?;
+    let shift = validate_shift(transaction, actor, &command).await?;
 
     if let Some(selfie_id) = command.start_selfie_id {
         let connection = transaction.connection();
@@ -98,9 +98,10 @@ pub async fn apply_start(
 /// Returns the shift that `command` starts, if its schedule applies and allows that start.
 async fn validate_shift(
     transaction: &mut CompanyTransaction,
+    actor: &Actor,
     command: &StartWorkDay,
 ) -> ApiResult<Shift> {
-    let shift = find_applicable_hours(transaction, command)
+    let shift = find_applicable_hours(transaction, actor, command)
         .await?
         .get_shift(command.date);
     if !shift.allows_start_at(command.start_at) {
@@ -115,12 +116,13 @@ async fn validate_shift(
 
 async fn find_applicable_hours(
     transaction: &mut CompanyTransaction,
+    actor: &Actor,
     command: &StartWorkDay,
 ) -> ApiResult<WorkHours> {
     let schedule = sqlx::query!(
         r#"SELECT work_start AS "work_start!", work_end AS "work_end!", time_zone AS "time_zone!",
                   effective_from AS "effective_from!", is_first AS "is_first!",
-                  replaced_at AS "replaced_at?"
+                  replaced_at AS "replaced_at?", created_by_id AS "created_by_id?"
            FROM (
                SELECT *, row_number() OVER history = 1 AS is_first,
                       lead(effective_from) OVER history AS replaced_at
@@ -136,9 +138,11 @@ async fn find_applicable_hours(
     .await?
     .ok_or(ApiError::NotFound("workScheduleId"))?;
 
-    // A phone whose clock is slightly behind can know a schedule before its `effective_from`.
-    let has_begun =
-        schedule.is_first || schedule.effective_from <= command.start_at + MAX_CLOCK_SKEW;
+    // A phone whose clock is slightly behind can know a schedule before its `effective_from`, and
+    // so can the admin who created it offline.
+    let has_begun = schedule.is_first
+        || schedule.created_by_id == Some(actor.user_id)
+        || schedule.effective_from <= command.start_at + MAX_CLOCK_SKEW;
     let has_expired = schedule
         .replaced_at
         .is_some_and(|replaced_at| replaced_at + REPLACED_SCHEDULE_GRACE < command.start_at);

@@ -1,19 +1,17 @@
 use std::collections::BTreeSet;
 
-use chrono::{DateTime, NaiveTime, TimeDelta, Utc};
+use chrono::{DateTime, NaiveTime, Utc};
 use serde::Deserialize;
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::record::{HourMinute, WorkSchedule, insert_schedule};
+use super::record::HourMinute;
 use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult};
 use crate::live::Audience;
 use crate::transaction::CompanyTransaction;
 use crate::work_window::WorkHours;
-
-/// How long before its arrival a change made offline can take effect.
-const MAX_BACKDATING: TimeDelta = TimeDelta::days(7);
 
 #[derive(Deserialize, ToSchema)]
 #[serde(tag = "action", rename_all = "camelCase")]
@@ -25,9 +23,6 @@ pub enum WorkScheduleCommand {
 #[serde(rename_all = "camelCase")]
 pub struct CreateWorkSchedule {
     id: Uuid,
-    /// When the admin saved the change, so that it covers a day they then started offline.
-    /// Defaults to the server's time.
-    effective_from: Option<DateTime<Utc>>,
     #[serde(flatten)]
     settings: ScheduleSettings,
 }
@@ -48,6 +43,13 @@ pub struct ScheduleSettings {
     working_days: BTreeSet<i16>,
 }
 
+pub struct ScheduleMetadata {
+    pub id: Uuid,
+    pub company_id: Uuid,
+    pub created_by_id: Option<Uuid>,
+    pub version: i64,
+}
+
 impl ScheduleSettings {
     pub fn validate(&self) -> ApiResult<WorkHours> {
         let are_weekdays = self.working_days.iter().all(|day| (1..=7).contains(day));
@@ -60,23 +62,30 @@ impl ScheduleSettings {
         WorkHours::new(self.work_start, self.work_end, &self.time_zone)
     }
 
-    pub fn into_record(
-        self,
-        id: Uuid,
-        effective_from: DateTime<Utc>,
-        version: i64,
-        updated_at: DateTime<Utc>,
-    ) -> WorkSchedule {
-        WorkSchedule {
-            id,
-            work_start: self.work_start,
-            work_end: self.work_end,
-            time_zone: self.time_zone,
-            working_days: self.working_days.into_iter().collect(),
-            effective_from,
-            version,
-            updated_at,
-        }
+    /// Stores the validated settings as a schedule that is effective from `now`.
+    pub async fn insert(
+        &self,
+        connection: &mut PgConnection,
+        metadata: ScheduleMetadata,
+        now: DateTime<Utc>,
+    ) -> sqlx::Result<()> {
+        sqlx::query!(
+            "INSERT INTO work_schedules (id, company_id, created_by_id, version, work_start, work_end,
+                                         time_zone, working_days, effective_from, updated_at)
+             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $9)",
+            metadata.id,
+            metadata.company_id,
+            metadata.created_by_id,
+            metadata.version,
+            self.work_start,
+            self.work_end,
+            self.time_zone,
+            &Vec::from_iter(self.working_days.iter().copied()),
+            now,
+        )
+        .execute(connection)
+        .await?;
+        Ok(())
     }
 }
 
@@ -87,23 +96,15 @@ pub async fn apply_command(
 ) -> ApiResult<()> {
     actor.require_admin()?;
     command.settings.validate()?;
-
+    let metadata = ScheduleMetadata {
+        id: command.id,
+        company_id: actor.company_id,
+        created_by_id: Some(actor.user_id),
+        version: transaction.allocate_version(Audience::Company),
+    };
     let now = transaction.now();
-    let previous_effective_from = sqlx::query_scalar!(
-        r#"SELECT max(effective_from) AS "effective_from!" FROM work_schedules WHERE company_id = $1"#,
-        actor.company_id,
-    )
-    .fetch_one(transaction.connection())
-    .await?;
-    let effective_from = command
-        .effective_from
-        .unwrap_or(now)
-        .clamp(now - MAX_BACKDATING, now)
-        .max(previous_effective_from);
-
-    let version = transaction.allocate_version(Audience::Company);
-    let schedule = command
+    Ok(command
         .settings
-        .into_record(command.id, effective_from, version, now);
-    Ok(insert_schedule(transaction.connection(), actor.company_id, &schedule).await?)
+        .insert(transaction.connection(), metadata, now)
+        .await?)
 }

@@ -3,5 +3,5 @@
 mod commands;
 mod record;
 
-pub use commands::{ScheduleSettings, WorkScheduleCommand, apply_command};
-pub use record::{WorkSchedule, insert_schedule, list_changes};
+pub use commands::{ScheduleMetadata, ScheduleSettings, WorkScheduleCommand, apply_command};
+pub use record::{WorkSchedule, list_changes};

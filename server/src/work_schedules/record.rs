@@ -34,30 +34,6 @@ pub struct WorkSchedule {
     pub updated_at: DateTime<Utc>,
 }
 
-pub async fn insert_schedule(
-    connection: &mut PgConnection,
-    company_id: Uuid,
-    schedule: &WorkSchedule,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "INSERT INTO work_schedules (id, company_id, work_start, work_end, time_zone, working_days,
-                                     effective_from, version, updated_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)",
-        schedule.id,
-        company_id,
-        schedule.work_start,
-        schedule.work_end,
-        schedule.time_zone,
-        &schedule.working_days,
-        schedule.effective_from,
-        schedule.version,
-        schedule.updated_at,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
 pub async fn list_changes(
     connection: &mut PgConnection,
     query: &FeedQuery,

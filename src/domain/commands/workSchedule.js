@@ -1,6 +1,7 @@
 export function applyWorkScheduleCommand(
   schedule,
-  {id, workStart, workEnd, timeZone, workingDays, effectiveFrom},
+  {id, workStart, workEnd, timeZone, workingDays},
+  {effectiveFrom},
 ) {
   return (
     schedule ?? {id, workStart, workEnd, timeZone, workingDays, effectiveFrom}

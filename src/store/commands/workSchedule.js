@@ -13,11 +13,14 @@ export const createWorkSchedule =
       toTimeMs(effectiveFrom) + 1,
     );
     return dispatch(
-      enqueueCommand('workSchedule', {
-        action: 'create',
-        id: uuidv7(),
-        ...settings,
-        effectiveFrom: toTimestamp(effectiveFromMs),
-      }),
+      enqueueCommand(
+        'workSchedule',
+        {
+          action: 'create',
+          id: uuidv7(),
+          ...settings,
+        },
+        {context: {effectiveFrom: toTimestamp(effectiveFromMs)}},
+      ),
     );
   };
