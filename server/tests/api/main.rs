@@ -1,5 +1,6 @@
 //! API tests against the real router and PostgreSQL, in one binary so that they link once.
 
+mod accounts;
 mod clients;
 mod feed;
 mod http;

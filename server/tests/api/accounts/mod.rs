@@ -1,0 +1,13 @@
+mod companies;
+mod deactivation;
+mod deletion_requests;
+mod erasure;
+mod erasure_fixture;
+mod helpers;
+mod invitation_mails;
+mod invitations;
+mod sessions;
+mod sign_in;
+mod sign_in_limits;
+mod users;
+mod work_schedules;

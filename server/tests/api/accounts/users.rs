@@ -1,0 +1,327 @@
+use super::helpers::*;
+use crate::support::*;
+
+async fn reject_update(app: &TestApp, actor: &TestUser, id: Uuid, changes: Value) -> Value {
+    app.reject(actor, "user", create_update_payload(id, changes))
+        .await
+}
+
+#[sqlx::test(migrations = false)]
+async fn employee_receives_only_self_and_manager(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+
+    let users = app.list_records(&team.employee, "user").await;
+
+    assert_eq!(
+        collect_field(&users, "name"),
+        json!(["Manager", "Employee"])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn manager_receives_indirect_reports(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+
+    app.update_user(
+        &team.admin,
+        team.other_manager.id,
+        json!({"managerId": team.manager.id}),
+    )
+    .await;
+
+    let user = app
+        .get_record(&team.manager, "user", team.other_employee.id)
+        .await;
+    assert_eq!(user["name"], "Other Employee");
+}
+
+#[sqlx::test(migrations = false)]
+async fn update_keeps_omitted_fields(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+
+    app.update_user(
+        &team.admin,
+        team.employee.id,
+        json!({"name": " Maya Okafor "}),
+    )
+    .await;
+
+    assert_fields(
+        &app.get_record(&team.admin, "user", team.employee.id).await,
+        json!({"name": "Maya Okafor", "role": "employee", "managerId": team.manager.id}),
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn null_clears_manager(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+
+    app.update_user(&team.admin, team.employee.id, json!({"managerId": null}))
+        .await;
+
+    assert_eq!(
+        app.get_record(&team.admin, "user", team.employee.id).await["managerId"],
+        Value::Null
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn update_sets_attendance_fields(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    let changes =
+        json!({"joinedOn": "2026-05-01", "leftOn": "2027-04-30", "attendanceRequired": false});
+
+    app.update_user(&team.admin, team.employee.id, changes.clone())
+        .await;
+
+    assert_fields(
+        &app.get_record(&team.admin, "user", team.employee.id).await,
+        changes,
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn update_rejects_leaving_before_joining(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+
+    let error = reject_update(
+        &app,
+        &team.admin,
+        team.employee.id,
+        json!({"leftOn": "2026-12-31"}),
+    )
+    .await;
+
+    assert_eq!(error["code"], "leftBeforeJoining");
+}
+
+#[sqlx::test(migrations = false)]
+async fn admin_cannot_accept_invitation_by_setting_join_date(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    let id = app.invite_user(&team.admin, json!({})).await;
+
+    let error = reject_update(&app, &team.admin, id, json!({"joinedOn": "2027-03-01"})).await;
+
+    assert_eq!(error["code"], "userNotJoined");
+}
+
+#[sqlx::test(migrations = false)]
+async fn update_rejects_new_email_for_member(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+
+    let error = reject_update(&app, &team.admin, team.employee.id, json!({"email": EMAIL})).await;
+
+    assert_eq!(error["code"], "invitationClosed");
+}
+
+#[sqlx::test(migrations = false)]
+async fn manager_cannot_promote_self(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+
+    let error = reject_update(
+        &app,
+        &team.manager,
+        team.manager.id,
+        json!({"role": "admin"}),
+    )
+    .await;
+
+    assert_eq!(error["code"], "forbidden");
+}
+
+#[sqlx::test(migrations = false)]
+async fn update_rejects_user_of_another_company(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    let foreign = app.create_team().await;
+
+    let error = reject_update(
+        &app,
+        &foreign.admin,
+        team.employee.id,
+        json!({"name": "Maya"}),
+    )
+    .await;
+
+    assert_eq!(error["code"], "notFound");
+}
+
+#[sqlx::test(migrations = false)]
+async fn manager_must_belong_to_company(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    let foreign = app.create_team().await;
+
+    let error = reject_update(
+        &app,
+        &team.admin,
+        team.employee.id,
+        json!({"managerId": foreign.manager.id}),
+    )
+    .await;
+
+    assert_fields(&error, json!({"code": "notFound", "field": "managerId"}));
+}
+
+#[sqlx::test(migrations = false)]
+async fn employee_cannot_be_manager(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+
+    let error = reject_update(
+        &app,
+        &team.admin,
+        team.employee.id,
+        json!({"managerId": team.peer.id}),
+    )
+    .await;
+
+    assert_eq!(error["code"], "invalidManager");
+}
+
+#[sqlx::test(migrations = false)]
+async fn deactivated_user_cannot_become_manager(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    app.apply_user_action(&team.admin, "deactivate", team.other_manager.id)
+        .await;
+
+    let error = reject_update(
+        &app,
+        &team.admin,
+        team.employee.id,
+        json!({"managerId": team.other_manager.id}),
+    )
+    .await;
+
+    assert_eq!(error["code"], "invalidManager");
+}
+
+#[sqlx::test(migrations = false)]
+async fn user_cannot_report_to_self(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+
+    let error = reject_update(
+        &app,
+        &team.admin,
+        team.manager.id,
+        json!({"managerId": team.manager.id}),
+    )
+    .await;
+
+    assert_eq!(error["code"], "managerCycle");
+}
+
+#[sqlx::test(migrations = false)]
+async fn user_cannot_report_to_indirect_report(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    app.update_user(
+        &team.admin,
+        team.manager.id,
+        json!({"managerId": team.admin.id}),
+    )
+    .await;
+    app.update_user(
+        &team.admin,
+        team.other_manager.id,
+        json!({"managerId": team.manager.id}),
+    )
+    .await;
+
+    let error = reject_update(
+        &app,
+        &team.admin,
+        team.admin.id,
+        json!({"managerId": team.other_manager.id}),
+    )
+    .await;
+
+    assert_eq!(error["code"], "managerCycle");
+}
+
+#[sqlx::test(migrations = false)]
+async fn concurrent_updates_cannot_form_cycle(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    let assign_manager = async |user: &TestUser, manager: &TestUser| {
+        let payload = create_update_payload(user.id, json!({"managerId": manager.id}));
+        app.sync(&team.admin, &[create_item("user", payload)])
+            .await
+            .remove(0)
+    };
+
+    let (first, second) = tokio::join!(
+        assign_manager(&team.manager, &team.other_manager),
+        assign_manager(&team.other_manager, &team.manager)
+    );
+
+    assert_ne!(first["status"], second["status"]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn reports_of_demoted_manager_move_to_next_manager(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+
+    app.update_user(
+        &team.admin,
+        team.manager.id,
+        json!({"role": "employee", "managerId": team.other_manager.id}),
+    )
+    .await;
+
+    assert_eq!(
+        app.get_record(&team.admin, "user", team.employee.id).await["managerId"],
+        json!(team.other_manager.id)
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn last_admin_cannot_be_demoted(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+
+    let error = reject_update(&app, &team.admin, team.admin.id, json!({"role": "manager"})).await;
+
+    assert_eq!(error["code"], "lastAdmin");
+}
+
+#[sqlx::test(migrations = false)]
+async fn invited_admin_does_not_replace_last_admin(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    app.invite_user(&team.admin, json!({"role": "admin"})).await;
+
+    let error = reject_update(&app, &team.admin, team.admin.id, json!({"role": "manager"})).await;
+
+    assert_eq!(error["code"], "lastAdmin");
+}
+
+#[sqlx::test(migrations = false)]
+async fn concurrent_self_demotions_leave_one_admin(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app.create_team().await;
+    app.update_user(&team.admin, team.manager.id, json!({"role": "admin"}))
+        .await;
+    let demote_self = async |admin: &TestUser| {
+        let payload = create_update_payload(admin.id, json!({"role": "manager"}));
+        app.sync(admin, &[create_item("user", payload)])
+            .await
+            .remove(0)
+    };
+
+    let (first, second) = tokio::join!(demote_self(&team.admin), demote_self(&team.manager));
+
+    assert_ne!(first["status"], second["status"]);
+}
