@@ -49,7 +49,9 @@ pub async fn find_client(
 ) -> ApiResult<Client> {
     sqlx::query_as!(
         Client,
-        "SELECT * FROM clients WHERE company_id = $1 AND id = $2",
+        "SELECT id, company_id, name, code, contact, address_line, lat, lng, opening_balance,
+                opening_balance_date, archived, version, updated_at
+         FROM clients WHERE company_id = $1 AND id = $2",
         actor.company_id,
         id,
     )
@@ -65,7 +67,9 @@ pub async fn list_changes(
 ) -> sqlx::Result<Vec<Client>> {
     sqlx::query_as!(
         Client,
-        "SELECT * FROM clients WHERE company_id = $1 AND version > $2 ORDER BY version LIMIT $3",
+        "SELECT id, company_id, name, code, contact, address_line, lat, lng, opening_balance,
+                opening_balance_date, archived, version, updated_at
+         FROM clients WHERE company_id = $1 AND version > $2 ORDER BY version LIMIT $3",
         query.actor.company_id,
         query.after_version,
         query.limit,

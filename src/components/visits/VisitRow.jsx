@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import {ROUTES} from '../../constants/routes';
 import {getVisitDurationMs, isVisitOpen} from '../../domain/visit';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useRecord} from '../../hooks/useRecord';
 import {selectIsRecordPending} from '../../store/selectors/records';
 import {StatusChip} from '../badges/StatusChip';
@@ -16,11 +17,13 @@ export function VisitRow({visit, children, ...rowProps}) {
   const {t} = useTranslation('visits');
   const {formatDuration} = useFormatters();
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const client = useRecord('client', visit.clientId);
   const isPending = useSelector(state =>
     selectIsRecordPending(state, 'visit', visit.id),
   );
   const isOpen = isVisitOpen(visit);
+  const openChip = isOpen && {tone: 'info', label: t('open')};
   const hasDuration = !isOpen && !visit.autoClosed;
 
   return (
@@ -28,7 +31,8 @@ export function VisitRow({visit, children, ...rowProps}) {
       leading={<PhotoImage photoId={visit.checkInSelfieId} />}
       title={client?.name}
       value={hasDuration ? formatDuration(getVisitDurationMs(visit)) : null}
-      trailing={isOpen && <StatusChip tone="info" label={t('open')} />}
+      trailing={openChip && !isNarrowScreen && <StatusChip {...openChip} />}
+      chips={[isNarrowScreen && openChip]}
       isPending={isPending}
       onPress={() =>
         navigation.navigate(ROUTES.visitDetail, {visitId: visit.id})

@@ -7,6 +7,7 @@ import {ClientSheet} from '../../components/clients/ClientSheet';
 import {PhotoField} from '../../components/photos/PhotoField';
 import {ROUTES} from '../../constants/routes';
 import {checkInSchema} from '../../domain/validation/visit';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useLiveFix} from '../../hooks/useLiveFix';
 import {useSheet} from '../../hooks/useSheet';
 import {checkIn} from '../../store/commands/visit';
@@ -21,6 +22,17 @@ export function CheckInForm({visitId, client, onClientChange}) {
   const navigation = useNavigation();
   const liveFix = useLiveFix();
   const clientSheet = useSheet();
+  // On a small screen the map would push the distance warning out of view.
+  const isMapLast = useIsNarrowScreen();
+
+  const map = (
+    <VisitMap
+      client={client}
+      position={liveFix.fix}
+      accuracyM={liveFix.fix?.accuracyM}
+      positionLabel={t('checkIn.position')}
+    />
+  );
 
   return (
     <FormScreen
@@ -34,12 +46,7 @@ export function CheckInForm({visitId, client, onClientChange}) {
       isSubmitDisabled={!liveFix.fix}
       submitLabel={t('checkIn.title')}
       successMessage={t('checkIn.success')}>
-      <VisitMap
-        client={client}
-        position={liveFix.fix}
-        accuracyM={liveFix.fix?.accuracyM}
-        positionLabel={t('checkIn.position')}
-      />
+      {!isMapLast && map}
       <ClientRow
         client={client}
         trailing={null}
@@ -62,6 +69,7 @@ export function CheckInForm({visitId, client, onClientChange}) {
         placeholder={t('checkIn.notePlaceholder')}
         isOptional
       />
+      {isMapLast && map}
       <ClientSheet
         isOpen={clientSheet.isOpen}
         onClose={clientSheet.close}

@@ -50,6 +50,7 @@ export function VisitDetailScreen({navigation, route}) {
         {client && (
           <ClientRow
             client={client}
+            trailing={null}
             hasChevron
             onPress={() =>
               navigation.navigate(ROUTES.clientDetail, {clientId: client.id})

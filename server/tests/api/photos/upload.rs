@@ -201,6 +201,19 @@ async fn upload_succeeds_after_photo_directory_failure(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn upload_writes_no_file_for_concurrently_deleted_photo(pool: PgPool) {
+    let test = PhotoTest::start(pool).await;
+    let mut deletion = test.app.begin_transaction(test.team.company_id).await;
+    let delete_photos = sqlx::query("DELETE FROM photos");
+    delete_photos.execute(deletion.connection()).await.unwrap();
+
+    let upload = test.upload_selfie(create_jpeg(30, 40));
+    test.app.race_with_commit(deletion, upload).await;
+
+    assert!(test.app.list_photo_files(&test.team.employee).is_empty());
+}
+
+#[sqlx::test(migrations = false)]
 async fn upload_notifies_manager(pool: PgPool) {
     let test = PhotoTest::start(pool).await;
     let mut socket = test.app.open_socket(&test.team.manager).await;

@@ -15,9 +15,7 @@ struct VisitTest {
 
 impl VisitTest {
     async fn start(pool: PgPool) -> Self {
-        let app = TestApp::start(pool).await;
-        let team = app.create_team().await;
-        let work_day_id = app.start_work_day(&team.employee, "03-10 09:00").await;
+        let (app, team, work_day_id) = start_team_on_duty(pool).await;
         let client_id = app.create_client(&team.manager, json!({})).await;
         app.set_time("03-10 12:00");
         Self {

@@ -71,6 +71,33 @@ async fn next_page_continues_among_equal_check_in_times(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn user_filter_does_not_widen_visibility(pool: PgPool) {
+    let test = VisitTest::start(pool).await;
+    test.check_in("03-10 10:00").await;
+
+    let query = format!("userId={}", test.team.employee.id);
+
+    assert_eq!(
+        test.list_visit_ids(&test.team.peer, &query).await,
+        json!([])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn list_names_invalid_parameter(pool: PgPool) {
+    let VisitTest { app, team, .. } = VisitTest::start(pool).await;
+
+    for (path, expected_field) in [
+        ("/visits?cursor=abc", "cursor"),
+        ("/visits?from=2027-03-10&to=2027-03-09", "to"),
+    ] {
+        let error: Value = app.get(&team.manager, path).await.json();
+
+        assert_eq!(error["field"], expected_field);
+    }
+}
+
+#[sqlx::test(migrations = false)]
 async fn feed_omits_reports_visits(pool: PgPool) {
     let test = VisitTest::start(pool).await;
 

@@ -1,0 +1,33 @@
+import {v7 as createId} from 'uuid';
+import {CITY_CENTER} from '../../dev/streetGrid';
+
+/** Resolves to the client's fields. By default it is pinned where phones start. */
+export async function createClient(company, overrides) {
+  const client = {
+    id: createId(),
+    name: 'Harbor Street Market',
+    addressLine: '12 Harbor Street',
+    ...CITY_CENTER,
+    ...overrides,
+  };
+  await company.admin.sendCommand('client', {action: 'create', ...client});
+  return client;
+}
+
+/**
+ * Opens a visit through the API, without uploading its selfie.
+ *
+ * @param {{workDayId: string, clientId: string, checkInAt: string}} fields
+ */
+export async function checkIn(member, fields) {
+  const visit = {
+    id: createId(),
+    checkInLat: CITY_CENTER.lat,
+    checkInLng: CITY_CENTER.lng,
+    accuracyM: 12,
+    checkInSelfieId: createId(),
+    ...fields,
+  };
+  await member.sendCommand('visit', {action: 'checkIn', ...visit});
+  return visit;
+}

@@ -1,0 +1,26 @@
+use serde::Deserialize;
+use utoipa::ToSchema;
+
+use super::check_in::{CheckIn, check_in};
+use super::check_out::{CheckOut, check_out};
+use crate::auth::Actor;
+use crate::error::ApiResult;
+use crate::transaction::CompanyTransaction;
+
+#[derive(Deserialize, ToSchema)]
+#[serde(tag = "action", rename_all = "camelCase")]
+pub enum VisitCommand {
+    CheckIn(CheckIn),
+    CheckOut(CheckOut),
+}
+
+pub async fn apply_command(
+    transaction: &mut CompanyTransaction,
+    actor: &Actor,
+    command: VisitCommand,
+) -> ApiResult<()> {
+    match command {
+        VisitCommand::CheckIn(command) => check_in(transaction, actor, command).await,
+        VisitCommand::CheckOut(command) => check_out(transaction, actor, command).await,
+    }
+}
