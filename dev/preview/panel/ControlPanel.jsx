@@ -77,7 +77,12 @@ export function ControlPanel() {
           key={launchCount}
           title="Phone"
           src={createPhoneUrl({deviceName, link})}
-          style={{width, height, scale, colorScheme: theme}}
+          style={{
+            width,
+            height,
+            transform: `scale(${scale})`,
+            colorScheme: theme,
+          }}
           onLoad={event =>
             event.target.contentWindow.phonePromise?.then(setPhone)
           }

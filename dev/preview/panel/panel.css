@@ -103,16 +103,15 @@ summary {
 }
 
 .phone-frame {
-  overflow: clip;
   border: 8px solid #14181f;
   border-radius: 36px;
   background: #14181f;
-  box-shadow: 0 20px 50px rgb(20 24 31 / 30%);
+  filter: drop-shadow(0 12px 20px rgb(20 24 31 / 30%));
 
   iframe {
     display: block;
     border: 0;
-    border-radius: 30px;
+    clip-path: inset(0 round 30px);
     transform-origin: top left;
   }
 }

@@ -3,7 +3,6 @@
 :root {
   --top-inset: 44px;
   --bottom-inset: 16px;
-  background: #14181f;
 }
 
 @media (max-height: 700px) {
