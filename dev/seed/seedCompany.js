@@ -55,7 +55,7 @@ export async function seedCompany(apiUrl, {historyDayCount}) {
 
   for (const {createRecords} of Object.values(FEATURE_SEEDS)) {
     if (createRecords) {
-      await createRecords({...company, firstDate});
+      await createRecords({...company, apiUrl, firstDate});
       company = await describeCompany(members, nowMs);
     }
   }
