@@ -20,6 +20,8 @@ CREATE TABLE work_days (
     auto_end_at timestamptz NOT NULL,
     status work_day_status NOT NULL,
     has_clock_skew boolean NOT NULL DEFAULT false,
+    explanation text,
+    explained_at timestamptz,
     version bigint NOT NULL,
     updated_at timestamptz NOT NULL,
     UNIQUE (company_id, id),

@@ -26,6 +26,8 @@ CREATE TABLE visits (
     status visit_status NOT NULL,
     -- When true, check_out_at is only an upper bound and the duration is unknown.
     auto_closed boolean NOT NULL,
+    explanation text,
+    explained_at timestamptz,
     version bigint NOT NULL,
     updated_at timestamptz NOT NULL,
     UNIQUE (company_id, id),

@@ -20,6 +20,10 @@ const JOBS: &[Job] = &[
         run: |state| Box::pin(crate::auth::delete_expired_credentials(state)),
     },
     Job {
+        name: "refresh_track_summaries",
+        run: |state| Box::pin(crate::timeline::refresh_track_summaries(state)),
+    },
+    Job {
         name: "remove_erased_files",
         run: |state| Box::pin(crate::deletion_requests::remove_erased_files(state)),
     },

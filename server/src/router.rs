@@ -35,6 +35,7 @@ pub(crate) fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::sync::create_router())
         .merge(crate::tasks::create_router())
         .merge(crate::team_positions::create_router())
+        .merge(crate::timeline::create_router())
         .merge(crate::users::create_router())
         .merge(crate::visits::create_router())
 }

@@ -66,7 +66,7 @@ impl PointBatch {
         let received_at = state.clock.now();
         let result = sqlx::query!(
             r#"WITH day AS (
-                   SELECT start_at, coalesce(end_at, auto_end_at) AS end_bound,
+                   SELECT status, start_at, coalesce(end_at, auto_end_at) AS end_bound,
                           tracking_device_id, tracking_transferred_at, active, erased_at
                    FROM work_days JOIN users ON users.id = work_days.user_id
                    WHERE work_days.id = $1 AND users.id = $2
@@ -84,6 +84,9 @@ impl PointBatch {
                           OR point.recorded_at <= coalesce(day.tracking_transferred_at, 'infinity'))
                    ON CONFLICT (id) DO NOTHING
                    RETURNING id, recorded_at
+               ), summary_refresh AS (
+                   INSERT INTO track_summary_queue (work_day_id)
+                   SELECT $1 FROM day WHERE day.status <> 'onDuty'
                )
                SELECT active AS "active!", erased_at AS "erased_at?",
                       (SELECT id FROM inserted ORDER BY recorded_at DESC LIMIT 1) AS "newest_id?"

@@ -7,5 +7,5 @@ mod routes;
 mod transitions;
 
 pub use commands::{TaskCommand, apply_command};
-pub use record::{Task, TaskStatus, list_changes};
+pub use record::{Task, TaskStatus, list_changes, list_worked_tasks};
 pub use routes::create_router;

@@ -1,3 +1,5 @@
+use std::ops::Range;
+
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::Serialize;
 use sqlx::PgConnection;
@@ -93,6 +95,29 @@ pub async fn list_tasks(
         query.before_time,
         query.before_id,
         query.limit,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+/// Lists the tasks that the assignee started or ended in `period`. The caller checks visibility.
+pub async fn list_worked_tasks(
+    connection: &mut PgConnection,
+    assignee_id: Uuid,
+    period: &Range<DateTime<Utc>>,
+) -> sqlx::Result<Vec<Task>> {
+    sqlx::query_as!(
+        Task,
+        r#"SELECT id, assignee_id, created_by_id, title, details, due_date, status AS "status: _",
+                  status_changed_at, date, created_at, started_at, ended_at, note, cancelled_at,
+                  cancelled_by_id, cancel_reason, worked_after_cancellation, version, updated_at
+           FROM tasks
+           WHERE assignee_id = $1
+             AND ((started_at >= $2 AND started_at < $3) OR (ended_at >= $2 AND ended_at < $3))
+           ORDER BY started_at, id"#,
+        assignee_id,
+        period.start,
+        period.end,
     )
     .fetch_all(connection)
     .await

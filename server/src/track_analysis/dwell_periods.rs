@@ -10,9 +10,13 @@ use crate::geo::{Coordinate, calculate_distance_m};
 const DWELL_RADIUS_M: f64 = 120.0;
 const MIN_DWELL_DURATION: TimeDelta = TimeDelta::minutes(10);
 
+/// A visit accounts only for a stay within `radius_m` of `center`, so one that is left open does
+/// not hide the stops after it.
 pub struct VisitPeriod {
     pub visit_id: Uuid,
     pub range: TimeRange,
+    pub center: Coordinate,
+    pub radius_m: f64,
 }
 
 /// At least 10 tracked minutes in one location.
@@ -25,7 +29,7 @@ pub struct DwellPeriod {
     pub duration_s: i64,
     pub lat: f64,
     pub lng: f64,
-    /// The visit that overlaps the period most; null for an unscheduled stop.
+    /// The nearby visit that overlaps the period most; null for an unscheduled stop.
     pub visit_id: Option<Uuid>,
 }
 
@@ -78,7 +82,7 @@ pub fn find_dwell_periods(
                     duration_s: duration.num_seconds(),
                     lat: centroid.lat,
                     lng: centroid.lng,
-                    visit_id: find_visit_id(range, track.visits),
+                    visit_id: find_visit_id(range, centroid, track.visits),
                 })
             },
         )
@@ -113,10 +117,11 @@ fn ends_cluster(cluster: &Cluster, point: &TrackPoint, flag: Option<PointFlag>) 
     }
 }
 
-fn find_visit_id(range: TimeRange, visits: &[VisitPeriod]) -> Option<Uuid> {
+fn find_visit_id(range: TimeRange, centroid: Coordinate, visits: &[VisitPeriod]) -> Option<Uuid> {
     visits
         .iter()
         .filter(|visit| range.get_overlap(visit.range) >= TimeDelta::zero())
+        .filter(|visit| calculate_distance_m(visit.center, centroid) <= visit.radius_m)
         .max_by_key(|visit| range.get_overlap(visit.range))
         .map(|visit| visit.visit_id)
 }

@@ -198,12 +198,17 @@ mod dwell_periods {
             .collect()
     }
 
-    fn find_dwell_visit_id(visit_range: TimeRange) -> Option<Uuid> {
-        let points = create_stationary_points(0..=20, 0);
+    fn find_dwell_visit_id(visit_range: TimeRange, offset_m: i32) -> Option<Uuid> {
+        let points = create_stationary_points(0..=20, offset_m);
         let track = Track {
             visits: &[VisitPeriod {
                 visit_id: Uuid::max(),
                 range: visit_range,
+                center: Coordinate {
+                    lat: 48.0,
+                    lng: 11.0,
+                },
+                radius_m: 200.0,
             }],
             ..create_track(&points)
         };
@@ -263,12 +268,20 @@ mod dwell_periods {
 
     #[test]
     fn matches_overlapping_visit() {
-        assert_eq!(find_dwell_visit_id(create_range(5, 30)), Some(Uuid::max()));
+        assert_eq!(
+            find_dwell_visit_id(create_range(5, 30), 0),
+            Some(Uuid::max())
+        );
     }
 
     #[test]
     fn is_unscheduled_without_overlapping_visit() {
-        assert_eq!(find_dwell_visit_id(create_range(25, 30)), None);
+        assert_eq!(find_dwell_visit_id(create_range(25, 30), 0), None);
+    }
+
+    #[test]
+    fn is_unscheduled_outside_radius_of_overlapping_visit() {
+        assert_eq!(find_dwell_visit_id(create_range(5, 30), 300), None);
     }
 }
 

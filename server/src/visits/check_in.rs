@@ -17,7 +17,7 @@ use crate::validation::{MAX_NOTE_LENGTH, validate_event_time, validate_optional_
 use crate::work_days::{WorkDay, find_own_work_day};
 
 /// A check-in farther than this from the client's pin is flagged, not rejected.
-const CLIENT_RADIUS_M: i32 = 200;
+pub const CLIENT_RADIUS_M: i32 = 200;
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

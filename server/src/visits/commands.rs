@@ -5,6 +5,7 @@ use super::check_in::{CheckIn, check_in};
 use super::check_out::{CheckOut, check_out};
 use crate::auth::Actor;
 use crate::error::ApiResult;
+use crate::explanations::{ExplainRecord, explain_visit};
 use crate::transaction::CompanyTransaction;
 
 #[derive(Deserialize, ToSchema)]
@@ -12,6 +13,7 @@ use crate::transaction::CompanyTransaction;
 pub enum VisitCommand {
     CheckIn(CheckIn),
     CheckOut(CheckOut),
+    Explain(ExplainRecord),
 }
 
 pub async fn apply_command(
@@ -22,5 +24,6 @@ pub async fn apply_command(
     match command {
         VisitCommand::CheckIn(command) => check_in(transaction, actor, command).await,
         VisitCommand::CheckOut(command) => check_out(transaction, actor, command).await,
+        VisitCommand::Explain(command) => explain_visit(transaction, actor, command).await,
     }
 }

@@ -46,6 +46,9 @@ pub struct Visit {
     pub status: VisitStatus,
     /// When true, `checkOutAt` is only an upper bound and the duration is unknown.
     pub auto_closed: bool,
+    /// The owner's own account, for their supervisors.
+    pub explanation: Option<String>,
+    pub explained_at: Option<DateTime<Utc>>,
     pub version: i64,
     pub updated_at: DateTime<Utc>,
 }
@@ -62,7 +65,8 @@ pub async fn find_visible_visit(
         r#"SELECT id, user_id, client_id, work_day_id, date, check_in_at, check_in_lat, check_in_lng,
                   check_in_selfie_id, accuracy_m, mocked, distance_m, away_from_client, note,
                   check_out_at, check_out_lat, check_out_lng, outcome_note,
-                  status AS "status: VisitStatus", auto_closed, version, updated_at
+                  status AS "status: VisitStatus", auto_closed, explanation, explained_at, version,
+                  updated_at
            FROM visits WHERE company_id = $1 AND id = $2"#,
         actor.company_id,
         id,
@@ -84,7 +88,8 @@ pub async fn list_visits(
         r#"SELECT id, user_id, client_id, work_day_id, date, check_in_at, check_in_lat, check_in_lng,
                   check_in_selfie_id, accuracy_m, mocked, distance_m, away_from_client, note,
                   check_out_at, check_out_lat, check_out_lng, outcome_note,
-                  status AS "status: VisitStatus", auto_closed, version, updated_at
+                  status AS "status: VisitStatus", auto_closed, explanation, explained_at, version,
+                  updated_at
            FROM visits
            WHERE company_id = $1 AND user_id = ANY($2) AND ($3::uuid IS NULL OR client_id = $3)
              AND date BETWEEN $4 AND $5 AND (check_in_at, id) < ($6, $7)
@@ -102,6 +107,25 @@ pub async fn list_visits(
     .await
 }
 
+/// The caller checks visibility.
+pub async fn list_work_day_visits(
+    connection: &mut PgConnection,
+    work_day_id: Uuid,
+) -> sqlx::Result<Vec<Visit>> {
+    sqlx::query_as!(
+        Visit,
+        r#"SELECT id, user_id, client_id, work_day_id, date, check_in_at, check_in_lat, check_in_lng,
+                  check_in_selfie_id, accuracy_m, mocked, distance_m, away_from_client, note,
+                  check_out_at, check_out_lat, check_out_lng, outcome_note,
+                  status AS "status: VisitStatus", auto_closed, explanation, explained_at, version,
+                  updated_at
+           FROM visits WHERE work_day_id = $1 ORDER BY check_in_at, id"#,
+        work_day_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
 /// The feed carries only the actor's own visits; supervisors page through `GET /visits`.
 pub async fn list_changes(
     connection: &mut PgConnection,
@@ -112,7 +136,8 @@ pub async fn list_changes(
         r#"SELECT id, user_id, client_id, work_day_id, date, check_in_at, check_in_lat, check_in_lng,
                   check_in_selfie_id, accuracy_m, mocked, distance_m, away_from_client, note,
                   check_out_at, check_out_lat, check_out_lng, outcome_note,
-                  status AS "status: VisitStatus", auto_closed, version, updated_at
+                  status AS "status: VisitStatus", auto_closed, explanation, explained_at, version,
+                  updated_at
            FROM visits
            WHERE user_id = $1 AND version > $2 AND (status = 'open' OR updated_at >= $3)
            ORDER BY version LIMIT $4"#,

@@ -9,6 +9,7 @@ use super::tracking::{
 };
 use crate::auth::Actor;
 use crate::error::ApiResult;
+use crate::explanations::{ExplainRecord, explain_work_day};
 use crate::transaction::CompanyTransaction;
 
 #[derive(Deserialize, ToSchema)]
@@ -18,6 +19,7 @@ pub enum WorkDayCommand {
     End(EndWorkDay),
     TransferTracking(TransferTracking),
     ReportInterruption(ReportInterruption),
+    Explain(ExplainRecord),
 }
 
 impl WorkDayCommand {
@@ -27,6 +29,7 @@ impl WorkDayCommand {
             Self::End(command) => command.id,
             Self::TransferTracking(command) => command.id,
             Self::ReportInterruption(command) => command.id,
+            Self::Explain(command) => command.id,
         }
     }
 }
@@ -45,5 +48,6 @@ pub async fn apply_command(
         WorkDayCommand::ReportInterruption(command) => {
             report_interruption(transaction, actor, command).await
         }
+        WorkDayCommand::Explain(command) => explain_work_day(transaction, actor, command).await,
     }
 }

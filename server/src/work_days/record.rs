@@ -38,6 +38,9 @@ pub struct WorkDay {
     pub status: WorkDayStatus,
     /// The phone's clock was more than 5 minutes off while it synced this day.
     pub has_clock_skew: bool,
+    /// The owner's own account, for their supervisors.
+    pub explanation: Option<String>,
+    pub explained_at: Option<DateTime<Utc>>,
     pub version: i64,
     pub updated_at: DateTime<Utc>,
 }
@@ -79,7 +82,8 @@ pub async fn find_work_day(
         WorkDay,
         r#"SELECT id, user_id, date, work_schedule_id, tracking_device_id, start_at, start_lat,
                   start_lng, start_selfie_id, end_at, end_lat, end_lng, auto_end_at,
-                  status AS "status: _", has_clock_skew, version, updated_at
+                  status AS "status: _", has_clock_skew, explanation, explained_at, version,
+                  updated_at
            FROM work_days
            WHERE id = $1"#,
         id,
@@ -96,7 +100,8 @@ pub async fn list_open_work_days(
         WorkDay,
         r#"SELECT id, user_id, date, work_schedule_id, tracking_device_id, start_at, start_lat,
                   start_lng, start_selfie_id, end_at, end_lat, end_lng, auto_end_at,
-                  status AS "status: _", has_clock_skew, version, updated_at
+                  status AS "status: _", has_clock_skew, explanation, explained_at, version,
+                  updated_at
            FROM work_days
            WHERE user_id = $1 AND status = 'onDuty'"#,
         user_id,
@@ -114,7 +119,8 @@ pub async fn list_changes(
         WorkDay,
         r#"SELECT id, user_id, date, work_schedule_id, tracking_device_id, start_at, start_lat,
                   start_lng, start_selfie_id, end_at, end_lat, end_lng, auto_end_at,
-                  status AS "status: _", has_clock_skew, version, updated_at
+                  status AS "status: _", has_clock_skew, explanation, explained_at, version,
+                  updated_at
            FROM work_days
            WHERE user_id = $1 AND version > $2 AND (status = 'onDuty' OR updated_at >= $3)
            ORDER BY version

@@ -38,6 +38,7 @@ const TEXT_FIELDS = [
   'note',
   'outcomeNote',
   'reason',
+  'explanation',
 ];
 
 /** What the user typed into a command, so that they can enter it again. */
