@@ -14,9 +14,8 @@ use crate::company_calendar::get_company_date;
 use crate::error::{ApiError, ApiResult};
 use crate::live::Audience;
 use crate::transaction::CompanyTransaction;
-use crate::users::find_user;
 use crate::validation::{MAX_NOTE_LENGTH, validate_event_time, validate_optional_text};
-use crate::visibility::{require_permission, require_visible};
+use crate::visibility::{require_assignable, require_permission};
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -70,17 +69,9 @@ pub async fn assign_order(
     command: AssignOrder,
 ) -> ApiResult<()> {
     actor.require_manager_or_admin()?;
-    let connection = transaction.connection();
-    require_visible(connection, actor, command.user_id, "userId")
+    require_assignable(transaction.connection(), actor, command.user_id, "userId")
         .await?
         .require_supervisor()?;
-    if !find_user(connection, actor.company_id, command.user_id)
-        .await?
-        .active
-    {
-        let message = "userId must be an active user";
-        return Err(ApiError::rejected("assigneeDeactivated", message).with_field("userId"));
-    }
 
     let allocation = CreateOrder {
         order_type: OrderType::Allocation,

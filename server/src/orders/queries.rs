@@ -88,7 +88,8 @@ pub async fn list_orders(
     load_orders(snapshot, query.company_id, &ids).await
 }
 
-/// The feed carries the actor's own orders and the allocations of everyone they supervise.
+/// The feed carries the actor's own orders and the allocations of everyone they supervise. A
+/// submitted order expires like a closed one, since a company may never acknowledge its orders.
 pub async fn list_changes(
     snapshot: &mut PgConnection,
     query: &FeedQuery,
@@ -97,7 +98,7 @@ pub async fn list_changes(
         "SELECT id FROM orders
          WHERE company_id = $1 AND version > $4
            AND (user_id = $2 OR (type = 'allocation' AND user_id = ANY($3)))
-           AND (status NOT IN ('acknowledged', 'cancelled')
+           AND (status IN ('draft', 'assigned')
                 OR updated_at >= CASE WHEN user_id = $2 THEN $5::timestamptz ELSE $6 END)
          ORDER BY version LIMIT $7",
         query.actor.company_id,

@@ -1,38 +1,12 @@
 //! Records of money collected from clients; no money is moved. A payment is never edited: it is
 //! voided, or corrected by a replacement.
 
+mod commands;
 mod creation;
 mod record;
 mod routes;
 mod voiding;
 
-use serde::Deserialize;
-use utoipa::ToSchema;
-
-use self::creation::{CreatePayment, create_payment};
-pub use self::record::{Payment, PaymentMethod, PaymentStatus, list_changes, load_payments};
-pub use self::routes::create_router;
-use self::voiding::{CorrectPayment, VoidPayment, correct_payment, void_payment};
-use crate::auth::Actor;
-use crate::error::ApiResult;
-use crate::transaction::CompanyTransaction;
-
-#[derive(Deserialize, ToSchema)]
-#[serde(tag = "action", rename_all = "camelCase")]
-pub enum PaymentCommand {
-    Create(CreatePayment),
-    Void(VoidPayment),
-    Correct(CorrectPayment),
-}
-
-pub async fn apply_command(
-    transaction: &mut CompanyTransaction,
-    actor: &Actor,
-    command: PaymentCommand,
-) -> ApiResult<()> {
-    match command {
-        PaymentCommand::Create(command) => create_payment(transaction, actor, command).await,
-        PaymentCommand::Void(command) => void_payment(transaction, actor, command).await,
-        PaymentCommand::Correct(command) => correct_payment(transaction, actor, command).await,
-    }
-}
+pub use commands::{PaymentCommand, apply_command};
+pub use record::{Payment, PaymentMethod, PaymentStatus, list_changes, load_payments};
+pub use routes::create_router;

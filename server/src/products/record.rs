@@ -15,7 +15,6 @@ use crate::transaction::CompanyTransaction;
 #[serde(rename_all = "camelCase")]
 pub struct Product {
     pub id: Uuid,
-    pub company_id: Uuid,
     pub name: String,
     /// Unique within the company.
     pub code: Option<String>,
@@ -30,7 +29,8 @@ pub struct Product {
 pub async fn find_product(transaction: &mut CompanyTransaction, id: Uuid) -> ApiResult<Product> {
     sqlx::query_as!(
         Product,
-        "SELECT * FROM products WHERE company_id = $1 AND id = $2",
+        "SELECT id, name, code, unit, price, archived, version, updated_at
+         FROM products WHERE company_id = $1 AND id = $2",
         transaction.company_id(),
         id,
     )
@@ -68,7 +68,8 @@ pub async fn list_changes(
 ) -> sqlx::Result<Vec<Product>> {
     sqlx::query_as!(
         Product,
-        "SELECT * FROM products WHERE company_id = $1 AND version > $2 ORDER BY version LIMIT $3",
+        "SELECT id, name, code, unit, price, archived, version, updated_at
+         FROM products WHERE company_id = $1 AND version > $2 ORDER BY version LIMIT $3",
         query.actor.company_id,
         query.after_version,
         query.limit,

@@ -9,6 +9,7 @@ mod location_points;
 mod openapi;
 mod photos;
 mod process;
+mod sales;
 mod support;
 mod sync;
 mod tasks;
