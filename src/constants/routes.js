@@ -27,6 +27,7 @@ export const ROUTES = {
   team: 'Team',
   myDay: 'MyDay',
   dayTimeline: 'DayTimeline',
+  timelineViews: 'TimelineViews',
 
   clients: 'Clients',
   clientDetail: 'ClientDetail',

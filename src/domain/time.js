@@ -40,6 +40,10 @@ export function resolveLocalTime(date, time, timeZone) {
   return moment.tz(`${date}T${time}`, timeZone).valueOf();
 }
 
+export function isDate(text) {
+  return moment.utc(text, DATE_FORMAT, true).isValid();
+}
+
 export function addDays(date, dayCount) {
   return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
 }

@@ -1,28 +1,30 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useRef} from 'react';
 import {useSelector} from 'react-redux';
 import {selectCompletedPullCount} from '../store/selectors/syncStatus';
+import {useIsScreenActive} from './useIsScreenActive';
 import {useRefresh} from './useRefresh';
 
 /**
- * Keeps an RTK Query result current while its screen is focused, and returns
+ * Keeps an RTK Query result current while its screen is visible, and returns
  * its status. A pull follows every event that can change the response (a socket
  * message, a reconnection, an applied command), so each pull causes a refetch.
+ * So does a change of `refetchKey`.
  */
-export function useLiveQuery(query) {
+export function useLiveQuery(query, refetchKey = '') {
   const {currentData, error, isFetching, isUninitialized, refetch} = query;
-  const isFocused = useIsFocused();
+  const isScreenActive = useIsScreenActive();
   const pullCount = useSelector(selectCompletedPullCount);
-  const fetchedPullCount = useRef(pullCount);
+  const currentKey = `${pullCount}:${refetchKey}`;
+  const fetchedKey = useRef(currentKey);
   // RTK Query ignores a refetch during a request, so that one waits its turn.
-  const canRefetch = isFocused && !isUninitialized && !isFetching;
+  const canRefetch = isScreenActive && !isUninitialized && !isFetching;
 
   useEffect(() => {
-    if (canRefetch && fetchedPullCount.current !== pullCount) {
-      fetchedPullCount.current = pullCount;
+    if (canRefetch && fetchedKey.current !== currentKey) {
+      fetchedKey.current = currentKey;
       refetch();
     }
-  }, [canRefetch, pullCount, refetch]);
+  }, [canRefetch, currentKey, refetch]);
 
   const refetchUnlessSkipped = useCallback(
     () => (isUninitialized ? undefined : refetch()),

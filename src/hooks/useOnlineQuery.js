@@ -8,7 +8,11 @@ import {useLiveQuery} from './useLiveQuery';
  *
  * @param {object} endpoint A query endpoint injected into `baseApi`.
  */
-export function useOnlineQuery(endpoint, argument, {skip = false} = {}) {
+export function useOnlineQuery(
+  endpoint,
+  argument,
+  {skip = false, refetchKey} = {},
+) {
   const {clock} = useAdapters();
   const query = endpoint.useQuery(argument, {skip});
   const {currentData, fulfilledTimeStamp} = query;
@@ -20,5 +24,5 @@ export function useOnlineQuery(endpoint, argument, {skip = false} = {}) {
     [clock, fulfilledTimeStamp],
   );
 
-  return {data: currentData, fetchedAt, ...useLiveQuery(query)};
+  return {data: currentData, fetchedAt, ...useLiveQuery(query, refetchKey)};
 }

@@ -61,6 +61,11 @@ export function createDateFormatters({t, locale, timeZone, getTime}) {
     return `${formatRelativeDate(date)}, ${formatTime(instant)}`;
   }
 
+  function formatTimeRange(fromInstant, toInstant) {
+    const [fromTime, toTime] = [fromInstant, toInstant].map(formatTime);
+    return fromTime === toTime ? fromTime : `${fromTime}–${toTime}`;
+  }
+
   function formatDuration(durationMs) {
     const elapsedMs = Math.max(durationMs, 0);
     const hours = Math.floor(elapsedMs / HOUR_MS);
@@ -94,6 +99,7 @@ export function createDateFormatters({t, locale, timeZone, getTime}) {
       formatFields(`${month}-01`, {month: 'long', year: 'numeric'}),
     formatRelativeDate,
     formatTime,
+    formatTimeRange,
     formatWeekday: (isoWeekday, weekday = 'short') =>
       formatFields(addDays(REFERENCE_SUNDAY, isoWeekday), {weekday}),
   };

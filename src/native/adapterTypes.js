@@ -162,8 +162,9 @@
  */
 
 /**
- * @typedef {Coordinate & {id: string, label: string, color: string, size?: number, accessibilityLabel: string}} MapMarker
+ * @typedef {Coordinate & {id: string, label: string, color: string, size?: number, zIndex?: number, accessibilityLabel: string}} MapMarker
  *   A disc of `size` dp (default 36) with a white `label` of up to 4 characters.
+ *   It covers the markers of a lower `zIndex` (default 0).
  * @typedef {{id: string, coordinates: Coordinate[], color: string, isDashed?: boolean}} MapPolyline
  * @typedef {Coordinate & {id: string, radiusM: number, color: string}} MapCircle
  *   `color` is `#RRGGBB`.

@@ -14,22 +14,25 @@ const FLAGS = [
   {name: 'autoClosed', tone: 'neutral', isRaised: visit => visit.autoClosed},
 ];
 
-/** A chip for each irregularity of `visit`; nothing for an ordinary one. */
-export function VisitFlags({visit}) {
+/** Returns the props of a StatusChip for each irregularity of `visit`. */
+export function useVisitFlagChips(visit) {
   const {t} = useTranslation('visits');
   const {formatDistance} = useFormatters();
-  const flags = FLAGS.filter(flag => flag.isRaised(visit));
   const distance = formatDistance(visit.distanceM ?? 0);
+  return FLAGS.filter(flag => flag.isRaised(visit)).map(({name, tone}) => ({
+    tone,
+    label: t(`flags.${name}`, {distance}),
+  }));
+}
 
+/** Renders nothing for an ordinary visit. */
+export function VisitFlags({visit}) {
+  const chips = useVisitFlagChips(visit);
   return (
-    flags.length > 0 && (
+    chips.length > 0 && (
       <Row gap="xs" isWrapping style={styles.flags}>
-        {flags.map(({name, tone}) => (
-          <StatusChip
-            key={name}
-            tone={tone}
-            label={t(`flags.${name}`, {distance})}
-          />
+        {chips.map(chip => (
+          <StatusChip key={chip.label} {...chip} />
         ))}
       </Row>
     )

@@ -1,4 +1,5 @@
 import {canCloseVisitAt, isAwayFromClient} from '../visit';
+import {applyExplanation} from './explanation';
 
 function createVisit(fields, {userId, date, distanceM}) {
   return {
@@ -40,6 +41,9 @@ function applyCheckOut(visit, fields) {
 export function applyVisitCommand(visit, {action, ...fields}, context) {
   if (action === 'checkIn') {
     return visit ?? createVisit(fields, context);
+  }
+  if (action === 'explain') {
+    return visit && applyExplanation(visit, fields);
   }
   return visit && applyCheckOut(visit, fields);
 }

@@ -1,4 +1,5 @@
 import {toTimeMs} from '../time';
+import {applyExplanation} from './explanation';
 
 function applyStart(workDay, payload, {userId, autoEndAt}) {
   const {startAt, startLat, startLng} = payload;
@@ -41,6 +42,8 @@ export function applyWorkDayCommand(workDay, payload, context) {
       return applyStart(workDay, payload, context);
     case 'end':
       return workDay && applyEnd(workDay, payload);
+    case 'explain':
+      return workDay && applyExplanation(workDay, payload);
     case 'transferTracking':
       return (
         workDay && {...workDay, trackingDeviceId: payload.trackingDeviceId}

@@ -16,6 +16,7 @@ export function createMapOverlays({Circle, Marker, Polyline}) {
     label,
     color,
     size = 36,
+    zIndex = 0,
     accessibilityLabel,
   }) {
     return (
@@ -24,6 +25,7 @@ export function createMapOverlays({Circle, Marker, Polyline}) {
         key={`${label}:${color}:${size}`}
         identifier={id}
         coordinate={convertToLatLng({lat, lng})}
+        zIndex={zIndex}
         anchor={CENTER_ANCHOR}>
         <View
           accessible

@@ -5,6 +5,7 @@ import {homeRoutes} from './home';
 import {syncRoutes} from './sync';
 import {taskRoutes} from './tasks';
 import {teamRoutes} from './team';
+import {timelineRoutes} from './timeline';
 import {userRoutes} from './users';
 import {visitRoutes} from './visits';
 import {workDayRoutes} from './workDay';
@@ -31,6 +32,7 @@ export const signedInRoutes = [
   ...syncRoutes,
   ...taskRoutes,
   ...teamRoutes,
+  ...timelineRoutes,
   ...userRoutes,
   ...visitRoutes,
   ...workDayRoutes,

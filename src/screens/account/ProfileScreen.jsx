@@ -52,6 +52,14 @@ export function ProfileScreen({navigation}) {
           hasChevron
           onPress={() => navigation.navigate(ROUTES.privacy)}
         />
+        <ListRow
+          icon="eye-outline"
+          tone="accent"
+          title={t('timeline:views.title')}
+          subtitle={t('timeline:views.summary')}
+          hasChevron
+          onPress={() => navigation.navigate(ROUTES.timelineViews)}
+        />
         <SignOutOtherPhonesRow />
         <DeletionRequestRow />
       </ListCard>

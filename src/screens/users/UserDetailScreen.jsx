@@ -137,6 +137,18 @@ export function UserDetailScreen({navigation, route}) {
       </UserSummaryCard>
       <StatusNotice user={user} />
       <EmploymentCard user={user} />
+      {Boolean(user.joinedOn) && (
+        <ListCard>
+          <ListRow
+            icon="map-marker-path"
+            tone="success"
+            title={t('timeline:title')}
+            subtitle={t('timeline:caption')}
+            hasChevron
+            onPress={() => navigation.navigate(ROUTES.dayTimeline, {userId})}
+          />
+        </ListCard>
+      )}
       <DirectReports
         user={user}
         onPressReport={reportId =>

@@ -13,6 +13,7 @@ import {ClientRow} from '../../components/clients/ClientRow';
 import {RecordPlaceholder} from '../../components/feedback/RecordPlaceholder';
 import {PhotoThumbnail} from '../../components/photos/PhotoThumbnail';
 import {OpenVisitActions} from '../../components/visits/OpenVisitActions';
+import {VisitExplanation} from '../../components/visits/VisitExplanation';
 import {VisitRow} from '../../components/visits/VisitRow';
 import {ROUTES} from '../../constants/routes';
 import {getCheckInPosition, isVisitOpen} from '../../domain/visit';
@@ -63,6 +64,7 @@ export function VisitDetailScreen({navigation, route}) {
       {visit.autoClosed && (
         <Notice icon="timer-off-outline" message={t('detail.autoClosed')} />
       )}
+      <VisitExplanation visit={visit} />
       <MissingPinNotice visit={visit} client={client} />
       <NoteCard label={t('outcome')} text={visit.outcomeNote} />
       <NoteCard label={t('note')} text={visit.note} />

@@ -41,6 +41,7 @@ export function DutyRow({
         {...DUTY_STATUSES[status]}
         title={t('row.title')}
         subtitle={status === 'outsideWorkHours' ? nextStartText : statusText}
+        onPress={workDay && onView}
         control={!isNarrowScreen && button}
       />
       {isNarrowScreen && button}

@@ -30,12 +30,7 @@ function DutySection({DutySummary}) {
         {...dutyState}
         onStart={() => navigation.navigate(ROUTES.startDay)}
         onEnd={endDaySheet.open}
-        onView={() =>
-          navigation.navigate(ROUTES.dayTimeline, {
-            userId: workDay.userId,
-            date: workDay.date,
-          })
-        }
+        onView={() => navigation.navigate(ROUTES.myDay, {date: workDay.date})}
       />
       {status === 'onDuty' && (
         <OnDutyWarnings workDay={workDay} timeMs={timeMs} />

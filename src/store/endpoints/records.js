@@ -15,10 +15,10 @@ const LIST_PATHS = {
  * Call it before a request. The returned function puts the response's records
  * into the record tables.
  */
-function createRecordReceiver({dispatch, getState}, entity) {
+export function createRecordReceiver({dispatch, getState}) {
   const getReplicaId = () => selectSyncStatus(getState()).replicaId;
   const replicaIdAtRequest = getReplicaId();
-  return records => {
+  return (entity, records) => {
     // A response requested before a reset can hold records that are now hidden.
     if (getReplicaId() === replicaIdAtRequest) {
       dispatch(pageReceived({entity, records}));
@@ -29,7 +29,7 @@ function createRecordReceiver({dispatch, getState}, entity) {
 /** The records go into the record tables; the cache keeps only the cursor. */
 async function fetchPage({queryArg, pageParam}, api, _options, sendRequest) {
   const {entity, filters} = queryArg;
-  const receiveRecords = createRecordReceiver(api, entity);
+  const receiveRecords = createRecordReceiver(api);
   const {data, error} = await sendRequest({
     url: LIST_PATHS[entity],
     params: {...filters, cursor: pageParam},
@@ -37,19 +37,19 @@ async function fetchPage({queryArg, pageParam}, api, _options, sendRequest) {
   if (error) {
     return {error};
   }
-  receiveRecords(data.items);
+  receiveRecords(entity, data.items);
   return {data: {nextCursor: data.nextCursor}};
 }
 
 async function fetchRecord({entity, id}, api, _options, sendRequest) {
-  const receiveRecords = createRecordReceiver(api, entity);
+  const receiveRecords = createRecordReceiver(api);
   const {data, error} = await sendRequest({
     url: `${LIST_PATHS[entity]}/${encodeURIComponent(id)}`,
   });
   if (error) {
     return {error};
   }
-  receiveRecords([data]);
+  receiveRecords(entity, [data]);
   return {data: null};
 }
 

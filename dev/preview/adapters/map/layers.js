@@ -3,6 +3,8 @@ import {toGridPoint} from '../../../streetGrid';
 import {drawTile} from './drawTile';
 
 const TILE_SIZE_PX = 256;
+// Leaflet adds a marker's vertical position, in pixels, to its z-index.
+const Z_INDEX_STEP = 1000;
 const TILE_CORNERS = [
   [0, 0],
   [1, 0],
@@ -29,7 +31,7 @@ export function createStreetLayer(isDark) {
 }
 
 export function createMarkerLayer(
-  {lat, lng, label, color, size = 36, accessibilityLabel},
+  {lat, lng, label, color, size = 36, zIndex = 0, accessibilityLabel},
   onPress,
 ) {
   const disc = document.createElement('button');
@@ -39,7 +41,10 @@ export function createMarkerLayer(
   disc.style.background = color;
 
   const icon = L.divIcon({html: disc, className: '', iconSize: [size, size]});
-  return L.marker({lat, lng}, {icon, keyboard: false}).on('click', onPress);
+  return L.marker(
+    {lat, lng},
+    {icon, keyboard: false, zIndexOffset: zIndex * Z_INDEX_STEP},
+  ).on('click', onPress);
 }
 
 export function createPolylineLayer({coordinates, color, isDashed}) {

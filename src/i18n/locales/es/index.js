@@ -9,6 +9,7 @@ export {default as photos} from './photos.json';
 export {default as sync} from './sync.json';
 export {default as tasks} from './tasks.json';
 export {default as team} from './team.json';
+export {default as timeline} from './timeline.json';
 export {default as users} from './users.json';
 export {default as visits} from './visits.json';
 export {default as workDay} from './workDay.json';

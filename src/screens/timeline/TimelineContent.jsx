@@ -1,0 +1,102 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import {AppText} from '../../components';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {spacing} from '../../theme/metrics';
+import {ROW_COMPONENTS} from './rows';
+import {TimelineHeader} from './TimelineHeader';
+import {TimelineMap} from './TimelineMap';
+import {TimelinePlaceholder} from './TimelinePlaceholder';
+
+/** The map stays above the list, so that a selected row is seen in both. */
+export function TimelineContent({
+  user,
+  timeline,
+  query,
+  isOwnCurrentDate,
+  hasMap,
+  isMapExpanded,
+}) {
+  const {t} = useTranslation('timeline');
+  const listRef = useRef(null);
+  const [selectedId, setSelectedId] = useState(null);
+  const refreshControl = useRefreshControl(query.refresh);
+  const {rows, points} = timeline;
+
+  function revealRow(rowId) {
+    setSelectedId(rowId);
+    listRef.current.scrollToIndex({
+      index: rows.findIndex(row => row.id === rowId),
+    });
+  }
+
+  function renderRow({item: row, index}) {
+    const RowComponent = ROW_COMPONENTS[row.type];
+    const isSelected = row.id === selectedId;
+    return (
+      <RowComponent
+        row={row}
+        isFirst={index === 0}
+        isLast={index === rows.length - 1}
+        isSelected={isSelected}
+        onPress={() => setSelectedId(isSelected ? null : row.id)}
+      />
+    );
+  }
+
+  // Until the server answers, the tables hold only a part of any other day.
+  const isComplete =
+    Boolean(query.data) || isOwnCurrentDate || timeline.isReplicated;
+  if (!isComplete || rows.length === 0) {
+    return (
+      <TimelinePlaceholder
+        query={query}
+        isComplete={isComplete}
+        isOwnCurrentDate={isOwnCurrentDate}
+      />
+    );
+  }
+  return (
+    <>
+      {hasMap && (
+        <TimelineMap
+          user={user}
+          timeline={timeline}
+          selectedId={selectedId}
+          isExpanded={isMapExpanded}
+          onSelect={revealRow}
+        />
+      )}
+      <FlatList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <TimelineHeader user={user} timeline={timeline} query={query} />
+        }
+        ListFooterComponent={
+          points.length > 0 ? (
+            <AppText
+              variant="detail"
+              color="textSecondary"
+              align="center"
+              style={styles.footer}>
+              {t('pointCount', {count: points.length})}
+            </AppText>
+          ) : null
+        }
+        refreshControl={refreshControl}
+        onScrollToIndexFailed={({index, averageItemLength}) =>
+          listRef.current.scrollToOffset({offset: index * averageItemLength})
+        }
+        style={styles.list}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {flex: 1},
+  footer: {padding: spacing.lg},
+});

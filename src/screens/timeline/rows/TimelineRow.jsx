@@ -1,0 +1,182 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  AppText,
+  Button,
+  Column,
+  IconDisc,
+  NotSyncedMark,
+  Row,
+  StatusChip,
+  Touchable,
+} from '../../../components';
+import {PhotoThumbnail} from '../../../components/photos/PhotoThumbnail';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
+import {useStyles} from '../../../hooks/useStyles';
+import {spacing} from '../../../theme/metrics';
+
+const DISC_SIZE = 32;
+const TIME_WIDTH = 48;
+const CONNECTOR_WIDTH = 2;
+
+/**
+ * The frame of every row. While selected, it also shows `details`, `children`
+ * and `action`.
+ *
+ * @param {object} props
+ * @param {object} props.disc The props of IconDisc.
+ * @param {string | Array<string | false | null>} [props.subtitle] An array is joined.
+ * @param {Array<object | false>} [props.chips] The props of StatusChips.
+ * @param {Array<string | false | null>} [props.details] Lines of text.
+ * @param {{photoId: string | null, kind: string}} [props.photo]
+ */
+export function TimelineRow({
+  row,
+  isFirst,
+  isLast,
+  isSelected,
+  onPress,
+  disc,
+  photo,
+  details = [],
+  action,
+  children,
+  ...textProps
+}) {
+  const styles = useStyles(createStyles);
+  const time = useFormatters().formatTime(row.timeMs);
+  const {fontScale} = useWindowDimensions();
+  const hasTimeColumn = !useIsNarrowScreen();
+  const timeWidth = hasTimeColumn ? TIME_WIDTH * fontScale : 0;
+  const discCenter = spacing.sm + timeWidth + DISC_SIZE / 2;
+
+  return (
+    <View style={[styles.frame, isSelected && styles.selectedFrame]}>
+      {!isFirst && (
+        <View
+          style={[styles.connector, styles.upperConnector, {left: discCenter}]}
+        />
+      )}
+      {!isLast && (
+        <View
+          style={[styles.connector, styles.lowerConnector, {left: discCenter}]}
+        />
+      )}
+      <Row gap="none" align="flex-start">
+        <Touchable
+          onPress={onPress}
+          aria-expanded={isSelected}
+          style={styles.summary}>
+          {hasTimeColumn && (
+            <AppText
+              variant="detail"
+              color="textSecondary"
+              style={[styles.time, {width: timeWidth}]}>
+              {time}
+            </AppText>
+          )}
+          <IconDisc size={DISC_SIZE} {...disc} />
+          <RowText time={!hasTimeColumn && time} {...textProps} />
+        </Touchable>
+        {Boolean(photo?.photoId) && (
+          <View style={styles.photo}>
+            <PhotoThumbnail {...photo} />
+          </View>
+        )}
+      </Row>
+      {isSelected && (
+        <RowDetails
+          row={row}
+          details={details}
+          action={action}
+          style={[styles.details, {marginLeft: timeWidth}]}>
+          {children}
+        </RowDetails>
+      )}
+    </View>
+  );
+}
+
+function RowText({
+  time,
+  title,
+  subtitle,
+  value,
+  chips = [],
+  isPending = false,
+}) {
+  const styles = useStyles(createStyles);
+  const visibleChips = chips.filter(Boolean);
+  const subtitleText = [time, subtitle].flat().filter(Boolean).join(' · ');
+  return (
+    <View style={styles.text}>
+      <Row rowGap="none" justify="space-between" isWrapping>
+        <AppText variant="label" style={styles.title}>
+          {title}
+        </AppText>
+        {value && <AppText variant="label">{value}</AppText>}
+      </Row>
+      {Boolean(subtitleText) && (
+        <AppText variant="detail" color="textSecondary" numberOfLines={2}>
+          {subtitleText}
+        </AppText>
+      )}
+      {(visibleChips.length > 0 || isPending) && (
+        <Row gap="xs" isWrapping style={styles.chips}>
+          {visibleChips.map(chip => (
+            <StatusChip key={chip.label} {...chip} />
+          ))}
+          {isPending && <NotSyncedMark />}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+function RowDetails({row, details, action, style, children}) {
+  const {t} = useTranslation('timeline');
+  const lines = [...details, row.points.length === 0 && t('rows.noPosition')];
+  return (
+    <Column gap="sm" style={style}>
+      {lines.filter(Boolean).map((line, index) => (
+        <AppText key={index} variant="detail">
+          {line}
+        </AppText>
+      ))}
+      {children}
+      {action && <Button isCompact {...action} />}
+    </Column>
+  );
+}
+
+const createStyles = ({colors, radii, sizes}) =>
+  StyleSheet.create({
+    frame: {marginHorizontal: spacing.sm, borderRadius: radii.control},
+    selectedFrame: {backgroundColor: colors.page},
+    connector: {
+      position: 'absolute',
+      width: CONNECTOR_WIDTH,
+      marginLeft: -CONNECTOR_WIDTH / 2,
+      backgroundColor: colors.divider,
+    },
+    upperConnector: {top: 0, height: spacing.sm},
+    lowerConnector: {top: spacing.sm + DISC_SIZE, bottom: 0},
+    summary: {
+      flex: 1,
+      flexDirection: 'row',
+      minHeight: sizes.touchTarget,
+      padding: spacing.sm,
+      borderRadius: radii.control,
+    },
+    time: {lineHeight: DISC_SIZE},
+    text: {flex: 1, alignSelf: 'center', marginLeft: spacing.md},
+    title: {flexShrink: 1},
+    chips: {marginTop: spacing.xs},
+    photo: {marginTop: spacing.sm, marginRight: spacing.sm},
+    details: {
+      paddingLeft: spacing.sm + DISC_SIZE + spacing.md,
+      paddingRight: spacing.sm,
+      paddingBottom: spacing.md,
+    },
+  });

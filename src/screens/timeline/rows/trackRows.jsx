@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {SECOND_MS, toTimeMs} from '../../../domain/time';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {POINT_FLAG_STYLES} from '../pointFlagStyles';
+import {TimelineRow} from './TimelineRow';
+
+export function GapRow(props) {
+  const {startAt, endAt, cause} = props.row.record;
+  const {t} = useTranslation('timeline');
+  const {formatDuration, formatTimeRange} = useFormatters();
+  const duration = formatDuration(toTimeMs(endAt) - toTimeMs(startAt));
+  return (
+    <TimelineRow
+      {...props}
+      disc={{icon: 'crosshairs-off', tone: 'neutral'}}
+      title={t('rows.gap.title', {duration})}
+      subtitle={t(`rows.gap.causes.${cause ?? 'unknown'}`)}
+      details={[
+        t('rows.gap.message', {times: formatTimeRange(startAt, endAt)}),
+        cause === null && t('rows.gap.unknownMessage'),
+      ]}
+    />
+  );
+}
+
+export function UnscheduledStopRow(props) {
+  const {startAt, endAt, durationS} = props.row.record;
+  const {t} = useTranslation('timeline');
+  const {formatDuration, formatTimeRange} = useFormatters();
+  return (
+    <TimelineRow
+      {...props}
+      disc={{icon: 'pause', tone: 'warning'}}
+      title={t('rows.stop.title')}
+      subtitle={t('rows.stop.duration', {
+        duration: formatDuration(durationS * SECOND_MS),
+      })}
+      details={[
+        t('rows.stop.message', {times: formatTimeRange(startAt, endAt)}),
+      ]}
+    />
+  );
+}
+
+export function FlaggedPointsRow(props) {
+  const {type: flag, points} = props.row;
+  const {t} = useTranslation('timeline');
+  const {formatTimeRange} = useFormatters();
+  return (
+    <TimelineRow
+      {...props}
+      disc={POINT_FLAG_STYLES[flag]}
+      title={t(`pointFlags.${flag}.title`)}
+      subtitle={[
+        t('pointFlags.count', {count: points.length}),
+        points.length > 1 &&
+          formatTimeRange(points[0].timeMs, points.at(-1).timeMs),
+      ]}
+      details={[t(`pointFlags.${flag}.message`), t('pointFlags.notCounted')]}
+    />
+  );
+}

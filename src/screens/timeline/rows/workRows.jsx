@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+import {ROUTES} from '../../../constants/routes';
+import {toTimeMs} from '../../../domain/time';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useRecord} from '../../../hooks/useRecord';
+import {RecordRow} from './RecordRow';
+
+export function TaskEventRow(props) {
+  const task = props.row.record;
+  const {t} = useTranslation('timeline');
+  const {formatDateTime, formatDuration} = useFormatters();
+  const {startedAt, endedAt} = task;
+  return (
+    <RecordRow
+      {...props}
+      disc={{icon: 'clipboard-check-outline', tone: 'accent'}}
+      title={task.title}
+      subtitle={[
+        t(`rows.task.${task.status}`),
+        endedAt && formatDuration(toTimeMs(endedAt) - toTimeMs(startedAt)),
+      ]}
+      details={[
+        t('rows.task.started', {time: formatDateTime(startedAt)}),
+        endedAt && t('rows.task.ended', {time: formatDateTime(endedAt)}),
+        task.note,
+      ]}
+      routeName={ROUTES.taskDetail}
+      routeParams={{taskId: task.id}}
+    />
+  );
+}
+
+export function OrderEventRow(props) {
+  const order = props.row.record;
+  const {t} = useTranslation('orders');
+  const {formatMoney} = useFormatters();
+  const client = useRecord('client', order.clientId);
+  const isCancelled = order.status === 'cancelled';
+  return (
+    <RecordRow
+      {...props}
+      disc={{icon: 'cart-outline', tone: 'warning'}}
+      title={t(`typeTitles.${order.type}`)}
+      subtitle={[client?.name, t('itemCount', {count: order.items.length})]}
+      value={formatMoney(order.total)}
+      chips={[isCancelled && {tone: 'error', label: t('statuses.cancelled')}]}
+      details={[order.note, order.cancelReason]}
+      routeName={ROUTES.orderDetail}
+      routeParams={{orderId: order.id}}
+    />
+  );
+}
+
+export function PaymentEventRow(props) {
+  const payment = props.row.record;
+  const {t} = useTranslation('payments');
+  const {formatMoney} = useFormatters();
+  const client = useRecord('client', payment.clientId);
+  const isVoided = payment.status === 'voided';
+  return (
+    <RecordRow
+      {...props}
+      disc={{icon: 'cash', tone: isVoided ? 'neutral' : 'success'}}
+      title={t('timeline:rows.payment.title')}
+      subtitle={[client?.name, t(`methods.${payment.method}`)]}
+      value={formatMoney(payment.amount)}
+      chips={[isVoided && {tone: 'error', label: t('statuses.voided')}]}
+      details={[payment.reference, payment.voidReason]}
+      routeName={ROUTES.paymentDetail}
+      routeParams={{paymentId: payment.id}}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import {baseApi} from '../baseApi';
+import {createRecordReceiver} from './records';
+
+/** An `end` event repeats the record of `start`. */
+const ENTITIES_BY_EVENT_TYPE = {
+  start: 'workDay',
+  visit: 'visit',
+  task: 'task',
+  order: 'order',
+  payment: 'payment',
+};
+
+/** The events' records go into the record tables; the cache keeps the rest. */
+async function fetchTimeline({userId, date}, api, _options, sendRequest) {
+  const receiveRecords = createRecordReceiver(api);
+  const {data, error} = await sendRequest({
+    url: `/users/${encodeURIComponent(userId)}/timeline`,
+    params: {date},
+  });
+  if (error) {
+    return {error};
+  }
+  const {events, period, points, summary, workDay} = data;
+  for (const [type, entity] of Object.entries(ENTITIES_BY_EVENT_TYPE)) {
+    const typeEvents = events.filter(event => event.type === type);
+    receiveRecords(
+      entity,
+      typeEvents.map(event => event.record),
+    );
+  }
+  return {data: {period, points, summary: workDay && summary}};
+}
+
+export const timelineApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getTimeline: build.query({queryFn: fetchTimeline}),
+    listTimelineViews: build.query({
+      query: () => ({url: '/me/timeline-views'}),
+    }),
+  }),
+});
