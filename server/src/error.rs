@@ -1,3 +1,5 @@
+use std::collections::BTreeMap;
+
 use axum::http::StatusCode;
 use axum::http::header::{HeaderValue, RETRY_AFTER, WWW_AUTHENTICATE};
 use axum::response::{IntoResponse, Response};
@@ -37,6 +39,7 @@ pub enum ApiError {
         code: &'static str,
         message: String,
         field: Option<String>,
+        details: BTreeMap<String, String>,
     },
     #[error("the database is unavailable")]
     Unavailable(#[source] sqlx::Error),
@@ -51,6 +54,9 @@ pub struct ErrorBody {
     pub message: String,
     #[serde(skip_serializing_if = "Option::is_none")]
     pub field: Option<String>,
+    /// Values that the translation of `code` shows, such as the name of the user who decided first.
+    #[serde(default, skip_serializing_if = "BTreeMap::is_empty")]
+    pub details: BTreeMap<String, String>,
 }
 
 impl ApiError {
@@ -60,6 +66,7 @@ impl ApiError {
             code,
             message: message.into(),
             field: None,
+            details: BTreeMap::new(),
         }
     }
 
@@ -75,6 +82,14 @@ impl ApiError {
     pub fn with_field(mut self, field_name: impl Into<String>) -> Self {
         if let Self::Rejected { field, .. } = &mut self {
             *field = Some(field_name.into());
+        }
+        self
+    }
+
+    /// Adds an entry to the `details` of a [`ApiError::rejected`] error.
+    pub fn with_detail(mut self, key: &str, value: impl ToString) -> Self {
+        if let Self::Rejected { details, .. } = &mut self {
+            details.insert(key.to_owned(), value.to_string());
         }
         self
     }
@@ -106,10 +121,15 @@ impl ApiError {
             Self::Rejected { field, .. } => field.clone(),
             _ => None,
         };
+        let details = match self {
+            Self::Rejected { details, .. } => details.clone(),
+            _ => BTreeMap::new(),
+        };
         ErrorBody {
             code: code.to_owned(),
             message: self.to_string(),
             field,
+            details,
         }
     }
 

@@ -1,6 +1,7 @@
 //! The Fieldstride API server. Each resource has one module with its types, rules, queries and
 //! routes; `work_days` is a complete example.
 
+pub mod attendance;
 pub mod auth;
 pub mod balances;
 pub mod clients;
@@ -16,8 +17,10 @@ pub mod extract;
 pub mod feed;
 pub mod geo;
 pub mod health;
+pub mod holidays;
 pub mod invitations;
 pub mod jobs;
+pub mod leave_requests;
 pub mod live;
 pub mod location_points;
 pub mod logging;

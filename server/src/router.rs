@@ -22,12 +22,14 @@ const MIN_COMPRESSED_BYTES: u64 = 512;
 
 pub(crate) fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(crate::attendance::create_router())
         .merge(crate::auth::create_router())
         .merge(crate::balances::create_router())
         .merge(crate::companies::create_router())
         .merge(crate::feed::create_router())
         .merge(crate::health::create_router())
         .merge(crate::invitations::create_router())
+        .merge(crate::leave_requests::create_router())
         .merge(crate::live::create_router())
         .merge(crate::orders::create_router())
         .merge(crate::payments::create_router())

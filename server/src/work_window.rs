@@ -94,6 +94,10 @@ impl Shift {
         self.get_start_window().contains(&instant)
     }
 
+    pub fn is_late_start(&self, start_at: DateTime<Utc>) -> bool {
+        start_at > self.start_at + START_GRACE
+    }
+
     pub fn get_auto_end_at(&self) -> DateTime<Utc> {
         self.end_at + AUTO_END_DELAY
     }

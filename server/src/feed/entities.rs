@@ -56,6 +56,8 @@ define_entities! {
     Client => clients::list_changes,
     Company => companies::list_changes,
     DeletionRequest => deletion_requests::list_changes,
+    Holiday => holidays::list_changes,
+    LeaveRequest => leave_requests::list_changes,
     Order => orders::list_changes,
     Payment => payments::list_changes,
     Product => products::list_changes,

@@ -6,6 +6,8 @@ use crate::clients::{self, ClientCommand};
 use crate::companies::{self, CompanyCommand};
 use crate::deletion_requests::{self, DeletionRequestCommand};
 use crate::error::ApiResult;
+use crate::holidays::{self, HolidayCommand};
+use crate::leave_requests::{self, LeaveRequestCommand};
 use crate::orders::{self, OrderCommand};
 use crate::payments::{self, PaymentCommand};
 use crate::products::{self, ProductCommand};
@@ -23,6 +25,8 @@ pub enum Command {
     Client(ClientCommand),
     Company(CompanyCommand),
     DeletionRequest(DeletionRequestCommand),
+    Holiday(HolidayCommand),
+    LeaveRequest(LeaveRequestCommand),
     Order(OrderCommand),
     Payment(PaymentCommand),
     Product(ProductCommand),
@@ -43,6 +47,10 @@ pub async fn apply_command(
         Command::Company(command) => companies::apply_command(transaction, actor, command).await,
         Command::DeletionRequest(command) => {
             deletion_requests::apply_command(transaction, actor, command).await
+        }
+        Command::Holiday(command) => holidays::apply_command(transaction, actor, command).await,
+        Command::LeaveRequest(command) => {
+            leave_requests::apply_command(transaction, actor, command).await
         }
         Command::Order(command) => orders::apply_command(transaction, actor, command).await,
         Command::Payment(command) => payments::apply_command(transaction, actor, command).await,

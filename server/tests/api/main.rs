@@ -1,9 +1,12 @@
 //! API tests against the real router and PostgreSQL, in one binary so that they link once.
 
 mod accounts;
+mod attendance;
 mod clients;
 mod feed;
+mod holidays;
 mod http;
+mod leave_requests;
 mod live;
 mod location_points;
 mod openapi;

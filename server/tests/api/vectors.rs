@@ -5,7 +5,7 @@ use fieldstride_server::work_window::WorkHours;
 
 use crate::support::*;
 
-fn parse_hours(schedule: &Value) -> WorkHours {
+pub fn parse_hours(schedule: &Value) -> WorkHours {
     let time_zone = schedule["timeZone"].as_str().unwrap();
     WorkHours::new(
         parse_json(&schedule["workStart"]),
