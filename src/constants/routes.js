@@ -44,8 +44,18 @@ export const ROUTES = {
   taskForm: 'TaskForm',
 
   orders: 'Orders',
+  orderDetail: 'OrderDetail',
+  orderForm: 'OrderForm',
+  orderEdit: 'OrderEdit',
+  orderReview: 'OrderReview',
   products: 'Products',
+  productForm: 'ProductForm',
   payments: 'Payments',
+  paymentDetail: 'PaymentDetail',
+  paymentForm: 'PaymentForm',
+  paymentCorrection: 'PaymentCorrection',
+  balances: 'Balances',
+  statement: 'Statement',
   dispatches: 'Dispatches',
 
   attendance: 'Attendance',

@@ -10,7 +10,7 @@ const UPLOADED_PHOTO_RETENTION_MS = 2 * DAY_MS;
 const OPEN_STATUSES = {
   dispatch: ['planned', 'inProgress'],
   leaveRequest: ['pending'],
-  order: ['draft', 'assigned', 'submitted'],
+  order: ['draft', 'assigned'],
   payment: [],
   task: ['todo', 'inProgress'],
   visit: ['open'],

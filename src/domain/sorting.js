@@ -1,4 +1,5 @@
 import {normalizeText} from './search';
+import {toTimestamp} from './time';
 
 /**
  * Returns a copy of `items` in ascending order of a number or string key. It
@@ -25,4 +26,12 @@ export function sortByName(records) {
     records,
     record => `${normalizeText(record.name)}\0${record.id}`,
   );
+}
+
+/** Returns a copy of `records` in the order of the server's lists: by instant, then id, descending. */
+export function sortLatestFirst(records, getInstant) {
+  return sortBy(
+    records,
+    record => toTimestamp(getInstant(record)) + record.id,
+  ).reverse();
 }

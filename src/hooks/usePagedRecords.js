@@ -24,6 +24,7 @@ export function usePagedRecords(entity, filters, {skip = false} = {}) {
   return {
     hasMore: hasNextPage,
     isLoadingMore: isFetchingNextPage,
+    lastRecordId: query.currentData?.pages.at(-1)?.lastRecordId,
     loadMore,
     ...useLiveQuery(query),
   };

@@ -66,6 +66,11 @@ export function createDateFormatters({t, locale, timeZone, getTime}) {
     return fromTime === toTime ? fromTime : `${fromTime}–${toTime}`;
   }
 
+  function formatRecentTime(instant) {
+    const isToday = getLocalDate(instant, timeZone) === getToday();
+    return isToday ? formatTime(instant) : formatDateTime(instant);
+  }
+
   function formatDuration(durationMs) {
     const elapsedMs = Math.max(durationMs, 0);
     const hours = Math.floor(elapsedMs / HOUR_MS);
@@ -94,9 +99,12 @@ export function createDateFormatters({t, locale, timeZone, getTime}) {
     formatDateRange,
     formatDateTime,
     formatDuration,
+    formatFullDate: date =>
+      formatFields(date, {day: 'numeric', month: 'long', year: 'numeric'}),
     formatLongDate: date => formatDateWithWeekday(date, 'long'),
     formatMonth: month =>
       formatFields(`${month}-01`, {month: 'long', year: 'numeric'}),
+    formatRecentTime,
     formatRelativeDate,
     formatTime,
     formatTimeRange,

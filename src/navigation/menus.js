@@ -27,6 +27,7 @@ const TILE_NAMES = [
   ROUTES.myDay,
   ROUTES.visits,
   ROUTES.payments,
+  ROUTES.balances,
   ROUTES.dispatches,
   ROUTES.attendance,
   ROUTES.reports,

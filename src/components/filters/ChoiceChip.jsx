@@ -12,12 +12,13 @@ export function ChoiceChip({
   isSelected,
   onPress,
   role = 'radio',
+  hasMenu = false,
 }) {
   const styles = useStyles(createStyles);
   return (
     <Touchable
       role={role}
-      aria-checked={isSelected}
+      aria-checked={hasMenu ? undefined : isSelected}
       accessibilityLabel={label}
       onPress={onPress}
       style={styles.touchTarget}>
@@ -30,6 +31,13 @@ export function ChoiceChip({
           {label}
         </AppText>
         <CountBadge count={count} tone={isSelected ? 'info' : 'neutral'} />
+        {hasMenu && (
+          <Icon
+            name="chevron-down"
+            size={16}
+            color={isSelected ? 'info' : 'textSecondary'}
+          />
+        )}
       </Row>
     </Touchable>
   );

@@ -1,16 +1,9 @@
-import {ScrollView, StyleSheet} from 'react-native';
-import {spacing} from '../../theme/metrics';
+import {ChipScroller} from './ChipScroller';
 import {ChoiceChip} from './ChoiceChip';
 
 export function FilterChips({options, value, onChange}) {
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}>
+    <ChipScroller role="radiogroup">
       {options.map(option => (
         <ChoiceChip
           key={String(option.value)}
@@ -20,16 +13,6 @@ export function FilterChips({options, value, onChange}) {
           onPress={() => onChange(option.value)}
         />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: {
-    flexGrow: 0,
-    flexShrink: 0,
-    marginHorizontal: -spacing.lg,
-    marginVertical: -spacing.xs,
-  },
-  chips: {gap: spacing.sm, paddingHorizontal: spacing.lg},
-});

@@ -18,6 +18,7 @@ import {DiscardGuard} from './DiscardGuard';
  * @param {object} props Also accepts the props of Screen.
  * @param {(values: object, formikHelpers: object) => Promise<any>} props.onSubmit Saves the values as typed.
  * @param {(result: any) => void} [props.onSuccess] Receives the result of `onSubmit`. Goes back by default.
+ * @param {(values: object) => string} [props.getSubmitLabel] Replaces `submitLabel`.
  * @param {React.ReactNode} [props.footerSummary] Shown beside the button.
  * @param {React.ReactNode | ((formik: object) => React.ReactNode)} props.children
  */
@@ -28,6 +29,7 @@ export function FormScreen({
   onSubmit,
   onSuccess,
   submitLabel,
+  getSubmitLabel,
   successMessage,
   footerSummary,
   isSubmitDisabled = false,
@@ -68,7 +70,9 @@ export function FormScreen({
       <Row gap="md" isWrapping>
         {footerSummary && <View style={styles.summary}>{footerSummary}</View>}
         <Button
-          label={submitLabel ?? t('actions.save')}
+          label={
+            getSubmitLabel?.(formik.values) ?? submitLabel ?? t('actions.save')
+          }
           isLoading={formik.isSubmitting}
           isDisabled={isSubmitDisabled}
           onPress={formik.submitForm}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ROUTES} from '../../constants/routes';
 import {Button} from '../buttons/Button';
 import {ButtonRow} from '../buttons/ButtonRow';
+import {NewOrderButton, NewPaymentButton} from '../clients/salesButtons';
 
 /** What the user can do during their open visit. */
 export function OpenVisitActions({visit, isCompact}) {
@@ -10,6 +11,8 @@ export function OpenVisitActions({visit, isCompact}) {
   const navigation = useNavigation();
   return (
     <ButtonRow>
+      <NewOrderButton clientId={visit.clientId} isCompact={isCompact} />
+      <NewPaymentButton clientId={visit.clientId} isCompact={isCompact} />
       <Button
         isCompact={isCompact}
         label={t('checkOut.title')}

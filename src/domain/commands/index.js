@@ -1,6 +1,9 @@
 import {applyClientCommand} from './client';
 import {applyCompanyCommand} from './company';
 import {applyDeletionRequestCommand} from './deletionRequest';
+import {applyOrderCommand} from './order';
+import {addReplacementPayment, applyPaymentCommand} from './payment';
+import {applyProductCommand} from './product';
 import {applyTaskCommand} from './task';
 import {applyUserCommand, reassignReports} from './user';
 import {applyVisitCommand} from './visit';
@@ -18,6 +21,9 @@ export const COMMAND_FUNCTIONS = {
   company: applyCompanyCommand,
   deletionRequest: applyDeletionRequestCommand,
   task: applyTaskCommand,
+  order: applyOrderCommand,
+  payment: applyPaymentCommand,
+  product: applyProductCommand,
   user: applyUserCommand,
   workDay: applyWorkDayCommand,
   workSchedule: applyWorkScheduleCommand,
@@ -36,6 +42,12 @@ export const COMMAND_FUNCTIONS = {
  * }>}
  */
 export const COMMAND_EFFECTS = [
+  {
+    entity: 'payment',
+    action: 'correct',
+    targetEntity: 'payment',
+    getChangedRecords: addReplacementPayment,
+  },
   {
     entity: 'user',
     action: 'update',

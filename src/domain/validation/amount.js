@@ -2,7 +2,7 @@ import Big from 'big.js';
 import * as yup from 'yup';
 import {isAmbiguousAmount, parseAmount} from '../amountText';
 
-const MAX_AMOUNT = 1e12;
+export const MAX_AMOUNT = 1e12;
 const MAX_AMOUNT_DECIMALS = 2;
 
 function findAmountError(text, {maxAmount, maxDecimals}) {

@@ -2,6 +2,7 @@ import {accountRoutes} from './account';
 import {clientRoutes} from './clients';
 import {companyRoutes} from './company';
 import {homeRoutes} from './home';
+import {salesRoutes} from './sales';
 import {syncRoutes} from './sync';
 import {taskRoutes} from './tasks';
 import {teamRoutes} from './team';
@@ -29,6 +30,7 @@ export const signedInRoutes = [
   ...clientRoutes,
   ...companyRoutes,
   ...homeRoutes,
+  ...salesRoutes,
   ...syncRoutes,
   ...taskRoutes,
   ...teamRoutes,

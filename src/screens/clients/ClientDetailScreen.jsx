@@ -1,5 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Button, LinkButton, NotFoundState, Screen} from '../../components';
+import {
+  ArchiveButton,
+  ArchivedNotice,
+} from '../../components/archive/archiveControls';
 import {OpenVisitCard} from '../../components/visits/OpenVisitCard';
 import {ROUTES} from '../../constants/routes';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';
@@ -7,9 +11,11 @@ import {useRecord} from '../../hooks/useRecord';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
 import {useOpenVisit} from '../../hooks/useVisits';
 import {useActiveWorkDay} from '../../hooks/useWorkDay';
-import {ArchiveButton, ArchivedNotice} from './archiveControls';
+import {archiveClient, restoreClient} from '../../store/commands/client';
+import {ClientBalanceCard} from './ClientBalanceCard';
 import {ClientContactCard} from './ClientContactCard';
 import {ClientPinCard} from './ClientPinCard';
+import {RecentSales} from './RecentSales';
 import {RecentVisits} from './RecentVisits';
 
 export function ClientDetailScreen({navigation, route}) {
@@ -51,12 +57,29 @@ export function ClientDetailScreen({navigation, route}) {
       headerAction={editButton}
       footer={checkInButton}
       onRefresh={refresh}>
-      {client.archived && <ArchivedNotice client={client} />}
+      {client.archived && (
+        <ArchivedNotice
+          namespace="clients"
+          record={client}
+          restoreRecord={restoreClient}
+        />
+      )}
       <ClientContactCard client={client} />
       {isInVisit && <OpenVisitCard visit={openVisit} />}
+      <ClientBalanceCard
+        clientId={clientId}
+        offersSales={!client.archived && !isInVisit}
+      />
       <ClientPinCard client={client} />
+      <RecentSales clientId={clientId} />
       <RecentVisits client={client} />
-      {isSupervisor && !client.archived && <ArchiveButton client={client} />}
+      {isSupervisor && !client.archived && (
+        <ArchiveButton
+          namespace="clients"
+          record={client}
+          archiveRecord={archiveClient}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import {ClockSkewBanner} from '../../components/sync/ClockSkewBanner';
 import {FailedItemsBanner} from '../../components/sync/FailedItemsBanner';
+import {AssignedOrdersSection} from '../orders/AssignedOrdersSection';
+import {CollectionsSection} from '../payments/CollectionsSection';
 import {NewTasksSection} from '../tasks/NewTasksSection';
 import {HomeVisitSection} from '../visits/HomeVisitSection';
 import {
@@ -15,6 +17,8 @@ export const HOME_SECTIONS = [
   EmployeeDutySection,
   HomeStats,
   HomeVisitSection,
+  AssignedOrdersSection,
   NewTasksSection,
+  CollectionsSection,
   SupervisorDutySection,
 ];

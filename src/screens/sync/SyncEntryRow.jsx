@@ -3,7 +3,6 @@ import {ListRow} from '../../components';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRecord} from '../../hooks/useRecord';
 import {ITEM_DESCRIPTIONS} from './itemDescriptions';
-import {useRecentTimeFormatter} from './useRecentTimeFormatter';
 
 const ROWS_BY_KIND = {command: CommandRow, photo: PhotoRow, points: PointsRow};
 
@@ -16,7 +15,6 @@ export function SyncEntryRow({entry}) {
 function CommandRow({entry, tone}) {
   const {t} = useTranslation('sync');
   const formatters = useFormatters();
-  const formatRecentTime = useRecentTimeFormatter();
   const [{entity, payload, context}] = entry.items;
   const fields = {...useRecord(entity, payload.id), ...payload};
   const client = useRecord('client', fields.clientId);
@@ -24,7 +22,7 @@ function CommandRow({entry, tone}) {
   const description = ITEM_DESCRIPTIONS[entity];
   const summary = description.getSummary?.(fields, formatters);
   const subject = client?.name ?? fields.name ?? fields.title;
-  const time = formatRecentTime(context.savedAt);
+  const time = formatters.formatRecentTime(context.savedAt);
 
   return (
     <ListRow
@@ -38,7 +36,7 @@ function CommandRow({entry, tone}) {
 
 function PhotoRow({entry: {photo}, tone = 'accent'}) {
   const {t} = useTranslation('sync');
-  const formatRecentTime = useRecentTimeFormatter();
+  const {formatRecentTime} = useFormatters();
   return (
     <ListRow
       icon="camera-outline"
@@ -51,7 +49,7 @@ function PhotoRow({entry: {photo}, tone = 'accent'}) {
 
 function PointsRow({entry: {items}, tone = 'neutral'}) {
   const {t} = useTranslation('sync');
-  const formatRecentTime = useRecentTimeFormatter();
+  const {formatRecentTime} = useFormatters();
   const firstTime = formatRecentTime(items[0].payload.recordedAt);
   const lastTime = formatRecentTime(items.at(-1).payload.recordedAt);
   return (

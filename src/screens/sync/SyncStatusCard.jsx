@@ -4,13 +4,13 @@ import {Button, Card, ListRow} from '../../components';
 import {SYNC_PROBLEM_STYLES} from '../../constants/syncProblems';
 import {MINUTE_MS, SECOND_MS} from '../../domain/time';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useFormatters} from '../../hooks/useFormatters';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
 import {selectPendingCount} from '../../store/selectors/queue';
 import {
   selectSyncProblem,
   selectSyncStatus,
 } from '../../store/selectors/syncStatus';
-import {useRecentTimeFormatter} from './useRecentTimeFormatter';
 
 export function SyncStatusCard() {
   const {t} = useTranslation('sync');
@@ -54,7 +54,7 @@ function useStatusHeading() {
 
 function useSyncTiming() {
   const {t} = useTranslation('sync');
-  const formatRecentTime = useRecentTimeFormatter();
+  const {formatRecentTime} = useFormatters();
   const timeMs = useCurrentTime(SECOND_MS);
   const {lastSyncedAtMs, nextAttemptAtMs} = useSelector(selectSyncStatus);
 

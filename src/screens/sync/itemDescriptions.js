@@ -1,3 +1,5 @@
+import {calculateOrderTotal} from '../../domain/money';
+
 /**
  * How the Sync screen shows each entity's commands. A command's title is the
  * text `sync:commands.<entity>.<action>`, which can interpolate the result of
@@ -15,7 +17,12 @@ export const ITEM_DESCRIPTIONS = {
     getSummary: ({fromDate, toDate}, {formatDateRange}) =>
       fromDate && formatDateRange(fromDate, toDate),
   },
-  order: {icon: 'cart-outline', tone: 'warning'},
+  order: {
+    icon: 'cart-outline',
+    tone: 'warning',
+    getSummary: ({items}, {formatMoney}) =>
+      items && formatMoney(calculateOrderTotal(items)),
+  },
   payment: {
     icon: 'cash',
     tone: 'success',
@@ -37,6 +44,7 @@ const TEXT_FIELDS = [
   'details',
   'note',
   'outcomeNote',
+  'submissionNote',
   'reason',
   'explanation',
 ];

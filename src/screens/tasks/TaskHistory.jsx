@@ -1,27 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {AppText, ListCard, ListRow, SectionHeader} from '../../components';
+import {HistoryRow, ListCard, SectionHeader} from '../../components';
 import {calculateTaskDurationMs, isTaskSelfCreated} from '../../domain/tasks';
+import {useActorName} from '../../hooks/useActorName';
 import {useFormatters} from '../../hooks/useFormatters';
-import {useRecord} from '../../hooks/useRecord';
 import {TASK_STATUS_STYLES} from './taskStatusStyles';
-
-function HistoryRow({status, title, occurredAt, text}) {
-  const {formatDateTime} = useFormatters();
-  return (
-    <ListRow
-      {...TASK_STATUS_STYLES[status]}
-      title={title}
-      subtitle={formatDateTime(occurredAt)}>
-      {text && <AppText selectable>“{text}”</AppText>}
-    </ListRow>
-  );
-}
-
-/** An employee's phone knows only their direct manager, not every supervisor. */
-function useActorName(userId) {
-  const {t} = useTranslation('tasks');
-  return useRecord('user', userId)?.name ?? t('history.unknownSupervisor');
-}
 
 export function TaskHistory({task}) {
   const {t} = useTranslation('tasks');
@@ -37,20 +19,20 @@ export function TaskHistory({task}) {
       <SectionHeader title={t('history.title')} />
       <ListCard>
         <HistoryRow
-          status="todo"
+          {...TASK_STATUS_STYLES.todo}
           title={t(creationKey, {name: creatorName})}
           occurredAt={task.createdAt}
         />
         {task.startedAt && (
           <HistoryRow
-            status="inProgress"
+            {...TASK_STATUS_STYLES.inProgress}
             title={t('history.started')}
             occurredAt={task.startedAt}
           />
         )}
         {task.endedAt && (
           <HistoryRow
-            status="done"
+            {...TASK_STATUS_STYLES.done}
             title={t('summary.done', {
               duration: formatDuration(calculateTaskDurationMs(task)),
             })}
@@ -60,7 +42,7 @@ export function TaskHistory({task}) {
         )}
         {task.cancelledAt && (
           <HistoryRow
-            status="cancelled"
+            {...TASK_STATUS_STYLES.cancelled}
             title={t('history.cancelled', {name: cancellerName})}
             occurredAt={task.cancelledAt}
             text={task.cancelReason}

@@ -26,7 +26,7 @@ export function createRecordReceiver({dispatch, getState}) {
   };
 }
 
-/** The records go into the record tables; the cache keeps only the cursor. */
+/** The records go into the record tables; the cache keeps only the page's end. */
 async function fetchPage({queryArg, pageParam}, api, _options, sendRequest) {
   const {entity, filters} = queryArg;
   const receiveRecords = createRecordReceiver(api);
@@ -38,7 +38,9 @@ async function fetchPage({queryArg, pageParam}, api, _options, sendRequest) {
     return {error};
   }
   receiveRecords(entity, data.items);
-  return {data: {nextCursor: data.nextCursor}};
+  return {
+    data: {nextCursor: data.nextCursor, lastRecordId: data.items.at(-1)?.id},
+  };
 }
 
 async function fetchRecord({entity, id}, api, _options, sendRequest) {

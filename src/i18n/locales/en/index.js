@@ -1,11 +1,15 @@
 export {default as account} from './account.json';
 export {default as auth} from './auth.json';
+export {default as balances} from './balances.json';
 export {default as clients} from './clients.json';
 export {default as common} from './common.json';
 export {default as company} from './company.json';
 export {default as currencies} from './currencies.json';
 export {default as deletion} from './deletion.json';
+export {default as orders} from './orders.json';
+export {default as payments} from './payments.json';
 export {default as photos} from './photos.json';
+export {default as products} from './products.json';
 export {default as sync} from './sync.json';
 export {default as tasks} from './tasks.json';
 export {default as team} from './team.json';

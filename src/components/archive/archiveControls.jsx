@@ -1,20 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {Button, ConfirmationSheet, Notice} from '../../components';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';
 import {useSheet} from '../../hooks/useSheet';
 import {useSnackbar} from '../../hooks/useSnackbar';
-import {archiveClient, restoreClient} from '../../store/commands/client';
+import {Button} from '../buttons/Button';
+import {Notice} from '../feedback/Notice';
+import {ConfirmationSheet} from '../sheets/ConfirmationSheet';
 
-export function ArchiveButton({client}) {
-  const {t} = useTranslation('clients');
+/** `namespace` holds the `archive.*` texts; `archiveRecord(id)` returns the command's thunk. */
+export function ArchiveButton({namespace, record, archiveRecord}) {
+  const {t} = useTranslation(namespace);
   const dispatch = useDispatch();
   const showSnackbar = useSnackbar();
   const sheet = useSheet();
 
   async function confirmArchive() {
-    await dispatch(archiveClient(client.id));
+    await dispatch(archiveRecord(record.id));
     showSnackbar(t('archive.success'));
   }
 
@@ -29,7 +31,7 @@ export function ArchiveButton({client}) {
       <ConfirmationSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
-        title={t('archive.title', {name: client.name})}
+        title={t('archive.title', {name: record.name})}
         message={t('archive.message')}
         confirmLabel={t('archive.confirm')}
         isDestructive
@@ -39,13 +41,14 @@ export function ArchiveButton({client}) {
   );
 }
 
-export function ArchivedNotice({client}) {
-  const {t} = useTranslation('clients');
+/** `namespace` holds the `restore.*` texts; `restoreRecord(id)` returns the command's thunk. */
+export function ArchivedNotice({namespace, record, restoreRecord}) {
+  const {t} = useTranslation(namespace);
   const dispatch = useDispatch();
   const showSnackbar = useSnackbar();
   const isSupervisor = useIsSupervisor();
   const {run: runRestore} = useAsyncAction(async () => {
-    await dispatch(restoreClient(client.id));
+    await dispatch(restoreRecord(record.id));
     showSnackbar(t('restore.success'));
   });
 

@@ -1,0 +1,37 @@
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {getReferenceNumber} from '../../domain/referenceNumber';
+import {selectIsRecordPending} from '../../store/selectors/records';
+import {NotSyncedMark} from '../badges/NotSyncedMark';
+import {Row} from '../layout/Row';
+import {AmountText} from '../text/AmountText';
+import {AppText} from '../text/AppText';
+import {Card} from './Card';
+
+/** Heads the detail screen of an order or a payment. */
+export function AmountCard({entity, record, amount, isVoid, chip, caption}) {
+  const isPending = useSelector(state =>
+    selectIsRecordPending(state, entity, record.id),
+  );
+  return (
+    <Card>
+      <Row justify="space-between" isWrapping>
+        <AppText variant="label" color="textSecondary" selectable>
+          #{getReferenceNumber(record)}
+        </AppText>
+        {chip}
+      </Row>
+      <View>
+        <AmountText
+          variant="display"
+          amount={amount}
+          isVoid={isVoid}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        />
+        <AppText color="textSecondary">{caption}</AppText>
+        {isPending && <NotSyncedMark />}
+      </View>
+    </Card>
+  );
+}

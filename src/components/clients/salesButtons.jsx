@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {ROUTES} from '../../constants/routes';
+import {Button} from '../buttons/Button';
+
+/** Opens a form with the client filled in. */
+function ClientFormButton({labelKey, routeName, clientId, isCompact}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="outline"
+      isCompact={isCompact}
+      label={t(labelKey)}
+      onPress={() => navigation.navigate(routeName, {clientId})}
+    />
+  );
+}
+
+export const NewOrderButton = props => (
+  <ClientFormButton
+    labelKey="orders:order"
+    routeName={ROUTES.orderForm}
+    {...props}
+  />
+);
+
+export const NewPaymentButton = props => (
+  <ClientFormButton
+    labelKey="payments:payment"
+    routeName={ROUTES.paymentForm}
+    {...props}
+  />
+);

@@ -1,0 +1,13 @@
+import {useFormatters} from '../../hooks/useFormatters';
+import {AppText} from '../text/AppText';
+import {ListRow} from './ListRow';
+
+/** One event of a record, with the note or reason typed for it. Also accepts the props of ListRow. */
+export function HistoryRow({occurredAt, text, ...rowProps}) {
+  const {formatDateTime} = useFormatters();
+  return (
+    <ListRow subtitle={formatDateTime(occurredAt)} {...rowProps}>
+      {text && <AppText selectable>“{text}”</AppText>}
+    </ListRow>
+  );
+}

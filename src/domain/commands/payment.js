@@ -1,0 +1,68 @@
+import {getLocalDate} from '../time';
+
+const INITIAL_STATE = {
+  status: 'recorded',
+  voidedAt: null,
+  voidedById: null,
+  voidReason: null,
+  replacementId: null,
+  postedVersion: null,
+};
+
+function createPayment(fields, {userId, timeZone}) {
+  return {
+    ...INITIAL_STATE,
+    userId,
+    date: getLocalDate(fields.recordedAt, timeZone),
+    reference: null,
+    receiptPhotoId: null,
+    originalId: null,
+    ...fields,
+  };
+}
+
+/** `fields` are those of a `void` or of a `correct`. */
+function voidPayment(payment, fields, {userId}) {
+  return {
+    ...payment,
+    status: 'voided',
+    voidedAt: fields.voidedAt ?? fields.correctedAt,
+    voidedById: userId,
+    voidReason: fields.reason,
+    replacementId: fields.replacementId ?? null,
+  };
+}
+
+export function applyPaymentCommand(payment, {action, ...fields}, context) {
+  if (action === 'create') {
+    return payment ?? createPayment(fields, context);
+  }
+  return payment?.status === 'recorded'
+    ? voidPayment(payment, fields, context)
+    : payment;
+}
+
+/** The effect of `correct`: a copy of the voided payment with the corrected fields. */
+export function addReplacementPayment(paymentsById, payload) {
+  const {id, replacementId} = payload;
+  const original = paymentsById[id];
+  if (
+    original?.replacementId !== replacementId ||
+    paymentsById[replacementId]
+  ) {
+    return [];
+  }
+  const {clientId, amount, method, reference} = {...original, ...payload};
+  return [
+    {
+      ...original,
+      ...INITIAL_STATE,
+      id: replacementId,
+      originalId: id,
+      clientId,
+      amount,
+      method,
+      reference,
+    },
+  ];
+}

@@ -1,0 +1,6 @@
+import {createArchivableCommandFunction} from './archivable';
+
+export const applyProductCommand = createArchivableCommandFunction({
+  code: null,
+  unit: null,
+});

@@ -1,0 +1,52 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
+import {selectUserId} from '../store/selectors/session';
+import {useFilteredRecords} from './useFilteredRecords';
+import {useIsSupervisor} from './useIsSupervisor';
+
+/**
+ * The state of a paged list with Mine and Team tabs. The scope and the filters
+ * are the route's params, so that another screen or a link can set them.
+ *
+ * @param {(state: object) => object[]} selectRecords In the server's order.
+ * @param {string[]} filterNames The record fields to filter by; a constant.
+ */
+export function useScopedRecords(entity, selectRecords, filterNames) {
+  const navigation = useNavigation();
+  const {params} = useRoute();
+  const userId = useSelector(selectUserId);
+  const isTeam = useIsSupervisor() && params?.scope !== 'mine';
+
+  const filters = useMemo(() => {
+    const values = {...params, ...(!isTeam && {userId})};
+    return Object.fromEntries(
+      filterNames
+        .filter(name => values[name])
+        .map(name => [name, values[name]]),
+    );
+  }, [params, filterNames, isTeam, userId]);
+
+  const {records, paging} = useFilteredRecords(entity, selectRecords, filters, {
+    isReplicated: !isTeam,
+  });
+  const scopedRecords = useMemo(
+    () => records.filter(record => !isTeam || record.userId !== userId),
+    [records, isTeam, userId],
+  );
+
+  const isFiltered = Object.keys(filters).some(
+    name => isTeam || name !== 'userId',
+  );
+  const isComplete = !paging.isLoading && !paging.error && !paging.hasMore;
+
+  return {
+    records: scopedRecords,
+    paging,
+    scope: isTeam ? 'team' : 'mine',
+    filters,
+    isFiltered,
+    showsEmptyState: scopedRecords.length === 0 && isComplete && !isFiltered,
+    setParams: navigation.setParams,
+  };
+}

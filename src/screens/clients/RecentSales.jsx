@@ -1,0 +1,46 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {OrderRow} from '../../components/orders/OrderRow';
+import {PaymentRow} from '../../components/payments/PaymentRow';
+import {ROUTES} from '../../constants/routes';
+import {useIsSupervisor} from '../../hooks/useIsSupervisor';
+import {usePagedRecords} from '../../hooks/usePagedRecords';
+import {selectClientOrders} from '../../store/selectors/order';
+import {selectClientPayments} from '../../store/selectors/payment';
+import {RecentRecords} from './RecentRecords';
+
+/** The client page's orders and payments. An employee's recent ones are already on the phone. */
+export function RecentSales({clientId}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const queryOptions = {skip: !useIsSupervisor()};
+  const orderQuery = usePagedRecords('order', {clientId}, queryOptions);
+  const paymentQuery = usePagedRecords('payment', {clientId}, queryOptions);
+  const orders = useSelector(state => selectClientOrders(state, clientId));
+  const payments = useSelector(state => selectClientPayments(state, clientId));
+  return (
+    <>
+      <RecentRecords
+        title={t('orders:recent.title')}
+        records={orders}
+        query={orderQuery}
+        renderRow={order => (
+          <OrderRow key={order.id} order={order} isOnClientPage />
+        )}
+        emptyMessage={t('orders:recent.empty')}
+        onSeeAll={() => navigation.navigate(ROUTES.orders, {clientId})}
+      />
+      <RecentRecords
+        title={t('payments:recent.title')}
+        records={payments}
+        query={paymentQuery}
+        renderRow={payment => (
+          <PaymentRow key={payment.id} payment={payment} isOnClientPage />
+        )}
+        emptyMessage={t('payments:recent.empty')}
+        onSeeAll={() => navigation.navigate(ROUTES.payments, {clientId})}
+      />
+    </>
+  );
+}

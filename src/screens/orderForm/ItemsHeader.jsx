@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {SectionHeader} from '../../components';
+import {repeatOrder} from '../../domain/orderLines';
+import {useFormField} from '../../hooks/useFormField';
+import {selectRecordsById} from '../../store/selectors/records';
+
+/** Offers to repeat `lastOrder` while it has an item that the form lacks. */
+export function ItemsHeader({lastOrder}) {
+  const {t} = useTranslation('orders');
+  const {value: lines, setValue} = useFormField('lines');
+  const productsById = useSelector(state =>
+    selectRecordsById(state, 'product'),
+  );
+  const repeatedLines = lastOrder
+    ? repeatOrder(lines, lastOrder, productsById)
+    : lines;
+
+  return (
+    <SectionHeader
+      title={t('fields.items')}
+      action={
+        repeatedLines.length > lines.length && {
+          label: t('form.repeat'),
+          onPress: () => setValue(repeatedLines),
+        }
+      }
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import {useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {ListCell, ListRow, SearchField} from '../../components';
+import {setProductQty} from '../../domain/orderLines';
+import {
+  getRecentProductIds,
+  searchProducts,
+  sortRecentFirst,
+} from '../../domain/products';
+import {useFormField} from '../../hooks/useFormField';
+import {selectActiveProducts} from '../../store/selectors/product';
+import {spacing} from '../../theme/metrics';
+import {ProductOption} from './ProductOption';
+
+/** Searches the catalogue and sets quantities on the form, without closing after each product. */
+export function ProductPicker({previousOrders, onTypeItem}) {
+  const {t} = useTranslation('orders');
+  const {value: lines, setValue} = useFormField('lines');
+  const products = useSelector(selectActiveProducts);
+  const [query, setQuery] = useState('');
+  // Read once, so that a sync doesn't move the rows under the user's finger.
+  const [recentIds] = useState(() => getRecentProductIds(previousOrders));
+  const matches = useMemo(
+    () => sortRecentFirst(searchProducts(products, query), recentIds),
+    [products, query, recentIds],
+  );
+  const changeQty = useCallback(
+    (product, qty) =>
+      setValue(currentLines => setProductQty(currentLines, product, qty)),
+    [setValue],
+  );
+  const name = query.trim();
+
+  const renderProduct = ({item: product}) => (
+    <ProductOption
+      product={product}
+      line={lines.find(line => line.productId === product.id)}
+      isRecent={recentIds.has(product.id)}
+      onQtyChange={changeQty}
+    />
+  );
+  const freeTextRow = (
+    <ListCell>
+      <ListRow
+        icon="pencil-plus-outline"
+        tone="info"
+        title={name ? t('picker.addNamed', {name}) : t('picker.typeItem')}
+        subtitle={t('picker.typeItemHint')}
+        hasChevron
+        onPress={() => onTypeItem(name)}
+      />
+    </ListCell>
+  );
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder={t('products:search')}
+        />
+      </View>
+      <FlatList
+        data={matches}
+        renderItem={renderProduct}
+        ListHeaderComponent={name ? null : freeTextRow}
+        ListFooterComponent={name ? freeTextRow : null}
+        keyboardShouldPersistTaps="handled"
+        removeClippedSubviews={false}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+});

@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {ListCard, SectionHeader} from '../../components';
+import {OrderRow} from '../../components/orders/OrderRow';
+import {ROUTES} from '../../constants/routes';
+import {selectAssignedOrders} from '../../store/selectors/order';
+
+const MAX_ROW_COUNT = 3;
+
+/** Home's list of allocations to submit. Each opens its prefilled form. */
+export function AssignedOrdersSection() {
+  const {t} = useTranslation('orders');
+  const navigation = useNavigation();
+  const orders = useSelector(selectAssignedOrders);
+  const seeAllAction = orders.length > MAX_ROW_COUNT && {
+    label: t('common:actions.seeAll'),
+    onPress: () =>
+      navigation.navigate(ROUTES.orders, {scope: 'mine', status: 'assigned'}),
+  };
+
+  return (
+    orders.length > 0 && (
+      <>
+        <SectionHeader
+          title={t('allocation.homeTitle', {count: orders.length})}
+          action={seeAllAction}
+        />
+        <ListCard>
+          {orders.slice(0, MAX_ROW_COUNT).map(order => (
+            <OrderRow
+              key={order.id}
+              order={order}
+              trailing={null}
+              hasChevron
+              onPress={() =>
+                navigation.navigate(ROUTES.orderEdit, {orderId: order.id})
+              }
+            />
+          ))}
+        </ListCard>
+      </>
+    )
+  );
+}

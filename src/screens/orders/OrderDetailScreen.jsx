@@ -1,0 +1,79 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {Button, Screen} from '../../components';
+import {RecordPlaceholder} from '../../components/feedback/RecordPlaceholder';
+import {ItemList} from '../../components/orders/ItemList';
+import {ROUTES} from '../../constants/routes';
+import {toLines} from '../../domain/orderLines';
+import {
+  canAcknowledgeOrder,
+  canCancelOrder,
+  canSubmitOrder,
+  listItemsWithAssignment,
+} from '../../domain/orders';
+import {useRecordQuery} from '../../hooks/useRecordQuery';
+import {selectCurrentUser} from '../../store/selectors/session';
+import {AcknowledgeButton} from './AcknowledgeButton';
+import {CancelOrderButton} from './CancelOrderButton';
+import {OrderHistory} from './OrderHistory';
+import {OrderItemRow} from './OrderItemRow';
+import {OrderSummary} from './OrderSummary';
+import {ShareOrderButton} from './ShareOrderButton';
+
+const renderLine = line => <OrderItemRow item={line} />;
+
+export function OrderDetailScreen({route}) {
+  const {t} = useTranslation('orders');
+  const query = useRecordQuery('order', route.params.orderId);
+  return query.record ? (
+    <OrderDetail order={query.record} />
+  ) : (
+    <RecordPlaceholder title={t('order')} query={query} />
+  );
+}
+
+function OrderDetail({order}) {
+  const {t} = useTranslation('orders');
+  const navigation = useNavigation();
+  const user = useSelector(selectCurrentUser);
+  const lines = useMemo(() => toLines(listItemsWithAssignment(order)), [order]);
+
+  const editButton = canSubmitOrder(order, user) && (
+    <Button
+      label={t(`detail.continue.${order.status}`)}
+      onPress={() => navigation.navigate(ROUTES.orderEdit, {orderId: order.id})}
+    />
+  );
+  const acknowledgeButton = canAcknowledgeOrder(order, user) && (
+    <AcknowledgeButton orderIds={[order.id]} />
+  );
+
+  return (
+    <Screen
+      title={t(`typeTitles.${order.type}`)}
+      layout="fill"
+      headerAction={<ShareOrderButton order={order} />}
+      footer={editButton || acknowledgeButton}>
+      <ItemList
+        lines={lines}
+        renderLine={renderLine}
+        header={<OrderSummary order={order} />}
+        footer={
+          <>
+            <OrderHistory order={order} />
+            {canCancelOrder(order, user) && (
+              <CancelOrderButton
+                order={order}
+                isOwnDraft={
+                  order.status === 'draft' && order.userId === user.id
+                }
+              />
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
+}

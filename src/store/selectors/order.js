@@ -1,0 +1,58 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {
+  canAcknowledgeOrder,
+  getOrderedAt,
+  isOrderCounted,
+} from '../../domain/orders';
+import {sortLatestFirst} from '../../domain/sorting';
+import {isSupervisorOf} from '../../domain/supervision';
+import {createListSelector} from './createListSelector';
+import {selectRecordList} from './records';
+import {selectCurrentUser, selectUserId} from './session';
+import {selectAssignableUsers} from './user';
+
+/** The orders on this phone, of all users, latest first. */
+export const selectOrders = createSelector(
+  [state => selectRecordList(state, 'order')],
+  orders => sortLatestFirst(orders, getOrderedAt),
+);
+
+export const selectClientOrders = createListSelector(
+  [selectOrders, (_state, clientId) => clientId],
+  (orders, clientId) => orders.filter(order => order.clientId === clientId),
+);
+
+/** A client's submitted and acknowledged orders, which new orders draw on. */
+export const selectCountedClientOrders = createListSelector(
+  [selectClientOrders],
+  orders => orders.filter(isOrderCounted),
+);
+
+const selectOwnOrders = createSelector(
+  [selectOrders, selectUserId],
+  (orders, userId) => orders.filter(order => order.userId === userId),
+);
+
+/** The allocations that the user has yet to submit. */
+export const selectAssignedOrders = createListSelector(
+  [selectOwnOrders],
+  orders => orders.filter(order => order.status === 'assigned'),
+);
+
+export const selectOwnOrderCount = createSelector(
+  [selectOwnOrders, (_state, date) => date],
+  (orders, date) =>
+    orders.filter(order => order.date === date && isOrderCounted(order)).length,
+);
+
+export const selectHasOrdersToAcknowledge = createSelector(
+  [selectOrders, selectCurrentUser],
+  (orders, user) => orders.some(order => canAcknowledgeOrder(order, user)),
+);
+
+/** A manager can't assign an allocation to themselves; an admin can. */
+export const selectAllocationAssignees = createSelector(
+  [selectAssignableUsers, selectCurrentUser],
+  (users, currentUser) =>
+    users.filter(({id}) => isSupervisorOf({userId: id}, currentUser)),
+);
