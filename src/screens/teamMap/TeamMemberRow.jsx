@@ -31,15 +31,15 @@ export const TeamMemberRow = memo(function MemberRow({
           `${client?.name ?? t('visitCount', {count: visitCount})} · ${ageText}`
         }
         trailing={<StatusChip tone={chipTone} label={t(`status.${status}`)} />}
-        onPress={() => onPress(id, date)}>
-        {mocked && (
-          <StatusChip
-            tone="warning"
-            icon="map-marker-alert-outline"
-            label={t('mocked')}
-          />
-        )}
-      </ListRow>
+        onPress={() => onPress(id, date)}
+        chips={[
+          mocked && {
+            tone: 'warning',
+            icon: 'map-marker-alert-outline',
+            label: t('mocked'),
+          },
+        ]}
+      />
     </ListCell>
   );
 });

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {AppText, Button, Card, Row, StatusChip} from '../../components';
 import {getDutyDurationMs} from '../../domain/workDay';
@@ -111,7 +112,8 @@ function CardHeader({status, detail, isInverse = false}) {
       />
       <AppText
         variant="detail"
-        color={isInverse ? 'onPrimary' : 'textSecondary'}>
+        color={isInverse ? 'onPrimary' : 'textSecondary'}
+        style={styles.wrappingText}>
         {detail}
       </AppText>
     </Row>
@@ -122,7 +124,7 @@ function DutyDuration({workDay, timeMs, color}) {
   const {formatDuration} = useFormatters();
   const variant = useIsNarrowScreen() ? 'headline' : 'display';
   return (
-    <AppText variant={variant} color={color}>
+    <AppText variant={variant} color={color} style={styles.wrappingText}>
       {formatDuration(getDutyDurationMs(workDay, timeMs))}
     </AppText>
   );
@@ -136,3 +138,7 @@ function useShiftText({shiftStartMs, shiftEndMs}) {
     end: formatTime(shiftEndMs),
   });
 }
+
+const styles = StyleSheet.create({
+  wrappingText: {flexShrink: 1},
+});
