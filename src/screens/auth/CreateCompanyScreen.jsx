@@ -90,7 +90,6 @@ export function CreateCompanyScreen() {
       // The new session replaces this navigator, so there is nowhere to go back to.
       onSuccess={() => {}}
       submitLabel={t('createCompany.submit')}
-      successMessage={t('createCompany.created')}
       confirmsDiscard={false}>
       {invitations.length === 0 && <InvitationCheck />}
       <TextField

@@ -125,3 +125,8 @@ pub fn assert_error(response: &TestResponse, status: u16, code: &str) {
 pub fn create_completion_payload(request_id: Uuid) -> Value {
     json!({"action": "complete", "id": request_id, "completedAt": parse_time("03-10 12:00")})
 }
+
+pub async fn reject_update(app: &TestApp, actor: &TestUser, id: Uuid, changes: Value) -> Value {
+    app.reject(actor, "user", create_update_payload(id, changes))
+        .await
+}
