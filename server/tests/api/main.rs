@@ -17,6 +17,7 @@ mod support;
 mod sync;
 mod tasks;
 mod team_positions;
+mod timeline;
 mod vectors;
 mod visits;
 mod work_days;
