@@ -6,7 +6,8 @@ const TIME_MS = Date.parse('2027-03-10T10:00:00Z');
 it.each([
   ['visit', {userId: 'self', status: 'closed'}, 62, false],
   ['visit', {userId: 'self', status: 'closed'}, 63, true],
-  ['order', {userId: 'self', status: 'submitted'}, 400, false],
+  ['order', {userId: 'self', status: 'assigned'}, 400, false],
+  ['order', {userId: 'self', status: 'submitted'}, 400, true],
   ['payment', {userId: 'self'}, 63, true],
   ['task', {assigneeId: 'self', status: 'done'}, 3, false],
   ['task', {assigneeId: 'other', status: 'done'}, 3, true],

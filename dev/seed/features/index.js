@@ -1,4 +1,7 @@
 import {clientsSeed} from './clients';
+import {ordersSeed} from './orders';
+import {paymentsSeed} from './payments';
+import {productsSeed} from './products';
 import {tasksSeed} from './tasks';
 import {usersSeed} from './users';
 import {visitsSeed} from './visits';
@@ -18,4 +21,7 @@ export const FEATURE_SEEDS = {
   workDaysSeed,
   visitsSeed,
   tasksSeed,
+  productsSeed,
+  ordersSeed,
+  paymentsSeed,
 };
