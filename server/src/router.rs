@@ -26,6 +26,7 @@ pub(crate) fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::auth::create_router())
         .merge(crate::balances::create_router())
         .merge(crate::companies::create_router())
+        .merge(crate::dispatches::create_router())
         .merge(crate::feed::create_router())
         .merge(crate::health::create_router())
         .merge(crate::invitations::create_router())

@@ -8,6 +8,8 @@ use crate::error::{ApiError, ApiResult};
 
 pub const MAX_NAME_LENGTH: usize = 200;
 pub const MAX_NOTE_LENGTH: usize = 2000;
+/// Stops in a dispatch, and clients in one weekday's visit plan.
+pub const MAX_STOP_COUNT: usize = 200;
 const MAX_EVENT_LEAD_HOURS: i64 = 24;
 const SUPPORTED_YEARS: RangeInclusive<i32> = 2000..=2100;
 

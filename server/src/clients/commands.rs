@@ -11,6 +11,7 @@ use crate::error::{ApiError, ApiResult, ConstraintResultExt};
 use crate::geo::Coordinate;
 use crate::live::Audience;
 use crate::transaction::CompanyTransaction;
+use crate::visit_plans::remove_archived_client;
 
 #[derive(Deserialize, ToSchema)]
 #[serde(tag = "action", rename_all = "camelCase")]
@@ -64,7 +65,10 @@ pub async fn apply_command(
     match command {
         ClientCommand::Create(command) => create_client(transaction, command).await,
         ClientCommand::Update(command) => update_client(transaction, actor, command).await,
-        ClientCommand::Archive { id } => set_archived(transaction, actor, id, true).await,
+        ClientCommand::Archive { id } => {
+            set_archived(transaction, actor, id, true).await?;
+            remove_archived_client(transaction, id).await
+        }
         ClientCommand::Restore { id } => set_archived(transaction, actor, id, false).await,
     }
 }

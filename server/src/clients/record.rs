@@ -8,7 +8,7 @@ use uuid::Uuid;
 use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult};
 use crate::feed::FeedQuery;
-use crate::geo::Coordinate;
+use crate::geo::{Coordinate, calculate_distance_m};
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -38,6 +38,12 @@ impl Client {
             lng: self.lng?,
         })
     }
+
+    /// Returns whole metres from the pin, so that a flag agrees with the distance that users see.
+    pub fn get_distance_m(&self, position: Coordinate) -> Option<i32> {
+        let pin = self.get_pin()?;
+        Some(calculate_distance_m(position, pin).round() as i32)
+    }
 }
 
 /// Also finds an archived client, since a record may have been made offline before the archiving.
@@ -58,6 +64,24 @@ pub async fn find_client(
     .fetch_optional(connection)
     .await?
     .ok_or(ApiError::NotFound(field))
+}
+
+/// Requires each of `ids` to name a client of the actor's company, archived or not.
+pub async fn require_clients(
+    connection: &mut PgConnection,
+    actor: &Actor,
+    ids: &[Uuid],
+    field: &'static str,
+) -> ApiResult<()> {
+    let has_all = sqlx::query_scalar!(
+        r#"SELECT ARRAY(SELECT id FROM clients WHERE company_id = $1 AND id = ANY($2)) @> $2
+                  AS "has_all!""#,
+        actor.company_id,
+        ids,
+    )
+    .fetch_one(connection)
+    .await?;
+    has_all.then_some(()).ok_or(ApiError::NotFound(field))
 }
 
 /// Includes archived clients, whose names older records still need.

@@ -2,6 +2,7 @@
 
 use uuid::Uuid;
 
+use crate::dispatches::clear_all_stop_positions;
 use crate::error::ApiResult;
 use crate::live::Audience;
 use crate::transaction::CompanyTransaction;
@@ -15,6 +16,7 @@ pub async fn erase_user(transaction: &mut CompanyTransaction, user_id: Uuid) -> 
     users::deactivate_user(transaction, user_id).await?;
     clear_email(transaction, user_id).await?;
     clear_visits(transaction, user_id).await?;
+    clear_all_stop_positions(transaction, user_id).await?;
     clear_receipts(transaction, user_id).await?;
     delete_photos(transaction, user_id).await
 }

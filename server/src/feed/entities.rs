@@ -56,6 +56,7 @@ define_entities! {
     Client => clients::list_changes,
     Company => companies::list_changes,
     DeletionRequest => deletion_requests::list_changes,
+    Dispatch => dispatches::list_changes,
     Holiday => holidays::list_changes,
     LeaveRequest => leave_requests::list_changes,
     Order => orders::list_changes,
@@ -64,6 +65,7 @@ define_entities! {
     Task => tasks::list_changes,
     User => users::list_changes,
     Visit => visits::list_changes,
+    VisitPlan => visit_plans::list_changes,
     WorkDay => work_days::list_changes,
     WorkSchedule => work_schedules::list_changes,
 }

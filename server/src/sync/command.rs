@@ -5,6 +5,7 @@ use crate::auth::Actor;
 use crate::clients::{self, ClientCommand};
 use crate::companies::{self, CompanyCommand};
 use crate::deletion_requests::{self, DeletionRequestCommand};
+use crate::dispatches::{self, DispatchCommand};
 use crate::error::ApiResult;
 use crate::holidays::{self, HolidayCommand};
 use crate::leave_requests::{self, LeaveRequestCommand};
@@ -14,6 +15,7 @@ use crate::products::{self, ProductCommand};
 use crate::tasks::{self, TaskCommand};
 use crate::transaction::CompanyTransaction;
 use crate::users::{self, UserCommand};
+use crate::visit_plans::{self, VisitPlanCommand};
 use crate::visits::{self, VisitCommand};
 use crate::work_days::{self, WorkDayCommand};
 use crate::work_schedules::{self, WorkScheduleCommand};
@@ -25,6 +27,7 @@ pub enum Command {
     Client(ClientCommand),
     Company(CompanyCommand),
     DeletionRequest(DeletionRequestCommand),
+    Dispatch(DispatchCommand),
     Holiday(HolidayCommand),
     LeaveRequest(LeaveRequestCommand),
     Order(OrderCommand),
@@ -33,6 +36,7 @@ pub enum Command {
     Task(TaskCommand),
     User(UserCommand),
     Visit(VisitCommand),
+    VisitPlan(VisitPlanCommand),
     WorkDay(WorkDayCommand),
     WorkSchedule(WorkScheduleCommand),
 }
@@ -48,6 +52,7 @@ pub async fn apply_command(
         Command::DeletionRequest(command) => {
             deletion_requests::apply_command(transaction, actor, command).await
         }
+        Command::Dispatch(command) => dispatches::apply_command(transaction, actor, command).await,
         Command::Holiday(command) => holidays::apply_command(transaction, actor, command).await,
         Command::LeaveRequest(command) => {
             leave_requests::apply_command(transaction, actor, command).await
@@ -58,6 +63,9 @@ pub async fn apply_command(
         Command::Task(command) => tasks::apply_command(transaction, actor, command).await,
         Command::User(command) => users::apply_command(transaction, actor, command).await,
         Command::Visit(command) => visits::apply_command(transaction, actor, command).await,
+        Command::VisitPlan(command) => {
+            visit_plans::apply_command(transaction, actor, command).await
+        }
         Command::WorkDay(command) => work_days::apply_command(transaction, actor, command).await,
         Command::WorkSchedule(command) => {
             work_schedules::apply_command(transaction, actor, command).await

@@ -5,6 +5,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::dispatches::{Dispatch, list_worked_dispatches};
 use crate::orders::{Order, load_orders};
 use crate::payments::{Payment, load_payments};
 use crate::tasks::{Task, list_worked_tasks};
@@ -29,6 +30,7 @@ enum TimelineRecord {
     Task(Task),
     Order(Order),
     Payment(Payment),
+    Dispatch(Dispatch),
     End(WorkDay),
 }
 
@@ -57,12 +59,14 @@ pub async fn list_events(
     let task_events = list_task_events(connection, query).await?;
     let order_events = list_order_events(connection, query).await?;
     let payment_events = list_payment_events(connection, query).await?;
+    let dispatch_events = list_dispatch_events(connection, query).await?;
     let events = chain!(
         work_day.map(|day| TimelineEvent::new(day.start_at, TimelineRecord::Start(day.clone()))),
         visits.into_iter().map(create_visit_event),
         task_events,
         order_events,
         payment_events,
+        dispatch_events,
         work_day.and_then(|day| Some(TimelineEvent::new(
             day.end_at?,
             TimelineRecord::End(day.clone())
@@ -128,5 +132,28 @@ async fn list_payment_events(
     let events = payments
         .into_iter()
         .map(|payment| TimelineEvent::new(payment.recorded_at, TimelineRecord::Payment(payment)));
+    Ok(events.collect())
+}
+
+/// A dispatch appears once, at its first mark within the period. Its stops have their own times.
+async fn list_dispatch_events(
+    connection: &mut PgConnection,
+    query: &EventQuery,
+) -> sqlx::Result<Vec<TimelineEvent>> {
+    let range = query.period.start_at..query.period.end_at;
+    let dispatches =
+        list_worked_dispatches(connection, query.company_id, query.user_id, &range).await?;
+    let events = dispatches.into_iter().filter_map(|dispatch| {
+        let occurred_at = dispatch
+            .stops
+            .iter()
+            .flat_map(|stop| chain!(stop.arrived_at, stop.get_closed_at()))
+            .filter(|instant| range.contains(instant))
+            .min()?;
+        Some(TimelineEvent::new(
+            occurred_at,
+            TimelineRecord::Dispatch(dispatch),
+        ))
+    });
     Ok(events.collect())
 }

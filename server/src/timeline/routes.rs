@@ -20,6 +20,7 @@ use crate::state::AppState;
 use crate::track_analysis::{TimeRange, TrackSummary};
 use crate::validation::validate_date;
 use crate::visibility::require_visible;
+use crate::visit_plans::{PlannedVisit, list_planned_visits};
 use crate::work_days::{WorkDay, derive_work_day_id, find_work_day};
 
 #[derive(Deserialize, IntoParams)]
@@ -38,6 +39,8 @@ struct Timeline {
     period: TimeRange,
     points: Vec<TimelinePoint>,
     events: Vec<TimelineEvent>,
+    /// The visit plan that applied on this date, in its order.
+    planned_visits: Vec<PlannedVisit>,
     summary: TrackSummary,
 }
 
@@ -126,11 +129,13 @@ async fn load_timeline(
         period,
     };
     let events = list_events(snapshot, &query, work_day.as_ref(), track.visits).await?;
+    let planned_visits = list_planned_visits(snapshot, company_id, user_id, date).await?;
     Ok(Timeline {
         work_day,
         period,
         points: track.points,
         events,
+        planned_visits,
         summary: track.summary,
     })
 }

@@ -8,7 +8,7 @@ use super::VisitStatus;
 use crate::auth::Actor;
 use crate::clients::find_client;
 use crate::error::{ApiError, ApiResult, ConstraintResultExt};
-use crate::geo::{Fix, calculate_distance_m};
+use crate::geo::Fix;
 use crate::live::Audience;
 use crate::location_points::add_event_point;
 use crate::photos::{PhotoKind, register_photo};
@@ -64,10 +64,7 @@ pub async fn check_in(
     )
     .await?;
 
-    // Whole metres, so that the flag agrees with the distance that users see.
-    let distance_m = client
-        .get_pin()
-        .map(|pin| calculate_distance_m(fix.coordinate, pin).round() as i32);
+    let distance_m = client.get_distance_m(fix.coordinate);
     let auto_close_at = get_auto_close_time(connection, &work_day, check_in_at).await?;
     let status = match auto_close_at {
         Some(_) => VisitStatus::Closed,

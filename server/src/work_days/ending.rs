@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::record::{WorkDay, WorkDayStatus, find_own_work_day, list_open_work_days};
 use crate::auth::Actor;
+use crate::dispatches::clear_off_duty_stop_positions;
 use crate::error::ApiResult;
 use crate::geo::Fix;
 use crate::live::Audience;
@@ -163,5 +164,6 @@ async fn end_work_day(
     .execute(transaction.connection())
     .await?;
 
+    clear_off_duty_stop_positions(transaction, work_day, end_at).await?;
     Ok(close_work_day_visits(transaction, work_day.id, end_at).await?)
 }

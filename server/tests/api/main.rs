@@ -3,6 +3,7 @@
 mod accounts;
 mod attendance;
 mod clients;
+mod dispatches;
 mod feed;
 mod holidays;
 mod http;
@@ -19,5 +20,6 @@ mod tasks;
 mod team_positions;
 mod timeline;
 mod vectors;
+mod visit_plans;
 mod visits;
 mod work_days;

@@ -32,6 +32,11 @@ export const ITEM_DESCRIPTIONS = {
   task: {icon: 'clipboard-check-outline', tone: 'accent'},
   user: {icon: 'account-outline', tone: 'success'},
   visit: {icon: 'store-marker-outline', tone: 'info'},
+  visitPlan: {
+    icon: 'calendar-week-outline',
+    tone: 'info',
+    getSummary: ({weekday}, {formatWeekday}) => formatWeekday(weekday, 'long'),
+  },
   workDay: {icon: 'briefcase-clock-outline', tone: 'info'},
   workSchedule: {icon: 'clock-outline', tone: 'neutral'},
 };

@@ -101,6 +101,7 @@ impl ErasureFixture {
         self.record_work_days().await;
         self.record_visit().await;
         self.record_payment().await;
+        self.record_dispatch_stop().await;
     }
 
     async fn record_work_days(&self) {
@@ -146,6 +147,32 @@ impl ErasureFixture {
 
         self.apply("payment", payment).await;
         self.upload_photo(receipt_id, "receipt").await;
+    }
+
+    async fn record_dispatch_stop(&self) {
+        let id = Uuid::now_v7();
+        let dispatch = json!({
+            "action": "create",
+            "id": id,
+            "assigneeId": self.team.employee.id,
+            "date": "2027-03-10",
+            "stops": [{"clientId": self.client_id}],
+            "createdAt": parse_time("03-10 08:00"),
+        });
+        let arrival = json!({
+            "action": "arrive",
+            "id": id,
+            "seq": 1,
+            "arrivedAt": parse_time("03-10 11:30"),
+            "lat": POSITION.lat,
+            "lng": POSITION.lng,
+            "accuracyM": 10,
+        });
+
+        self.app
+            .apply(&self.team.manager, "dispatch", dispatch)
+            .await;
+        self.apply("dispatch", arrival).await;
     }
 
     async fn apply(&self, entity: &str, payload: Value) {

@@ -21,7 +21,9 @@ async fn get_own_timeline(app: &TestApp, user: &TestUser, date: &str) -> Value {
 async fn add_stop(app: &TestApp, user: &TestUser, work_day_id: Uuid, coordinate: Coordinate) {
     let items: Vec<_> = (0..=20)
         .step_by(2)
-        .map(|minute| create_point_payload(work_day_id, coordinate, &format!("03-10 10:{minute:02}")))
+        .map(|minute| {
+            create_point_payload(work_day_id, coordinate, &format!("03-10 10:{minute:02}"))
+        })
         .map(|payload| create_item("locationPoint", payload))
         .collect();
     app.sync(user, &items).await;

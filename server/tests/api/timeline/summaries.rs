@@ -19,7 +19,8 @@ async fn start_app_with_summary(pool: PgPool) -> (TestApp, Team, Uuid) {
     app.set_time("03-10 18:00");
     let work_day_id = app.start_work_day(&team.employee, "03-10 09:58").await;
     add_stop(&app, &team.employee, work_day_id, POINT_B).await;
-    app.end_work_day(&team.employee, work_day_id, "03-10 10:30").await;
+    app.end_work_day(&team.employee, work_day_id, "03-10 10:30")
+        .await;
     app.run_jobs().await;
     (app, team, work_day_id)
 }
@@ -44,7 +45,8 @@ async fn summary_has_the_totals_of_the_analysis(pool: PgPool) {
 async fn late_point_updates_the_distance(pool: PgPool) {
     let (app, team, work_day_id) = start_app_with_summary(pool).await;
 
-    app.add_point(&team.employee, work_day_id, POINT_C, "03-10 10:22").await;
+    app.add_point(&team.employee, work_day_id, POINT_C, "03-10 10:22")
+        .await;
 
     assert_eq!(get_refreshed_summary(&app).await["distance_m"], 2224);
 }
@@ -54,7 +56,12 @@ async fn late_mocked_point_is_counted(pool: PgPool) {
     let (app, team, work_day_id) = start_app_with_summary(pool).await;
     let payload = create_point_payload(work_day_id, POINT_C, "03-10 10:22");
 
-    app.apply(&team.employee, "locationPoint", merge_json(payload, json!({"mocked": true}))).await;
+    app.apply(
+        &team.employee,
+        "locationPoint",
+        merge_json(payload, json!({"mocked": true})),
+    )
+    .await;
 
     assert_fields(
         &get_refreshed_summary(&app).await,
@@ -66,32 +73,48 @@ async fn late_mocked_point_is_counted(pool: PgPool) {
 async fn late_end_shortens_the_stop(pool: PgPool) {
     let (app, team, work_day_id) = start_app_with_summary(pool).await;
 
-    app.end_work_day(&team.employee, work_day_id, "03-10 10:12").await;
+    app.end_work_day(&team.employee, work_day_id, "03-10 10:12")
+        .await;
 
-    assert_eq!(get_refreshed_summary(&app).await["longest_stop_duration_s"], 720);
+    assert_eq!(
+        get_refreshed_summary(&app).await["longest_stop_duration_s"],
+        720
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn late_visit_accounts_for_the_stop(pool: PgPool) {
     let (app, team, work_day_id) = start_app_with_summary(pool).await;
-    let client_id = app.create_client(&team.manager, json!({"lat": POINT_B.lat})).await;
+    let client_id = app
+        .create_client(&team.manager, json!({"lat": POINT_B.lat}))
+        .await;
 
-    app.check_in(&team.employee, work_day_id, client_id, "03-10 09:59").await;
+    app.check_in(&team.employee, work_day_id, client_id, "03-10 09:59")
+        .await;
 
-    assert_eq!(get_refreshed_summary(&app).await["longest_stop_duration_s"], Value::Null);
+    assert_eq!(
+        get_refreshed_summary(&app).await["longest_stop_duration_s"],
+        Value::Null
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn change_that_commits_during_a_refresh_is_not_lost(pool: PgPool) {
     let (app, team, work_day_id) = start_app_with_summary(pool).await;
-    app.add_point(&team.employee, work_day_id, POINT_B, "03-10 10:22").await;
+    app.add_point(&team.employee, work_day_id, POINT_B, "03-10 10:22")
+        .await;
     // The lock blocks the refresh between its read of the track and its write.
     let mut transaction = app.begin_transaction(team.company_id).await;
     let sql = "SELECT FROM track_summaries FOR UPDATE;
                UPDATE work_days SET end_at = '2027-03-10T10:22:00Z'";
-    sqlx::raw_sql(sql).execute(transaction.connection()).await.unwrap();
+    sqlx::raw_sql(sql)
+        .execute(transaction.connection())
+        .await
+        .unwrap();
 
-    app.race_with_commit(transaction, refresh_track_summaries(&app.state)).await.unwrap();
+    app.race_with_commit(transaction, refresh_track_summaries(&app.state))
+        .await
+        .unwrap();
 
     assert_eq!(get_refreshed_summary(&app).await["coverage_ratio"], 1);
 }
@@ -100,7 +123,8 @@ async fn change_that_commits_during_a_refresh_is_not_lost(pool: PgPool) {
 async fn live_point_does_not_enqueue_a_refresh(pool: PgPool) {
     let (app, employee, work_day_id) = start_app_on_duty(pool).await;
     app.run_jobs().await;
-    app.add_point(&employee, work_day_id, POINT_B, "03-10 09:02").await;
+    app.add_point(&employee, work_day_id, POINT_B, "03-10 09:02")
+        .await;
 
     app.set_time("03-10 09:04");
 
@@ -111,7 +135,8 @@ async fn live_point_does_not_enqueue_a_refresh(pool: PgPool) {
 async fn open_day_is_refreshed_after_5_minutes(pool: PgPool) {
     let (app, employee, work_day_id) = start_app_on_duty(pool).await;
     app.run_jobs().await;
-    app.add_point(&employee, work_day_id, POINT_B, "03-10 09:02").await;
+    app.add_point(&employee, work_day_id, POINT_B, "03-10 09:02")
+        .await;
 
     app.set_time("03-10 09:05");
 

@@ -4,8 +4,10 @@ use super::*;
 async fn points_that_arrive_out_of_order_form_one_track(pool: PgPool) {
     let (app, employee) = start_app_with_employee(pool).await;
     let work_day_id = app.start_work_day(&employee, "03-10 10:00").await;
-    app.add_point(&employee, work_day_id, POINT_C, "03-10 10:04").await;
-    app.add_point(&employee, work_day_id, POINT_B, "03-10 10:02").await;
+    app.add_point(&employee, work_day_id, POINT_C, "03-10 10:04")
+        .await;
+    app.add_point(&employee, work_day_id, POINT_B, "03-10 10:02")
+        .await;
 
     let timeline = get_own_timeline(&app, &employee, "03-10").await;
 
@@ -45,12 +47,16 @@ async fn hour_without_points_is_one_gap_with_its_cause(pool: PgPool) {
         "occurredAt": parse_time("03-10 09:02"),
     });
     app.apply(&team.employee, "workDay", interruption).await;
-    app.add_point(&team.employee, work_day_id, POINT_C, "03-10 10:00").await;
+    app.add_point(&team.employee, work_day_id, POINT_C, "03-10 10:00")
+        .await;
 
     let timeline = get_own_timeline(&app, &team.employee, "03-10").await;
 
     let gap = json!({"startAt": "2027-03-10T09:00:00Z", "endAt": "2027-03-10T10:00:00Z", "cause": "appStopped"});
-    assert_fields(&timeline["summary"], json!({"gaps": [gap], "distanceM": 0.0, "dwellPeriods": []}));
+    assert_fields(
+        &timeline["summary"],
+        json!({"gaps": [gap], "distanceM": 0.0, "dwellPeriods": []}),
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -59,31 +65,45 @@ async fn last_gap_of_open_day_ends_at_current_time(pool: PgPool) {
 
     let timeline = get_own_timeline(&app, &team.employee, "03-10").await;
 
-    assert_eq!(timeline["summary"]["gaps"][0]["endAt"], "2027-03-10T10:05:00Z");
+    assert_eq!(
+        timeline["summary"]["gaps"][0]["endAt"],
+        "2027-03-10T10:05:00Z"
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn stop_at_pin_matches_visit_checked_in_on_the_way(pool: PgPool) {
     let (app, team, work_day_id) = start_team_on_duty(pool).await;
-    let client_id = app.create_client(&team.manager, json!({"lat": POINT_B.lat})).await;
-    let visit_id = app.check_in(&team.employee, work_day_id, client_id, "03-10 09:55").await;
+    let client_id = app
+        .create_client(&team.manager, json!({"lat": POINT_B.lat}))
+        .await;
+    let visit_id = app
+        .check_in(&team.employee, work_day_id, client_id, "03-10 09:55")
+        .await;
     add_stop(&app, &team.employee, work_day_id, POINT_B).await;
 
     let timeline = get_own_timeline(&app, &team.employee, "03-10").await;
 
-    assert_fields(&timeline["summary"]["dwellPeriods"][0], json!({"durationS": 1200, "visitId": visit_id}));
+    assert_fields(
+        &timeline["summary"]["dwellPeriods"][0],
+        json!({"durationS": 1200, "visitId": visit_id}),
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn stop_elsewhere_during_open_visit_is_unscheduled(pool: PgPool) {
     let (app, team, work_day_id) = start_team_on_duty(pool).await;
     let client_id = app.create_client(&team.manager, json!({})).await;
-    app.check_in(&team.employee, work_day_id, client_id, "03-10 09:55").await;
+    app.check_in(&team.employee, work_day_id, client_id, "03-10 09:55")
+        .await;
     add_stop(&app, &team.employee, work_day_id, POINT_B).await;
 
     let timeline = get_own_timeline(&app, &team.employee, "03-10").await;
 
-    assert_fields(&timeline["summary"]["dwellPeriods"][0], json!({"durationS": 1200, "visitId": null}));
+    assert_fields(
+        &timeline["summary"]["dwellPeriods"][0],
+        json!({"durationS": 1200, "visitId": null}),
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -115,5 +135,8 @@ async fn date_outside_supported_years_is_rejected(pool: PgPool) {
 
     let response = app.get(&employee, &path).await;
 
-    assert_fields(&response.json(), json!({"code": "invalidValue", "field": "date"}));
+    assert_fields(
+        &response.json(),
+        json!({"code": "invalidValue", "field": "date"}),
+    );
 }

@@ -37,7 +37,13 @@ async fn refetches_continue_one_view(pool: PgPool) {
 async fn fetch_after_idle_timeout_is_a_new_view(pool: PgPool) {
     let (app, team, _) = start_team_on_duty(pool).await;
 
-    fetch_timeline_at(&app, &team.manager, &team.employee, &["03-10 11:00", "03-10 11:31"]).await;
+    fetch_timeline_at(
+        &app,
+        &team.manager,
+        &team.employee,
+        &["03-10 11:00", "03-10 11:31"],
+    )
+    .await;
 
     assert_eq!(
         collect_field(&list_views(&app, &team.employee).await, "openedAt"),

@@ -1,0 +1,121 @@
+use super::*;
+
+async fn create_planned_fixture(pool: PgPool) -> PlanFixture {
+    let fixture = PlanFixture::create(pool).await;
+    fixture.set_plan(WEDNESDAY, &fixture.client_ids).await;
+    fixture
+}
+
+async fn list_visited_flags(fixture: &PlanFixture, date: &str) -> Value {
+    collect_field(&fixture.list_planned_visits(date).await, "isVisited")
+}
+
+async fn add_holiday(fixture: &PlanFixture, date: &str) {
+    let holiday = json!({"action": "create", "id": Uuid::now_v7(), "date": date, "name": "Fair"});
+    fixture
+        .app
+        .apply(&fixture.team.admin, "holiday", holiday)
+        .await;
+}
+
+#[sqlx::test(migrations = false)]
+async fn timeline_tells_visited_clients_from_missed_ones(pool: PgPool) {
+    let fixture = create_planned_fixture(pool).await;
+    let PlanFixture {
+        app,
+        team,
+        client_ids,
+    } = &fixture;
+    let work_day_id = fixture.start_duty().await;
+
+    app.check_in(&team.employee, work_day_id, client_ids[1], "03-10 10:00")
+        .await;
+
+    assert_eq!(
+        list_visited_flags(&fixture, "03-10").await,
+        json!([false, true])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn colleagues_visit_does_not_count(pool: PgPool) {
+    let fixture = create_planned_fixture(pool).await;
+    let PlanFixture {
+        app,
+        team,
+        client_ids,
+    } = &fixture;
+    let work_day_id = app.start_work_day(&team.peer, "03-10 09:00").await;
+
+    app.check_in(&team.peer, work_day_id, client_ids[1], "03-10 10:00")
+        .await;
+
+    assert_eq!(
+        list_visited_flags(&fixture, "03-10").await,
+        json!([false, false])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn plan_applies_only_to_its_weekday(pool: PgPool) {
+    let fixture = create_planned_fixture(pool).await;
+
+    assert_eq!(fixture.list_planned_ids("03-11").await, json!([]));
+}
+
+#[sqlx::test(migrations = false)]
+async fn nothing_is_planned_on_a_holiday(pool: PgPool) {
+    let fixture = create_planned_fixture(pool).await;
+
+    add_holiday(&fixture, "2027-03-17").await;
+
+    assert_eq!(fixture.list_planned_ids("03-17").await, json!([]));
+}
+
+#[sqlx::test(migrations = false)]
+async fn plan_applies_on_a_holiday_that_is_worked(pool: PgPool) {
+    let fixture = create_planned_fixture(pool).await;
+    add_holiday(&fixture, "2027-03-10").await;
+
+    fixture.start_duty().await;
+
+    assert_eq!(
+        fixture.list_planned_ids("03-10").await,
+        json!(fixture.client_ids)
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn nothing_is_planned_during_approved_leave(pool: PgPool) {
+    let fixture = create_planned_fixture(pool).await;
+    let PlanFixture { app, team, .. } = &fixture;
+    let (id, now) = (Uuid::now_v7(), parse_time("03-10 09:00"));
+    let request = json!({
+        "action": "create",
+        "id": id,
+        "type": "casual",
+        "fromDate": "2027-03-16",
+        "toDate": "2027-03-17",
+        "reason": "Wedding",
+        "createdAt": now,
+    });
+    let approval = json!({"action": "approve", "id": id, "decidedAt": now});
+    app.apply(&team.employee, "leaveRequest", request).await;
+
+    app.apply(&team.manager, "leaveRequest", approval).await;
+
+    assert_eq!(fixture.list_planned_ids("03-17").await, json!([]));
+}
+
+#[sqlx::test(migrations = false)]
+async fn nothing_is_planned_after_the_user_left(pool: PgPool) {
+    let fixture = create_planned_fixture(pool).await;
+    let deactivation = json!({"action": "deactivate", "id": fixture.team.employee.id});
+
+    fixture
+        .app
+        .apply(&fixture.team.admin, "user", deactivation)
+        .await;
+
+    assert_eq!(fixture.list_planned_ids("03-17").await, json!([]));
+}
