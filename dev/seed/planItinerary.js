@@ -5,6 +5,7 @@ import {toCoordinate, toGridPoint} from '../streetGrid';
 const SAMPLE_INTERVAL_MS = 2 * MINUTE_MS;
 const BLOCKS_PER_SAMPLE = 2;
 const TERRITORY_CLIENT_COUNT = 24;
+const BREAK_PROBABILITY = 0.2;
 const AWAY_FROM_CLIENT_PROBABILITY = 0.04;
 
 /** The clients nearest to the grid point `territory`. */
@@ -40,6 +41,16 @@ function planRoute(origin, destination, random) {
   return route;
 }
 
+/** On some long routes the employee makes an unscheduled stop halfway. */
+function addBreak(route, random) {
+  if (route.length < 4 || !random.isBelow(BREAK_PROBABILITY)) {
+    return route;
+  }
+  const index = Math.floor(route.length / 2) - 1;
+  const stay = Array(random.getInteger(7, 26)).fill(route[index]);
+  return route.toSpliced(index, 0, ...stay);
+}
+
 function chooseStopPoint(client, random) {
   const {x, y} = toGridPoint(client);
   const offsetBlocks = random.isBelow(AWAY_FROM_CLIENT_PROBABILITY) ? 2 : 0;
@@ -70,7 +81,7 @@ export function planItinerary({
   const getSampleTime = index => startMs + index * SAMPLE_INTERVAL_MS;
   for (const client of plannedClients) {
     const stopPoint = chooseStopPoint(client, random);
-    const route = planRoute(points.at(-1), stopPoint, random);
+    const route = addBreak(planRoute(points.at(-1), stopPoint, random), random);
     const stay = Array(random.getInteger(12, 28)).fill(stopPoint);
     const arrivalIndex = points.length + route.length;
     const departureMs = getSampleTime(arrivalIndex + stay.length - 2);

@@ -4,6 +4,7 @@ import {createTestContext} from '../../dev/testing/createTestContext';
 import {ApplicationProvider} from '../providers/ApplicationProvider';
 import {SessionProvider} from '../providers/SessionProvider';
 import {baseApi} from '../store/baseApi';
+import {syncNow} from '../store/commands/queue';
 import {useOnlineQuery} from './useOnlineQuery';
 
 const {getTotal} = baseApi.injectEndpoints({
@@ -76,6 +77,15 @@ it('does not refetch for a screen that is not focused', async () => {
   await renderLoadedQuery({isFocused: false});
 
   await announceChanges();
+
+  expect(context.server.requests.at(-1).path).toBe('/changes');
+});
+
+it('does not refetch while the app is in the background', async () => {
+  await renderLoadedQuery();
+  await act(async () => context.adapters.appState.setActive(false));
+
+  await act(() => context.dispatch(syncNow()));
 
   expect(context.server.requests.at(-1).path).toBe('/changes');
 });

@@ -3,6 +3,7 @@ import {ordersSeed} from './orders';
 import {paymentsSeed} from './payments';
 import {productsSeed} from './products';
 import {tasksSeed} from './tasks';
+import {timelineSeed} from './timeline';
 import {usersSeed} from './users';
 import {visitsSeed} from './visits';
 import {workDaysSeed} from './workDays';
@@ -20,6 +21,7 @@ export const FEATURE_SEEDS = {
   clientsSeed,
   workDaysSeed,
   visitsSeed,
+  timelineSeed,
   tasksSeed,
   productsSeed,
   ordersSeed,

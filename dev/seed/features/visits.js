@@ -1,3 +1,4 @@
+import {v5 as uuidv5} from 'uuid';
 import {toTimestamp} from '../../../src/domain/time';
 import {planSelfie} from '../selfies';
 
@@ -12,8 +13,14 @@ const OUTCOME_NOTES = [
   'Left samples with the manager',
 ];
 
-function planVisit(day, {client, position, arrivalMs, departureMs}) {
-  const id = day.random.createId();
+/** Is derived, so that other seeds can name the visit of a stop. */
+export function createVisitId(day, stop) {
+  return uuidv5(stop.client.id, day.workDayId);
+}
+
+function planVisit(day, stop) {
+  const {client, position, arrivalMs, departureMs} = stop;
+  const id = createVisitId(day, stop);
   const photo = planSelfie(day);
   const accuracyM = day.random.getInteger(6, 20);
   const checkIn = {

@@ -3,6 +3,7 @@ import {planSelfie} from '../selfies';
 
 const GAP_PROBABILITY = 0.15;
 const GAP_SAMPLE_COUNT = 7;
+const LOW_ACCURACY_PROBABILITY = 0.005;
 const FORGOTTEN_END_PROBABILITY = 0.04;
 // About 5 m.
 const MAX_NOISE_MICRODEGREES = 50;
@@ -42,7 +43,9 @@ function planPoint({member, random, workDayId}, {timeMs, position}) {
       deviceId: member.id,
       lat: position.lat + getNoise(),
       lng: position.lng + getNoise(),
-      accuracyM: random.getInteger(5, 24),
+      accuracyM: random.isBelow(LOW_ACCURACY_PROBABILITY)
+        ? random.getInteger(120, 400)
+        : random.getInteger(5, 24),
       recordedAt: toTimestamp(timeMs),
     },
   };

@@ -24,11 +24,11 @@ export function TimelineContent({
   const refreshControl = useRefreshControl(query.refresh);
   const {rows, points} = timeline;
 
-  function revealRow(rowId) {
+  const scrollToRow = index => listRef.current?.scrollToIndex({index});
+
+  function selectMarkerRow(rowId) {
     setSelectedId(rowId);
-    listRef.current.scrollToIndex({
-      index: rows.findIndex(row => row.id === rowId),
-    });
+    scrollToRow(rows.findIndex(row => row.id === rowId));
   }
 
   function renderRow({item: row, index}) {
@@ -41,6 +41,7 @@ export function TimelineContent({
         isLast={index === rows.length - 1}
         isSelected={isSelected}
         onPress={() => setSelectedId(isSelected ? null : row.id)}
+        onExpand={() => scrollToRow(index)}
       />
     );
   }
@@ -65,7 +66,7 @@ export function TimelineContent({
           timeline={timeline}
           selectedId={selectedId}
           isExpanded={isMapExpanded}
-          onSelect={revealRow}
+          onSelect={selectMarkerRow}
         />
       )}
       <FlatList

@@ -8,6 +8,9 @@ import {radii, spacing} from '../../theme/metrics';
 import {createTimelineMarkers} from './timelineMarkers';
 
 const EDGE_PADDING = {top: 28, right: 28, bottom: 28, left: 28};
+const HIGHLIGHT_RADIUS_M = 150;
+// About 330 m, so that a selection is shown with its surrounding streets.
+const SELECTION_MARGIN_DEGREES = 0.003;
 
 export function TimelineMap({
   user,
@@ -32,7 +35,7 @@ export function TimelineMap({
   const selectedMarkers = markers.filter(marker => marker.rowId === selectedId);
   const fitCoordinates = useBoundingCorners(
     selectedMarkers.length > 0
-      ? selectedMarkers
+      ? selectedMarkers.flatMap(addSelectionMargin)
       : listOverviewCoordinates(points, markers),
   );
 
@@ -43,6 +46,13 @@ export function TimelineMap({
         key={isExpanded}
         markers={markers}
         polylines={polylines}
+        circles={selectedMarkers.map(({id, lat, lng, color}) => ({
+          id,
+          lat,
+          lng,
+          color,
+          radiusM: HIGHLIGHT_RADIUS_M,
+        }))}
         fitCoordinates={fitCoordinates}
         edgePadding={EDGE_PADDING}
         onMarkerPress={id =>
@@ -51,6 +61,13 @@ export function TimelineMap({
       />
     </View>
   );
+}
+
+function addSelectionMargin({lat, lng}) {
+  return [
+    {lat: lat - SELECTION_MARGIN_DEGREES, lng},
+    {lat: lat + SELECTION_MARGIN_DEGREES, lng},
+  ];
 }
 
 /** A flagged point can be far away, and would shrink the track to a dot. */

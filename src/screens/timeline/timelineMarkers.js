@@ -3,7 +3,8 @@ import {POINT_FLAG_STYLES} from './pointFlagStyles';
 
 const DOT_SIZE = 16;
 const LABELLED_SIZE = 28;
-const SELECTED_SIZE_RATIO = 1.4;
+const USER_SIZE = 34;
+const SELECTED_SIZE_INCREASE = 6;
 
 /** The row types that are always on the map. The others are dots while selected. */
 const MARKER_STYLES = {
@@ -14,6 +15,8 @@ const MARKER_STYLES = {
   }),
   end: (_row, {t}) => ({
     tone: 'neutral',
+    // A day often ends at its last visit, whose number says more.
+    zIndex: 0,
     label: t('map.endLetter'),
     accessibilityLabel: t('map.end'),
   }),
@@ -31,7 +34,7 @@ const MARKER_STYLES = {
   latestPosition: (_row, {user}) => ({
     tone: 'info',
     label: getInitials(user.name),
-    size: 34,
+    size: USER_SIZE,
     accessibilityLabel: user.name,
   }),
 };
@@ -44,19 +47,22 @@ function getMarkerStyle(row, context) {
     tone: POINT_FLAG_STYLES[row.type]?.tone ?? 'accent',
     label: '',
     size: DOT_SIZE,
+    zIndex: 0,
     accessibilityLabel: context.t('map.selected'),
   };
 }
 
-/** A later row's marker covers an earlier one's, and the selected row's covers all. */
+/** A later row's marker covers an earlier one's, unless that one is selected. */
 export function createTimelineMarkers(rows, context) {
   return rows.flatMap((row, rowIndex) => {
+    const isPermanent = row.type in MARKER_STYLES;
     const isSelected = row.id === context.selectedId;
-    const visiblePoints =
-      isSelected || row.type in MARKER_STYLES ? row.points : [];
+    const isRaised = isPermanent && isSelected;
+    const visiblePoints = isPermanent || isSelected ? row.points : [];
     const {
       tone,
       size = LABELLED_SIZE,
+      zIndex = rowIndex + 1,
       ...labels
     } = getMarkerStyle(row, context);
     return visiblePoints.map(({lat, lng}, pointIndex) => ({
@@ -65,8 +71,8 @@ export function createTimelineMarkers(rows, context) {
       lat,
       lng,
       color: context.tones[tone].fill,
-      size: isSelected ? Math.round(size * SELECTED_SIZE_RATIO) : size,
-      zIndex: isSelected ? rows.length : rowIndex,
+      size: isRaised ? size + SELECTED_SIZE_INCREASE : size,
+      zIndex: isRaised ? rows.length + 1 : zIndex,
       ...labels,
     }));
   });

@@ -10,6 +10,7 @@ import {selectLastPointMs} from '../../store/selectors/workDay';
 import {DUTY_STATUSES} from './dutyStatuses';
 import {ShiftProgress} from './ShiftProgress';
 import {useNextStartText} from './useNextStartText';
+import {ViewDayLink} from './ViewDayLink';
 
 const CARDS = {
   notStarted: NotStartedCard,
@@ -55,7 +56,7 @@ function OutsideWorkHoursCard({status, workWindow}) {
   );
 }
 
-function OnDutyCard({status, workDay, timeMs, onEnd}) {
+function OnDutyCard({status, workDay, timeMs, onEnd, onView}) {
   const {t} = useTranslation('workDay');
   const {formatAge} = useFormatters();
   const deviceId = useSelector(selectDeviceId);
@@ -78,6 +79,7 @@ function OnDutyCard({status, workDay, timeMs, onEnd}) {
         />
       </Row>
       <ShiftProgress workDay={workDay} timeMs={timeMs} isInverse />
+      <ViewDayLink onPress={onView} />
     </Card>
   );
 }

@@ -5,9 +5,7 @@ import {
   Button,
   Column,
   IconDisc,
-  NotSyncedMark,
   Row,
-  StatusChip,
   Touchable,
 } from '../../../components';
 import {PhotoThumbnail} from '../../../components/photos/PhotoThumbnail';
@@ -15,6 +13,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 import {useStyles} from '../../../hooks/useStyles';
 import {spacing} from '../../../theme/metrics';
+import {RowText} from './RowText';
 
 const DISC_SIZE = 32;
 const TIME_WIDTH = 48;
@@ -24,10 +23,8 @@ const CONNECTOR_WIDTH = 2;
  * The frame of every row. While selected, it also shows `details`, `children`
  * and `action`.
  *
- * @param {object} props
+ * @param {object} props The remaining props are those of RowText.
  * @param {object} props.disc The props of IconDisc.
- * @param {string | Array<string | false | null>} [props.subtitle] An array is joined.
- * @param {Array<object | false>} [props.chips] The props of StatusChips.
  * @param {Array<string | false | null>} [props.details] Lines of text.
  * @param {{photoId: string | null, kind: string}} [props.photo]
  */
@@ -37,6 +34,7 @@ export function TimelineRow({
   isLast,
   isSelected,
   onPress,
+  onExpand,
   disc,
   photo,
   details = [],
@@ -77,7 +75,11 @@ export function TimelineRow({
             </AppText>
           )}
           <IconDisc size={DISC_SIZE} {...disc} />
-          <RowText time={!hasTimeColumn && time} {...textProps} />
+          <RowText
+            time={!hasTimeColumn && time}
+            isExpanded={isSelected}
+            {...textProps}
+          />
         </Touchable>
         {Boolean(photo?.photoId) && (
           <View style={styles.photo}>
@@ -86,59 +88,23 @@ export function TimelineRow({
         )}
       </Row>
       {isSelected && (
-        <RowDetails
-          row={row}
-          details={details}
-          action={action}
+        <View
+          onLayout={onExpand}
           style={[styles.details, {marginLeft: timeWidth}]}>
-          {children}
-        </RowDetails>
+          <RowDetails row={row} details={details} action={action}>
+            {children}
+          </RowDetails>
+        </View>
       )}
     </View>
   );
 }
 
-function RowText({
-  time,
-  title,
-  subtitle,
-  value,
-  chips = [],
-  isPending = false,
-}) {
-  const styles = useStyles(createStyles);
-  const visibleChips = chips.filter(Boolean);
-  const subtitleText = [time, subtitle].flat().filter(Boolean).join(' · ');
-  return (
-    <View style={styles.text}>
-      <Row rowGap="none" justify="space-between" isWrapping>
-        <AppText variant="label" style={styles.title}>
-          {title}
-        </AppText>
-        {value && <AppText variant="label">{value}</AppText>}
-      </Row>
-      {Boolean(subtitleText) && (
-        <AppText variant="detail" color="textSecondary" numberOfLines={2}>
-          {subtitleText}
-        </AppText>
-      )}
-      {(visibleChips.length > 0 || isPending) && (
-        <Row gap="xs" isWrapping style={styles.chips}>
-          {visibleChips.map(chip => (
-            <StatusChip key={chip.label} {...chip} />
-          ))}
-          {isPending && <NotSyncedMark />}
-        </Row>
-      )}
-    </View>
-  );
-}
-
-function RowDetails({row, details, action, style, children}) {
+function RowDetails({row, details, action, children}) {
   const {t} = useTranslation('timeline');
   const lines = [...details, row.points.length === 0 && t('rows.noPosition')];
   return (
-    <Column gap="sm" style={style}>
+    <Column gap="sm">
       {lines.filter(Boolean).map((line, index) => (
         <AppText key={index} variant="detail">
           {line}
@@ -170,9 +136,6 @@ const createStyles = ({colors, radii, sizes}) =>
       borderRadius: radii.control,
     },
     time: {lineHeight: DISC_SIZE},
-    text: {flex: 1, alignSelf: 'center', marginLeft: spacing.md},
-    title: {flexShrink: 1},
-    chips: {marginTop: spacing.xs},
     photo: {marginTop: spacing.sm, marginRight: spacing.sm},
     details: {
       paddingLeft: spacing.sm + DISC_SIZE + spacing.md,

@@ -7,7 +7,7 @@ import {TimelineRow} from './TimelineRow';
 export function GapRow(props) {
   const {startAt, endAt, cause} = props.row.record;
   const {t} = useTranslation('timeline');
-  const {formatDuration, formatTimeRange} = useFormatters();
+  const {formatDuration, formatTime} = useFormatters();
   const duration = formatDuration(toTimeMs(endAt) - toTimeMs(startAt));
   return (
     <TimelineRow
@@ -16,7 +16,10 @@ export function GapRow(props) {
       title={t('rows.gap.title', {duration})}
       subtitle={t(`rows.gap.causes.${cause ?? 'unknown'}`)}
       details={[
-        t('rows.gap.message', {times: formatTimeRange(startAt, endAt)}),
+        t('rows.gap.message', {
+          from: formatTime(startAt),
+          to: formatTime(endAt),
+        }),
         cause === null && t('rows.gap.unknownMessage'),
       ]}
     />
@@ -26,7 +29,7 @@ export function GapRow(props) {
 export function UnscheduledStopRow(props) {
   const {startAt, endAt, durationS} = props.row.record;
   const {t} = useTranslation('timeline');
-  const {formatDuration, formatTimeRange} = useFormatters();
+  const {formatDuration, formatTime} = useFormatters();
   return (
     <TimelineRow
       {...props}
@@ -36,7 +39,10 @@ export function UnscheduledStopRow(props) {
         duration: formatDuration(durationS * SECOND_MS),
       })}
       details={[
-        t('rows.stop.message', {times: formatTimeRange(startAt, endAt)}),
+        t('rows.stop.message', {
+          from: formatTime(startAt),
+          to: formatTime(endAt),
+        }),
       ]}
     />
   );

@@ -1,4 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {ORDER_TYPE_STYLES} from '../../../components/orders/orderStyles';
+import {AmountText} from '../../../components/text/AmountText';
 import {ROUTES} from '../../../constants/routes';
 import {toTimeMs} from '../../../domain/time';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -33,16 +35,15 @@ export function TaskEventRow(props) {
 export function OrderEventRow(props) {
   const order = props.row.record;
   const {t} = useTranslation('orders');
-  const {formatMoney} = useFormatters();
   const client = useRecord('client', order.clientId);
   const isCancelled = order.status === 'cancelled';
   return (
     <RecordRow
       {...props}
-      disc={{icon: 'cart-outline', tone: 'warning'}}
+      disc={ORDER_TYPE_STYLES[order.type]}
       title={t(`typeTitles.${order.type}`)}
       subtitle={[client?.name, t('itemCount', {count: order.items.length})]}
-      value={formatMoney(order.total)}
+      value={<AmountText amount={order.total} isVoid={isCancelled} />}
       chips={[isCancelled && {tone: 'error', label: t('statuses.cancelled')}]}
       details={[order.note, order.cancelReason]}
       routeName={ROUTES.orderDetail}
@@ -54,7 +55,6 @@ export function OrderEventRow(props) {
 export function PaymentEventRow(props) {
   const payment = props.row.record;
   const {t} = useTranslation('payments');
-  const {formatMoney} = useFormatters();
   const client = useRecord('client', payment.clientId);
   const isVoided = payment.status === 'voided';
   return (
@@ -63,8 +63,15 @@ export function PaymentEventRow(props) {
       disc={{icon: 'cash', tone: isVoided ? 'neutral' : 'success'}}
       title={t('timeline:rows.payment.title')}
       subtitle={[client?.name, t(`methods.${payment.method}`)]}
-      value={formatMoney(payment.amount)}
-      chips={[isVoided && {tone: 'error', label: t('statuses.voided')}]}
+      value={<AmountText amount={payment.amount} isVoid={isVoided} />}
+      chips={[
+        isVoided && {
+          tone: 'error',
+          label: t(
+            payment.replacementId ? 'statuses.corrected' : 'statuses.voided',
+          ),
+        },
+      ]}
       details={[payment.reference, payment.voidReason]}
       routeName={ROUTES.paymentDetail}
       routeParams={{paymentId: payment.id}}
