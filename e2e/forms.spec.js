@@ -1,6 +1,9 @@
 import {expect, test} from './fixtures';
 import {BasePage} from './pages/BasePage';
 
+// What an open keyboard leaves of a small phone.
+const SHORT_VIEWPORT = {width: 320, height: 320};
+
 // Every form is a FormScreen; the task form stands for all of them.
 let form;
 
@@ -49,4 +52,22 @@ test('closes the form when discarding is confirmed', async () => {
   await form.pressButton('Discard');
 
   await expect(form.getText('Hi, Maya')).toBeVisible();
+});
+
+test('scrolls to the first invalid field', async () => {
+  await form.page.setViewportSize(SHORT_VIEWPORT);
+  await form.fillField('Details', 'a'.repeat(2001));
+  await expect(form.getField('Title')).not.toBeInViewport();
+
+  await form.pressButton('Save task');
+
+  await expect(form.getField('Title')).toBeInViewport();
+});
+
+test('keeps the focused field visible when the viewport shrinks', async () => {
+  await form.getField('Details').focus();
+
+  await form.page.setViewportSize(SHORT_VIEWPORT);
+
+  await expect(form.getField('Details')).toBeInViewport({ratio: 1});
 });

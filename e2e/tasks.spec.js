@@ -55,7 +55,7 @@ test('syncs a task that was added and done offline, after a restart', async ({
 
   await tasks.addTask(TITLE);
   await tasks.startTask(TITLE);
-  await tasks.endTask(TITLE, 'Beside the entrance');
+  await tasks.endTask('Beside the entrance');
   await phone.restart();
   await phone.goOnline();
 

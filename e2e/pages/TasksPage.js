@@ -31,11 +31,11 @@ export class TasksPage extends BasePage {
     await this.pressButton(`Start ${title}`);
   }
 
-  async endTask(title, note) {
-    await this.openTab('In progress');
-    await this.pressButton(`End ${title}`);
-    await this.fillField('Note', note);
+  /** Ends the task whose detail screen is open. */
+  async endTask(note) {
     await this.pressButton('End task');
+    await this.fillField('Note', note);
+    await this.#confirmSheet('End task');
     await this.getText('Task done').waitFor();
   }
 
@@ -43,9 +43,10 @@ export class TasksPage extends BasePage {
     await this.getRow(title).click();
     await this.pressButton('Cancel task');
     await this.fillField('Reason', reason);
-    await this.page
-      .getByRole('dialog')
-      .locator(this.getButton('Cancel task'))
-      .click();
+    await this.#confirmSheet('Cancel task');
+  }
+
+  async #confirmSheet(label) {
+    await this.page.getByRole('dialog').locator(this.getButton(label)).click();
   }
 }

@@ -1,5 +1,5 @@
 import {ROLES} from '../constants/roles';
-import {toTimeMs} from './time';
+import {MINUTE_MS, toTimeMs} from './time';
 
 /** @typedef {import('../api/schema').components['schemas']['Task']} Task */
 
@@ -26,8 +26,9 @@ export function isTaskOverdue(task, today) {
   return isTaskOpen(task) && getDueCategory(task, today) === 'overdue';
 }
 
+/** At least a minute, the smallest displayed unit. */
 export function calculateTaskDurationMs({startedAt, endedAt}) {
-  return toTimeMs(endedAt) - toTimeMs(startedAt);
+  return Math.max(toTimeMs(endedAt) - toTimeMs(startedAt), MINUTE_MS);
 }
 
 export function canWorkOnTask(task, userId) {

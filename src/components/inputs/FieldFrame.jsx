@@ -4,6 +4,7 @@ import {Column} from '../layout/Column';
 import {Row} from '../layout/Row';
 import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
+import {useFieldReveal} from './useFieldReveal';
 
 /** Puts a label above an input, and its error or else its hint below. */
 export function FieldFrame({
@@ -11,12 +12,14 @@ export function FieldFrame({
   hint,
   error,
   isOptional = false,
+  isFocused = false,
   style,
   children,
 }) {
   const {t} = useTranslation();
+  const viewRef = useFieldReveal({isFocused, isInvalid: Boolean(error)});
   return (
-    <Column gap="xs" style={style}>
+    <Column ref={viewRef} collapsable={false} gap="xs" style={style}>
       {Boolean(label) && (
         <AppText variant="label" style={styles.label}>
           {label}

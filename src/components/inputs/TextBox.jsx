@@ -32,6 +32,7 @@ export function TextBox({
       hint={hint}
       error={error}
       isOptional={isOptional}
+      isFocused={isFocused}
       style={style}>
       <InputBox
         isFocused={isFocused}

@@ -1,10 +1,11 @@
 import {useContext} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsTabScreen} from '../../hooks/useIsTabScreen';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {useStyles} from '../../hooks/useStyles';
 import {ScreenHeader} from '../headers/ScreenHeader';
+import {FieldScrollView} from './FieldScrollView';
 import {FloatingActionSlot} from './FloatingActionSlot';
 import {BackgroundContext, ScreenBannerContext} from './screenContexts';
 
@@ -51,12 +52,11 @@ export function Screen({
             {layout === 'fill' ? (
               children
             ) : (
-              <ScrollView
+              <FieldScrollView
                 contentContainerStyle={styles.content}
-                keyboardShouldPersistTaps="handled"
                 refreshControl={refreshControl}>
                 {children}
-              </ScrollView>
+              </FieldScrollView>
             )}
             {floatingAction && (
               <FloatingActionSlot>{floatingAction}</FloatingActionSlot>

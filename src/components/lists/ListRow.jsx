@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {spacing} from '../../theme/metrics';
 import {IconDisc} from '../badges/IconDisc';
 import {NotSyncedMark} from '../badges/NotSyncedMark';
@@ -33,12 +34,20 @@ export function ListRow({
   children,
   ...touchableProps
 }) {
+  const hasControlBelow = useHasLargeText();
   const visibleChips = chips.filter(Boolean);
   const hasValue = value !== null;
   return (
-    <Row gap="md" style={styles.frame}>
+    <Row
+      gap="md"
+      rowGap="none"
+      isWrapping={hasControlBelow}
+      style={styles.frame}>
       <Touchable
-        style={[styles.row, control && styles.rowBeforeControl]}
+        style={[
+          styles.row,
+          control && !hasControlBelow && styles.rowBeforeControl,
+        ]}
         {...touchableProps}>
         {leading}
         <Row rowGap="xs" isWrapping style={styles.body}>
@@ -68,7 +77,11 @@ export function ListRow({
         </Row>
         {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
       </Touchable>
-      {control && <View style={styles.control}>{control}</View>}
+      {control && (
+        <View style={hasControlBelow ? styles.controlBelow : styles.control}>
+          {control}
+        </View>
+      )}
     </Row>
   );
 }
@@ -90,6 +103,12 @@ const styles = StyleSheet.create({
   text: {flexGrow: 1, flexBasis: '48%'},
   marks: {marginTop: spacing.xs},
   trailing: {maxWidth: '100%'},
+  controlBelow: {
+    width: '100%',
+    alignItems: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
   control: {
     maxWidth: '50%',
     marginRight: spacing.lg,

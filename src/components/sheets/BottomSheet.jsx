@@ -1,12 +1,13 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, Easing, ScrollView, StyleSheet} from 'react-native';
+import {Animated, Easing, StyleSheet} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useStyles} from '../../hooks/useStyles';
 import {IconButton} from '../buttons/IconButton';
 import {Column} from '../layout/Column';
+import {FieldScrollView} from '../layout/FieldScrollView';
 import {Row} from '../layout/Row';
 import {BackgroundContext} from '../layout/screenContexts';
 import {AppText} from '../text/AppText';
@@ -90,17 +91,16 @@ function OpenSheet({
         {layout === 'fill' ? (
           children
         ) : (
-          <ScrollView
+          <FieldScrollView
             contentContainerStyle={styles.content}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled">
+            alwaysBounceVertical={false}>
             {Boolean(message) && (
               <AppText variant="input" color="textSecondary">
                 {message}
               </AppText>
             )}
             {children}
-          </ScrollView>
+          </FieldScrollView>
         )}
         {footer && (
           <Column gap="sm" style={styles.footer}>

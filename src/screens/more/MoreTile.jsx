@@ -1,18 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {AppText, Card, IconDisc} from '../../components';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {spacing} from '../../theme/metrics';
-
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
 
 const useNoCaption = () => null;
 
 function useTileWidth() {
-  const {width, fontScale} = useWindowDimensions();
+  const {width} = useWindowDimensions();
   const gridWidth = width - 2 * spacing.lg;
-  return fontScale < SINGLE_COLUMN_FONT_SCALE
-    ? Math.floor((gridWidth - spacing.md) / 2)
-    : gridWidth;
+  return useHasLargeText()
+    ? gridWidth
+    : Math.floor((gridWidth - spacing.md) / 2);
 }
 
 /** Its caption is live, from the `useCaption` hook, or fixed, from `captionKey`. */
@@ -26,6 +26,7 @@ export function MoreTile({
 }) {
   const {t} = useTranslation();
   const tileWidth = useTileWidth();
+  const isNarrowScreen = useIsNarrowScreen();
   const caption = useCaption() ?? t(captionKey);
 
   return (
@@ -33,10 +34,15 @@ export function MoreTile({
       accessibilityLabel={t(labelKey)}
       accessibilityHint={caption}
       onPress={onPress}
-      style={{width: tileWidth}}>
+      style={{
+        width: tileWidth,
+        padding: isNarrowScreen ? spacing.md : spacing.lg,
+      }}>
       <IconDisc icon={icon} tone={tone} />
       <View>
-        <AppText variant="button">{t(labelKey)}</AppText>
+        <AppText variant={isNarrowScreen ? 'labelStrong' : 'button'}>
+          {t(labelKey)}
+        </AppText>
         <AppText variant="detail" color="textSecondary">
           {caption}
         </AppText>

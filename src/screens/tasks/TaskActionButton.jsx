@@ -7,7 +7,7 @@ import {useSnackbar} from '../../hooks/useSnackbar';
 import {endTask, startTask} from '../../store/commands/task';
 
 /** The assignee's next step: Start, or End with a note. `isCompact` suits a row. */
-export function TaskActionButton({task, isCompact = false}) {
+export function TaskActionButton({task, isCompact = false, onStarted}) {
   const {t} = useTranslation('tasks');
   const dispatch = useDispatch();
   const showSnackbar = useSnackbar();
@@ -17,6 +17,7 @@ export function TaskActionButton({task, isCompact = false}) {
   const {run: saveStart} = useAsyncAction(async () => {
     await dispatch(startTask(task));
     showSnackbar(t('start.saved'));
+    onStarted?.();
   });
 
   async function saveEnd(note) {

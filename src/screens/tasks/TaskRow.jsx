@@ -53,17 +53,20 @@ export function TaskRow({task}) {
   );
   const isOverdue = isTaskOverdue(task, useToday());
   const summary = useStatusSummary(task);
+  const canWork = canWorkOnTask(task, userId);
   const {assigneeName} = task;
+  const leading = assigneeName ? (
+    <Avatar name={assigneeName} />
+  ) : (
+    <IconDisc {...TASK_STATUS_STYLES[task.status]} />
+  );
+  // Starting also opens the task: the next row would otherwise move under a second tap.
+  const openTask = () =>
+    navigation.navigate(ROUTES.taskDetail, {taskId: task.id});
 
   return (
     <ListRow
-      leading={
-        assigneeName ? (
-          <Avatar name={assigneeName} />
-        ) : (
-          <IconDisc {...TASK_STATUS_STYLES[task.status]} />
-        )
-      }
+      leading={!canWork && leading}
       title={task.title}
       subtitle={assigneeName ? `${assigneeName} · ${summary}` : summary}
       chips={[
@@ -76,11 +79,11 @@ export function TaskRow({task}) {
       ]}
       isPending={isPending}
       control={
-        canWorkOnTask(task, userId) && (
-          <TaskActionButton task={task} isCompact />
+        canWork && (
+          <TaskActionButton task={task} isCompact onStarted={openTask} />
         )
       }
-      onPress={() => navigation.navigate(ROUTES.taskDetail, {taskId: task.id})}
+      onPress={openTask}
     />
   );
 }
