@@ -1,5 +1,5 @@
 import {createRoot} from 'react-dom/client';
-import {AppRegistry} from 'react-native';
+import {AppRegistry, Dimensions} from 'react-native';
 import {App} from '../../../src/App';
 import {createApplication} from '../../../src/session/createApplication';
 import {DEVICE_ID_KEY} from '../../../src/storage/storageKeys';
@@ -16,6 +16,15 @@ import './phone.css';
 function openLink(link) {
   history.replaceState(history.state, '', `/${link}`);
   dispatchEvent(new PopStateEvent('popstate'));
+}
+
+function applyFontScale(fontScale) {
+  document.body.style.textSizeAdjust = `${fontScale * 100}%`;
+  // react-native-web always reports 1, which hides the layouts for large text.
+  const setReportedScale = () =>
+    Object.assign(Dimensions.get('window'), {fontScale});
+  setReportedScale();
+  Dimensions.addEventListener('change', setReportedScale);
 }
 
 async function startPhone(parameters) {
@@ -45,8 +54,7 @@ async function startPhone(parameters) {
   const application = createApplication(adapters);
   const Root = () => <App adapters={adapters} application={application} />;
   AppRegistry.registerComponent('Fieldstride', () => Root);
-  const {fontScale} = settings.getState();
-  document.body.style.textSizeAdjust = `${fontScale * 100}%`;
+  applyFontScale(settings.getState().fontScale);
   AppRegistry.runApplication('Fieldstride', {
     rootTag: document.getElementById('app'),
   });

@@ -4,6 +4,7 @@ import {spacing} from '../../theme/metrics';
 import {AppText} from '../text/AppText';
 
 const MAX_COUNT = 99;
+const MAX_FONT_SCALE = 1.4;
 const BADGE_SIZE = 18;
 
 /** Renders nothing without a positive `count`. */
@@ -18,7 +19,7 @@ export function CountBadge({count, tone = 'error', style}) {
         variant="captionStrong"
         color="onPrimary"
         align="center"
-        allowFontScaling={false}>
+        maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
       </AppText>
     </View>
@@ -29,8 +30,8 @@ const styles = StyleSheet.create({
   badge: {
     justifyContent: 'center',
     minWidth: BADGE_SIZE,
-    height: BADGE_SIZE,
+    minHeight: BADGE_SIZE,
     paddingHorizontal: spacing.xs,
-    borderRadius: BADGE_SIZE / 2,
+    borderRadius: BADGE_SIZE,
   },
 });

@@ -55,7 +55,7 @@ const createStyles = ({colors, sizes, spacing}) =>
       flexGrow: 1,
       justifyContent: 'center',
       minHeight: sizes.touchTarget,
-      paddingHorizontal: spacing.xs,
+      paddingHorizontal: spacing.sm,
       paddingBottom: 1,
       borderBottomWidth: 1,
       borderBottomColor: colors.divider,

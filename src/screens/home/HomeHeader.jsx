@@ -6,6 +6,7 @@ import {AppText, Avatar, Row, Touchable} from '../../components';
 import {SyncChip} from '../../components/sync/SyncChip';
 import {ROUTES} from '../../constants/routes';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useToday} from '../../hooks/useToday';
 import {selectCurrentUser} from '../../store/selectors/session';
@@ -16,6 +17,7 @@ export function HomeHeader() {
   const navigation = useNavigation();
   const {formatLongDate} = useFormatters();
   const isNarrowScreen = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
   const today = useToday();
   const {name} = useSelector(selectCurrentUser);
   const [firstName] = name.split(' ');
@@ -23,12 +25,12 @@ export function HomeHeader() {
   return (
     <Row gap="md" style={styles.header}>
       <View style={styles.greeting}>
-        <AppText color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
-          {formatLongDate(today)}
-        </AppText>
+        {!hasLargeText && (
+          <AppText color="textSecondary">{formatLongDate(today)}</AppText>
+        )}
         <AppText
           role="heading"
-          variant="title"
+          variant={hasLargeText ? 'section' : 'title'}
           numberOfLines={1}
           adjustsFontSizeToFit>
           {t('home.greeting', {name: firstName})}
