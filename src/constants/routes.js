@@ -19,6 +19,7 @@ export const ROUTES = {
   companyForm: 'CompanyForm',
   workSchedule: 'WorkSchedule',
   holidays: 'Holidays',
+  holidayForm: 'HolidayForm',
   deletionRequests: 'DeletionRequests',
 
   startDay: 'StartDay',
@@ -59,6 +60,9 @@ export const ROUTES = {
   dispatches: 'Dispatches',
 
   attendance: 'Attendance',
+  userAttendance: 'UserAttendance',
+  leaveForm: 'LeaveForm',
+  leaveDetail: 'LeaveDetail',
   approvals: 'Approvals',
   reports: 'Reports',
 };

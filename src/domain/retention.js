@@ -1,4 +1,4 @@
-import {DAY_MS, toTimeMs} from './time';
+import {countDaysBetween, DAY_MS, toTimeMs} from './time';
 
 const OWN_RECORD_RETENTION_MS = 62 * DAY_MS;
 const TEAM_RECORD_RETENTION_MS = 2 * DAY_MS;
@@ -19,6 +19,13 @@ const OPEN_STATUSES = {
 
 export const EXPIRING_ENTITIES = Object.keys(OPEN_STATUSES);
 
+/** Approved leave ages from its last date, so that supervisors see who will be off. */
+function getAgeMs(entity, {status, toDate, updatedAt}, timeMs) {
+  const isApprovedLeave = entity === 'leaveRequest' && status === 'approved';
+  const instants = isApprovedLeave ? [updatedAt, toDate] : [updatedAt];
+  return timeMs - Math.max(...instants.map(toTimeMs));
+}
+
 /** Whether an initial download by `userId` at `timeMs` omits `record`. */
 export function isRecordExpired(entity, record, {userId, timeMs}) {
   const isOwn = (record.userId ?? record.assigneeId) === userId;
@@ -28,8 +35,13 @@ export function isRecordExpired(entity, record, {userId, timeMs}) {
   ) {
     return false;
   }
-  const ageMs = timeMs - toTimeMs(record.updatedAt);
+  const ageMs = getAgeMs(entity, record, timeMs);
   return ageMs > (isOwn ? OWN_RECORD_RETENTION_MS : TEAM_RECORD_RETENTION_MS);
+}
+
+/** Whether the replica still has all of the user's own records of `date`. */
+export function isOwnDateRetained(date, today) {
+  return countDaysBetween(date, today) * DAY_MS < OWN_RECORD_RETENTION_MS;
 }
 
 export function isLocationPointExpired({recordedAt}, timeMs) {

@@ -12,6 +12,9 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Monday to Sunday. */
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 const DATE_FORMAT = 'YYYY-MM-DD';
 const MONTH_FORMAT = 'YYYY-MM';
 const TIME_FORMAT = 'HH:mm';

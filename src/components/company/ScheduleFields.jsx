@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {sortByName} from '../../domain/sorting';
-import {listTimeZones} from '../../domain/time';
+import {listTimeZones, ISO_WEEKDAYS} from '../../domain/time';
 import {formatTimeZone} from '../../domain/timeZoneLabel';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useAdapters} from '../../providers/ApplicationProvider';
@@ -11,8 +11,6 @@ import {ChipsField} from '../forms/ChipsField';
 import {TimeField} from '../forms/dateFields';
 import {SheetSelectField} from '../forms/SheetSelectField';
 import {Row} from '../layout/Row';
-
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** `firstTimeZone` heads the list; it may be an alias that listTimeZones omits. */
 function createTimeZoneOptions(firstTimeZone, timeMs) {

@@ -1,6 +1,8 @@
 import {applyClientCommand} from './client';
 import {applyCompanyCommand} from './company';
 import {applyDeletionRequestCommand} from './deletionRequest';
+import {applyHolidayCommand} from './holiday';
+import {applyLeaveRequestCommand} from './leaveRequest';
 import {applyOrderCommand} from './order';
 import {addReplacementPayment, applyPaymentCommand} from './payment';
 import {applyProductCommand} from './product';
@@ -21,6 +23,8 @@ export const COMMAND_FUNCTIONS = {
   company: applyCompanyCommand,
   deletionRequest: applyDeletionRequestCommand,
   task: applyTaskCommand,
+  holiday: applyHolidayCommand,
+  leaveRequest: applyLeaveRequestCommand,
   order: applyOrderCommand,
   payment: applyPaymentCommand,
   product: applyProductCommand,

@@ -1,4 +1,5 @@
 import {accountRoutes} from './account';
+import {attendanceRoutes} from './attendance';
 import {clientRoutes} from './clients';
 import {companyRoutes} from './company';
 import {homeRoutes} from './home';
@@ -27,6 +28,7 @@ import {workDayRoutes} from './workDay';
 /** @type {Route[]} */
 export const signedInRoutes = [
   ...accountRoutes,
+  ...attendanceRoutes,
   ...clientRoutes,
   ...companyRoutes,
   ...homeRoutes,

@@ -21,6 +21,7 @@ import {
   selectCompany,
   selectCurrentSchedule,
 } from '../../store/selectors/session';
+import {HolidaysSection} from '../holidays/HolidaysSection';
 
 function formatWorkHours({workStart, workEnd}) {
   return `${workStart}–${workEnd}`;
@@ -131,6 +132,7 @@ export function CompanyScreen({navigation}) {
           value={formatTimeZone(schedule.timeZone, timeMs)}
         />
       </SettingsSection>
+      <HolidaysSection />
       <WorkDayRules schedule={schedule} />
     </Screen>
   );

@@ -9,17 +9,18 @@ import {
   Notice,
 } from '../../components';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useFormatters} from '../../hooks/useFormatters';
 import {useSheet} from '../../hooks/useSheet';
 import {useSnackbar} from '../../hooks/useSnackbar';
-import {translateError} from '../../i18n/translateError';
 import {removeLocalRecords} from '../../store/commands/localRecords';
 import {discardItems, retryItems, retryPhoto} from '../../store/commands/queue';
-import {listTypedContent} from './itemDescriptions';
+import {describeFailure, listTypedContent} from './itemDescriptions';
 import {SyncEntryRow} from './SyncEntryRow';
 
 /** A rejected entry with its content, the reason, and Discard and Try again. */
 export function FailedEntry({entry}) {
   const {t} = useTranslation('sync');
+  const formatters = useFormatters();
   const dispatch = useDispatch();
   const showSnackbar = useSnackbar();
   const discardSheet = useSheet();
@@ -50,7 +51,7 @@ export function FailedEntry({entry}) {
             {content.join('\n')}
           </AppText>
         )}
-        <Notice tone="error" message={translateError(entry.lastError)} />
+        <Notice tone="error" message={describeFailure(entry, formatters)} />
         <ButtonRow>
           <Button
             variant="outline"

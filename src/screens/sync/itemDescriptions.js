@@ -1,5 +1,7 @@
 import {calculateOrderTotal} from '../../domain/money';
 
+import {translateError} from '../../i18n/translateError';
+
 /**
  * How the Sync screen shows each entity's commands. A command's title is the
  * text `sync:commands.<entity>.<action>`, which can interpolate the result of
@@ -41,6 +43,15 @@ export const ITEM_DESCRIPTIONS = {
   workSchedule: {icon: 'clock-outline', tone: 'neutral'},
 };
 
+/** An error's text can interpolate the summary of the record in its `details`. */
+export function describeFailure({items, lastError}, formatters) {
+  const {details} = lastError;
+  const summary =
+    details &&
+    ITEM_DESCRIPTIONS[items[0].entity].getSummary?.(details, formatters);
+  return translateError({...lastError, summary});
+}
+
 const TEXT_FIELDS = [
   'email',
   'contact',
@@ -51,6 +62,7 @@ const TEXT_FIELDS = [
   'outcomeNote',
   'submissionNote',
   'reason',
+  'rejectReason',
   'explanation',
 ];
 

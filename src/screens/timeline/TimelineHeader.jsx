@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Column, Notice, SummaryCard} from '../../components';
 import {Explanation} from '../../components/explanations/Explanation';
+import {OutdatedNotice} from '../../components/feedback/OutdatedNotice';
 import {getDutyDurationMs} from '../../domain/workDay';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -32,7 +33,12 @@ export function TimelineHeader({user, timeline, query}) {
           message={t('notices.erased')}
         />
       )}
-      {query.error && <OutdatedNotice query={query} />}
+      {query.error && (
+        <OutdatedNotice
+          query={query}
+          message={query.data ? null : t('notices.localOnly')}
+        />
+      )}
       {workDay && <Explanation entity="workDay" record={workDay} />}
     </Column>
   );
@@ -80,25 +86,6 @@ function TimelineFigures({timeline}) {
         />
       )}
     </>
-  );
-}
-
-function OutdatedNotice({query: {data, fetchedAt, isOffline, refresh}}) {
-  const {t} = useTranslation('timeline');
-  const {formatTime} = useFormatters();
-  return (
-    <Notice
-      tone={isOffline ? 'neutral' : 'warning'}
-      icon="cloud-clock-outline"
-      message={
-        data
-          ? t('notices.outdated', {time: formatTime(fetchedAt)})
-          : t('notices.localOnly')
-      }
-      action={
-        !isOffline && {label: t('common:actions.retry'), onPress: refresh}
-      }
-    />
   );
 }
 

@@ -147,6 +147,14 @@ export function UserDetailScreen({navigation, route}) {
             hasChevron
             onPress={() => navigation.navigate(ROUTES.dayTimeline, {userId})}
           />
+          <ListRow
+            icon="calendar-month-outline"
+            tone="accent"
+            title={t('attendance:title')}
+            subtitle={t('attendance:captions.user')}
+            hasChevron
+            onPress={() => navigation.navigate(ROUTES.userAttendance, {userId})}
+          />
         </ListCard>
       )}
       <DirectReports

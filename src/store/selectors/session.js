@@ -13,16 +13,17 @@ export const selectCurrentUser = state =>
 
 export const selectCompany = state => selectRecordList(state, 'company')[0];
 
-export const selectCurrentSchedule = createSelector(
+/** Oldest first. */
+export const selectSchedules = createSelector(
   [state => selectRecordList(state, 'workSchedule')],
   schedules =>
-    [...schedules]
-      .sort(
-        (left, right) =>
-          toTimeMs(left.effectiveFrom) - toTimeMs(right.effectiveFrom) ||
-          left.version - right.version,
-      )
-      .at(-1),
+    [...schedules].sort(
+      (left, right) =>
+        toTimeMs(left.effectiveFrom) - toTimeMs(right.effectiveFrom) ||
+        left.version - right.version,
+    ),
 );
+
+export const selectCurrentSchedule = state => selectSchedules(state).at(-1);
 
 export const selectTimeZone = state => selectCurrentSchedule(state)?.timeZone;

@@ -1,4 +1,5 @@
 export {default as account} from './account.json';
+export {default as attendance} from './attendance.json';
 export {default as auth} from './auth.json';
 export {default as balances} from './balances.json';
 export {default as clients} from './clients.json';
@@ -6,6 +7,8 @@ export {default as common} from './common.json';
 export {default as company} from './company.json';
 export {default as currencies} from './currencies.json';
 export {default as deletion} from './deletion.json';
+export {default as holidays} from './holidays.json';
+export {default as leave} from './leave.json';
 export {default as orders} from './orders.json';
 export {default as payments} from './payments.json';
 export {default as photos} from './photos.json';

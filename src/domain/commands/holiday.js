@@ -1,0 +1,3 @@
+export function applyHolidayCommand(holiday, {action, ...fields}) {
+  return action === 'create' ? (holiday ?? fields) : undefined;
+}

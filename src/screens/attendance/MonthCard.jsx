@@ -1,0 +1,69 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  Card,
+  ErrorState,
+  MonthSwitcher,
+  OfflineState,
+  Skeleton,
+} from '../../components';
+import {OutdatedNotice} from '../../components/feedback/OutdatedNotice';
+import {radii, spacing} from '../../theme/metrics';
+import {AttendanceCalendar, getCalendarHeight} from './AttendanceCalendar';
+import {DaySheet} from './DaySheet';
+import {MonthTotals} from './MonthTotals';
+import {useMonthAttendance} from './useMonthAttendance';
+
+const SKELETON_WEEK_COUNT = 6;
+
+function MonthPlaceholder({query: {error, isOffline, refresh}}) {
+  if (!error) {
+    return (
+      <Skeleton
+        height={getCalendarHeight(SKELETON_WEEK_COUNT)}
+        radius={radii.control}
+      />
+    );
+  }
+  return isOffline ? (
+    <OfflineState onRetry={refresh} />
+  ) : (
+    <ErrorState error={error} onRetry={refresh} />
+  );
+}
+
+/** One user's calendar and totals. Pressing a day opens its details. */
+export function MonthCard({userId, initialMonth}) {
+  const [month, setMonth] = useState(initialMonth);
+  const [selectedDate, setSelectedDate] = useState(null);
+  const query = useMonthAttendance(userId, month);
+  const days = query.data;
+  const selectedDay = days?.find(day => day.date === selectedDate);
+
+  return (
+    <>
+      {days && query.error && <OutdatedNotice query={query} />}
+      <Card style={styles.card}>
+        <View style={styles.switcher}>
+          <MonthSwitcher month={month} onChange={setMonth} />
+        </View>
+        {days ? (
+          <>
+            <AttendanceCalendar days={days} onPressDate={setSelectedDate} />
+            <MonthTotals days={days} />
+          </>
+        ) : (
+          <MonthPlaceholder query={query} />
+        )}
+      </Card>
+      {selectedDay && (
+        <DaySheet day={selectedDay} onClose={() => setSelectedDate(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.md},
+  switcher: {paddingHorizontal: spacing.sm},
+});

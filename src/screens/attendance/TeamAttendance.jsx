@@ -1,0 +1,97 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  DateSwitcher,
+  EmptyState,
+  FilterChips,
+  RecordList,
+  SearchField,
+} from '../../components';
+import {OutdatedNotice} from '../../components/feedback/OutdatedNotice';
+import {createSearch} from '../../domain/search';
+import {useToday} from '../../hooks/useToday';
+import {getDisplayStatus} from './attendanceStyles';
+import {TeamAttendanceRow} from './TeamAttendanceRow';
+import {useTeamAttendance} from './useTeamAttendance';
+
+const MIN_SEARCHABLE_USER_COUNT = 8;
+const FILTERS = [
+  'all',
+  'present',
+  'late',
+  'absent',
+  'none',
+  'leave',
+  'pendingLeave',
+];
+
+const searchDays = createSearch(day => [day.user.name]);
+const renderDay = day => <TeamAttendanceRow day={day} />;
+const getUserId = day => day.userId;
+
+/** A late day matches both `present` and `late`. */
+function filterDays(days, filter) {
+  return days.filter(day =>
+    ['all', day.status, getDisplayStatus(day)].includes(filter),
+  );
+}
+
+/** Offers the filters that match a day, and the selected one. */
+function StatusFilter({days, value, onChange}) {
+  const {t} = useTranslation('attendance');
+  const options = FILTERS.map(filter => ({
+    value: filter,
+    label: t(filter === 'all' ? 'common:all' : `statuses.${filter}`),
+    count: filterDays(days, filter).length,
+  })).filter(option => option.count > 0 || option.value === value);
+  return <FilterChips options={options} value={value} onChange={onChange} />;
+}
+
+export function TeamAttendance() {
+  const {t} = useTranslation('attendance');
+  const [date, setDate] = useState(useToday());
+  const [filter, setFilter] = useState('all');
+  const [searchText, setSearchText] = useState('');
+  const {days, query} = useTeamAttendance(date);
+  const hasResponse = Boolean(query.data);
+  const isSearchable =
+    days.length >= MIN_SEARCHABLE_USER_COUNT || searchText !== '';
+
+  return (
+    <RecordList
+      records={searchDays(filterDays(days, filter), searchText)}
+      renderRow={renderDay}
+      getKey={getUserId}
+      isFiltered={days.length > 0}
+      isLoading={query.isLoading}
+      isOffline={!hasResponse && query.isOffline}
+      error={!hasResponse && query.error}
+      onRetry={query.refresh}
+      onRefresh={query.refresh}
+      header={
+        <>
+          <DateSwitcher date={date} onChange={setDate} />
+          {isSearchable && (
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t('team.search')}
+            />
+          )}
+          {days.length > 0 && (
+            <StatusFilter days={days} value={filter} onChange={setFilter} />
+          )}
+          {hasResponse && query.error && <OutdatedNotice query={query} />}
+        </>
+      }
+      emptyState={
+        <EmptyState
+          icon="account-group-outline"
+          badgeIcon={null}
+          title={t('team.empty.title')}
+          message={t('team.empty.message')}
+        />
+      }
+    />
+  );
+}

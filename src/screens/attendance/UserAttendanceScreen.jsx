@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {NotFoundState, Screen} from '../../components';
+import {isDate} from '../../domain/time';
+import {selectTeamUsers} from '../../store/selectors/user';
+import {UserAttendance} from './UserAttendance';
+
+export function UserAttendanceScreen({route}) {
+  const {userId, date} = route.params;
+  const {t} = useTranslation('attendance');
+  const user = useSelector(selectTeamUsers).find(({id}) => id === userId);
+
+  return (
+    <Screen title={user?.name ?? t('title')} layout="fill">
+      {user ? (
+        <UserAttendance
+          key={userId}
+          userId={userId}
+          initialDate={isDate(date) ? date : null}
+        />
+      ) : (
+        <NotFoundState />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import {
+  LEAVE_STATUS_STYLES,
+  LEAVE_STYLE,
+} from '../../components/leave/leaveStyles';
+
+/** Keyed by display status: an attendance status, `late` or `pendingLeave`. */
+export const ATTENDANCE_STYLES = {
+  present: {icon: 'check', tone: 'success'},
+  late: {icon: 'clock-alert-outline', tone: 'warning'},
+  leave: LEAVE_STYLE,
+  pendingLeave: {icon: LEAVE_STATUS_STYLES.pending.icon, tone: 'neutral'},
+  holiday: {icon: 'star-outline', tone: 'info'},
+  dayOff: {tone: 'neutral'},
+  absent: {icon: 'close', tone: 'error'},
+  none: {tone: 'neutral'},
+};
+
+/** @param {import('../../domain/attendance').AttendanceDay} day */
+export function getDisplayStatus({status, workDay, leave}) {
+  if (workDay?.isLate) {
+    return 'late';
+  }
+  return status === 'none' && leave ? 'pendingLeave' : status;
+}
