@@ -31,9 +31,13 @@ export function appendItems(lines, items) {
 
 export const toLines = items => appendItems([], items);
 
+const isIncluded = line => line.qty > 0;
+
+export const countItems = lines => lines.filter(isIncluded).length;
+
 export function toItems(lines) {
   return lines
-    .filter(line => line.qty > 0)
+    .filter(isIncluded)
     .map(({productId, product, qty, unitPrice}) => ({
       productId,
       product,

@@ -1,20 +1,15 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
+import {filterListRecords} from '../domain/pagedLists';
 import {usePagedRecords} from './usePagedRecords';
-
-function truncateAfter(records, lastId) {
-  const lastIndex = records.findIndex(record => record.id === lastId);
-  return lastIndex < 0 ? records : records.slice(0, lastIndex + 1);
-}
 
 /**
  * Loads the pages of `entity` whose fields equal `filters`, and returns the
- * matching records. The list ends with the last loaded page: older records that
- * other screens loaded would hide the gap before them.
+ * matching records.
  *
  * @param {(state: object) => object[]} selectRecords In the server's order.
  * @param {object} filters Must be memoized.
- * @param {{isReplicated?: boolean}} [options] A replicated list has no such gap.
+ * @param {{isReplicated?: boolean}} [options] Whether the replica holds every recent match.
  */
 export function useFilteredRecords(
   entity,
@@ -24,14 +19,12 @@ export function useFilteredRecords(
 ) {
   const allRecords = useSelector(selectRecords);
   const paging = usePagedRecords(entity, filters);
-  const lastId = paging.hasMore && !isReplicated ? paging.lastRecordId : null;
+  const {loadedIds} = paging;
+  const endsAtLastPage = paging.hasMore && !isReplicated;
 
-  const records = useMemo(() => {
-    const entries = Object.entries(filters);
-    return truncateAfter(allRecords, lastId).filter(record =>
-      entries.every(([name, value]) => record[name] === value),
-    );
-  }, [allRecords, filters, lastId]);
-
+  const records = useMemo(
+    () => filterListRecords(allRecords, {filters, loadedIds, endsAtLastPage}),
+    [allRecords, filters, loadedIds, endsAtLastPage],
+  );
   return {records, paging};
 }

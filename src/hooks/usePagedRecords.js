@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useMemo} from 'react';
 import {recordsApi} from '../store/endpoints/records';
 import {useLiveQuery} from './useLiveQuery';
 
@@ -13,7 +13,12 @@ export function usePagedRecords(entity, filters, {skip = false} = {}) {
     {entity, filters},
     {skip},
   );
-  const {fetchNextPage, hasNextPage, isFetchingNextPage} = query;
+  const {currentData, fetchNextPage, hasNextPage, isFetchingNextPage} = query;
+
+  const loadedIds = useMemo(
+    () => currentData?.pages.flatMap(page => page.ids),
+    [currentData],
+  );
 
   const loadMore = useCallback(() => {
     if (hasNextPage && !skip) {
@@ -24,7 +29,7 @@ export function usePagedRecords(entity, filters, {skip = false} = {}) {
   return {
     hasMore: hasNextPage,
     isLoadingMore: isFetchingNextPage,
-    lastRecordId: query.currentData?.pages.at(-1)?.lastRecordId,
+    loadedIds,
     loadMore,
     ...useLiveQuery(query),
   };

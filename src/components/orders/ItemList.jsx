@@ -1,28 +1,44 @@
-import {useContext} from 'react';
+import {memo, useContext} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {useStyles} from '../../hooks/useStyles';
 import {BackgroundContext} from '../layout/screenContexts';
 import {ListCell} from '../lists/ListCell';
 
-/**
- * The whole content of an order's screen: `header`, the lines as one card, and
- * `footer`. It is virtualized, since an order has up to 500 lines.
- */
-export function ItemList({lines, renderLine, header, footer}) {
+// In screen heights. The default of 21 keeps over a hundred steppers mounted.
+const WINDOW_SIZE = 7;
+
+// Every keystroke in a form's header or footer re-renders the list.
+const LineCell = memo(function LineCell({line, renderLine, isFirst, isLast}) {
   const styles = useStyles(createStyles);
   const isOutlined = useContext(BackgroundContext) === 'card';
-
-  const renderItem = ({item: line, index}) => (
+  return (
     <ListCell
-      hasDivider={index > 0}
+      hasDivider={!isFirst}
       style={[
         styles.cell,
         isOutlined && styles.outlinedCell,
-        index === 0 && styles.firstCell,
-        index === lines.length - 1 && styles.lastCell,
+        isFirst && styles.firstCell,
+        isLast && styles.lastCell,
       ]}>
       {renderLine(line)}
     </ListCell>
+  );
+});
+
+/**
+ * The whole content of an order's screen: `header`, the lines as one card, and
+ * `footer`. It is virtualized, since an order has up to 500 lines.
+ * `renderLine` must be memoized.
+ */
+export function ItemList({lines, renderLine, header, footer}) {
+  const styles = useStyles(createStyles);
+  const renderItem = ({item: line, index}) => (
+    <LineCell
+      line={line}
+      renderLine={renderLine}
+      isFirst={index === 0}
+      isLast={index === lines.length - 1}
+    />
   );
 
   return (
@@ -34,6 +50,7 @@ export function ItemList({lines, renderLine, header, footer}) {
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
+      windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       // On Android, clipping makes an input near the bottom lose focus when the keyboard opens.
       removeClippedSubviews={false}

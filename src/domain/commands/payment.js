@@ -53,16 +53,16 @@ export function addReplacementPayment(paymentsById, payload) {
     return [];
   }
   const {clientId, amount, method, reference} = {...original, ...payload};
+  const {userId, recordedAt, date, receiptPhotoId} = original;
+  const correctedFields = {clientId, amount, method, reference};
+  const copiedFields = {userId, recordedAt, date, receiptPhotoId};
   return [
     {
-      ...original,
       ...INITIAL_STATE,
+      ...copiedFields,
+      ...correctedFields,
       id: replacementId,
       originalId: id,
-      clientId,
-      amount,
-      method,
-      reference,
     },
   ];
 }

@@ -2,7 +2,7 @@ import * as yup from 'yup';
 import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../../constants/limits';
 import {parseAmount} from '../amountText';
 import {calculateOrderTotal} from '../money';
-import {toItems, toLines} from '../orderLines';
+import {countItems, toItems, toLines} from '../orderLines';
 import {listItemsWithAssignment} from '../orders';
 import {MAX_AMOUNT} from './amount';
 import {toUnitPriceText, unitPriceSchema} from './unitPrice';
@@ -19,7 +19,7 @@ const linesSchema = yup
     name: 'itemCount',
     message: 'orders:validation.tooManyItems',
     params: {maxCount: MAX_ITEM_COUNT},
-    test: lines => toItems(lines).length <= MAX_ITEM_COUNT,
+    test: lines => countItems(lines) <= MAX_ITEM_COUNT,
   })
   .test({
     name: 'total',
@@ -29,9 +29,7 @@ const linesSchema = yup
   });
 
 const requireItem = message =>
-  linesSchema.test('hasItem', message, lines =>
-    lines.some(line => line.qty > 0),
-  );
+  linesSchema.test('hasItem', message, lines => countItems(lines) > 0);
 
 /** A draft needs only its client. */
 export const draftSchema = yup.object({

@@ -43,7 +43,7 @@ export function StatementScreen({route}) {
             <StatementSummary
               clientId={clientId}
               statement={statement}
-              asOf={fetchedAt}
+              asOf={month === currentMonth ? fetchedAt : null}
             />
           )
         }

@@ -7,7 +7,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 
 const ENTRY_KINDS = ['openingBalance', 'sale', 'breakage', 'payment'];
 
-/** Leads from the month's first balance to its last, with one row for each kind of entry. */
+/** The month's first and last balance, and each kind of entry's sum. `asOf` is null for a past month. */
 export function StatementSummary({clientId, statement, asOf}) {
   const {t} = useTranslation('balances');
   const {formatRecentTime, formatMoney} = useFormatters();
@@ -37,8 +37,8 @@ export function StatementSummary({clientId, statement, asOf}) {
         />
       )}
       <ListRow
-        title={t('balance')}
-        subtitle={t('asOf', {time: formatRecentTime(asOf)})}
+        title={t(asOf ? 'balance' : 'statement.endBalance')}
+        subtitle={asOf && t('asOf', {time: formatRecentTime(asOf)})}
         trailing={<AmountText variant="header" amount={endBalance} />}
       />
     </ListCard>

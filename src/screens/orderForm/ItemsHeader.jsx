@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {SectionHeader} from '../../components';
@@ -12,15 +13,18 @@ export function ItemsHeader({lastOrder}) {
   const productsById = useSelector(state =>
     selectRecordsById(state, 'product'),
   );
-  const repeatedLines = lastOrder
-    ? repeatOrder(lines, lastOrder, productsById)
-    : lines;
+  const repeatedLines = useMemo(
+    () => (lastOrder ? repeatOrder(lines, lastOrder, productsById) : lines),
+    [lines, lastOrder, productsById],
+  );
+  const canRepeat = repeatedLines.length > lines.length;
 
   return (
     <SectionHeader
       title={t('fields.items')}
+      detail={!canRepeat && lines.length > 0 && t('form.priceHint')}
       action={
-        repeatedLines.length > lines.length && {
+        canRepeat && {
           label: t('form.repeat'),
           onPress: () => setValue(repeatedLines),
         }

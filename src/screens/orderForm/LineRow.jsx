@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Stepper, ListRow} from '../../components';
 import {useUnitPriceLabel} from '../../components/orders/useUnitPriceLabel';
@@ -6,7 +5,7 @@ import {calculateLineTotal} from '../../domain/money';
 import {MAX_QTY} from '../../domain/validation/order';
 import {useFormatters} from '../../hooks/useFormatters';
 
-export const LineRow = memo(function LineRow({line, onChange, onEdit}) {
+export function LineRow({line, onChange, onEdit}) {
   const {t} = useTranslation('orders');
   const {formatUnitPrice} = useFormatters();
   const priceLabel = useUnitPriceLabel(line);
@@ -48,4 +47,4 @@ export const LineRow = memo(function LineRow({line, onChange, onEdit}) {
       )}
     </ListRow>
   );
-});
+}

@@ -1,19 +1,21 @@
 import {useFormikContext} from 'formik';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AmountText, AppText} from '../../components';
 import {calculateOrderTotal} from '../../domain/money';
-import {toItems} from '../../domain/orderLines';
+import {countItems} from '../../domain/orderLines';
 
 export function OrderTotal() {
   const {t} = useTranslation('orders');
-  const items = toItems(useFormikContext().values.lines);
+  const {lines} = useFormikContext().values;
+  const total = useMemo(() => calculateOrderTotal(lines), [lines]);
   return (
     <View role="status" accessible aria-live="polite">
       <AppText variant="detail" color="textSecondary">
-        {`${t('total')} · ${t('itemCount', {count: items.length})}`}
+        {`${t('total')} · ${t('itemCount', {count: countItems(lines)})}`}
       </AppText>
-      <AmountText variant="title" amount={calculateOrderTotal(items)} />
+      <AmountText variant="title" amount={total} />
     </View>
   );
 }

@@ -9,15 +9,13 @@ import {
   searchProducts,
   sortRecentFirst,
 } from '../../domain/products';
-import {useFormField} from '../../hooks/useFormField';
 import {selectActiveProducts} from '../../store/selectors/product';
 import {spacing} from '../../theme/metrics';
 import {ProductOption} from './ProductOption';
 
 /** Searches the catalogue and sets quantities on the form, without closing after each product. */
-export function ProductPicker({previousOrders, onTypeItem}) {
+export function ProductPicker({lines, setLines, previousOrders, onTypeItem}) {
   const {t} = useTranslation('orders');
-  const {value: lines, setValue} = useFormField('lines');
   const products = useSelector(selectActiveProducts);
   const [query, setQuery] = useState('');
   // Read once, so that a sync doesn't move the rows under the user's finger.
@@ -28,8 +26,8 @@ export function ProductPicker({previousOrders, onTypeItem}) {
   );
   const changeQty = useCallback(
     (product, qty) =>
-      setValue(currentLines => setProductQty(currentLines, product, qty)),
-    [setValue],
+      setLines(currentLines => setProductQty(currentLines, product, qty)),
+    [setLines],
   );
   const name = query.trim();
 

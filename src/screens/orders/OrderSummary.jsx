@@ -37,7 +37,7 @@ export function OrderSummary({order}) {
           <DetailRow label={t('fields.note')} value={order.note} />
         )}
       </ListCard>
-      <SectionHeader title={t('fields.items')} />
+      {order.items.length > 0 && <SectionHeader title={t('fields.items')} />}
     </>
   );
 }

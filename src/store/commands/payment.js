@@ -1,3 +1,4 @@
+import {CodedError} from '../../domain/codedError';
 import {selectRecord} from '../selectors/records';
 import {enqueueCommand} from './enqueueCommand';
 import {enqueueCommandWithPhoto} from './photo';
@@ -34,17 +35,18 @@ export const voidPayment = (id, reason) => dispatch => {
 };
 
 /** @param {{replacementId: string, reason: string}} correction With the corrected fields. */
-export const correctPayment = (id, correction) => (dispatch, getState) => {
-  if (selectRecord(getState(), 'payment', correction.replacementId)) {
-    return id;
-  }
-  const correctedAt = dispatch(getEventTimestamp());
-  return dispatch(
-    enqueueCommand('payment', {
-      action: 'correct',
-      id,
-      correctedAt,
-      ...correction,
-    }),
-  );
-};
+export const correctPayment =
+  (id, correction) => async (dispatch, getState) => {
+    if (selectRecord(getState(), 'payment', id)?.status === 'voided') {
+      throw new CodedError('paymentAlreadyVoided', `payment ${id} is voided`);
+    }
+    const correctedAt = dispatch(getEventTimestamp());
+    return dispatch(
+      enqueueCommand('payment', {
+        action: 'correct',
+        id,
+        correctedAt,
+        ...correction,
+      }),
+    );
+  };

@@ -26,7 +26,7 @@ export function createRecordReceiver({dispatch, getState}) {
   };
 }
 
-/** The records go into the record tables; the cache keeps only the page's end. */
+/** The records go into the record tables; the cache keeps their ids and the cursor. */
 async function fetchPage({queryArg, pageParam}, api, _options, sendRequest) {
   const {entity, filters} = queryArg;
   const receiveRecords = createRecordReceiver(api);
@@ -39,7 +39,7 @@ async function fetchPage({queryArg, pageParam}, api, _options, sendRequest) {
   }
   receiveRecords(entity, data.items);
   return {
-    data: {nextCursor: data.nextCursor, lastRecordId: data.items.at(-1)?.id},
+    data: {nextCursor: data.nextCursor, ids: data.items.map(({id}) => id)},
   };
 }
 
