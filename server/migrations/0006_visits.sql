@@ -40,7 +40,7 @@ CREATE TABLE visits (
 
 CREATE UNIQUE INDEX visits_one_open_per_user ON visits (user_id) WHERE status = 'open';
 CREATE INDEX visits_feed ON visits (user_id, version);
-CREATE INDEX visits_by_work_day ON visits (work_day_id);
+CREATE INDEX visits_by_work_day ON visits (work_day_id) INCLUDE (client_id);
 CREATE INDEX visits_by_date ON visits (company_id, date);
 CREATE INDEX visits_by_company ON visits (company_id, check_in_at, id);
 CREATE INDEX visits_by_user ON visits (user_id, check_in_at, id);

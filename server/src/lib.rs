@@ -2,6 +2,7 @@
 //! routes; `work_days` is a complete example.
 
 pub mod attendance;
+pub mod attention;
 pub mod auth;
 pub mod balances;
 pub mod clients;
@@ -9,6 +10,7 @@ pub mod clock;
 pub mod companies;
 pub mod company_calendar;
 pub mod config;
+pub mod dashboard;
 pub mod database;
 pub mod deletion_requests;
 pub mod dispatches;
@@ -33,6 +35,7 @@ pub mod paging;
 pub mod payments;
 pub mod photos;
 pub mod products;
+pub mod reports;
 pub mod router;
 pub mod server;
 pub mod state;

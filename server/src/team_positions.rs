@@ -1,6 +1,7 @@
 use axum::extract::State;
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::Serialize;
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -20,18 +21,18 @@ struct TeamPositions {
 /// An open work day and its latest point.
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-struct TeamPosition {
-    user_id: Uuid,
+pub struct TeamPosition {
+    pub user_id: Uuid,
     work_day_id: Uuid,
-    date: NaiveDate,
+    pub date: NaiveDate,
     start_at: DateTime<Utc>,
     auto_end_at: DateTime<Utc>,
     lat: f64,
     lng: f64,
     accuracy_m: f64,
     mocked: bool,
-    recorded_at: DateTime<Utc>,
-    received_at: DateTime<Utc>,
+    pub recorded_at: DateTime<Utc>,
+    pub received_at: DateTime<Utc>,
     /// Includes the open visit.
     visit_count: i64,
     open_visit_client_id: Option<Uuid>,
@@ -55,8 +56,19 @@ async fn list_team_positions(
     actor.require_manager_or_admin()?;
     let mut connection = state.pool.acquire().await?;
     let user_ids = list_visible_user_ids(&mut connection, &actor).await?;
+    let now = state.clock.now();
+    let positions = list_positions(&mut connection, actor.company_id, &user_ids, now).await?;
+    Ok(Json(TeamPositions { positions }))
+}
 
-    let positions = sqlx::query_as!(
+/// The caller applies visibility to `user_ids`.
+pub async fn list_positions(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+    user_ids: &[Uuid],
+    now: DateTime<Utc>,
+) -> sqlx::Result<Vec<TeamPosition>> {
+    sqlx::query_as!(
         TeamPosition,
         r#"SELECT day.user_id AS "user_id!", day.id AS "work_day_id!", day.date AS "date!",
                   day.start_at AS "start_at!", day.auto_end_at AS "auto_end_at!",
@@ -76,11 +88,10 @@ async fn list_team_positions(
            WHERE day.company_id = $1 AND day.user_id = ANY($2)
              AND day.status = 'onDuty' AND day.auto_end_at > $3
            ORDER BY day.user_id"#,
-        actor.company_id,
-        &user_ids,
-        state.clock.now(),
+        company_id,
+        user_ids,
+        now,
     )
-    .fetch_all(&mut *connection)
-    .await?;
-    Ok(Json(TeamPositions { positions }))
+    .fetch_all(connection)
+    .await
 }

@@ -11,6 +11,7 @@ pub const MAX_NOTE_LENGTH: usize = 2000;
 /// Stops in a dispatch, and clients in one weekday's visit plan.
 pub const MAX_STOP_COUNT: usize = 200;
 const MAX_EVENT_LEAD_HOURS: i64 = 24;
+const MAX_RANGE_DAYS: i64 = 366;
 const SUPPORTED_YEARS: RangeInclusive<i32> = 2000..=2100;
 
 /// Returns `text` trimmed.
@@ -69,6 +70,22 @@ pub fn validate_date(field: &str, date: NaiveDate) -> ApiResult<NaiveDate> {
         return Err(ApiError::invalid(field, message));
     }
     Ok(date)
+}
+
+/// Both dates are inclusive.
+pub fn validate_date_range(from: NaiveDate, to: NaiveDate) -> ApiResult<()> {
+    let day_count = (validate_date("to", to)? - validate_date("from", from)?).num_days() + 1;
+    if day_count < 1 {
+        return Err(ApiError::invalid(
+            "to",
+            format!("to must be >= {from}, got {to}"),
+        ));
+    }
+    if day_count > MAX_RANGE_DAYS {
+        let message = format!("from..=to must span <= {MAX_RANGE_DAYS} days, got {day_count}");
+        return Err(ApiError::limit_exceeded("to", message));
+    }
+    Ok(())
 }
 
 /// Returns the first date of a `YYYY-MM` month.

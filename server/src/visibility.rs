@@ -87,6 +87,19 @@ pub async fn require_visible(
     })
 }
 
+/// Resolves an optional `userId` parameter: that user, who must be visible, or else every visible user.
+pub async fn resolve_user_ids(
+    connection: &mut PgConnection,
+    actor: &Actor,
+    user_id: Option<Uuid>,
+) -> ApiResult<Vec<Uuid>> {
+    let Some(user_id) = user_id else {
+        return Ok(list_visible_user_ids(connection, actor).await?);
+    };
+    require_visible(connection, actor, user_id, "userId").await?;
+    Ok(vec![user_id])
+}
+
 /// Requires `assignee_id` to be an active user who is the actor or whom the actor supervises.
 pub async fn require_assignable(
     connection: &mut PgConnection,

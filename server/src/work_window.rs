@@ -3,7 +3,7 @@
 
 use std::ops::RangeInclusive;
 
-use chrono::{DateTime, NaiveDate, NaiveDateTime, NaiveTime, TimeDelta, Utc};
+use chrono::{DateTime, Days, NaiveDate, NaiveDateTime, NaiveTime, TimeDelta, Utc};
 use jiff::Timestamp;
 use jiff::tz::{AmbiguousOffset, TimeZone};
 
@@ -56,6 +56,18 @@ impl WorkHours {
     /// Returns the calendar date of `instant` in the schedule's zone.
     pub fn get_date(&self, instant: DateTime<Utc>) -> NaiveDate {
         self.get_local_time(instant).date()
+    }
+
+    /// Returns the date of the latest shift that can be on duty at `instant`; between shifts, the
+    /// calendar date.
+    pub fn get_shift_date(&self, instant: DateTime<Utc>) -> NaiveDate {
+        let date = self.get_date(instant);
+        let is_open = |date: &NaiveDate| {
+            let shift = self.get_shift(*date);
+            (*shift.get_start_window().start()..shift.get_auto_end_at()).contains(&instant)
+        };
+        let nearby_dates = [date + Days::new(1), date, date - Days::new(1)];
+        nearby_dates.into_iter().find(is_open).unwrap_or(date)
     }
 
     pub fn get_local_time(&self, instant: DateTime<Utc>) -> NaiveDateTime {

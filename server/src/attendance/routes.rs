@@ -14,7 +14,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Query};
 use crate::state::AppState;
 use crate::validation::{parse_month, validate_date};
-use crate::visibility::{list_visible_user_ids, require_visible};
+use crate::visibility::resolve_user_ids;
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
@@ -69,13 +69,7 @@ async fn get_attendance(
 ) -> ApiResult<Json<AttendanceDays>> {
     let (from, to) = filter.resolve_dates()?;
     let mut snapshot = begin_snapshot(&state.pool).await?;
-    let user_ids = match filter.user_id {
-        None => list_visible_user_ids(&mut snapshot, &actor).await?,
-        Some(user_id) => {
-            require_visible(&mut snapshot, &actor, user_id, "userId").await?;
-            vec![user_id]
-        }
-    };
+    let user_ids = resolve_user_ids(&mut snapshot, &actor, filter.user_id).await?;
     let query = AttendanceQuery {
         company_id: actor.company_id,
         user_ids: &user_ids,

@@ -27,16 +27,20 @@ pub struct AttendanceTotals {
 pub fn calculate_totals(days: impl IntoIterator<Item = AttendanceDay>) -> AttendanceTotals {
     let mut totals = AttendanceTotals::default();
     for day in days {
-        match day.work_day {
-            Some(work_day) => totals.add_work_day(&work_day),
-            None if day.is_working_day => totals.add_unworked_day(&day),
-            None => {}
-        }
+        totals.add_day(&day);
     }
     totals
 }
 
 impl AttendanceTotals {
+    pub fn add_day(&mut self, day: &AttendanceDay) {
+        match day.work_day {
+            Some(work_day) => self.add_work_day(&work_day),
+            None if day.is_working_day => self.add_unworked_day(day),
+            None => {}
+        }
+    }
+
     fn add_work_day(&mut self, work_day: &AttendanceWorkDay) {
         self.present_count += 1;
         self.late_count += u32::from(work_day.is_late);

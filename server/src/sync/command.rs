@@ -1,6 +1,7 @@
 use serde::Deserialize;
 use utoipa::ToSchema;
 
+use crate::attention::{self, AttentionItemCommand};
 use crate::auth::Actor;
 use crate::clients::{self, ClientCommand};
 use crate::companies::{self, CompanyCommand};
@@ -24,6 +25,7 @@ use crate::work_schedules::{self, WorkScheduleCommand};
 #[derive(Deserialize, ToSchema)]
 #[serde(tag = "entity", content = "payload", rename_all = "camelCase")]
 pub enum Command {
+    AttentionItem(AttentionItemCommand),
     Client(ClientCommand),
     Company(CompanyCommand),
     DeletionRequest(DeletionRequestCommand),
@@ -47,6 +49,9 @@ pub async fn apply_command(
     command: Command,
 ) -> ApiResult<()> {
     match command {
+        Command::AttentionItem(command) => {
+            attention::apply_command(transaction, actor, command).await
+        }
         Command::Client(command) => clients::apply_command(transaction, actor, command).await,
         Command::Company(command) => companies::apply_command(transaction, actor, command).await,
         Command::DeletionRequest(command) => {

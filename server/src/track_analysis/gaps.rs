@@ -6,7 +6,7 @@ use utoipa::ToSchema;
 use super::{TimeRange, Track};
 use crate::work_days::InterruptionCause;
 
-const MAX_POINT_INTERVAL: TimeDelta = TimeDelta::minutes(6);
+pub const MAX_POINT_INTERVAL: TimeDelta = TimeDelta::minutes(6);
 
 /// The phone's report of why it could not track.
 pub struct Interruption {

@@ -14,7 +14,7 @@ use utoipa::ToSchema;
 
 pub use self::dwell_periods::{DwellPeriod, VisitPeriod};
 pub use self::flags::PointFlag;
-pub use self::gaps::{Gap, Interruption};
+pub use self::gaps::{Gap, Interruption, MAX_POINT_INTERVAL};
 pub use self::legs::{Leg, LegKind};
 use crate::geo::Fix;
 
