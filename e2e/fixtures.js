@@ -90,13 +90,14 @@ export const test = baseTest.extend({
       language = 'en',
       size = DEFAULT_SIZE,
       theme = 'light',
+      timeZone = 'UTC',
       ...settings
     } = {}) {
       const context = await browser.newContext({
         colorScheme: theme,
         // Chromium applies `text-size-adjust` only when it emulates a phone.
         isMobile: 'fontScale' in settings,
-        timezoneId: 'UTC',
+        timezoneId: timeZone,
         viewport: parseSize(size),
       });
       collectErrors(context, browserErrors);

@@ -4,6 +4,7 @@ import {createWorkDayId} from '../../src/domain/workDay';
 import {getWorkWindow} from '../../src/domain/workWindow';
 import {createRandom} from './createRandom';
 import {FEATURE_SEEDS} from './features';
+import {hasTimeOff} from './features/leave';
 import {planItinerary} from './planItinerary';
 
 const ABSENCE_PROBABILITY = 0.04;
@@ -66,6 +67,9 @@ function planCommands(company, day) {
 }
 
 function isWorking(company, member, date) {
+  if (hasTimeOff(company, member, date)) {
+    return false;
+  }
   return date === company.today
     ? !member.isOffDutyToday
     : !createRandom(`${member.email}:${date}:absence`).isBelow(

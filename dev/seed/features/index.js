@@ -1,4 +1,5 @@
 import {clientsSeed} from './clients';
+import {leaveSeed} from './leave';
 import {ordersSeed} from './orders';
 import {paymentsSeed} from './payments';
 import {productsSeed} from './products';
@@ -18,6 +19,7 @@ import {workDaysSeed} from './workDays';
  */
 export const FEATURE_SEEDS = {
   usersSeed,
+  leaveSeed,
   clientsSeed,
   workDaysSeed,
   visitsSeed,
