@@ -81,7 +81,7 @@ test('My day shows the points on the phone while offline', async ({
 
   await expect(timelinePage.getRow('Started the day')).toContainText('Late');
   await expect(
-    timelinePage.getText('3 location points recorded'),
+    timelinePage.getText('3 location points on this phone'),
   ).toBeVisible();
 });
 

@@ -83,11 +83,16 @@ export function TimelineContent({
               color="textSecondary"
               align="center"
               style={styles.footer}>
-              {t('pointCount', {count: points.length})}
+              {t(query.data ? 'pointCount' : 'localPointCount', {
+                count: points.length,
+              })}
             </AppText>
           ) : null
         }
         refreshControl={refreshControl}
+        // The explanation sheets are children of this list.
+        keyboardShouldPersistTaps="handled"
+        removeClippedSubviews={false}
         onScrollToIndexFailed={({index, averageItemLength}) =>
           listRef.current.scrollToOffset({offset: index * averageItemLength})
         }

@@ -90,5 +90,9 @@ function TimelineFigures({timeline}) {
 }
 
 const styles = StyleSheet.create({
-  header: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
+  header: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
 });

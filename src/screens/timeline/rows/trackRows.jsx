@@ -51,7 +51,7 @@ export function UnscheduledStopRow(props) {
 export function FlaggedPointsRow(props) {
   const {type: flag, points} = props.row;
   const {t} = useTranslation('timeline');
-  const {formatTimeRange} = useFormatters();
+  const {formatTime} = useFormatters();
   return (
     <TimelineRow
       {...props}
@@ -60,7 +60,7 @@ export function FlaggedPointsRow(props) {
       subtitle={[
         t('pointFlags.count', {count: points.length}),
         points.length > 1 &&
-          formatTimeRange(points[0].timeMs, points.at(-1).timeMs),
+          t('pointFlags.last', {time: formatTime(points.at(-1).timeMs)}),
       ]}
       details={[t(`pointFlags.${flag}.message`), t('pointFlags.notCounted')]}
     />
