@@ -26,7 +26,6 @@ export const createOrderRecord = overrides => ({
   date: '2027-03-10',
   createdAt: EVENT_TIME,
   submittedAt: EVENT_TIME,
-  updatedAt: EVENT_TIME,
   ...overrides,
 });
 
@@ -52,6 +51,5 @@ export const createPaymentRecord = overrides => ({
   status: 'recorded',
   date: '2027-03-10',
   recordedAt: EVENT_TIME,
-  updatedAt: EVENT_TIME,
   ...overrides,
 });

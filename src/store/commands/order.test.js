@@ -19,7 +19,7 @@ import {
 } from './order';
 
 const ORDER_ID = uuidv7();
-const USER = createUser();
+const USER = createUser({role: 'manager'});
 const FIELDS = {
   clientId: CLIENT_ID,
   type: 'adhoc',

@@ -23,7 +23,10 @@ const CORRECTION = {
 };
 
 async function createOfflineContext(payments = []) {
-  const context = await createTestContext({records: {payment: payments}});
+  const context = await createTestContext({
+    role: 'manager',
+    records: {payment: payments},
+  });
   await context.setOnline(false);
   return context;
 }
