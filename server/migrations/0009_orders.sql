@@ -52,6 +52,8 @@ CREATE INDEX orders_feed ON orders (user_id, version);
 CREATE INDEX orders_allocation_feed ON orders (company_id, version) WHERE type = 'allocation';
 CREATE INDEX orders_by_date ON orders (company_id, date);
 CREATE INDEX orders_by_company ON orders (company_id, ordered_at, id);
+CREATE INDEX orders_by_status ON orders (company_id, status, ordered_at, id);
+CREATE INDEX orders_by_type ON orders (company_id, type, ordered_at, id);
 CREATE INDEX orders_by_user ON orders (user_id, ordered_at, id);
 CREATE INDEX orders_by_client ON orders (client_id, ordered_at, id);
 

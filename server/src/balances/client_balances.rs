@@ -6,7 +6,7 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use crate::auth::Actor;
-use crate::database::begin_snapshot;
+use crate::database::begin_filtered_snapshot;
 use crate::error::ApiResult;
 use crate::extract::{Json, Query};
 use crate::state::AppState;
@@ -49,7 +49,7 @@ pub async fn list_client_balances(
     actor: Actor,
     Query(filter): Query<BalanceFilter>,
 ) -> ApiResult<Json<ClientBalances>> {
-    let mut snapshot = begin_snapshot(&state.pool).await?;
+    let mut snapshot = begin_filtered_snapshot(&state.pool).await?;
     let as_of = state.clock.now();
     let version = sqlx::query_scalar!(
         "SELECT last_version FROM companies WHERE id = $1",

@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::Order;
 use super::queries::{self, OrderFilter, find_visible_order};
 use crate::auth::Actor;
-use crate::database::begin_snapshot;
+use crate::database::begin_filtered_snapshot;
 use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
 use crate::paging::{ListFilter, Page};
@@ -32,7 +32,7 @@ async fn list_orders(
     Query(list_filter): Query<ListFilter>,
     Query(order_filter): Query<OrderFilter>,
 ) -> ApiResult<Json<Page<Order>>> {
-    let mut snapshot = begin_snapshot(&state.pool).await?;
+    let mut snapshot = begin_filtered_snapshot(&state.pool).await?;
     let query = list_filter.resolve(&mut snapshot, &actor).await?;
     let orders = queries::list_orders(&mut snapshot, &query, &order_filter).await?;
     Ok(Json(Page::from_rows(orders, |order| {

@@ -7,6 +7,7 @@ use uuid::Uuid;
 
 use super::record::{self, Payment, PaymentMethodTotal, find_visible_payment};
 use crate::auth::Actor;
+use crate::database::begin_filtered_snapshot;
 use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
 use crate::paging::{ListFilter, Page};
@@ -37,9 +38,9 @@ async fn list_payments(
     actor: Actor,
     Query(filter): Query<ListFilter>,
 ) -> ApiResult<Json<Page<Payment>>> {
-    let mut connection = state.pool.acquire().await?;
-    let query = filter.resolve(&mut connection, &actor).await?;
-    let payments = record::list_payments(&mut connection, &query).await?;
+    let mut snapshot = begin_filtered_snapshot(&state.pool).await?;
+    let query = filter.resolve(&mut snapshot, &actor).await?;
+    let payments = record::list_payments(&mut snapshot, &query).await?;
     Ok(Json(Page::from_rows(payments, |payment| {
         (payment.recorded_at, payment.id)
     })))
@@ -76,8 +77,8 @@ async fn get_payment_totals(
     actor: Actor,
     Query(filter): Query<ListFilter>,
 ) -> ApiResult<Json<PaymentTotals>> {
-    let mut connection = state.pool.acquire().await?;
-    let query = filter.resolve(&mut connection, &actor).await?;
-    let totals = record::sum_by_method(&mut connection, &query).await?;
+    let mut snapshot = begin_filtered_snapshot(&state.pool).await?;
+    let query = filter.resolve(&mut snapshot, &actor).await?;
+    let totals = record::sum_by_method(&mut snapshot, &query).await?;
     Ok(Json(PaymentTotals { totals }))
 }
