@@ -39,14 +39,15 @@ async fn list_stale_positions(
     .await?;
     let events = positions.into_iter().filter_map(|position| {
         let located_at = position.recorded_at.min(position.received_at);
-        (scope.now - located_at > MAX_POINT_INTERVAL).then(|| {
-            create_day_event(
-                AttentionKind::NoLocation,
-                position.user_id,
-                position.date,
-                located_at,
-            )
-        })
+        let age = scope.now - located_at;
+        let mut event = create_day_event(
+            AttentionKind::NoLocation,
+            position.user_id,
+            position.date,
+            located_at,
+        );
+        event.details.duration_s = Some(age.num_seconds());
+        (age > MAX_POINT_INTERVAL).then_some(event)
     });
     Ok(events.collect())
 }

@@ -151,6 +151,10 @@ async fn load_plans(
 ) -> ApiResult<Vec<PlanRow>> {
     let mut snapshot = begin_aggregation(pool).await?;
     let hours = get_work_hours(&mut snapshot, scope.company_id, now).await?;
+    let last_due_date = scope.to.min(hours.get_shift_date(now));
+    if last_due_date < scope.from {
+        return Ok(Vec::new());
+    }
     let query = sqlx::query_as!(
         PlanRow,
         r#"SELECT user_id AS "user_id!", count(*) AS "planned_count!",
@@ -160,7 +164,7 @@ async fn load_plans(
         scope.company_id,
         &scope.user_ids,
         scope.from,
-        scope.to.min(hours.get_shift_date(now)),
+        last_due_date,
     );
     Ok(query.fetch_all(&mut *snapshot).await?)
 }

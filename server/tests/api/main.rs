@@ -2,6 +2,7 @@
 
 mod accounts;
 mod attendance;
+mod attention;
 mod clients;
 mod dispatches;
 mod feed;
@@ -13,6 +14,7 @@ mod location_points;
 mod openapi;
 mod photos;
 mod process;
+mod reports;
 mod sales;
 mod support;
 mod sync;

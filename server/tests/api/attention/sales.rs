@@ -1,0 +1,120 @@
+use super::*;
+
+/// `team.employee` orders 10 units of a product whose catalogue price is 2.50.
+async fn order_at_price(app: &TestApp, team: &Team, unit_price: f64) -> Uuid {
+    let client_id = app.create_client(&team.manager, json!({})).await;
+    let product_id = app.create_product(&team.manager, json!({})).await;
+    let item =
+        json!({"productId": product_id, "product": "Tea", "qty": 10, "unitPrice": unit_price});
+    let order = json!({"items": [item], "note": "Matched a rival"});
+    app.create_order(&team.employee, client_id, order).await
+}
+
+/// `actor` voids a payment of 100 that `team.employee` recorded.
+async fn void_payment(app: &TestApp, team: &Team, actor: &TestUser) -> Uuid {
+    let client_id = app.create_client(&team.manager, json!({})).await;
+    let id = app
+        .create_payment(&team.employee, client_id, json!({}))
+        .await;
+    app.apply(
+        actor,
+        "payment",
+        create_payment_void_payload(id, "03-10 09:00"),
+    )
+    .await;
+    id
+}
+
+#[sqlx::test(migrations = false)]
+async fn voided_payment_has_amount_and_reason(pool: PgPool) {
+    let (app, team) = start_app_with_team(pool).await;
+    let id = void_payment(&app, &team, &team.employee).await;
+
+    let item = get_team_item(&app, &team, "voidedPayment").await;
+
+    let expected =
+        json!({"recordId": id, "explanation": "Entered twice", "details": {"amount": 100.0}});
+    assert_fields(&item, expected);
+}
+
+#[sqlx::test(migrations = false)]
+async fn supervisors_own_void_is_not_flagged_to_them(pool: PgPool) {
+    let (app, team) = start_app_with_team(pool).await;
+
+    void_payment(&app, &team, &team.manager).await;
+
+    assert_eq!(
+        find_item(&app, &team.manager, "voidedPayment").await,
+        Value::Null
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn price_below_catalogue_has_difference_and_note(pool: PgPool) {
+    let (app, team) = start_app_with_team(pool).await;
+    let id = order_at_price(&app, &team, 2.25).await;
+
+    let item = get_team_item(&app, &team, "lowPrice").await;
+
+    let expected =
+        json!({"recordId": id, "explanation": "Matched a rival", "details": {"amount": 2.5}});
+    assert_fields(&item, expected);
+}
+
+#[sqlx::test(migrations = false)]
+async fn catalogue_price_is_not_flagged(pool: PgPool) {
+    let (app, team) = start_app_with_team(pool).await;
+
+    order_at_price(&app, &team, 2.5).await;
+
+    assert_eq!(
+        find_item(&app, &team.manager, "lowPrice").await,
+        Value::Null
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn cancelled_order_loses_its_price_flag(pool: PgPool) {
+    let (app, team) = start_app_with_team(pool).await;
+    let id = order_at_price(&app, &team, 2.25).await;
+
+    app.apply(&team.manager, "order", create_order_cancel_payload(id))
+        .await;
+
+    assert_eq!(
+        find_item(&app, &team.manager, "lowPrice").await,
+        Value::Null
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn teams_unacknowledged_orders_are_one_item(pool: PgPool) {
+    let (app, team) = start_app_with_team(pool).await;
+    let client_id = app.create_client(&team.manager, json!({})).await;
+    for user in [&team.employee, &team.peer, &team.other_employee] {
+        app.create_order(user, client_id, json!({})).await;
+    }
+
+    let item = find_item(&app, &team.manager, "unacknowledgedOrders").await;
+
+    let expected = json!({"isDismissible": false, "details": {"orderCount": 2}});
+    assert_fields(&item, expected);
+}
+
+#[sqlx::test(migrations = false)]
+async fn allocation_submitted_after_cancellation_is_flagged(pool: PgPool) {
+    let (app, team) = start_app_with_team(pool).await;
+    let client_id = app.create_client(&team.manager, json!({})).await;
+    let assignment = json!({"action": "assign", "userId": team.employee.id});
+    let id = app.create_order(&team.manager, client_id, assignment).await;
+    app.apply(&team.manager, "order", create_order_cancel_payload(id))
+        .await;
+    let submission =
+        json!({"action": "submit", "id": id, "submittedAt": parse_time("03-10 12:30")});
+    app.apply(&team.employee, "order", submission).await;
+
+    let item = get_team_item(&app, &team, "orderAfterCancellation").await;
+
+    let expected = json!({"recordId": id});
+    assert_fields(&item, expected);
+}
