@@ -7,6 +7,7 @@ use crate::money::validate_amount;
 use crate::validation::{MAX_NAME_LENGTH, validate_date, validate_optional_text, validate_text};
 
 /// The editable fields of a client.
+#[derive(Clone, Default, PartialEq)]
 pub struct ClientFields {
     pub name: String,
     pub code: Option<String>,

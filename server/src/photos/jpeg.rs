@@ -13,6 +13,7 @@ use zune_jpeg::zune_core::bytestream::ZCursor;
 use zune_jpeg::zune_core::colorspace::ColorSpace;
 use zune_jpeg::zune_core::options::DecoderOptions;
 
+use crate::blocking::run_blocking_with_permit;
 use crate::error::{ApiError, ApiResult};
 
 const MAX_PIXEL_COUNT: usize = 25_000_000;
@@ -29,14 +30,7 @@ pub struct SanitizedPhoto {
 
 /// Returns `file` upright and without metadata, at full size and as a thumbnail.
 pub async fn sanitize_jpeg(file: Bytes) -> ApiResult<SanitizedPhoto> {
-    let permit = PROCESSING_PERMITS
-        .acquire()
-        .await
-        .context("failed to acquire a photo processing permit")?;
-
-    tokio::task::spawn_blocking(move || {
-        // Held by the blocking task, which keeps running when its request is cancelled.
-        let _permit = permit;
+    run_blocking_with_permit(&PROCESSING_PERMITS, move || {
         let image = decode_jpeg(&file)?;
         Ok(SanitizedPhoto {
             full: encode_jpeg(&image)?,
@@ -44,7 +38,6 @@ pub async fn sanitize_jpeg(file: Bytes) -> ApiResult<SanitizedPhoto> {
         })
     })
     .await
-    .context("the photo processing task failed")?
 }
 
 /// Uses zune-jpeg directly, because the image crate accepts a truncated file and fills it with grey.

@@ -12,11 +12,12 @@ use uuid::Uuid;
 use super::files::{PhotoSize, read_photo_file, write_photo_files};
 use super::jpeg::{SanitizedPhoto, sanitize_jpeg};
 use super::record::{Photo, find_photo};
-use super::upload_form::{MAX_BODY_BYTES, PhotoUploadForm};
+use super::upload_form::{MAX_FILE_MB, PhotoUploadForm};
 use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Path, Query};
 use crate::live::{Audience, Event};
+use crate::multipart::get_body_limit;
 use crate::state::AppState;
 use crate::validation::validate_event_time;
 use crate::visibility::require_visible;
@@ -25,7 +26,7 @@ pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(upload_photo))
         .routes(routes!(download_photo))
-        .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
+        .layer(DefaultBodyLimit::max(get_body_limit(MAX_FILE_MB)))
 }
 
 /// Uploads the file of a photo that one of the caller's applied commands references.

@@ -7,7 +7,7 @@ use crate::money::validate_unit_price;
 use crate::validation::{MAX_NAME_LENGTH, validate_optional_text, validate_text};
 
 /// The editable fields of a product.
-#[derive(Deserialize, ToSchema)]
+#[derive(Clone, PartialEq, Deserialize, ToSchema)]
 pub struct ProductFields {
     pub name: String,
     pub code: Option<String>,

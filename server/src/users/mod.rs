@@ -9,6 +9,7 @@ mod update;
 
 pub use activation::deactivate_user;
 pub use commands::{UserCommand, apply_command};
+pub use hierarchy::reassign_reports;
 pub use record::{MEMBERSHIP_CONSTRAINT, User, create_membership_error, find_user, list_changes};
 pub use role::Role;
 pub use routes::create_router;

@@ -1,0 +1,9 @@
+mod clients;
+mod headers;
+mod products;
+mod user_directory;
+mod users;
+
+pub use clients::ClientImporter;
+pub use products::ProductImporter;
+pub use users::UserImporter;

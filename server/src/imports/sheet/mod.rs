@@ -1,0 +1,41 @@
+//! Reads a CSV or XLSX file into rows of cells.
+
+mod csv_file;
+mod rows;
+mod xlsx_file;
+
+pub use rows::{Cell, MAX_HEADER_ROW_COUNT, MAX_ROW_COUNT, Row, reject_row_count};
+
+use crate::error::{ApiError, ApiResult};
+
+const ZIP_SIGNATURE: &[u8] = b"PK\x03\x04";
+
+#[derive(Default)]
+pub struct Sheet {
+    /// `None` for CSV.
+    pub name: Option<String>,
+    /// The names of the workbook's visible sheets.
+    pub visible_names: Vec<String>,
+    /// Omits empty rows.
+    pub rows: Vec<Row>,
+}
+
+/// The content decides the format, since phones report unreliable names and media types.
+pub fn read_sheet(file: &[u8], sheet_name: Option<&str>, region: Option<&str>) -> ApiResult<Sheet> {
+    if file.starts_with(ZIP_SIGNATURE) {
+        return xlsx_file::read_sheet(file, sheet_name);
+    }
+    let rows = csv_file::read_rows(file, region)?;
+    Ok(Sheet {
+        rows,
+        ..Sheet::default()
+    })
+}
+
+fn reject_format(cause: impl std::fmt::Display) -> ApiError {
+    ApiError::rejected(
+        "notSpreadsheet",
+        format!("file must be CSV or XLSX: {cause}"),
+    )
+    .with_field("file")
+}

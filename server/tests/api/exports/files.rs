@@ -1,0 +1,148 @@
+use calamine::{Data, DataType};
+
+use super::start_company;
+use crate::support::*;
+
+async fn get_range_error(pool: PgPool, query: &str) -> Value {
+    let (app, employee) = start_app_with_employee(pool).await;
+    app.get(&employee, &format!("/exports/visits?{query}"))
+        .await
+        .json()
+}
+
+#[sqlx::test(migrations = false)]
+async fn xlsx_has_typed_cells_and_no_formula(pool: PgPool) {
+    let (app, team, client_id) = start_company(pool).await;
+    app.create_payment(
+        &team.employee,
+        client_id,
+        json!({"amount": 19.99, "reference": "=1+1"}),
+    )
+    .await;
+
+    let response = app
+        .get(&team.manager, &format!("/exports/payments?{MARCH_RANGE}"))
+        .await;
+
+    let row = &read_xlsx_rows(&response, 0)[1];
+    assert_eq!(
+        row[0]
+            .get_datetime()
+            .unwrap()
+            .as_datetime()
+            .unwrap()
+            .to_string(),
+        "2027-03-10 00:00:00"
+    );
+    assert_eq!(
+        row[2]
+            .get_datetime()
+            .unwrap()
+            .as_datetime()
+            .unwrap()
+            .to_string(),
+        "2027-03-10 09:00:00"
+    );
+    assert_eq!(row[7], Data::String("=1+1".into()));
+    assert_eq!(row[9], Data::Float(19.99));
+}
+
+#[sqlx::test(migrations = false)]
+async fn csv_escapes_text_that_starts_like_a_formula(pool: PgPool) {
+    let (app, team, client_id) = start_company(pool).await;
+    app.create_payment(&team.employee, client_id, json!({"reference": "=1+1"}))
+        .await;
+
+    let rows = app.export_csv(&team.manager, "payments", MARCH_RANGE).await;
+
+    assert_eq!(rows[0]["Reference"], "'=1+1");
+}
+
+#[sqlx::test(migrations = false)]
+async fn csv_without_records_has_byte_order_mark_and_header(pool: PgPool) {
+    let (app, employee) = start_app_with_employee(pool).await;
+
+    let response = app
+        .get(
+            &employee,
+            &format!("/exports/distance?format=csv&{MARCH_RANGE}"),
+        )
+        .await;
+
+    response.assert_header(
+        "content-disposition",
+        "attachment; filename=\"distance.csv\"",
+    );
+    response.assert_text("\u{feff}Date,Employee,Email,Estimated distance (km),Tracked (%),Simulated locations,Auto-ended\r\n");
+}
+
+#[sqlx::test(migrations = false)]
+async fn times_follow_company_zone_across_daylight_saving_change(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let team = app
+        .create_team_with(TestSchedule {
+            time_zone: "Europe/Berlin",
+            ..TestSchedule::default()
+        })
+        .await;
+    let client_id = app.create_client(&team.manager, json!({})).await;
+    app.set_time("03-29 12:00");
+    for time in ["03-26 22:59", "03-26 23:00", "03-28 21:59", "03-28 22:00"] {
+        app.create_payment(
+            &team.employee,
+            client_id,
+            json!({"recordedAt": parse_time(time)}),
+        )
+        .await;
+    }
+
+    let rows = app
+        .export_csv(&team.manager, "payments", "from=2027-03-27&to=2027-03-28")
+        .await;
+
+    assert_eq!(
+        collect_field(&rows, "Recorded at"),
+        json!(["2027-03-27 00:00:00", "2027-03-28 23:59:00"])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn language_translates_headers_and_statuses(pool: PgPool) {
+    let (app, team, client_id) = start_company(pool).await;
+    app.create_payment(&team.employee, client_id, json!({}))
+        .await;
+
+    let rows = app
+        .export_csv(
+            &team.manager,
+            "payments",
+            &format!("{MARCH_RANGE}&language=es"),
+        )
+        .await;
+
+    assert_eq!(rows[0]["Método"], "Efectivo");
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_missing_range(pool: PgPool) {
+    assert_fields(
+        &get_range_error(pool, "to=2027-03-01").await,
+        json!({"code": "invalidValue", "field": "from"}),
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_reversed_range(pool: PgPool) {
+    assert_fields(
+        &get_range_error(pool, "from=2027-03-02&to=2027-03-01").await,
+        json!({"code": "invalidValue", "field": "to"}),
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_range_of_367_days(pool: PgPool) {
+    assert_fields(
+        &get_range_error(pool, "from=2026-01-01&to=2027-01-02").await,
+        json!({"code": "limitExceeded", "field": "to"}),
+    );
+}

@@ -1,0 +1,58 @@
+mod clients;
+mod csv_files;
+mod limits;
+mod mapping;
+mod products;
+mod users;
+mod xlsx_files;
+
+use crate::support::*;
+
+/// A company whose admin imports one entity.
+struct ImportContext {
+    app: TestApp,
+    team: Team,
+    /// `clients`, `products` or `users`.
+    entity: &'static str,
+}
+
+impl ImportContext {
+    async fn start(pool: PgPool, entity: &'static str) -> Self {
+        let app = TestApp::start(pool).await;
+        let team = app.create_team().await;
+        Self { app, team, entity }
+    }
+
+    async fn import_file(&self, file: impl Into<Vec<u8>>) -> Value {
+        self.app
+            .import_file(&self.team.admin, self.entity, file)
+            .await
+    }
+
+    /// Returns the report or the error.
+    async fn post_file(&self, file: impl Into<Vec<u8>>, parts: Value) -> Value {
+        self.app
+            .post_import(&self.team.admin, self.entity, file, parts)
+            .await
+            .json()
+    }
+
+    /// Returns the feed's records, the least recently changed first.
+    async fn list_records(&self) -> Vec<Value> {
+        self.app
+            .list_records(&self.team.admin, self.entity.trim_end_matches('s'))
+            .await
+    }
+
+    async fn list_values(&self, field: &str) -> Value {
+        collect_field(&self.list_records().await, field)
+    }
+}
+
+/// Returns each error of `report` as `[rowNumber, columnName, code]`.
+fn summarize_errors(report: &Value) -> Value {
+    let errors = report["errors"].as_array().unwrap().iter();
+    errors
+        .map(|error| json!([error["rowNumber"], error["columnName"], error["code"]]))
+        .collect()
+}

@@ -1,0 +1,286 @@
+use super::{ImportContext, summarize_errors};
+use crate::support::*;
+
+impl ImportContext {
+    async fn import_users(&self, rows: &[&str]) -> Value {
+        self.import_file(format!("Name,Email,Role,Manager\n{}", rows.join("\n")))
+            .await
+    }
+
+    async fn find_user(&self, name: &str) -> Value {
+        let mut users = self.list_records().await.into_iter();
+        users.find(|user| user["name"] == name).unwrap()
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn manager_cannot_import_users(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+
+    let request = context.app.post_import(
+        &context.team.manager,
+        "users",
+        "Name,Email\nAna,ana@example.com\n",
+        json!({}),
+    );
+
+    request.await.assert_status_forbidden();
+}
+
+#[sqlx::test(migrations = false)]
+async fn creates_invited_employee_from_first_and_last_name(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+
+    context
+        .import_file("First name,Last name,E-mail\nAna,Kovac, Ana@Example.com\n")
+        .await;
+
+    assert_fields(
+        &context.find_user("Ana Kovac").await,
+        json!({
+            "email": "ana@example.com",
+            "role": "employee",
+            "active": true,
+            "joinedOn": null,
+            "attendanceRequired": true,
+        }),
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn mails_one_invitation_for_two_imports(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+    context.import_users(&["Ana,ana@example.com"]).await;
+    context.app.run_jobs().await;
+
+    context.import_users(&["Ana Kovac,ana@example.com"]).await;
+
+    let recipients: Vec<_> = context
+        .app
+        .list_mail()
+        .await
+        .into_iter()
+        .map(|mail| mail.to)
+        .collect();
+    assert_eq!(recipients, ["ana@example.com"]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn dry_run_mails_nothing(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+
+    context
+        .post_file("Name,Email\nAna,ana@example.com\n", json!({"dryRun": true}))
+        .await;
+
+    assert_eq!(context.app.list_mail().await.len(), 0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn manager_can_be_a_later_row(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+
+    context
+        .import_users(&[
+            "Ana,ana@example.com,,OMAR@example.com",
+            "Omar,omar@example.com,Gerente",
+        ])
+        .await;
+
+    assert_eq!(
+        context.find_user("Ana").await["managerId"],
+        context.find_user("Omar").await["id"]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn manager_can_be_given_by_name(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+
+    context
+        .import_users(&["Ana,ana@example.com,,other manager"])
+        .await;
+
+    assert_eq!(
+        context.find_user("Ana").await["managerId"],
+        json!(context.team.other_manager.id)
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_manager_name_of_several_users(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+
+    let report = context
+        .import_users(&[
+            "Other Manager,omar@example.com,manager",
+            "Ana,ana@example.com,,Other Manager",
+        ])
+        .await;
+
+    assert_eq!(
+        summarize_errors(&report),
+        json!([[3, "Manager", "ambiguousManager"]])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_row_whose_managers_row_is_invalid(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+
+    let report = context
+        .import_users(&[
+            "Omar,omar@example.com,boss",
+            "Ana,ana@example.com,,omar@example.com",
+        ])
+        .await;
+
+    assert_eq!(
+        summarize_errors(&report),
+        json!([
+            [2, "Role", "invalidValue"],
+            [3, "Manager", "unknownManager"]
+        ])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_employee_as_manager(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+
+    let report = context.import_users(&["Ana,ana@example.com,,Peer"]).await;
+
+    assert_eq!(
+        summarize_errors(&report),
+        json!([[2, "Manager", "invalidManager"]])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_cycle_within_file(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+
+    let report = context
+        .import_users(&[
+            "Ana,ana@example.com,manager,Omar",
+            "Omar,omar@example.com,manager,Ana",
+        ])
+        .await;
+
+    assert_eq!(
+        summarize_errors(&report),
+        json!([
+            [2, "Manager", "managerCycle"],
+            [3, "Manager", "managerCycle"]
+        ])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_cycle_through_stored_user(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+    context
+        .import_users(&[
+            "Ana,ana@example.com,manager,Omar",
+            "Omar,omar@example.com,manager",
+        ])
+        .await;
+
+    let report = context
+        .import_users(&["Omar,omar@example.com,manager,Ana"])
+        .await;
+
+    assert_eq!(
+        summarize_errors(&report),
+        json!([[2, "Manager", "managerCycle"]])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_malformed_email(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+
+    let report = context.import_users(&["Ana,ana at example.com"]).await;
+
+    assert_eq!(
+        summarize_errors(&report),
+        json!([[2, "Email", "invalidValue"]])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_repeated_email_in_any_case(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+
+    let report = context
+        .import_users(&["Ana,ana@example.com", "Ana K.,ANA@example.com"])
+        .await;
+
+    assert_eq!(
+        summarize_errors(&report),
+        json!([[3, null, "duplicateRow"]])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_change_of_callers_role(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+
+    let report = context
+        .import_users(&[&format!(",{},employee", context.team.admin.email)])
+        .await;
+
+    assert_eq!(summarize_errors(&report), json!([[2, "Role", "ownRole"]]));
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_deactivated_user(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+    let Team { admin, peer, .. } = &context.team;
+    context
+        .app
+        .apply(
+            admin,
+            "user",
+            json!({"action": "deactivate", "id": peer.id}),
+        )
+        .await;
+
+    let report = context
+        .import_users(&[&format!("Peer,{}", peer.email)])
+        .await;
+
+    assert_eq!(
+        summarize_errors(&report),
+        json!([[2, "Email", "userDeactivated"]])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn empty_cells_keep_role_and_manager(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+    context
+        .import_users(&["Ana,ana@example.com,manager,Other Manager"])
+        .await;
+
+    let report = context.import_users(&["Ana,ana@example.com,,"]).await;
+
+    assert_eq!(report["unchangedCount"], 1);
+}
+
+#[sqlx::test(migrations = false)]
+async fn demoted_managers_reports_move_to_their_manager(pool: PgPool) {
+    let context = ImportContext::start(pool, "users").await;
+
+    context
+        .import_users(&[&format!(
+            ",{},employee,Other Manager",
+            context.team.manager.email
+        )])
+        .await;
+
+    assert_eq!(
+        context.find_user("Peer").await["managerId"],
+        json!(context.team.other_manager.id)
+    );
+}
