@@ -67,7 +67,7 @@ export function deriveAttendanceDays(records, {from, to}, timeMs) {
 }
 
 /** A day that would count as leave if its request were approved. */
-export function isPendingLeaveDay(day) {
+function isPendingLeaveDay(day) {
   return day.leave?.status === 'pending' && day.isWorkingDay && !day.workDay;
 }
 

@@ -83,8 +83,22 @@ async function sendRequest({members, today, nowMs}, request) {
   }
 }
 
+/** The seeded managers start no work days, and would otherwise be absent on each. */
+function exemptManagersFromAttendance({members}) {
+  const managers = Object.values(members).filter(
+    ({role}) => role === 'manager',
+  );
+  return members.daniel.sendCommands(
+    managers.map(({id}) => ({
+      entity: 'user',
+      payload: {action: 'update', id, attendanceRequired: false},
+    })),
+  );
+}
+
 export const leaveSeed = {
   async createRecords(company) {
+    await exemptManagersFromAttendance(company);
     for (const {name, offset} of HOLIDAYS) {
       await company.members.daniel.sendCommand('holiday', {
         action: 'create',

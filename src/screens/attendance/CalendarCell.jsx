@@ -4,7 +4,7 @@ import {AppText, Icon, Touchable} from '../../components';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useStyles} from '../../hooks/useStyles';
-import {ATTENDANCE_STYLES, getDisplayStatus} from './attendanceStyles';
+import {CALENDAR_STYLES, getDisplayStatus} from './attendanceStyles';
 
 /** Seven columns cannot grow with the text; a day's sheet has it at full size. */
 export const MAX_CALENDAR_FONT_SCALE = 1.3;
@@ -19,7 +19,7 @@ export function CalendarCell({day, isToday, onPress}) {
   const {tones} = useAppTheme();
   const styles = useStyles(createStyles);
   const status = getDisplayStatus(day);
-  const {icon, tone} = ATTENDANCE_STYLES[status];
+  const {icon, tone} = CALENDAR_STYLES[status];
   // Leave on a non-working day is not in the totals, so it has no tint.
   const isTinted = status === 'leave' ? day.isWorkingDay : Boolean(icon);
 

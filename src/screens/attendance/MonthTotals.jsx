@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText, Column, Row, StatusChip} from '../../components';
 import {calculateAttendanceTotals} from '../../domain/attendance';
 import {useFormatters} from '../../hooks/useFormatters';
-import {ATTENDANCE_STYLES} from './attendanceStyles';
+import {CALENDAR_STYLES} from './attendanceStyles';
 
 const ALWAYS_LISTED_STATUSES = ['present', 'leave', 'absent'];
 
@@ -36,7 +36,7 @@ export function MonthTotals({days}) {
         {counts.map(([status, count]) => (
           <StatusChip
             key={status}
-            {...ATTENDANCE_STYLES[status]}
+            {...CALENDAR_STYLES[status]}
             label={t(`totals.${status}`, {count})}
           />
         ))}

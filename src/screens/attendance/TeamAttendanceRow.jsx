@@ -4,38 +4,42 @@ import {Avatar, ListRow} from '../../components';
 import {ROUTES} from '../../constants/routes';
 import {getDutyDurationMs} from '../../domain/workDay';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {AttendanceChip} from './AttendanceChip';
 import {getDisplayStatus} from './attendanceStyles';
 
-function useDaySummary({workDay, leave}) {
+function useDayDetails({workDay, leave}) {
   const {t} = useTranslation('attendance');
   const {formatDateRange, formatDuration, formatTime} = useFormatters();
 
   if (!workDay) {
-    return (
-      leave &&
-      `${t(`leave:types.${leave.type}`)} · ${formatDateRange(leave.fromDate, leave.toDate)}`
-    );
+    return leave
+      ? [
+          t(`leave:types.${leave.type}`),
+          formatDateRange(leave.fromDate, leave.toDate),
+        ]
+      : [];
   }
   if (workDay.status === 'onDuty') {
-    return t('team.onDutySince', {time: formatTime(workDay.startAt)});
+    return [t('team.onDutySince', {time: formatTime(workDay.startAt)})];
   }
-  const hours =
-    workDay.status === 'autoEnded'
-      ? t('workDay:status.autoEnded')
-      : formatDuration(getDutyDurationMs(workDay));
-  return `${formatTime(workDay.startAt)}–${formatTime(workDay.endAt)} · ${hours}`;
+  const times = `${formatTime(workDay.startAt)}–${formatTime(workDay.endAt)}`;
+  return workDay.status === 'autoEnded'
+    ? [times, t('team.autoEnded')]
+    : [times, formatDuration(getDutyDurationMs(workDay))];
 }
 
 /** Opens the month of `day.user`. */
 export function TeamAttendanceRow({day}) {
   const navigation = useNavigation();
   const {user, userId, date} = day;
+  const details = useDayDetails(day);
+  const separator = useIsNarrowScreen() ? '\n' : ' · ';
   return (
     <ListRow
       leading={<Avatar name={user.name} />}
       title={user.name}
-      subtitle={useDaySummary(day)}
+      subtitle={details.join(separator)}
       trailing={<AttendanceChip status={getDisplayStatus(day)} />}
       onPress={() => navigation.navigate(ROUTES.userAttendance, {userId, date})}
     />

@@ -8,11 +8,17 @@ export const ATTENDANCE_STYLES = {
   present: {icon: 'check', tone: 'success'},
   late: {icon: 'clock-alert-outline', tone: 'warning'},
   leave: LEAVE_STYLE,
-  pendingLeave: {icon: LEAVE_STATUS_STYLES.pending.icon, tone: 'neutral'},
+  pendingLeave: LEAVE_STATUS_STYLES.pending,
   holiday: {icon: 'star-outline', tone: 'info'},
   dayOff: {tone: 'neutral'},
   absent: {icon: 'close', tone: 'error'},
   none: {tone: 'neutral'},
+};
+
+/** In the calendar a late day has the tone of `present`, whose total includes it. */
+export const CALENDAR_STYLES = {
+  ...ATTENDANCE_STYLES,
+  late: {...ATTENDANCE_STYLES.late, tone: ATTENDANCE_STYLES.present.tone},
 };
 
 /** @param {import('../../domain/attendance').AttendanceDay} day */

@@ -84,7 +84,10 @@ export function LeaveDetailScreen({route}) {
   if (!request) {
     return <RecordPlaceholder title={t('detail.title')} query={query} />;
   }
+  const isOwn = request.userId === userId;
   const isActive = isLeaveActive(request);
+  // A supervisor ends another user's pending request with Reject.
+  const offersCancellation = isOwn ? isActive : request.status === 'approved';
   return (
     <Screen
       title={t('detail.title')}
@@ -93,11 +96,11 @@ export function LeaveDetailScreen({route}) {
       }>
       <ListCard>
         <LeaveSummary request={request} />
-        {request.userId !== userId && <OwnerRow request={request} />}
+        {!isOwn && <OwnerRow request={request} />}
       </ListCard>
-      <LeaveHistory request={request} />
       {isActive && isSupervisor && <ConcurrentLeaveSection request={request} />}
-      {isActive && <CancelLeaveButton request={request} />}
+      <LeaveHistory request={request} />
+      {offersCancellation && <CancelLeaveButton request={request} />}
     </Screen>
   );
 }
