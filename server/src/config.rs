@@ -39,4 +39,8 @@ pub struct Config {
     /// A reverse proxy terminates TLS and sets X-Forwarded-For.
     #[arg(long, env, value_parser = BoolishValueParser::new())]
     pub behind_tls_proxy: bool,
+
+    /// A page of GET /changes ends with the record that exceeds this size, before compression.
+    #[arg(long, env, default_value_t = 500_000)]
+    pub feed_page_bytes: usize,
 }

@@ -2,7 +2,9 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::FeedQuery;
-use super::entities::{Entity, VersionedChange, create_deletion};
+use super::changes::SerializedChange;
+use super::entities::{Entity, create_deletion};
+use crate::error::ApiResult;
 use crate::live::Audience;
 use crate::transaction::CompanyTransaction;
 
@@ -28,7 +30,7 @@ pub async fn record_deletion(
 pub async fn list_deletions(
     connection: &mut PgConnection,
     query: &FeedQuery,
-) -> sqlx::Result<Vec<VersionedChange>> {
+) -> ApiResult<Vec<SerializedChange>> {
     sqlx::query!(
         r#"SELECT version, entity AS "entity: Entity", record_id
            FROM deleted_records
@@ -39,10 +41,9 @@ pub async fn list_deletions(
         query.after_version,
         query.limit,
     )
-    .map(|row| VersionedChange {
-        version: row.version,
-        change: create_deletion(row.entity, row.record_id),
-    })
     .fetch_all(connection)
-    .await
+    .await?
+    .into_iter()
+    .map(|row| SerializedChange::new(row.version, &create_deletion(row.entity, row.record_id)))
+    .collect()
 }

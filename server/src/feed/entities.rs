@@ -4,11 +4,8 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::FeedQuery;
-
-pub struct VersionedChange {
-    pub version: i64,
-    pub change: Change,
-}
+use super::changes::SerializedChange;
+use crate::error::ApiResult;
 
 /// Takes one `Record => module::function` per entity. `module::Record` has the fields `id` and
 /// `version`; `function` returns the records that match a [`FeedQuery`].
@@ -21,6 +18,8 @@ macro_rules! define_entities {
         pub enum Entity {
             $($record,)+
         }
+
+        pub const ENTITIES: &[Entity] = &[$(Entity::$record,)+];
 
         /// The current state of one record; `record` is null after a deletion.
         #[derive(Serialize, ToSchema)]
@@ -35,18 +34,21 @@ macro_rules! define_entities {
             }
         }
 
-        /// Returns up to `query.limit` changes of each entity.
-        pub async fn list_record_changes(
+        pub async fn list_entity_changes(
             connection: &mut PgConnection,
+            entity: Entity,
             query: &FeedQuery,
-        ) -> sqlx::Result<Vec<VersionedChange>> {
+        ) -> ApiResult<Vec<SerializedChange>> {
             let mut changes = Vec::new();
-            $(for record in crate::$module::$list_changes(connection, query).await? {
-                changes.push(VersionedChange {
-                    version: record.version,
-                    change: Change::$record { id: record.id, record: Some(Box::new(record)) },
-                });
-            })+
+            match entity {
+                $(Entity::$record => {
+                    for record in crate::$module::$list_changes(connection, query).await? {
+                        let (id, version) = (record.id, record.version);
+                        let change = Change::$record { id, record: Some(Box::new(record)) };
+                        changes.push(SerializedChange::new(version, &change)?);
+                    }
+                })+
+            }
             Ok(changes)
         }
     };

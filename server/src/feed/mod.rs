@@ -1,5 +1,6 @@
 //! `GET /changes`: the records that a user works with offline, in version order.
 
+mod changes;
 mod cursor;
 mod deletions;
 mod entities;

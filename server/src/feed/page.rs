@@ -1,21 +1,23 @@
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
+use serde_json::value::RawValue;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::changes::{MAX_PAGE_LENGTH, calculate_page_length, list_changes};
 use super::cursor::Cursor;
-use super::deletions::list_deletions;
-use super::entities::{Change, VersionedChange, list_record_changes};
+use super::entities::Change;
 use crate::auth::Actor;
+use crate::error::ApiResult;
 use crate::visibility::{hash_scope, list_visible_user_ids};
 
-const PAGE_SIZE: usize = 500;
 const OWN_HISTORY: TimeDelta = TimeDelta::days(62);
 const OTHERS_HISTORY: TimeDelta = TimeDelta::days(2);
 
 /// Asks an entity for the first `limit` records above `after_version` that `actor` replicates,
 /// in version order.
+#[derive(Clone)]
 pub struct FeedQuery {
     pub actor: Actor,
     pub visible_user_ids: Vec<Uuid>,
@@ -31,7 +33,8 @@ pub struct FeedQuery {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct ChangePage {
-    changes: Vec<Change>,
+    #[schema(value_type = Vec<Change>)]
+    changes: Vec<Box<RawValue>>,
     /// The `since` of the next request.
     cursor: String,
     has_more: bool,
@@ -45,7 +48,8 @@ pub async fn read_page(
     actor: &Actor,
     since: Option<Cursor>,
     now: DateTime<Utc>,
-) -> sqlx::Result<ChangePage> {
+    page_bytes: usize,
+) -> ApiResult<ChangePage> {
     let last_version = sqlx::query_scalar!(
         "SELECT last_version FROM companies WHERE id = $1",
         actor.company_id
@@ -64,12 +68,14 @@ pub async fn read_page(
     });
 
     let mut changes = if start.version < last_version {
-        list_changes(snapshot, actor, start).await?
+        let query = create_query(snapshot, actor, start).await?;
+        list_changes(snapshot, &query, page_bytes).await?
     } else {
         Vec::new()
     };
-    let has_more = changes.len() > PAGE_SIZE;
-    changes.truncate(PAGE_SIZE);
+    let page_length = calculate_page_length(&changes, page_bytes);
+    let has_more = changes.len() > page_length;
+    changes.truncate(page_length);
     let end = match changes.last() {
         Some(last) if has_more => Cursor {
             version: last.version,
@@ -83,34 +89,29 @@ pub async fn read_page(
     };
 
     Ok(ChangePage {
-        changes: changes.into_iter().map(|entry| entry.change).collect(),
+        changes: changes.into_iter().map(|change| change.json).collect(),
         cursor: end.to_string(),
         has_more,
         requires_reset: since.is_none(),
     })
 }
 
-async fn list_changes(
+async fn create_query(
     snapshot: &mut PgConnection,
     actor: &Actor,
     start: Cursor,
-) -> sqlx::Result<Vec<VersionedChange>> {
+) -> sqlx::Result<FeedQuery> {
     let get_cutoff = |history| {
         start
             .download_started_at
             .map_or(DateTime::UNIX_EPOCH, |started_at| started_at - history)
     };
-    let query = FeedQuery {
+    Ok(FeedQuery {
         actor: *actor,
         visible_user_ids: list_visible_user_ids(snapshot, actor).await?,
         after_version: start.version,
-        limit: PAGE_SIZE as i64 + 1,
+        limit: MAX_PAGE_LENGTH as i64 + 1,
         own_cutoff: get_cutoff(OWN_HISTORY),
         others_cutoff: get_cutoff(OTHERS_HISTORY),
-    };
-
-    let mut changes = list_record_changes(snapshot, &query).await?;
-    changes.extend(list_deletions(snapshot, &query).await?);
-    changes.sort_by_key(|entry| entry.version);
-    Ok(changes)
+    })
 }

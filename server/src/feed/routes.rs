@@ -37,7 +37,7 @@ async fn list_changes(
 ) -> ApiResult<Json<ChangePage>> {
     let since = filter.since.as_deref().and_then(Cursor::parse);
     let mut snapshot = begin_snapshot(&state.pool).await?;
-    Ok(Json(
-        read_page(&mut snapshot, &actor, since, state.clock.now()).await?,
-    ))
+    let (now, page_bytes) = (state.clock.now(), state.config.feed_page_bytes);
+    let page = read_page(&mut snapshot, &actor, since, now, page_bytes).await?;
+    Ok(Json(page))
 }

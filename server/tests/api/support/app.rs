@@ -114,5 +114,6 @@ pub fn create_config(photo_directory: &Path) -> Config {
         tls_cert_path: None,
         tls_key_path: None,
         behind_tls_proxy: false,
+        feed_page_bytes: 500_000,
     }
 }

@@ -1,30 +1,12 @@
+mod paging;
+
 use std::iter::zip;
 
 use fieldstride_server::feed::{Entity, record_deletion};
-use fieldstride_server::live::Audience;
 use fieldstride_server::work_days::end_open_work_days;
 use futures_util::future::join_all;
-use itertools::Itertools;
 
 use crate::support::*;
-
-async fn copy_schedule(app: &TestApp, user: &TestUser, copy_count: usize) {
-    let mut transaction = app.begin_transaction(user.company_id).await;
-    sqlx::query(
-        "INSERT INTO work_schedules (id, company_id, work_start, work_end, time_zone, working_days,
-                                     effective_from, version, updated_at)
-         SELECT gen_random_uuid(), company_id, work_start, work_end, time_zone, working_days,
-                effective_from, generate_series($2, $2 + $3 - 1), updated_at
-         FROM work_schedules WHERE id = $1",
-    )
-    .bind(user.work_schedule_id)
-    .bind(transaction.allocate_versions(Audience::Company, copy_count))
-    .bind(copy_count as i64)
-    .execute(transaction.connection())
-    .await
-    .unwrap();
-    transaction.commit().await.unwrap();
-}
 
 #[sqlx::test(migrations = false)]
 async fn missing_cursor_requires_reset(pool: PgPool) {
@@ -134,28 +116,6 @@ async fn change_committed_after_pull_arrives_with_next_pull(pool: PgPool) {
         page["changes"],
         json!([{"entity": "workDay", "id": id, "record": record}])
     );
-}
-
-#[sqlx::test(migrations = false)]
-async fn page_holds_at_most_500_changes(pool: PgPool) {
-    let (app, employee) = start_app_with_employee(pool).await;
-    copy_schedule(&app, &employee, 500).await;
-
-    let page = app.get_json(&employee, "/changes").await;
-
-    assert_eq!(page["changes"].as_array().unwrap().len(), 500);
-    assert_eq!(page["hasMore"], true);
-}
-
-#[sqlx::test(migrations = false)]
-async fn pages_deliver_every_record_once(pool: PgPool) {
-    let (app, employee) = start_app_with_employee(pool).await;
-    copy_schedule(&app, &employee, 1200).await;
-
-    let records = app.list_records(&employee, "workSchedule").await;
-
-    assert_eq!(records.len(), 1201);
-    assert!(records.iter().map(|record| &record["id"]).all_unique());
 }
 
 #[sqlx::test(migrations = false)]
