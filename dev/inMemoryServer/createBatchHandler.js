@@ -65,6 +65,17 @@ export function createBatchHandler({clock, feed, onChange}) {
     return resultsByKey.get(key);
   }
 
+  function isUntrackedPoint({entity, payload}) {
+    const workDay =
+      entity === 'locationPoint' &&
+      feed.getRecord('workDay', payload.workDayId);
+    return (
+      workDay &&
+      (workDay.status !== 'onDuty' ||
+        workDay.trackingDeviceId !== payload.deviceId)
+    );
+  }
+
   function handleBatch({userId, body: {items}}) {
     if (items.length > MAX_ITEM_COUNT) {
       const message = `items.length must be <= ${MAX_ITEM_COUNT}, got ${items.length}`;
@@ -75,9 +86,9 @@ export function createBatchHandler({clock, feed, onChange}) {
     }
     receivedItems.push(...items);
     const results = items.map(item => getResult(userId, item));
-    return {
-      body: {results, serverTime: new Date(clock.getTime()).toISOString()},
-    };
+    const serverTime = toTimestamp(clock.getTime());
+    const requiresPull = items.some(isUntrackedPoint) || undefined;
+    return {body: {results, serverTime, requiresPull}};
   }
 
   return {

@@ -2,15 +2,18 @@ import {serializeError} from '../api/apiError';
 import {isApplied} from '../domain/syncItems';
 import {DAY_MS, MINUTE_MS} from '../domain/time';
 import {selectQueueItems} from '../store/selectors/queue';
-import {selectIsSocketConnected} from '../store/selectors/syncStatus';
+import {
+  selectIsSocketConnected,
+  selectSyncStatus,
+} from '../store/selectors/syncStatus';
 import {syncStatusChanged} from '../store/slices/syncStatus';
 import {createChangePuller} from './createChangePuller';
 import {createRetryLoop} from './createRetryLoop';
 import {pruneRecords} from './pruneRecords';
 import {pushPendingItems} from './pushPendingItems';
 
-// Without a socket, this bounds how long a tracking phone stays unaware that
-// its day was ended or transferred elsewhere.
+// Keeps a tracking phone current in the background, in case it is offline when
+// its user next opens the app.
 const MAX_PULL_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** The one loop that pushes, pulls and prunes, in that order. */
@@ -32,6 +35,7 @@ export function createSyncLoop(context, storedPointer) {
     const state = store.getState();
     return (
       isPullRequested ||
+      selectSyncStatus(state).isReplicaOutdated ||
       selectQueueItems(state).some(isApplied) ||
       (!selectIsSocketConnected(state) &&
         hasElapsed(MAX_PULL_INTERVAL_MS, pulledAtMs))

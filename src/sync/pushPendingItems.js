@@ -4,6 +4,7 @@ import {
   isApplied,
   isLocationPoint,
   isPending,
+  isRejected,
   splitIntoBatches,
 } from '../domain/syncItems';
 import {toTimeMs} from '../domain/time';
@@ -54,7 +55,7 @@ const sendBatch =
   items =>
   async (dispatch, _getState, {apiClient, getCurrentInstant}) => {
     const sentAt = getCurrentInstant();
-    const {results, serverTime} = await postSyncBatch(apiClient, {
+    const {results, serverTime, requiresPull} = await postSyncBatch(apiClient, {
       sentAt,
       items,
     });
@@ -64,6 +65,10 @@ const sendBatch =
       toTimeMs(getCurrentInstant()),
     );
     dispatch(syncStatusChanged({clockOffsetMs}));
+    // A rejection is usually a conflict with a change that the phone lacks.
+    if (requiresPull || results.some(isRejected)) {
+      dispatch(syncStatusChanged({isReplicaOutdated: true}));
+    }
     return results;
   };
 

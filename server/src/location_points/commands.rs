@@ -44,6 +44,11 @@ pub struct PointBatch {
     pub points: Vec<NewPoint>,
 }
 
+pub struct PointInsertion {
+    /// The day has ended, or a device other than the last point's tracks it.
+    pub has_tracking_stopped: bool,
+}
+
 impl CreateLocationPoint {
     pub fn validate(&self, now: DateTime<Utc>) -> ApiResult<NewPoint> {
         Ok(NewPoint {
@@ -62,7 +67,7 @@ impl PointBatch {
     ///
     /// `FOR SHARE` waits for a concurrent end, transfer or erasure and then reads its result, so
     /// the company lock is not needed.
-    pub async fn insert(&self, state: &AppState, actor: &Actor) -> ApiResult<()> {
+    pub async fn insert(&self, state: &AppState, actor: &Actor) -> ApiResult<PointInsertion> {
         let received_at = state.clock.now();
         let result = sqlx::query!(
             r#"WITH day AS (
@@ -89,6 +94,8 @@ impl PointBatch {
                    SELECT $1 FROM day WHERE day.status <> 'onDuty'
                )
                SELECT active AS "active!", erased_at AS "erased_at?",
+                      status <> 'onDuty' OR tracking_device_id <> $11[cardinality($11)]
+                          AS "has_tracking_stopped!",
                       (SELECT id FROM inserted ORDER BY recorded_at DESC LIMIT 1) AS "newest_id?"
                FROM day"#,
             self.work_day_id,
@@ -124,7 +131,9 @@ impl PointBatch {
                 .events
                 .publish(actor.company_id, Event::Position(position));
         }
-        Ok(())
+        Ok(PointInsertion {
+            has_tracking_stopped: result.has_tracking_stopped,
+        })
     }
 
     fn collect_column<T>(&self, get_value: impl Fn(&NewPoint) -> T) -> Vec<T> {

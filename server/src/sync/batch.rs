@@ -16,6 +16,12 @@ pub struct Batch {
     steps: Vec<Step>,
 }
 
+pub struct BatchResult {
+    /// One per item.
+    pub outcomes: Vec<Outcome>,
+    pub requires_pull: bool,
+}
+
 enum Step {
     Reject(ApiError),
     ApplyCommand {
@@ -43,9 +49,10 @@ impl Batch {
             .collect()
     }
 
-    /// Returns one outcome per item. After an error, the earlier items stay committed.
-    pub async fn apply(self, state: &AppState, actor: &Actor) -> ApiResult<Vec<Outcome>> {
+    /// After an error, the earlier items stay committed.
+    pub async fn apply(self, state: &AppState, actor: &Actor) -> ApiResult<BatchResult> {
         let mut outcomes = Vec::new();
+        let mut requires_pull = false;
         for step in self.steps {
             match step {
                 Step::Reject(error) => outcomes.push(Err(error.to_body())),
@@ -55,12 +62,18 @@ impl Batch {
                     outcomes.push(Box::pin(apply_once(state, actor, item_id, *command)).await?);
                 }
                 Step::InsertPoints(batch) => {
-                    let outcome = to_outcome(batch.insert(state, actor).await)?;
+                    let result = batch.insert(state, actor).await;
+                    requires_pull |=
+                        matches!(&result, Ok(insertion) if insertion.has_tracking_stopped);
+                    let outcome = to_outcome(result.map(|_| ()))?;
                     outcomes.extend(repeat_n(outcome, batch.points.len()));
                 }
             }
         }
-        Ok(outcomes)
+        Ok(BatchResult {
+            outcomes,
+            requires_pull,
+        })
     }
 
     fn push_item(&mut self, item: SyncItem, now: DateTime<Utc>) -> ApiResult<()> {

@@ -8,7 +8,7 @@ use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-use super::batch::Batch;
+use super::batch::{Batch, BatchResult};
 use super::item::{ItemHeader, SyncItem, SyncResult};
 use crate::auth::Actor;
 use crate::error::ApiResult;
@@ -35,6 +35,10 @@ struct SyncResponse {
     /// One per item, in the request's order.
     results: Vec<SyncResult>,
     server_time: DateTime<Utc>,
+    /// The request has points for a day that has ended or that another device tracks, so the phone
+    /// may be tracking without knowing that. Omitted when false.
+    #[serde(skip_serializing_if = "std::ops::Not::not")]
+    requires_pull: bool,
 }
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -60,7 +64,10 @@ async fn sync_items(
     let batch = Batch::new(items, server_time);
 
     let work_day_ids = batch.list_work_day_ids();
-    let outcomes = batch.apply(&state, &actor).await?;
+    let BatchResult {
+        outcomes,
+        requires_pull,
+    } = batch.apply(&state, &actor).await?;
     if work_days::is_clock_skewed(request.sent_at, server_time) {
         work_days::flag_clock_skew(&state, &actor, &work_day_ids).await?;
     }
@@ -71,5 +78,6 @@ async fn sync_items(
     Ok(Json(SyncResponse {
         results,
         server_time,
+        requires_pull,
     }))
 }

@@ -177,3 +177,45 @@ async fn point_racing_with_deactivation_answers_401(pool: PgPool) {
     response.assert_status_unauthorized();
     assert_eq!(app.list_stored_points(id).await, ["09:00 event"]);
 }
+
+/// Sends a point that is inside the day, so that it is stored.
+async fn post_valid_point(app: &TestApp, user: &TestUser, work_day_id: Uuid) -> Value {
+    let items = [create_point_item(work_day_id, "03-10 09:02")];
+    app.post_items(user, &items).await.json()
+}
+
+#[sqlx::test(migrations = false)]
+async fn point_from_tracking_device_omits_requires_pull(pool: PgPool) {
+    let (app, employee, id) = start_app_on_duty(pool).await;
+
+    let body = post_valid_point(&app, &employee, id).await;
+
+    assert_eq!(body.get("requiresPull"), None);
+}
+
+#[sqlx::test(migrations = false)]
+async fn point_for_ended_day_requires_pull(pool: PgPool) {
+    let (app, employee, id) = start_app_on_duty(pool).await;
+    app.end_work_day(&employee, id, "03-10 12:00").await;
+
+    let body = post_valid_point(&app, &employee, id).await;
+
+    assert_eq!(body["requiresPull"], true);
+}
+
+#[sqlx::test(migrations = false)]
+async fn point_from_replaced_device_requires_pull(pool: PgPool) {
+    let (app, employee, id) = start_app_on_duty(pool).await;
+    app.set_time("03-10 09:03");
+    let transfer = json!({
+        "action": "transferTracking",
+        "id": id,
+        "trackingDeviceId": "second-phone",
+        "transferredAt": parse_time("03-10 09:03"),
+    });
+    app.apply(&employee, "workDay", transfer).await;
+
+    let body = post_valid_point(&app, &employee, id).await;
+
+    assert_eq!(body["requiresPull"], true);
+}

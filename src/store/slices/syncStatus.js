@@ -8,6 +8,8 @@ export const syncStatusSlice = createSlice({
     replicaId: null,
     downloadedRecordCount: 0,
     completedPullCount: 0,
+    // A push has revealed a change that no pull has delivered yet.
+    isReplicaOutdated: false,
     isSyncing: false,
     lastSyncedAtMs: null,
     lastError: null,
@@ -23,6 +25,7 @@ export const syncStatusSlice = createSlice({
     },
     pullCompleted(status) {
       status.completedPullCount += 1;
+      status.isReplicaOutdated = false;
     },
   },
   extraReducers: builder => {
