@@ -33,10 +33,6 @@ export async function createSession({
   const userStorage = createUserStorage({jsonStorage, userId, signal});
 
   const userData = await userStorage.loadUserData();
-  // Not awaited: the remains of an interrupted download only waste space.
-  userStorage
-    .removeReplicasExcept(userData.pointer?.replicaId)
-    .catch(adapters.crashReporter.reportError);
 
   const locationWatch = createLocationWatch(adapters);
   const store = createStore({

@@ -7,6 +7,8 @@ import {getUserPrefixes, REPLICA_POINTER_KEY} from './storageKeys';
  * @typedef {{replicaId: string, cursor: string, pulledAtMs: number}} ReplicaPointer
  */
 
+const getRecordKey = (prefix, {entity, id}) => `${prefix}${entity}/${id}`;
+
 /**
  * Persists one user's queue, local records and replica, one key each. Once
  * `signal` aborts every write rejects, so an ended session leaves nothing
@@ -48,7 +50,7 @@ export function createUserStorage({jsonStorage, userId, signal}) {
 
   /** `otherEntries` commit together with the records, after the deletions. */
   async function saveChanges(prefix, changes, otherEntries = []) {
-    const getKey = ({entity, id}) => `${prefix}${entity}/${id}`;
+    const getKey = change => getRecordKey(prefix, change);
     const deletedKeys = changes.filter(({record}) => !record).map(getKey);
     const recordEntries = changes
       .filter(({record}) => record)
@@ -81,8 +83,12 @@ export function createUserStorage({jsonStorage, userId, signal}) {
         items.map(item => [getItemKey(item), item]),
       ),
 
-    removeItems: async items =>
-      getWritableStorage().removeKeys(items.map(getItemKey)),
+    /** @param {RecordChange[]} localDeletions Commit together with the removal. */
+    removeItems: async (items, localDeletions = []) =>
+      getWritableStorage().removeKeys([
+        ...items.map(getItemKey),
+        ...localDeletions.map(change => getRecordKey(localPrefix, change)),
+      ]),
 
     saveLocalChanges: changes => saveChanges(localPrefix, changes),
 

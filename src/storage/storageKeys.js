@@ -1,3 +1,5 @@
+import {TRACKING_CHECKPOINT_KEY} from '../constants/entities';
+
 // A change to a key or to a value's shape needs a new version, and a migration
 // of the queue and the photo records.
 const FORMAT_VERSION = 'v1';
@@ -19,11 +21,15 @@ export function getUserPrefixes(userId) {
   };
 }
 
-/** Everything of a user but unsent work, which waits for their next sign-in. */
+/**
+ * A user's unsent work waits for their next sign-in. So does the checkpoint,
+ * without which the tracker would report the day so far as a gap.
+ */
 export function isRemovedAtSignOut(key) {
   return (
     key.startsWith(USERS_PREFIX) &&
     !key.includes('/queue/') &&
-    !key.includes('/local/localPhoto/')
+    !key.includes('/local/localPhoto/') &&
+    !key.endsWith(`/local/userValue/${TRACKING_CHECKPOINT_KEY}`)
   );
 }

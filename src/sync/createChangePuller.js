@@ -19,6 +19,8 @@ export function createChangePuller(context, storedPointer) {
   let cursor = storedPointer?.cursor;
   // Not null during an initial download, which a later pull resumes.
   let downloadedChanges = null;
+  // An earlier process can have left a partial or a replaced replica.
+  let hasUnusedReplicas = true;
 
   const createPointer = page => ({
     replicaId,
@@ -62,7 +64,15 @@ export function createChangePuller(context, storedPointer) {
     // Cached responses can hold data that the user may no longer see.
     store.dispatch(baseApi.util.resetApiState());
     downloadedChanges = null;
-    await userStorage.removeReplicasExcept(replicaId);
+    hasUnusedReplicas = true;
+    await removeUnusedReplicas();
+  }
+
+  async function removeUnusedReplicas() {
+    if (hasUnusedReplicas) {
+      await userStorage.removeReplicasExcept(replicaId);
+      hasUnusedReplicas = false;
+    }
   }
 
   async function confirmAppliedItems() {
@@ -74,6 +84,7 @@ export function createChangePuller(context, storedPointer) {
   }
 
   return async function pullChanges() {
+    await removeUnusedReplicas();
     let page;
     do {
       page = await fetchChanges(apiClient, cursor);

@@ -1,5 +1,5 @@
 import {createTestContext} from '../../dev/testing/createTestContext';
-import {enqueuePoint} from '../../dev/testing/sampleCommands';
+import {enqueueClient, enqueuePoint} from '../../dev/testing/sampleCommands';
 import {syncNow} from '../store/commands/queue';
 import {selectQueueItems} from '../store/selectors/queue';
 import {selectRecordList} from '../store/selectors/records';
@@ -53,6 +53,14 @@ describe('an incremental pull', () => {
     await context.dispatch(enqueuePoint());
 
     await context.dispatch(syncNow());
+
+    expect(listClientIds()).toEqual(['b', 'c', 'd']);
+  });
+
+  it('follows a rejection', async () => {
+    context.server.rejectItems(() => ({code: 'forbidden'}));
+
+    await context.dispatch(enqueueClient());
 
     expect(listClientIds()).toEqual(['b', 'c', 'd']);
   });
@@ -115,6 +123,16 @@ describe('a reset', () => {
 
     expect(context.server.requests).toHaveLength(1);
     expect(listClientIds()).toEqual(['b', 'c', 'd']);
+  });
+
+  it('repeats a failed removal of the previous replica at the next pull', async () => {
+    context.adapters.storage.failWrites({afterCount: 3});
+    await context.dispatch(syncNow());
+    context.adapters.storage.restoreWrites();
+
+    await context.dispatch(syncNow());
+
+    expect(await listStoredClientIds()).toEqual(['b', 'c', 'd']);
   });
 
   it.each([

@@ -10,7 +10,10 @@ import {
   selectRecordList,
 } from '../store/selectors/records';
 import {selectUserId} from '../store/selectors/session';
-import {selectSyncStatus} from '../store/selectors/syncStatus';
+import {
+  selectClockOffsetMs,
+  selectSyncStatus,
+} from '../store/selectors/syncStatus';
 import {recordsChanged} from '../store/slices/records';
 
 /**
@@ -22,9 +25,11 @@ export const pruneRecords =
   async (dispatch, getState, {adapters, userStorage}) => {
     const state = getState();
     const timeMs = adapters.clock.getTime();
+    // No pull restores a pruned record, so a wrong phone clock must not age it.
+    const serverTimeMs = timeMs + selectClockOffsetMs(state);
 
     const deletions = EXPIRING_ENTITIES.flatMap(entity =>
-      listExpiredRecords(state, entity, timeMs).map(({id}) => ({
+      listExpiredRecords(state, entity, serverTimeMs).map(({id}) => ({
         entity,
         id,
         record: null,

@@ -1,3 +1,4 @@
+import {createFakeClock} from '../../dev/fakes/createFakeClock';
 import {createUser} from '../../dev/testing/companyRecords';
 import {createTestContext} from '../../dev/testing/createTestContext';
 import {enqueuePoint} from '../../dev/testing/sampleCommands';
@@ -25,6 +26,20 @@ it('deletes expired records from storage and keeps open ones', async () => {
   expect(context.select(selectRecordList, 'task')).toMatchObject([
     {id: 'open'},
   ]);
+});
+
+it("keeps a recent record when the phone's clock is a year ahead", async () => {
+  const user = createUser();
+  const task = [{id: 'finished', assigneeId: user.id, status: 'done'}];
+  const clock = createFakeClock(Date.parse('2028-03-10T10:00:00Z'));
+
+  const context = await createTestContext({
+    user,
+    records: {task},
+    adapters: {clock},
+  });
+
+  expect(context.select(selectRecordList, 'task')).toHaveLength(1);
 });
 
 it('deletes the local copy of a point after two days', async () => {

@@ -320,6 +320,22 @@ describe('stopping', () => {
     expect(getDeviceActivity(context)).toEqual(STOPPED);
   });
 
+  it.each([
+    ['an end', {status: 'ended', endAt: '2027-03-10T10:00:00Z'}],
+    ['a transfer', {trackingDeviceId: 'other'}],
+  ])(
+    'stops in the background at the first point after %s on another phone',
+    async (_name, changes) => {
+      const context = await createOnDutyContext();
+      context.adapters.appState.setActive(false);
+
+      await updateServerWorkDay(context, changes);
+      await runUntil(context, '10:02:00');
+
+      expect(getDeviceActivity(context)).toEqual(STOPPED);
+    },
+  );
+
   it('stops on a 401', async () => {
     const context = await createOnDutyContext();
 
@@ -369,6 +385,26 @@ describe('stopping', () => {
       session.dutyTracker.waitUntilStopped(),
     ).resolves.toBeUndefined();
   });
+});
+
+it('reports a gap from the time of a sign-out, not from the start of the day', async () => {
+  const context = await createOnDutyContext();
+  await runUntil(context, '10:05');
+  await context.application.signOut();
+  await runUntil(context, '10:11');
+
+  await context.signIn();
+
+  expect(listInterruptions(context)).toEqual(['appStopped 10:06:00']);
+});
+
+it('saves no second point for a deadline after a new sign-in', async () => {
+  const context = await createOnDutyContext();
+  await suspendUntil(context, '10:10');
+
+  await context.signIn();
+
+  expect(listPointTimes(context)).toEqual(['10:10:00']);
 });
 
 it("takes over from another phone without reporting that phone's time as a gap", async () => {

@@ -6,7 +6,8 @@ import {
 } from '../../domain/syncItems';
 import {selectQueueItems} from '../selectors/queue';
 import {itemsRemoved, itemsUpdated} from '../slices/queue';
-import {removeLocalRecords, saveLocalRecord} from './localRecords';
+import {recordsChanged} from '../slices/records';
+import {saveLocalRecord} from './localRecords';
 
 export const updateItems =
   items =>
@@ -59,13 +60,18 @@ export const retryPhoto = photo => async dispatch => {
 };
 
 /** Deletes rejected items, and the photos that were taken for them. */
-export const discardItems = itemIds => async (dispatch, getState) => {
-  const discardedIds = new Set(itemIds);
-  const items = selectQueueItems(getState()).filter(
-    item => isRejected(item) && discardedIds.has(item.id),
-  );
-  const photoIds = items.flatMap(item => listPhotoIds(item.payload));
-  // The photos go first: without their command they would upload at once.
-  await dispatch(removeLocalRecords('localPhoto', photoIds));
-  await dispatch(removeItems(items));
-};
+export const discardItems =
+  itemIds =>
+  async (dispatch, getState, {userStorage}) => {
+    const discardedIds = new Set(itemIds);
+    const items = selectQueueItems(getState()).filter(
+      item => isRejected(item) && discardedIds.has(item.id),
+    );
+    const photoDeletions = items
+      .flatMap(item => listPhotoIds(item.payload))
+      .map(id => ({entity: 'localPhoto', id, record: null}));
+    await userStorage.removeItems(items, photoDeletions);
+    // The photos go first: without their command they would upload at once.
+    dispatch(recordsChanged(photoDeletions));
+    dispatch(itemsRemoved(items));
+  };

@@ -109,4 +109,14 @@ describe('discardItems', () => {
 
     expect(context.select(selectRecordList, 'localPhoto')).toEqual([]);
   });
+
+  it('deletes the item and its photo record in one write', async () => {
+    context.adapters.storage.failWrites({afterCount: 1});
+    await context.dispatch(discardItems([startItem.id]));
+
+    await context.restart();
+
+    expect(context.select(selectQueueItems)).toHaveLength(4);
+    expect(context.select(selectRecordList, 'localPhoto')).toEqual([]);
+  });
 });

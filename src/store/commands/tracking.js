@@ -1,42 +1,51 @@
 import {v7 as uuidv7} from 'uuid';
+import {TRACKING_CHECKPOINT_KEY} from '../../constants/entities';
 import {toTimestamp} from '../../domain/time';
 import {selectDeviceId} from '../selectors/session';
 import {
   selectLastPointMs,
   selectTrackingCheckpoint,
-  TRACKING_CHECKPOINT_KEY,
 } from '../selectors/workDay';
 import {enqueueCommand} from './enqueueCommand';
-import {saveUserValue} from './localRecords';
+import {saveLocalRecord} from './localRecords';
+
+const createCheckpoint = (workDay, timeMs, reportedCause = null) => ({
+  id: TRACKING_CHECKPOINT_KEY,
+  value: {workDayId: workDay.id, timeMs, reportedCause},
+});
 
 /** Queues an interval point and keeps a copy for the user's own timeline. */
 export const createLocationPoint = (workDay, fix) => (dispatch, getState) => {
   const {timestampMs, ...position} = fix;
   // Points stay in order when the clock has moved back.
   const earliestMs = selectLastPointMs(getState(), workDay) + 1;
+  const recordedAtMs = Math.max(timestampMs, earliestMs);
   const point = {
     id: uuidv7(),
     workDayId: workDay.id,
     deviceId: selectDeviceId(getState()),
     ...position,
-    recordedAt: toTimestamp(Math.max(timestampMs, earliestMs)),
+    recordedAt: toTimestamp(recordedAtMs),
     source: 'interval',
   };
+  const localRecords = [
+    {entity: 'locationPoint', record: point},
+    {entity: 'userValue', record: createCheckpoint(workDay, recordedAtMs)},
+  ];
   return dispatch(
     enqueueCommand(
       'locationPoint',
       {action: 'create', ...point},
-      {localRecords: [{entity: 'locationPoint', record: point}]},
+      {localRecords},
     ),
   );
 };
 
-export const saveTrackingCheckpoint = (workDay, timeMs, reportedCause = null) =>
-  saveUserValue(TRACKING_CHECKPOINT_KEY, {
-    workDayId: workDay.id,
-    timeMs,
-    reportedCause,
-  });
+export const saveTrackingCheckpoint = (workDay, timeMs, reportedCause) =>
+  saveLocalRecord(
+    'userValue',
+    createCheckpoint(workDay, timeMs, reportedCause),
+  );
 
 /**
  * Records that the deadlines from `fromMs` to `toMs` have no point. Each cause
@@ -56,5 +65,8 @@ export const recordMissedDeadlines =
         }),
       );
     }
-    await dispatch(saveTrackingCheckpoint(workDay, toMs, cause));
+    // The point that ends the gap can have moved the checkpoint already.
+    if (toMs > selectLastPointMs(getState(), workDay)) {
+      await dispatch(saveTrackingCheckpoint(workDay, toMs, cause));
+    }
   };

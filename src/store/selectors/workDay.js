@@ -1,11 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {TRACKING_CHECKPOINT_KEY} from '../../constants/entities';
 import {sortBy} from '../../domain/sorting';
 import {toTimeMs} from '../../domain/time';
 import {getEarliestEndMs, isOnDuty} from '../../domain/workDay';
 import {selectRecordList, selectUserValue} from './records';
 import {selectDeviceId, selectUserId} from './session';
-
-export const TRACKING_CHECKPOINT_KEY = 'trackingCheckpoint';
 
 /** Returns the user's days, newest first, without the derived auto-end. */
 export const selectOwnWorkDays = createSelector(
