@@ -1,5 +1,6 @@
 import {expect, test} from './fixtures';
 import {OrdersPage} from './pages/OrdersPage';
+import {SyncPage} from './pages/SyncPage';
 import {createOrder, createProduct} from './support/sales';
 import {checkIn, createClient} from './support/visits';
 
@@ -62,7 +63,7 @@ test('stores one order after a double tap and a lost response', async ({
   await orders.phone.restart();
   await orders.phone.openLink('home');
 
-  await expect(orders.getButton('Sync status: Synced')).toBeVisible();
+  await expect(new SyncPage(orders.phone).getChip('Synced')).toBeVisible();
   await expectStoredOrders(company, [{total: 7.5}]);
 });
 
@@ -194,4 +195,23 @@ test('shows the employee why their order was cancelled', async ({
     .click();
 
   await expect(employee.getText('“Out of stock”')).toBeVisible();
+});
+
+test("offers a manager's new product on an employee's open order form", async ({
+  company,
+  openPhone,
+}) => {
+  await createProduct(company, {name: 'Cola', price: 14});
+  const employee = await openNewOrder(company, openPhone);
+  const manager = new OrdersPage(
+    await openPhone({member: company.manager, link: 'product-form'}),
+  );
+
+  await manager.fillField('Name', 'Tonic');
+  await manager.fillField('Price', '15,60');
+  await manager.fillField('Unit', 'case');
+  await manager.pressButton('Save product');
+  await employee.pressButton('Add item');
+
+  await expect(employee.getText('$15.60 / case')).toBeVisible();
 });

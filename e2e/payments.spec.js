@@ -1,5 +1,7 @@
 import {expect, test} from './fixtures';
 import {PaymentsPage} from './pages/PaymentsPage';
+import {SyncPage} from './pages/SyncPage';
+import {TimelinePage} from './pages/TimelinePage';
 import {createOrder, createPayment} from './support/sales';
 import {createClient} from './support/visits';
 
@@ -9,7 +11,7 @@ function expectStoredPayments({manager}, items) {
   return expect.poll(() => manager.get('/payments')).toMatchObject({items});
 }
 
-test('syncs a payment recorded offline to the manager', async ({
+test("syncs a payment recorded offline to the manager's timeline", async ({
   company,
   openPhone,
 }) => {
@@ -19,18 +21,24 @@ test('syncs a payment recorded offline to the manager', async ({
     link: `new-payment?clientId=${client.id}`,
   });
   const employee = new PaymentsPage(phone);
-  const manager = new PaymentsPage(
-    await openPhone({member: company.manager, link: 'payments'}),
+  const sync = new SyncPage(phone);
+  const timeline = new TimelinePage(
+    await openPhone({
+      member: company.manager,
+      link: `timeline/${company.employee.id}`,
+    }),
   );
   await phone.goOffline();
 
   await employee.recordPayment('100');
   await employee.pressButton('Back');
-  await expect(employee.getText('1 pending').first()).toBeVisible();
+  await expect(sync.getChip('1 pending')).toBeVisible();
   await phone.goOnline();
 
-  await expect(employee.getButton('Sync status: Synced')).toBeVisible();
-  await expect(manager.getRow('Harbor Street Market')).toContainText('$100.00');
+  await expect(sync.getChip('Synced')).toBeVisible();
+  await expect(timeline.getRow('Harbor Street Market')).toContainText(
+    '$100.00',
+  );
 });
 
 test('stores one payment after a double tap', async ({company, openPhone}) => {
@@ -47,7 +55,7 @@ test('stores one payment after a double tap', async ({company, openPhone}) => {
   await payments.getText('Payment recorded').waitFor();
   await payments.pressButton('Back');
 
-  await expect(payments.getButton('Sync status: Synced')).toBeVisible();
+  await expect(new SyncPage(payments.phone).getChip('Synced')).toBeVisible();
   await expectStoredPayments(company, [{amount: 12.5}]);
 });
 

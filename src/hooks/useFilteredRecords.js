@@ -26,5 +26,9 @@ export function useFilteredRecords(
     () => filterListRecords(allRecords, {filters, loadedIds, endsAtLastPage}),
     [allRecords, filters, loadedIds, endsAtLastPage],
   );
+  // An empty replicated list prompts for its first record, not for a connection.
+  if (isReplicated && records.length === 0 && paging.isOffline) {
+    return {records, paging: {...paging, isOffline: false, error: undefined}};
+  }
   return {records, paging};
 }

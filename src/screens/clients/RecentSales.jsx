@@ -8,6 +8,7 @@ import {useIsSupervisor} from '../../hooks/useIsSupervisor';
 import {usePagedRecords} from '../../hooks/usePagedRecords';
 import {selectClientOrders} from '../../store/selectors/order';
 import {selectClientPayments} from '../../store/selectors/payment';
+import {selectUserId} from '../../store/selectors/session';
 import {RecentRecords} from './RecentRecords';
 
 /** The client page's orders and payments. An employee's recent ones are already on the phone. */
@@ -19,6 +20,16 @@ export function RecentSales({clientId}) {
   const paymentQuery = usePagedRecords('payment', {clientId}, queryOptions);
   const orders = useSelector(state => selectClientOrders(state, clientId));
   const payments = useSelector(state => selectClientPayments(state, clientId));
+  const userId = useSelector(selectUserId);
+
+  function openList(routeName, records) {
+    const isOwnOnly = records.every(record => record.userId === userId);
+    navigation.navigate(routeName, {
+      clientId,
+      scope: isOwnOnly ? 'mine' : 'team',
+    });
+  }
+
   return (
     <>
       <RecentRecords
@@ -29,7 +40,7 @@ export function RecentSales({clientId}) {
           <OrderRow key={order.id} order={order} isOnClientPage />
         )}
         emptyMessage={t('orders:recent.empty')}
-        onSeeAll={() => navigation.navigate(ROUTES.orders, {clientId})}
+        onSeeAll={() => openList(ROUTES.orders, orders)}
       />
       <RecentRecords
         title={t('payments:recent.title')}
@@ -39,7 +50,7 @@ export function RecentSales({clientId}) {
           <PaymentRow key={payment.id} payment={payment} isOnClientPage />
         )}
         emptyMessage={t('payments:recent.empty')}
-        onSeeAll={() => navigation.navigate(ROUTES.payments, {clientId})}
+        onSeeAll={() => openList(ROUTES.payments, payments)}
       />
     </>
   );
