@@ -22,13 +22,7 @@ export function AmountCard({entity, record, amount, isVoid, chip, caption}) {
         {chip}
       </Row>
       <View>
-        <AmountText
-          variant="display"
-          amount={amount}
-          isVoid={isVoid}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        />
+        <AmountText variant="display" amount={amount} isVoid={isVoid} />
         <AppText color="textSecondary">{caption}</AppText>
         {isPending && <NotSyncedMark />}
       </View>

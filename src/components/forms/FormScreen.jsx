@@ -95,6 +95,6 @@ export function FormScreen({
 }
 
 const styles = StyleSheet.create({
-  summary: {flexGrow: 1},
+  summary: {flexGrow: 1, flexShrink: 1},
   button: {flexGrow: 1, flexShrink: 1},
 });

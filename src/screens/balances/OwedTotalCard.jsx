@@ -21,8 +21,6 @@ export function OwedTotalCard({clients, asOf}) {
           variant="display"
           color="onPrimary"
           amount={sumAmounts(debts)}
-          numberOfLines={1}
-          adjustsFontSizeToFit
         />
         <AppText variant="detail" color="onPrimary">
           {t('asOf', {time: formatRecentTime(asOf)})}

@@ -32,7 +32,7 @@ export function AddItemSheet({previousOrders, onClose}) {
     layout: 'fill',
     isFullHeight: true,
     footer: (
-      <Row justify="space-between" gap="md" isWrapping style={styles.footer}>
+      <Row gap="md" isWrapping style={styles.footer}>
         <OrderTotal />
         <Button
           label={t('common:actions.done')}
@@ -84,5 +84,5 @@ function CatalogueStep({onLeave, ...pickerProps}) {
 
 const styles = StyleSheet.create({
   footer: {paddingTop: spacing.sm},
-  doneButton: {minWidth: '48%'},
+  doneButton: {flexGrow: 1, minWidth: '40%'},
 });

@@ -1,7 +1,7 @@
 import {useFormikContext} from 'formik';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AmountText, AppText} from '../../components';
 import {calculateOrderTotal} from '../../domain/money';
 import {countItems} from '../../domain/orderLines';
@@ -11,7 +11,7 @@ export function OrderTotal() {
   const {lines} = useFormikContext().values;
   const total = useMemo(() => calculateOrderTotal(lines), [lines]);
   return (
-    <View role="status" accessible aria-live="polite">
+    <View role="status" accessible aria-live="polite" style={styles.total}>
       <AppText variant="detail" color="textSecondary">
         {`${t('total')} · ${t('itemCount', {count: countItems(lines)})}`}
       </AppText>
@@ -19,3 +19,5 @@ export function OrderTotal() {
     </View>
   );
 }
+
+const styles = StyleSheet.create({total: {flexGrow: 1, flexShrink: 1}});

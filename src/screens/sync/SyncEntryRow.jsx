@@ -28,7 +28,10 @@ function CommandRow({entry, tone}) {
     <ListRow
       icon={description.icon}
       tone={tone ?? description.tone}
-      title={t(`commands.${entity}.${payload.action}`, {summary})}
+      title={t(`commands.${entity}.${payload.action}`, {
+        summary,
+        context: payload.status,
+      })}
       subtitle={subject ? `${subject} · ${time}` : t('savedAt', {time})}
     />
   );
