@@ -35,6 +35,7 @@ function WeekdayHeader() {
           variant="detail"
           color="textSecondary"
           align="center"
+          numberOfLines={1}
           maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
           style={styles.weekday}>
           {formatWeekday(weekday)}

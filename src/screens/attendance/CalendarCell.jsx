@@ -13,15 +13,24 @@ export const CELL_HEIGHT = 48;
 
 const RING_WIDTH = 2;
 
+function getCellStyle({leave, isWorkingDay}, status) {
+  const {icon, tone} = CALENDAR_STYLES[status];
+  // An absence with a pending request is in both totals, so it has both marks.
+  if (status === 'absent' && leave) {
+    return {icon: CALENDAR_STYLES.pendingLeave.icon, tone, isTinted: true};
+  }
+  // Leave on a non-working day is not in the totals, so it has no tint.
+  const isTinted = status === 'leave' ? isWorkingDay : Boolean(icon);
+  return {icon, tone, isTinted};
+}
+
 export function CalendarCell({day, isToday, onPress}) {
   const {t} = useTranslation('attendance');
   const {formatLongDate} = useFormatters();
   const {tones} = useAppTheme();
   const styles = useStyles(createStyles);
   const status = getDisplayStatus(day);
-  const {icon, tone} = CALENDAR_STYLES[status];
-  // Leave on a non-working day is not in the totals, so it has no tint.
-  const isTinted = status === 'leave' ? day.isWorkingDay : Boolean(icon);
+  const {icon, tone, isTinted} = getCellStyle(day, status);
 
   return (
     <Touchable

@@ -1,6 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {EmptyState, PagedRecordList, SectionHeader} from '../../components';
+import {
+  ListCard,
+  ListRow,
+  PagedRecordList,
+  SectionHeader,
+} from '../../components';
 import {LeaveRequestRow} from '../../components/leave/LeaveRequestRow';
 import {LEAVE_STYLE} from '../../components/leave/leaveStyles';
 import {getMonth} from '../../domain/time';
@@ -23,7 +28,6 @@ export function UserAttendance({userId, initialDate}) {
   const paging = usePagedRecords('leaveRequest', {userId}, {skip: isOwn});
   // A pull also refetches the calendar and the pages.
   const {refresh} = useSyncRefresh();
-  const scope = isOwn ? 'own' : 'other';
 
   return (
     <PagedRecordList
@@ -41,12 +45,13 @@ export function UserAttendance({userId, initialDate}) {
         </>
       }
       emptyState={
-        <EmptyState
-          icon={LEAVE_STYLE.icon}
-          badgeIcon={isOwn ? 'plus' : null}
-          title={t(`requests.empty.${scope}.title`)}
-          message={t(`requests.empty.${scope}.message`)}
-        />
+        <ListCard>
+          <ListRow
+            {...LEAVE_STYLE}
+            title={t('requests.empty.title')}
+            subtitle={t(isOwn ? 'requests.empty.own' : 'requests.empty.other')}
+          />
+        </ListCard>
       }
     />
   );

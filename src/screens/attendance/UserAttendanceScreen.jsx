@@ -14,7 +14,7 @@ export function UserAttendanceScreen({route}) {
     <Screen title={user?.name ?? t('title')} layout="fill">
       {user ? (
         <UserAttendance
-          key={userId}
+          key={`${userId}:${date}`}
           userId={userId}
           initialDate={isDate(date) ? date : null}
         />

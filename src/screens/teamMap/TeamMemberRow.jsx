@@ -1,7 +1,10 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import {Avatar, ListCell, ListRow, StatusChip} from '../../components';
 import {useRecord} from '../../hooks/useRecord';
+import {useToday} from '../../hooks/useToday';
+import {selectIsOnLeave} from '../../store/selectors/leaveRequest';
 import {MEMBER_STATUS_TONES} from './memberStatuses';
 
 /** Memoized, so that one member's new position renders no other row. */
@@ -19,7 +22,10 @@ export const TeamMemberRow = memo(function MemberRow({
 }) {
   const {t} = useTranslation('team');
   const client = useRecord('client', openVisitClientId);
-  const {tone, chipTone} = MEMBER_STATUS_TONES[status];
+  const today = useToday();
+  const isOnLeave = useSelector(state => selectIsOnLeave(state, id, today));
+  const displayStatus = status === 'offDuty' && isOnLeave ? 'onLeave' : status;
+  const {tone, chipTone} = MEMBER_STATUS_TONES[displayStatus];
 
   return (
     <ListCell hasDivider={hasDivider}>
@@ -30,7 +36,9 @@ export const TeamMemberRow = memo(function MemberRow({
           ageText &&
           `${client?.name ?? t('visitCount', {count: visitCount})} · ${ageText}`
         }
-        trailing={<StatusChip tone={chipTone} label={t(`status.${status}`)} />}
+        trailing={
+          <StatusChip tone={chipTone} label={t(`status.${displayStatus}`)} />
+        }
         onPress={() => onPress(id, date)}
         chips={[
           mocked && {

@@ -4,5 +4,6 @@ export const MEMBER_STATUS_TONES = {
   inVisit: {tone: 'info', chipTone: 'info'},
   onDuty: {tone: 'success', chipTone: 'success'},
   offDuty: {tone: 'neutral', chipTone: 'neutral'},
+  onLeave: {tone: 'neutral', chipTone: 'accent'},
   outdated: {tone: 'neutral', chipTone: 'neutral'},
 };

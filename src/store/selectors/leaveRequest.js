@@ -45,3 +45,8 @@ export const selectUpcomingLeave = createSelector(
       )
       .reverse(),
 );
+
+export const selectIsOnLeave = (state, userId, today) =>
+  selectUpcomingLeave(state, today).some(
+    request => request.userId === userId && request.fromDate <= today,
+  );
