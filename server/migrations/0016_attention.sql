@@ -15,7 +15,7 @@ CREATE TABLE attention_dismissals (
 CREATE INDEX visits_away_from_client ON visits (company_id, date) WHERE away_from_client;
 CREATE INDEX payments_voided ON payments (company_id, voided_at) WHERE voided_at IS NOT NULL;
 CREATE INDEX order_lines_below_catalogue ON order_lines (company_id, order_id)
-    WHERE unit_price < catalogue_price;
+    INCLUDE (qty, unit_price, catalogue_price) WHERE unit_price < catalogue_price;
 CREATE INDEX orders_unacknowledged ON orders (company_id, user_id) WHERE status = 'submitted';
 CREATE INDEX orders_after_cancellation ON orders (company_id, date) WHERE submitted_after_cancellation;
 CREATE INDEX tasks_after_cancellation ON tasks (company_id, date) WHERE worked_after_cancellation;

@@ -41,14 +41,17 @@ SELECT 'voidedPayment', user_id, id, client_id, voided_at, void_reason,
 FROM payments
 WHERE company_id = $1 AND user_id = ANY($2) AND voided_at >= $4 AND voided_by_id <> $6
 
--- Only an ad-hoc order is a sale that the employee prices.
+-- Only an ad-hoc order is a sale that the employee prices. The subquery for its note lets the join
+-- read two indexes and no table.
 UNION ALL
-SELECT 'lowPrice', user_id, id, client_id, ordered_at, note,
-       jsonb_build_object('amount', sum(qty * (catalogue_price - unit_price)))
-FROM order_lines AS lines JOIN orders ON id = order_id AND orders.company_id = lines.company_id
-WHERE lines.company_id = $1 AND user_id = ANY($2) AND date >= $3 AND unit_price < catalogue_price
+SELECT 'lowPrice', user_id, id, client_id, ordered_at, (SELECT note FROM orders WHERE id = sales.id),
+       jsonb_build_object('amount', amount)
+FROM orders AS sales
+JOIN (SELECT order_id, sum(qty * (catalogue_price - unit_price)) AS amount
+      FROM order_lines WHERE company_id = $1 AND unit_price < catalogue_price
+      GROUP BY order_id) AS discounts ON order_id = id
+WHERE company_id = $1 AND user_id = ANY($2) AND date >= $3
   AND type = 'adhoc' AND status IN ('submitted', 'acknowledged')
-GROUP BY id
 
 UNION ALL
 SELECT 'orderAfterCancellation', user_id, id, client_id, ordered_at, submission_note, '{}'
