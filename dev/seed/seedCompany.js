@@ -70,6 +70,9 @@ export async function seedCompany(apiUrl, {historyDayCount}) {
       ),
     );
   }
+  for (const {completeHistory} of Object.values(FEATURE_SEEDS)) {
+    await completeHistory?.(company);
+  }
   return company;
 }
 

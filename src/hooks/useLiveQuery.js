@@ -3,18 +3,25 @@ import {useSelector} from 'react-redux';
 import {selectCompletedPullCount} from '../store/selectors/syncStatus';
 import {useIsScreenActive} from './useIsScreenActive';
 import {useRefresh} from './useRefresh';
+import {useThrottledValue} from './useThrottledValue';
 
 /**
  * Keeps an RTK Query result current while its screen is visible, and returns
  * its status. A pull follows every event that can change the response (a socket
  * message, a reconnection, an applied command), so each pull causes a refetch.
- * So does a change of `refetchKey`.
+ * So does a change of `refetchKey`. `minRefetchIntervalMs` throttles both.
  */
-export function useLiveQuery(query, refetchKey = '') {
+export function useLiveQuery(
+  query,
+  {refetchKey = '', minRefetchIntervalMs = 0} = {},
+) {
   const {currentData, error, isFetching, isUninitialized, refetch} = query;
   const isScreenActive = useIsScreenActive();
   const pullCount = useSelector(selectCompletedPullCount);
-  const currentKey = `${pullCount}:${refetchKey}`;
+  const currentKey = useThrottledValue(
+    `${pullCount}:${refetchKey}`,
+    minRefetchIntervalMs,
+  );
   const fetchedKey = useRef(currentKey);
   // RTK Query ignores a refetch during a request, so that one waits its turn.
   const canRefetch = isScreenActive && !isUninitialized && !isFetching;

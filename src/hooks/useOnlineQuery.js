@@ -11,7 +11,7 @@ import {useLiveQuery} from './useLiveQuery';
 export function useOnlineQuery(
   endpoint,
   argument,
-  {skip = false, refetchKey} = {},
+  {skip = false, ...refetchOptions} = {},
 ) {
   const {clock} = useAdapters();
   const query = endpoint.useQuery(argument, {skip});
@@ -24,5 +24,5 @@ export function useOnlineQuery(
     [clock, fulfilledTimeStamp],
   );
 
-  return {data: currentData, fetchedAt, ...useLiveQuery(query, refetchKey)};
+  return {data: currentData, fetchedAt, ...useLiveQuery(query, refetchOptions)};
 }

@@ -26,7 +26,7 @@ const announceChanges = () =>
   });
 
 /** Resolves once the hook shows a total of 1, which the server then raises to 2. */
-async function renderLoadedQuery({isFocused = true} = {}) {
+async function renderLoadedQuery({isFocused = true, ...options} = {}) {
   const navigation = {isFocused: () => isFocused, addListener: () => () => {}};
   const wrapper = ({children}) => (
     <ApplicationProvider
@@ -38,9 +38,12 @@ async function renderLoadedQuery({isFocused = true} = {}) {
     </ApplicationProvider>
   );
   setServerTotal(1);
-  const {result, unmount} = renderHook(() => useOnlineQuery(getTotal), {
-    wrapper,
-  });
+  const {result, unmount} = renderHook(
+    () => useOnlineQuery(getTotal, undefined, options),
+    {
+      wrapper,
+    },
+  );
   unmountHook = unmount;
   await waitFor(() => expect(result.current.data).toEqual({total: 1}));
   setServerTotal(2);
@@ -62,6 +65,19 @@ it('refetches after a changes message', async () => {
   await announceChanges();
 
   await waitFor(() => expect(result.current.data).toEqual({total: 2}));
+});
+
+it('defers a second refetch to the end of minRefetchIntervalMs', async () => {
+  const result = await renderLoadedQuery({minRefetchIntervalMs: 5000});
+  await announceChanges();
+  await waitFor(() => expect(result.current.data).toEqual({total: 2}));
+  setServerTotal(3);
+
+  await announceChanges();
+  expect(context.server.requests.at(-1).path).toBe('/changes');
+  await act(() => context.clock.advance(5000));
+
+  await waitFor(() => expect(result.current.data).toEqual({total: 3}));
 });
 
 it('refetches after a replica reset', async () => {

@@ -106,6 +106,7 @@ export function createDateFormatters({t, locale, timeZone, getTime}) {
       formatFields(`${month}-01`, {month: 'long', year: 'numeric'}),
     formatRecentTime,
     formatRelativeDate,
+    formatShortMonth: month => formatFields(`${month}-01`, {month: 'short'}),
     formatTime,
     formatTimeRange,
     formatWeekday: (isoWeekday, weekday = 'short') =>

@@ -29,30 +29,38 @@ export function createNumberFormatters({t, locale, currency}) {
   const wholeMoneyFormat = createMoneyFormat(0, 0);
   const compactMoneyFormat = createMoneyFormat(0, 1);
   const numberFormat = createFormat({maximumFractionDigits: 2});
-  const kilometerFormat = createFormat({maximumFractionDigits: 1});
+  const oneDecimalFormat = createFormat({maximumFractionDigits: 1});
+  const integerFormat = createFormat({maximumFractionDigits: 0});
   const percentFormat = createFormat({style: 'percent'});
 
-  function formatCompactMoney(amount) {
-    const unit = COMPACT_UNITS.find(({minimum}) => Math.abs(amount) >= minimum);
+  const createCompactFormatter = (smallFormat, scaledFormat) => value => {
+    const unit = COMPACT_UNITS.find(({minimum}) => Math.abs(value) >= minimum);
     if (!unit) {
-      return wholeMoneyFormat.format(amount);
+      return smallFormat.format(value);
     }
-    return compactMoneyFormat
-      .format(amount / unit.divisor)
+    return scaledFormat
+      .format(value / unit.divisor)
       .replace(LAST_DIGIT, digit => digit + t(unit.suffixKey));
-  }
+  };
 
   function formatDistance(distanceM) {
     const roundedM = Math.round(distanceM);
     return roundedM < METERS_PER_KILOMETER
       ? t('units.meters', {value: roundedM})
       : t('units.kilometers', {
-          value: kilometerFormat.format(roundedM / METERS_PER_KILOMETER),
+          value: oneDecimalFormat.format(roundedM / METERS_PER_KILOMETER),
         });
   }
 
   return {
-    formatCompactMoney,
+    formatCompactMoney: createCompactFormatter(
+      wholeMoneyFormat,
+      compactMoneyFormat,
+    ),
+    formatCompactNumber: createCompactFormatter(
+      integerFormat,
+      oneDecimalFormat,
+    ),
     formatDistance,
     formatMoney: amount => moneyFormat.format(amount),
     formatNumber: value => numberFormat.format(value),

@@ -1,5 +1,6 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {baseApi} from './baseApi';
+import {dismissalsSlice} from './slices/dismissals';
 import {livePositionsSlice} from './slices/livePositions';
 import {queueSlice} from './slices/queue';
 import {recordsSlice} from './slices/records';
@@ -8,6 +9,7 @@ import {syncStatusSlice} from './slices/syncStatus';
 const reducer = combineSlices(
   {session: (session = null) => session},
   baseApi,
+  dismissalsSlice,
   livePositionsSlice,
   queueSlice,
   recordsSlice,

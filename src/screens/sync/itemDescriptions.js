@@ -8,6 +8,7 @@ import {translateError} from '../../i18n/translateError';
  * `getSummary(fields, formatters)` as `{{summary}}`.
  */
 export const ITEM_DESCRIPTIONS = {
+  attentionItem: {icon: 'flag-outline', tone: 'warning'},
   client: {icon: 'storefront-outline', tone: 'info'},
   company: {icon: 'domain', tone: 'neutral'},
   deletionRequest: {icon: 'account-remove-outline', tone: 'neutral'},
