@@ -27,6 +27,17 @@ export function createServerClock(apiUrl) {
       }
     },
 
+    /** Awaits `action` with the clock at `timeMs`, and then restores the clock. */
+    async runAt(timeMs, action) {
+      const offsetMs = await getOffsetMs();
+      await setOffset(timeMs - Date.now());
+      try {
+        await action();
+      } finally {
+        await setOffset(offsetMs);
+      }
+    },
+
     /** Resolves to the new offset. */
     async jumpTo(timeMs) {
       const offsetMs = timeMs - Date.now();

@@ -1,11 +1,16 @@
 import {v5 as uuidv5} from 'uuid';
-import {MINUTE_MS, resolveLocalTime, SECOND_MS} from '../../src/domain/time';
+import {
+  getIsoWeekday,
+  MINUTE_MS,
+  resolveLocalTime,
+  SECOND_MS,
+} from '../../src/domain/time';
 import {createWorkDayId} from '../../src/domain/workDay';
 import {getWorkWindow} from '../../src/domain/workWindow';
 import {createRandom} from './createRandom';
 import {FEATURE_SEEDS} from './features';
 import {hasTimeOff} from './features/leave';
-import {planItinerary} from './planItinerary';
+import {listWeekdayClients, planItinerary} from './planItinerary';
 
 const ABSENCE_PROBABILITY = 0.04;
 const LATE_START_PROBABILITY = 0.1;
@@ -31,7 +36,11 @@ function planDay(company, member, date) {
     delayMinutes * MINUTE_MS +
     random.getInteger(0, 59) * SECOND_MS;
   const {stops, track} = planItinerary({
-    clients: company.records.client ?? [],
+    clients: listWeekdayClients(
+      company.records.client,
+      member,
+      getIsoWeekday(date),
+    ),
     territory: member.territory,
     startMs,
     latestEndMs: latestStartMs,

@@ -1,10 +1,12 @@
 import {calculateDistanceM} from '../../src/domain/geo';
 import {MINUTE_MS} from '../../src/domain/time';
 import {toCoordinate, toGridPoint} from '../streetGrid';
+import {createRandom} from './createRandom';
 
 const SAMPLE_INTERVAL_MS = 2 * MINUTE_MS;
 const BLOCKS_PER_SAMPLE = 2;
 const TERRITORY_CLIENT_COUNT = 24;
+const WEEKDAY_CLIENT_COUNT = 10;
 const BREAK_PROBABILITY = 0.2;
 const AWAY_FROM_CLIENT_PROBABILITY = 0.04;
 
@@ -17,6 +19,17 @@ export function listTerritoryClients(clients, territory) {
       (a, b) => calculateDistanceM(center, a) - calculateDistanceM(center, b),
     )
     .slice(0, TERRITORY_CLIENT_COUNT);
+}
+
+/** An employee's visit plan for one weekday: a loop through their territory. */
+export function listWeekdayClients(clients, {email, territory}, weekday) {
+  const getBearing = client => {
+    const {x, y} = toGridPoint(client);
+    return Math.atan2(y - territory.y, x - territory.x);
+  };
+  return createRandom(`${email}:${weekday}`)
+    .pickItems(listTerritoryClients(clients, territory), WEEKDAY_CLIENT_COUNT)
+    .sort((a, b) => getBearing(a) - getBearing(b));
 }
 
 /** One grid point per sample; consecutive ones are on the same street. */
@@ -58,7 +71,7 @@ function chooseStopPoint(client, random) {
 }
 
 /**
- * Plans a loop through the territory's clients that ends by `latestEndMs`.
+ * Visits `clients` in order, and misses those that don't fit before `latestEndMs`.
  * `track` has a `{timeMs, position}` for every tracking interval.
  */
 export function planItinerary({
@@ -68,18 +81,10 @@ export function planItinerary({
   latestEndMs,
   random,
 }) {
-  const getBearing = client => {
-    const {x, y} = toGridPoint(client);
-    return Math.atan2(y - territory.y, x - territory.x);
-  };
-  const plannedClients = random
-    .pickItems(listTerritoryClients(clients, territory), 11)
-    .sort((a, b) => getBearing(a) - getBearing(b));
-
   const points = [territory];
   const stops = [];
   const getSampleTime = index => startMs + index * SAMPLE_INTERVAL_MS;
-  for (const client of plannedClients) {
+  for (const client of clients) {
     const stopPoint = chooseStopPoint(client, random);
     const route = addBreak(planRoute(points.at(-1), stopPoint, random), random);
     const stay = Array(random.getInteger(12, 28)).fill(stopPoint);

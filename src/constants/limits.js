@@ -3,3 +3,6 @@ export const MAX_NAME_LENGTH = 200;
 
 /** Characters in a note or reason. */
 export const MAX_NOTE_LENGTH = 2000;
+
+/** Stops in a dispatch, and clients in one weekday's visit plan. */
+export const MAX_STOP_COUNT = 200;

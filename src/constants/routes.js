@@ -39,6 +39,9 @@ export const ROUTES = {
   checkIn: 'CheckIn',
   checkOut: 'CheckOut',
   visitPlans: 'VisitPlans',
+  visitPlan: 'VisitPlan',
+  weekdayPlan: 'WeekdayPlan',
+  todayRoute: 'TodayRoute',
 
   tasks: 'Tasks',
   taskDetail: 'TaskDetail',
@@ -58,6 +61,10 @@ export const ROUTES = {
   balances: 'Balances',
   statement: 'Statement',
   dispatches: 'Dispatches',
+  dispatchDetail: 'DispatchDetail',
+  dispatchForm: 'DispatchForm',
+  dispatchMap: 'DispatchMap',
+  dispatchStop: 'DispatchStop',
 
   attendance: 'Attendance',
   userAttendance: 'UserAttendance',

@@ -1,3 +1,5 @@
+export const hasFieldValue = (record, name, value) => record[name] === value;
+
 function truncateAfter(records, lastId) {
   const lastIndex = records.findIndex(record => record.id === lastId);
   return lastIndex < 0 ? records : records.slice(0, lastIndex + 1);
@@ -13,10 +15,12 @@ function truncateAfter(records, lastId) {
  *   Any other paged record is outdated or lies beyond those pages.
  * @param {boolean} list.endsAtLastPage Leaves out older replica records too,
  *   which would hide the gap before them.
+ * @param {typeof hasFieldValue} [list.matchesFilter] For filters that are not
+ *   fields of the record.
  */
 export function filterListRecords(
   records,
-  {filters, loadedIds, endsAtLastPage},
+  {filters, loadedIds, endsAtLastPage, matchesFilter = hasFieldValue},
 ) {
   const loadedIdSet = new Set(loadedIds);
   const filterEntries = Object.entries(filters);
@@ -25,6 +29,8 @@ export function filterListRecords(
       record => !loadedIds || !record.isPaged || loadedIdSet.has(record.id),
     )
     .filter(record =>
-      filterEntries.every(([name, value]) => record[name] === value),
+      filterEntries.every(([name, value]) =>
+        matchesFilter(record, name, value),
+      ),
     );
 }

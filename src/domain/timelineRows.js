@@ -1,3 +1,4 @@
+import {getStopClosedAt, listStopItems} from './dispatches';
 import {sortBy} from './sorting';
 import {toTimeMs} from './time';
 import {isInPeriod} from './timelinePeriod';
@@ -60,6 +61,14 @@ function listRecordRows({period, points}, type, records, getInstants) {
   });
 }
 
+function listDispatchStopRows(day) {
+  const stops = day.dispatches.flatMap(listStopItems);
+  const getInstants = stop => [stop.arrivedAt, getStopClosedAt(stop)];
+  return listRecordRows(day, 'dispatchStop', stops, getInstants).map(row =>
+    row.record.locatedAt ? {...row, points: [row.record]} : row,
+  );
+}
+
 function listUnscheduledStopRows({summary}) {
   return (summary?.dwellPeriods ?? [])
     .filter(period => period.visitId === null)
@@ -117,8 +126,9 @@ function listGapRows({summary, points}) {
 /**
  * Lists one user's date in order of time. Simultaneous rows keep the order below.
  *
- * @param {object} day `visits` are those of `workDay`; `tasks`, `orders` and
- *   `payments` are the user's, of any date. `workDay` and `summary` can be null.
+ * @param {object} day `visits` are those of `workDay`; `tasks`, `orders`,
+ *   `payments` and `dispatches` are the user's, of any date. `workDay` and
+ *   `summary` can be null.
  * @returns {TimelineRow[]}
  */
 export function listTimelineRows(day) {
@@ -133,6 +143,7 @@ export function listTimelineRows(day) {
     ...listRecordRows(day, 'payment', day.payments, payment => [
       payment.recordedAt,
     ]),
+    ...listDispatchStopRows(day),
     ...listUnscheduledStopRows(day),
     ...listFlagRows(day),
     ...listEndRows(day),

@@ -1,3 +1,4 @@
+import {createDispatchRecord} from '../../dev/testing/dispatchRecords';
 import {
   createTimelinePoint as createPoint,
   createWorkDayRecord,
@@ -16,6 +17,7 @@ function listRows(overrides) {
     tasks: [],
     orders: [],
     payments: [],
+    dispatches: [],
     ...overrides,
   });
 }
@@ -104,4 +106,19 @@ it('groups the points of one flag into one row', () => {
   const [row] = listRows({points: [...mockedPoints, createPoint('09:06')]});
 
   expect(row).toMatchObject({type: 'mocked', points: mockedPoints});
+});
+
+it('lists each marked stop at its first mark, without a work day too', () => {
+  const dispatch = createDispatchRecord({
+    stops: [
+      {arrivedAt: toInstant('10:00'), deliveredAt: toInstant('10:10')},
+      {},
+      {skippedAt: toInstant('11:00')},
+    ],
+  });
+
+  expect(describeRows({dispatches: [dispatch]})).toEqual([
+    '10:00 dispatchStop',
+    '11:00 dispatchStop',
+  ]);
 });

@@ -9,13 +9,15 @@ import {usePagedRecords} from './usePagedRecords';
  *
  * @param {(state: object) => object[]} selectRecords In the server's order.
  * @param {object} filters Must be memoized.
- * @param {{isReplicated?: boolean}} [options] Whether the replica holds every recent match.
+ * @param {object} [options]
+ * @param {Function} [options.matchesFilter] See `filterListRecords`.
+ * @param {boolean} [options.isReplicated] Whether the replica holds every recent match.
  */
 export function useFilteredRecords(
   entity,
   selectRecords,
   filters,
-  {isReplicated = false} = {},
+  {isReplicated = false, matchesFilter} = {},
 ) {
   const allRecords = useSelector(selectRecords);
   const paging = usePagedRecords(entity, filters);
@@ -23,8 +25,14 @@ export function useFilteredRecords(
   const endsAtLastPage = paging.hasMore && !isReplicated;
 
   const records = useMemo(
-    () => filterListRecords(allRecords, {filters, loadedIds, endsAtLastPage}),
-    [allRecords, filters, loadedIds, endsAtLastPage],
+    () =>
+      filterListRecords(allRecords, {
+        filters,
+        loadedIds,
+        endsAtLastPage,
+        matchesFilter,
+      }),
+    [allRecords, filters, loadedIds, endsAtLastPage, matchesFilter],
   );
   // An empty replicated list prompts for its first record, not for a connection.
   if (isReplicated && records.length === 0 && paging.isOffline) {

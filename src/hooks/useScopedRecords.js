@@ -1,6 +1,7 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
+import {hasFieldValue} from '../domain/pagedLists';
 import {selectUserId} from '../store/selectors/session';
 import {useFilteredRecords} from './useFilteredRecords';
 import {useIsSupervisor} from './useIsSupervisor';
@@ -12,7 +13,12 @@ import {useIsSupervisor} from './useIsSupervisor';
  * @param {(state: object) => object[]} selectRecords In the server's order.
  * @param {string[]} filterNames The record fields to filter by; a constant.
  */
-export function useScopedRecords(entity, selectRecords, filterNames) {
+export function useScopedRecords(
+  entity,
+  selectRecords,
+  filterNames,
+  {matchesFilter = hasFieldValue} = {},
+) {
   const navigation = useNavigation();
   const {params} = useRoute();
   const userId = useSelector(selectUserId);
@@ -29,10 +35,14 @@ export function useScopedRecords(entity, selectRecords, filterNames) {
 
   const {records, paging} = useFilteredRecords(entity, selectRecords, filters, {
     isReplicated: !isTeam,
+    matchesFilter,
   });
   const scopedRecords = useMemo(
-    () => records.filter(record => !isTeam || record.userId !== userId),
-    [records, isTeam, userId],
+    () =>
+      records.filter(
+        record => !isTeam || !matchesFilter(record, 'userId', userId),
+      ),
+    [records, isTeam, userId, matchesFilter],
   );
 
   const isFiltered = Object.keys(filters).some(

@@ -1,4 +1,5 @@
 import {clientsSeed} from './clients';
+import {dispatchesSeed} from './dispatches';
 import {leaveSeed} from './leave';
 import {ordersSeed} from './orders';
 import {paymentsSeed} from './payments';
@@ -6,6 +7,7 @@ import {productsSeed} from './products';
 import {tasksSeed} from './tasks';
 import {timelineSeed} from './timeline';
 import {usersSeed} from './users';
+import {visitPlansSeed} from './visitPlans';
 import {visitsSeed} from './visits';
 import {workDaysSeed} from './workDays';
 
@@ -21,6 +23,7 @@ export const FEATURE_SEEDS = {
   usersSeed,
   leaveSeed,
   clientsSeed,
+  visitPlansSeed,
   workDaysSeed,
   visitsSeed,
   timelineSeed,
@@ -28,4 +31,5 @@ export const FEATURE_SEEDS = {
   productsSeed,
   ordersSeed,
   paymentsSeed,
+  dispatchesSeed,
 };

@@ -4,11 +4,18 @@ import {useRecord} from '../../hooks/useRecord';
 import {ClientRow} from './ClientRow';
 
 /** Opens the client's page from the detail screen of one of its records. */
-export function ClientLinkRow({clientId}) {
+export function ClientLinkRow({clientId, ...rowProps}) {
   const navigation = useNavigation();
   const client = useRecord('client', clientId);
   const openClient = () => navigation.navigate(ROUTES.clientDetail, {clientId});
   return (
-    client && <ClientRow client={client} hasChevron onPress={openClient} />
+    client && (
+      <ClientRow
+        client={client}
+        hasChevron
+        onPress={openClient}
+        {...rowProps}
+      />
+    )
   );
 }

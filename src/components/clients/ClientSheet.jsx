@@ -1,20 +1,8 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
-import {useClientSearch} from '../../hooks/useClientSearch';
-import {selectActiveClients} from '../../store/selectors/client';
-import {spacing} from '../../theme/metrics';
-import {NoResultsState} from '../feedback/emptyStatePresets';
-import {SearchField} from '../filters/SearchField';
-import {ListCell} from '../lists/ListCell';
 import {BottomSheet} from '../sheets/BottomSheet';
-import {ClientRow} from './ClientRow';
-import {NoClientsState} from './NoClientsState';
+import {ClientOptions} from './ClientOptions';
 
-const SELECTED_ROW_PROPS = {icon: 'check', tone: 'success'};
-
-/** Picks one active client, nearest first on duty, and closes. */
+/** Picks one active client, and closes. */
 export function ClientSheet({isOpen, onClose, clientId, onSelect}) {
   const {t} = useTranslation('clients');
 
@@ -31,59 +19,10 @@ export function ClientSheet({isOpen, onClose, clientId, onSelect}) {
       layout="fill"
       isFullHeight>
       <ClientOptions
-        clientId={clientId}
+        selectedIds={[clientId]}
         onSelect={selectClient}
         onClose={onClose}
       />
     </BottomSheet>
   );
 }
-
-function ClientOptions({clientId, onSelect, onClose}) {
-  const {t} = useTranslation('clients');
-  const [query, setQuery] = useState('');
-  const {matches, position} = useClientSearch(
-    useSelector(selectActiveClients),
-    query,
-  );
-
-  const renderClient = ({item: client, index}) => (
-    <ListCell hasDivider={index > 0}>
-      <ClientRow
-        client={client}
-        position={position}
-        role="radio"
-        aria-checked={client.id === clientId}
-        onPress={() => onSelect(client.id)}
-        {...(client.id === clientId && SELECTED_ROW_PROPS)}
-      />
-    </ListCell>
-  );
-
-  return (
-    <>
-      <View style={styles.search}>
-        <SearchField
-          value={query}
-          onChangeText={setQuery}
-          placeholder={t('search')}
-        />
-      </View>
-      <FlatList
-        role="radiogroup"
-        data={matches}
-        renderItem={renderClient}
-        ListEmptyComponent={
-          query ? <NoResultsState /> : <NoClientsState onNavigate={onClose} />
-        }
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.options}
-      />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
-  options: {flexGrow: 1, paddingBottom: spacing.lg},
-});

@@ -1,6 +1,7 @@
 import {applyClientCommand} from './client';
 import {applyCompanyCommand} from './company';
 import {applyDeletionRequestCommand} from './deletionRequest';
+import {applyDispatchCommand} from './dispatch';
 import {applyHolidayCommand} from './holiday';
 import {applyLeaveRequestCommand} from './leaveRequest';
 import {applyOrderCommand} from './order';
@@ -9,6 +10,7 @@ import {applyProductCommand} from './product';
 import {applyTaskCommand} from './task';
 import {applyUserCommand, reassignReports} from './user';
 import {applyVisitCommand} from './visit';
+import {applyVisitPlanCommand} from './visitPlan';
 import {applyWorkDayCommand} from './workDay';
 import {applyWorkScheduleCommand} from './workSchedule';
 
@@ -29,6 +31,8 @@ export const COMMAND_FUNCTIONS = {
   payment: applyPaymentCommand,
   product: applyProductCommand,
   user: applyUserCommand,
+  dispatch: applyDispatchCommand,
+  visitPlan: applyVisitPlanCommand,
   workDay: applyWorkDayCommand,
   workSchedule: applyWorkScheduleCommand,
 };

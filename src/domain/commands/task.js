@@ -1,11 +1,6 @@
 import {isTaskOpen} from '../tasks';
 import {getLocalDate} from '../time';
-
-const NO_CANCELLATION = {
-  cancelledAt: null,
-  cancelledById: null,
-  cancelReason: null,
-};
+import {clearCancellation, NO_CANCELLATION} from './cancellation';
 
 const NEW_TASK = {
   details: null,
@@ -23,13 +18,6 @@ function createStatusFields(status, statusChangedAt, {timeZone}) {
     statusChangedAt,
     date: getLocalDate(statusChangedAt, timeZone),
   };
-}
-
-/** Work queued before a cancellation arrived overrides it, as on the server. */
-function clearCancellation(task) {
-  return task.status === 'cancelled'
-    ? {...task, ...NO_CANCELLATION, workedAfterCancellation: true}
-    : task;
 }
 
 function applyCreate(fields, context) {

@@ -2,6 +2,7 @@ import {accountRoutes} from './account';
 import {attendanceRoutes} from './attendance';
 import {clientRoutes} from './clients';
 import {companyRoutes} from './company';
+import {dispatchRoutes} from './dispatches';
 import {homeRoutes} from './home';
 import {salesRoutes} from './sales';
 import {syncRoutes} from './sync';
@@ -9,6 +10,7 @@ import {taskRoutes} from './tasks';
 import {teamRoutes} from './team';
 import {timelineRoutes} from './timeline';
 import {userRoutes} from './users';
+import {visitPlanRoutes} from './visitPlans';
 import {visitRoutes} from './visits';
 import {workDayRoutes} from './workDay';
 
@@ -31,6 +33,7 @@ export const signedInRoutes = [
   ...attendanceRoutes,
   ...clientRoutes,
   ...companyRoutes,
+  ...dispatchRoutes,
   ...homeRoutes,
   ...salesRoutes,
   ...syncRoutes,
@@ -38,6 +41,7 @@ export const signedInRoutes = [
   ...teamRoutes,
   ...timelineRoutes,
   ...userRoutes,
+  ...visitPlanRoutes,
   ...visitRoutes,
   ...workDayRoutes,
 ];

@@ -16,6 +16,7 @@ import {ClientBalanceCard} from './ClientBalanceCard';
 import {ClientContactCard} from './ClientContactCard';
 import {ClientPinCard} from './ClientPinCard';
 import {RecentSales} from './RecentSales';
+import {RecentStops} from './RecentStops';
 import {RecentVisits} from './RecentVisits';
 
 export function ClientDetailScreen({navigation, route}) {
@@ -72,6 +73,7 @@ export function ClientDetailScreen({navigation, route}) {
       />
       <ClientPinCard client={client} />
       <RecentSales clientId={clientId} />
+      <RecentStops clientId={clientId} />
       <RecentVisits client={client} />
       {isSupervisor && !client.archived && (
         <ArchiveButton

@@ -1,8 +1,10 @@
 import {ClockSkewBanner} from '../../components/sync/ClockSkewBanner';
 import {FailedItemsBanner} from '../../components/sync/FailedItemsBanner';
+import {HomeDispatchSection} from '../dispatches/HomeDispatchSection';
 import {AssignedOrdersSection} from '../orders/AssignedOrdersSection';
 import {CollectionsSection} from '../payments/CollectionsSection';
 import {NewTasksSection} from '../tasks/NewTasksSection';
+import {HomeRouteSection} from '../visitPlans/HomeRouteSection';
 import {HomeVisitSection} from '../visits/HomeVisitSection';
 import {
   EmployeeDutySection,
@@ -17,6 +19,8 @@ export const HOME_SECTIONS = [
   EmployeeDutySection,
   HomeStats,
   HomeVisitSection,
+  HomeRouteSection,
+  HomeDispatchSection,
   AssignedOrdersSection,
   NewTasksSection,
   CollectionsSection,

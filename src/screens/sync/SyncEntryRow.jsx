@@ -17,11 +17,12 @@ function CommandRow({entry, tone}) {
   const formatters = useFormatters();
   const [{entity, payload, context}] = entry.items;
   const fields = {...useRecord(entity, payload.id), ...payload};
-  const client = useRecord('client', fields.clientId);
+  const client = useRecord('client', fields.clientId ?? context.clientId);
+  const assignee = useRecord('user', payload.assigneeId ?? payload.userId);
 
   const description = ITEM_DESCRIPTIONS[entity];
   const summary = description.getSummary?.(fields, formatters);
-  const subject = client?.name ?? fields.name ?? fields.title;
+  const subject = client?.name ?? fields.name ?? fields.title ?? assignee?.name;
   const time = formatters.formatRecentTime(context.savedAt);
 
   return (

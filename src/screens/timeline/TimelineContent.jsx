@@ -1,10 +1,8 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {AppText} from '../../components';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
-import {spacing} from '../../theme/metrics';
 import {ROW_COMPONENTS} from './rows';
+import {TimelineFooter} from './TimelineFooter';
 import {TimelineHeader} from './TimelineHeader';
 import {TimelineMap} from './TimelineMap';
 import {TimelinePlaceholder} from './TimelinePlaceholder';
@@ -18,11 +16,10 @@ export function TimelineContent({
   hasMap,
   isMapExpanded,
 }) {
-  const {t} = useTranslation('timeline');
   const listRef = useRef(null);
   const [selectedId, setSelectedId] = useState(null);
   const refreshControl = useRefreshControl(query.refresh);
-  const {rows, points} = timeline;
+  const {rows, plan} = timeline;
 
   const scrollToRow = index => listRef.current?.scrollToIndex({index});
 
@@ -49,7 +46,9 @@ export function TimelineContent({
   // Until the server answers, the tables hold only a part of any other day.
   const isComplete =
     Boolean(query.data) || isOwnCurrentDate || timeline.isReplicated;
-  if (!isComplete || rows.length === 0) {
+  // The user's own empty day offers Start Work Day instead of its plan.
+  const showsPlan = plan.plannedCount > 0 && !isOwnCurrentDate;
+  if (!isComplete || (rows.length === 0 && !showsPlan)) {
     return (
       <TimelinePlaceholder
         query={query}
@@ -76,19 +75,7 @@ export function TimelineContent({
         ListHeaderComponent={
           <TimelineHeader user={user} timeline={timeline} query={query} />
         }
-        ListFooterComponent={
-          points.length > 0 ? (
-            <AppText
-              variant="detail"
-              color="textSecondary"
-              align="center"
-              style={styles.footer}>
-              {t(query.data ? 'pointCount' : 'localPointCount', {
-                count: points.length,
-              })}
-            </AppText>
-          ) : null
-        }
+        ListFooterComponent={<TimelineFooter timeline={timeline} />}
         refreshControl={refreshControl}
         // The explanation sheets are children of this list.
         keyboardShouldPersistTaps="handled"
@@ -104,5 +91,4 @@ export function TimelineContent({
 
 const styles = StyleSheet.create({
   list: {flex: 1},
-  footer: {padding: spacing.lg},
 });

@@ -1,9 +1,9 @@
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MapSurface} from '../../components';
-import {splitTrack} from '../../domain/timelineTrack';
 import {useAppTheme} from '../../hooks/useAppTheme';
+import {useBoundingCorners} from '../../hooks/useBoundingCorners';
+import {useTrackPolylines} from '../../hooks/useTrackPolylines';
 import {radii, spacing} from '../../theme/metrics';
 import {createTimelineMarkers} from './timelineMarkers';
 
@@ -20,17 +20,8 @@ export function TimelineMap({
   onSelect,
 }) {
   const {t} = useTranslation('timeline');
-  const {colors, tones} = useAppTheme();
-  const polylines = useMemo(
-    () =>
-      splitTrack(points).map((segment, index) => ({
-        id: String(index),
-        coordinates: segment.points,
-        color: segment.isGap ? colors.textSecondary : colors.link,
-        isDashed: segment.isGap,
-      })),
-    [points, colors],
-  );
+  const {tones} = useAppTheme();
+  const polylines = useTrackPolylines(points);
   const markers = createTimelineMarkers(rows, {selectedId, user, tones, t});
   const selectedMarkers = markers.filter(marker => marker.rowId === selectedId);
   const fitCoordinates = useBoundingCorners(
@@ -73,21 +64,6 @@ function addSelectionMargin({lat, lng}) {
 /** A flagged point can be far away, and would shrink the track to a dot. */
 function listOverviewCoordinates(points, markers) {
   return [...points.filter(point => point.flag === null), ...markers];
-}
-
-/** Keeps its identity while the bounds do, so that a refetch does not undo the user's zoom. */
-function useBoundingCorners(coordinates) {
-  const latitudes = coordinates.map(({lat}) => lat);
-  const longitudes = coordinates.map(({lng}) => lng);
-  const [south, north] = [Math.min(...latitudes), Math.max(...latitudes)];
-  const [west, east] = [Math.min(...longitudes), Math.max(...longitudes)];
-  return useMemo(
-    () => [
-      {lat: south, lng: west},
-      {lat: north, lng: east},
-    ],
-    [south, west, north, east],
-  );
 }
 
 const styles = StyleSheet.create({

@@ -44,7 +44,7 @@ export function VisitMap({client, position, accuracyM, positionLabel}) {
   const markers = [pin, positionMarker].filter(Boolean);
   const circles = [
     pin && {...pin, radiusM: CLIENT_RADIUS_M},
-    position && {...positionMarker, radiusM: accuracyM},
+    position && accuracyM && {...positionMarker, radiusM: accuracyM},
   ].filter(Boolean);
   const line = {
     id: 'distance',

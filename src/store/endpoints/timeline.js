@@ -8,6 +8,7 @@ const ENTITIES_BY_EVENT_TYPE = {
   task: 'task',
   order: 'order',
   payment: 'payment',
+  dispatch: 'dispatch',
 };
 
 /** The events' records go into the record tables; the cache keeps the rest. */
@@ -20,7 +21,7 @@ async function fetchTimeline({userId, date}, api, _options, sendRequest) {
   if (error) {
     return {error};
   }
-  const {events, period, points, summary, workDay} = data;
+  const {events, period, plannedVisits, points, summary, workDay} = data;
   for (const [type, entity] of Object.entries(ENTITIES_BY_EVENT_TYPE)) {
     const typeEvents = events.filter(event => event.type === type);
     receiveRecords(
@@ -28,7 +29,7 @@ async function fetchTimeline({userId, date}, api, _options, sendRequest) {
       typeEvents.map(event => event.record),
     );
   }
-  return {data: {period, points, summary: workDay && summary}};
+  return {data: {period, plannedVisits, points, summary: workDay && summary}};
 }
 
 export const timelineApi = baseApi.injectEndpoints({

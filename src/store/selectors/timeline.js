@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {toTimeMs} from '../../domain/time';
 import {getTimelinePeriod} from '../../domain/timelinePeriod';
 import {listTimelineRows} from '../../domain/timelineRows';
 import {mergePoints} from '../../domain/timelineTrack';
@@ -66,8 +67,15 @@ const selectEventRecords = createSelector(
     createUserRecordsSelector('task', 'assigneeId'),
     createUserRecordsSelector('order'),
     createUserRecordsSelector('payment'),
+    createUserRecordsSelector('dispatch', 'assigneeId'),
   ],
-  (visits, tasks, orders, payments) => ({visits, tasks, orders, payments}),
+  (visits, tasks, orders, payments, dispatches) => ({
+    visits,
+    tasks,
+    orders,
+    payments,
+    dispatches,
+  }),
 );
 
 const selectPoints = createSelector(
@@ -95,6 +103,30 @@ const selectSummary = (state, {userId, response}) =>
     ? response.summary
     : null;
 
+// A visit that only this phone has counts too. Once `isFinal`, an unvisited client is missed.
+const selectPlan = createSelector(
+  [
+    selectResponse,
+    selectDayVisits,
+    selectWorkDay,
+    selectPeriod,
+    (_state, {timeMs}) => timeMs,
+  ],
+  (response, visits, workDay, period, timeMs) => {
+    const plannedVisits = response?.plannedVisits ?? [];
+    const visitedIds = new Set(visits.map(visit => visit.clientId));
+    return {
+      plannedCount: plannedVisits.length,
+      unvisitedIds: plannedVisits
+        .filter(
+          ({clientId, isVisited}) => !isVisited && !visitedIds.has(clientId),
+        )
+        .map(({clientId}) => clientId),
+      isFinal: Boolean(workDay?.endAt) || timeMs >= toTimeMs(period.endAt),
+    };
+  },
+);
+
 /**
  * Builds a timeline from the record tables, whether the replica, the queue or a
  * response filled them. `summary` is null until the server has analysed the day.
@@ -108,11 +140,13 @@ export const selectTimeline = createSelector(
     selectPoints,
     selectSummary,
     selectEventRecords,
+    selectPlan,
   ],
-  (workDay, period, points, summary, eventRecords) => {
+  (workDay, period, points, summary, eventRecords, plan) => {
     const day = {workDay, period, points, summary, ...eventRecords};
     return {
       ...day,
+      plan,
       isReplicated: isReplicated(workDay),
       rows: listTimelineRows(day),
     };

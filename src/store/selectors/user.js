@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {ROLES} from '../../constants/roles';
 import {sortByName} from '../../domain/sorting';
+import {isSupervisorOf} from '../../domain/supervision';
 import {listReports} from '../../domain/users';
 import {selectRecordList} from './records';
 import {selectCurrentUser} from './session';
@@ -23,4 +24,11 @@ export const selectTeamUsers = createSelector(
 /** The users to whom the current user can assign work, themselves included. */
 export const selectAssignableUsers = createSelector([selectTeamUsers], users =>
   users.filter(user => user.active),
+);
+
+/** The active users whom the current user supervises. Only an admin supervises themselves. */
+export const selectSupervisedUsers = createSelector(
+  [selectAssignableUsers, selectCurrentUser],
+  (users, currentUser) =>
+    users.filter(user => isSupervisorOf({userId: user.id}, currentUser)),
 );

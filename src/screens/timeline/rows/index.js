@@ -1,4 +1,5 @@
 import {EndRow, LatestPositionRow, StartRow} from './dutyRows';
+import {StopEventRow} from './StopEventRow';
 import {FlaggedPointsRow, GapRow, UnscheduledStopRow} from './trackRows';
 import {VisitEventRow} from './VisitEventRow';
 import {OrderEventRow, PaymentEventRow, TaskEventRow} from './workRows';
@@ -12,6 +13,7 @@ export const ROW_COMPONENTS = {
   task: TaskEventRow,
   order: OrderEventRow,
   payment: PaymentEventRow,
+  dispatchStop: StopEventRow,
   gap: GapRow,
   unscheduledStop: UnscheduledStopRow,
   mocked: FlaggedPointsRow,

@@ -1,0 +1,12 @@
+import * as yup from 'yup';
+import {MAX_NOTE_LENGTH, MAX_STOP_COUNT} from '../../constants/limits';
+
+export const dispatchSchema = yup.object({
+  assigneeId: yup.string().required('dispatches:validation.assigneeRequired'),
+  date: yup.string().required(),
+  clientIds: yup
+    .array()
+    .min(1, 'dispatches:validation.stopRequired')
+    .max(MAX_STOP_COUNT),
+  note: yup.string().trim().max(MAX_NOTE_LENGTH),
+});

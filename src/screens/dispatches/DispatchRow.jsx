@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {ListRow, ProgressBar} from '../../components';
+import {DISPATCH_STATUS_STYLES} from '../../components/dispatches/dispatchStyles';
+import {ROUTES} from '../../constants/routes';
+import {findNextStop} from '../../domain/dispatches';
+import {useOwnerName} from '../../hooks/useOwnerName';
+import {useRecord} from '../../hooks/useRecord';
+import {selectIsRecordPending} from '../../store/selectors/records';
+import {spacing} from '../../theme/metrics';
+import {useDispatchSummary} from './useDispatchSummary';
+
+export function DispatchRow({dispatch}) {
+  const {t} = useTranslation('dispatches');
+  const navigation = useNavigation();
+  const assigneeName = useOwnerName({userId: dispatch.assigneeId});
+  const nextClient = useRecord('client', findNextStop(dispatch)?.clientId);
+  const isPending = useSelector(state =>
+    selectIsRecordPending(state, 'dispatch', dispatch.id),
+  );
+  const {progress, progressText, flagChips} = useDispatchSummary(dispatch);
+  const statusText = nextClient
+    ? t(`row.${dispatch.status}`, {name: nextClient.name})
+    : t(`statuses.${dispatch.status}`);
+
+  return (
+    <ListRow
+      {...DISPATCH_STATUS_STYLES[dispatch.status]}
+      title={assigneeName ?? progressText}
+      subtitle={assigneeName ? `${progressText} · ${statusText}` : statusText}
+      chips={flagChips}
+      isPending={isPending}
+      hasChevron
+      onPress={() =>
+        navigation.navigate(ROUTES.dispatchDetail, {dispatchId: dispatch.id})
+      }>
+      {dispatch.status === 'inProgress' && (
+        <View style={styles.progress}>
+          <ProgressBar progress={progress} label={progressText} />
+        </View>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {paddingVertical: spacing.xs},
+});

@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import {AddButton, EmptyState, PagedRecordList, Screen} from '../../components';
+import {ScopedListToolbar} from '../../components/filters/ScopedListToolbar';
+import {ROUTES} from '../../constants/routes';
+import {matchesDispatchFilter} from '../../domain/dispatches';
+import {useIsSupervisor} from '../../hooks/useIsSupervisor';
+import {useScopedRecords} from '../../hooks/useScopedRecords';
+import {selectDispatches} from '../../store/selectors/dispatch';
+import {DispatchRow} from './DispatchRow';
+
+const FILTER_NAMES = ['clientId', 'userId'];
+
+const getDate = dispatch => dispatch.date;
+const renderRow = dispatch => <DispatchRow dispatch={dispatch} />;
+
+export function DispatchesScreen({navigation}) {
+  const {t} = useTranslation('dispatches');
+  const list = useScopedRecords('dispatch', selectDispatches, FILTER_NAMES, {
+    matchesFilter: matchesDispatchFilter,
+  });
+  const addAction = useIsSupervisor() && {
+    label: t('form.title'),
+    icon: 'plus',
+    onPress: () => navigation.navigate(ROUTES.dispatchForm),
+  };
+
+  return (
+    <Screen
+      title={t('title')}
+      layout="fill"
+      toolbar={<ScopedListToolbar list={list} />}
+      floatingAction={
+        addAction && !list.showsEmptyState && <AddButton {...addAction} />
+      }>
+      <PagedRecordList
+        key={JSON.stringify(list.filters)}
+        records={list.records}
+        paging={list.paging}
+        isFiltered={list.isFiltered}
+        getDate={getDate}
+        renderRow={renderRow}
+        emptyState={
+          <EmptyState
+            icon="truck-outline"
+            title={t(`empty.${list.scope}.title`)}
+            message={t(`empty.${list.scope}.message`)}
+            action={list.scope === 'team' && addAction}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import {useTranslation} from 'react-i18next';
+import {Card, ListRow} from '../../components';
+import {useStopFlagChips} from '../../components/dispatches/useStopFlagChips';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useRecord} from '../../hooks/useRecord';
+import {VisitMap} from '../visits/VisitMap';
+
+function PositionRow({stop}) {
+  const {t} = useTranslation('dispatches');
+  const {formatDistance, formatTime} = useFormatters();
+  const flagChips = useStopFlagChips(stop);
+
+  if (!stop.locatedAt) {
+    return (
+      <ListRow
+        icon="map-marker-off-outline"
+        tone="neutral"
+        title={t('stop.noPosition')}
+        subtitle={t('stop.noPositionMessage')}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon="crosshairs-gps"
+      title={t('stop.position', {time: formatTime(stop.locatedAt)})}
+      subtitle={
+        stop.distanceM === null
+          ? t('visits:flags.noPin')
+          : t('stop.distance', {distance: formatDistance(stop.distanceM)})
+      }
+      chips={flagChips}
+    />
+  );
+}
+
+/** The client's pin, and where the stop was marked. */
+export function StopPosition({stop}) {
+  const {t} = useTranslation('dispatches');
+  const client = useRecord('client', stop.clientId);
+  return (
+    <>
+      {stop.state !== 'pending' && (
+        <Card>
+          <PositionRow stop={stop} />
+        </Card>
+      )}
+      {client && (
+        <VisitMap
+          key={stop.locatedAt}
+          client={client}
+          position={stop.locatedAt && stop}
+          positionLabel={t('stop.positionMarker')}
+        />
+      )}
+    </>
+  );
+}
