@@ -11,3 +11,9 @@ it('hides the technical message of an unexpected error', () => {
     'Something went wrong. Try again.',
   );
 });
+
+it.each(['internal', 'unavailable'])('attributes %s to the server', code => {
+  expect(translateError({code})).toBe(
+    'The server had a problem. Try again in a moment.',
+  );
+});

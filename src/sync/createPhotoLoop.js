@@ -1,6 +1,7 @@
 import {shallowEqual} from 'react-redux';
 import {selectUploadablePhotos} from '../store/selectors/queue';
 import {selectRecordsById} from '../store/selectors/records';
+import {syncStatusChanged} from '../store/slices/syncStatus';
 import {createPhotoPruner} from './createPhotoPruner';
 import {createRetryLoop} from './createRetryLoop';
 import {uploadPendingPhotos} from './uploadPendingPhotos';
@@ -17,9 +18,21 @@ const selectPhotoState = state => ({
 export function createPhotoLoop(context) {
   const {adapters, store} = context;
   const prunePhotos = createPhotoPruner(context);
+  const setStatus = changes => store.dispatch(syncStatusChanged(changes));
+
+  async function uploadPhotos() {
+    setStatus({hasUploadFailed: false});
+    try {
+      await uploadPendingPhotos(context);
+    } catch (error) {
+      setStatus({hasUploadFailed: true});
+      throw error;
+    }
+  }
+
   const retryLoop = createRetryLoop({
     clock: adapters.clock,
-    runAttempt: () => uploadPendingPhotos(context).finally(prunePhotos),
+    runAttempt: () => uploadPhotos().finally(prunePhotos),
   });
 
   let previousPhotoState = selectPhotoState(store.getState());

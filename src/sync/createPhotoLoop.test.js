@@ -10,6 +10,7 @@ import {
   selectPendingCount,
   selectRejectedCommands,
 } from '../store/selectors/queue';
+import {selectSyncProblem} from '../store/selectors/syncStatus';
 
 const INVALID_PHOTO_FAULT = {
   path: '/photos',
@@ -126,6 +127,16 @@ describe('a failed upload', () => {
     await context.dispatch(syncNow());
 
     expect(uploadedForms).toMatchObject([{id}]);
+  });
+
+  it('is shown as a sync problem until it succeeds', async () => {
+    context.server.failRequests({path: '/photos', status: 500, count: 1});
+    await checkInWithSelfie();
+    expect(context.select(selectSyncProblem)).toBe('photosDelayed');
+
+    await context.clock.advance(MINUTE_MS);
+
+    expect(context.select(selectSyncProblem)).toBeNull();
   });
 
   it('records the reason when the server refuses the file', async () => {

@@ -20,13 +20,18 @@ export const selectIsSocketConnected = state =>
  * Why the phone is not syncing. An unknown connectivity counts as online until
  * a request fails.
  *
- * @returns {'offline' | 'unreachable' | 'storageFailed' | 'serverError' | null}
+ * @returns {'offline' | 'unreachable' | 'storageFailed' | 'serverError' | 'photosDelayed' | null}
  */
-export function selectSyncProblem({syncStatus: {isConnected, lastError}}) {
+export function selectSyncProblem(state) {
+  const {isConnected, lastError, hasUploadFailed} = state.syncStatus;
   if (isConnected === false) {
     return 'offline';
   }
-  return lastError && (PROBLEMS_BY_ERROR_CODE[lastError.code] ?? 'serverError');
+  if (lastError) {
+    return PROBLEMS_BY_ERROR_CODE[lastError.code] ?? 'serverError';
+  }
+  // A failed upload does not stop the initial download.
+  return hasUploadFailed && selectHasReplica(state) ? 'photosDelayed' : null;
 }
 
 export const selectIsOffline = state =>

@@ -14,6 +14,8 @@ export const syncStatusSlice = createSlice({
     lastSyncedAtMs: null,
     lastError: null,
     nextAttemptAtMs: null,
+    // A photo waits for its next attempt.
+    hasUploadFailed: false,
     // Server time minus phone time; null until the first push.
     clockOffsetMs: null,
     isConnected: null,
