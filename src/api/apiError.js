@@ -14,6 +14,7 @@ export class ApiError extends Error {
     this.status = response?.status;
     this.code = response ? (response.data?.code ?? 'serverError') : 'network';
     this.field = response?.data?.field;
+    this.details = response?.data?.details;
     this.retryAfterS = Number(response?.headers?.['retry-after']) || undefined;
   }
 }

@@ -72,4 +72,9 @@ export const ROUTES = {
   leaveDetail: 'LeaveDetail',
   approvals: 'Approvals',
   reports: 'Reports',
+
+  clientImport: 'ClientImport',
+  productImport: 'ProductImport',
+  userImport: 'UserImport',
+  export: 'Export',
 };

@@ -1,14 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ROUTES} from '../../constants/routes';
+import {useImportActions} from '../../hooks/useImportActions';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';
 import {EmptyState} from '../feedback/EmptyState';
 
-/** `onNavigate` is called before the client form opens, so that a sheet can close. */
+/** `onNavigate` is called before another screen opens, so that a sheet can close. */
 export function NoClientsState({onNavigate}) {
   const {t} = useTranslation('clients');
   const navigation = useNavigation();
   const isSupervisor = useIsSupervisor();
+  const {emptyStateAction} = useImportActions(ROUTES.clientImport, {
+    onNavigate,
+  });
   const audience = isSupervisor ? 'supervisor' : 'employee';
 
   function openClientForm() {
@@ -24,6 +28,7 @@ export function NoClientsState({onNavigate}) {
       action={
         isSupervisor && {label: t('add'), icon: 'plus', onPress: openClientForm}
       }
+      secondaryAction={isSupervisor && emptyStateAction}
     />
   );
 }

@@ -5,6 +5,7 @@ import {companyRoutes} from './company';
 import {dispatchRoutes} from './dispatches';
 import {homeRoutes} from './home';
 import {salesRoutes} from './sales';
+import {spreadsheetRoutes} from './spreadsheets';
 import {syncRoutes} from './sync';
 import {taskRoutes} from './tasks';
 import {teamRoutes} from './team';
@@ -36,6 +37,7 @@ export const signedInRoutes = [
   ...dispatchRoutes,
   ...homeRoutes,
   ...salesRoutes,
+  ...spreadsheetRoutes,
   ...syncRoutes,
   ...taskRoutes,
   ...teamRoutes,

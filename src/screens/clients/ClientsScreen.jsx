@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import {
   AddButton,
   EmptyState,
+  LinkButton,
   RecordList,
   Screen,
   SearchField,
@@ -13,6 +14,7 @@ import {ClientRow} from '../../components/clients/ClientRow';
 import {NoClientsState} from '../../components/clients/NoClientsState';
 import {ROUTES} from '../../constants/routes';
 import {useClientSearch} from '../../hooks/useClientSearch';
+import {useImportActions} from '../../hooks/useImportActions';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
 import {
@@ -34,6 +36,7 @@ export function ClientsScreen({navigation}) {
   );
   const {matches, position} = useClientSearch(clients, query);
   const {refresh} = useSyncRefresh();
+  const {headerAction} = useImportActions(ROUTES.clientImport);
 
   const viewOptions = (isSupervisor ? SUPERVISOR_VIEWS : EMPLOYEE_VIEWS).map(
     value => ({
@@ -72,6 +75,7 @@ export function ClientsScreen({navigation}) {
   return (
     <Screen
       title={t('title')}
+      headerAction={isSupervisor && <LinkButton {...headerAction} />}
       layout="fill"
       toolbar={toolbar}
       floatingAction={addButton}>

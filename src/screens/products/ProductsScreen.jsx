@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import {
   AddButton,
   EmptyState,
+  LinkButton,
   RecordList,
   Screen,
   SearchField,
@@ -11,6 +12,7 @@ import {
 } from '../../components';
 import {ROUTES} from '../../constants/routes';
 import {searchProducts} from '../../domain/products';
+import {useImportActions} from '../../hooks/useImportActions';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
 import {
   selectActiveProducts,
@@ -35,6 +37,7 @@ export function ProductsScreen({navigation}) {
     [products, query],
   );
   const {refresh} = useSyncRefresh();
+  const importActions = useImportActions(ROUTES.productImport);
   const addAction = isActiveView && {
     label: t('add'),
     icon: 'plus',
@@ -58,6 +61,7 @@ export function ProductsScreen({navigation}) {
   return (
     <Screen
       title={t('title')}
+      headerAction={<LinkButton {...importActions.headerAction} />}
       layout="fill"
       toolbar={toolbar}
       floatingAction={
@@ -75,6 +79,7 @@ export function ProductsScreen({navigation}) {
             title={t(`empty.${view}.title`)}
             message={t(`empty.${view}.message`)}
             action={addAction}
+            secondaryAction={isActiveView && importActions.emptyStateAction}
           />
         }
       />

@@ -6,6 +6,7 @@ import {
   Avatar,
   EmptyState,
   FilterChips,
+  LinkButton,
   ListRow,
   RecordList,
   Screen,
@@ -14,6 +15,7 @@ import {
 import {ROUTES} from '../../constants/routes';
 import {createSearch} from '../../domain/search';
 import {getUserStatus} from '../../domain/users';
+import {useImportActions} from '../../hooks/useImportActions';
 import {useRecord} from '../../hooks/useRecord';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
 import {selectIsRecordPending} from '../../store/selectors/records';
@@ -61,6 +63,7 @@ export function UsersScreen({navigation}) {
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState('all');
   const matches = useMemo(() => searchUsers(users, query), [users, query]);
+  const importActions = useImportActions(ROUTES.userImport);
   const inviteAction = {
     label: t('invite'),
     icon: 'account-plus-outline',
@@ -75,6 +78,7 @@ export function UsersScreen({navigation}) {
           title={t('list.emptyTitle')}
           message={t('list.emptyMessage')}
           action={inviteAction}
+          secondaryAction={importActions.emptyStateAction}
         />
       </Screen>
     );
@@ -90,6 +94,7 @@ export function UsersScreen({navigation}) {
   return (
     <Screen
       title={t('title')}
+      headerAction={<LinkButton {...importActions.headerAction} />}
       layout="fill"
       toolbar={
         <>
