@@ -71,7 +71,11 @@ export const ROUTES = {
   leaveForm: 'LeaveForm',
   leaveDetail: 'LeaveDetail',
   approvals: 'Approvals',
+  attention: 'Attention',
   reports: 'Reports',
+  userReport: 'UserReport',
+  employeeRanking: 'EmployeeRanking',
+  ranking: 'Ranking',
 
   clientImport: 'ClientImport',
   productImport: 'ProductImport',

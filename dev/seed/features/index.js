@@ -1,3 +1,4 @@
+import {attentionSeed} from './attention';
 import {clientsSeed} from './clients';
 import {dispatchesSeed} from './dispatches';
 import {leaveSeed} from './leave';
@@ -12,12 +13,13 @@ import {visitsSeed} from './visits';
 import {workDaysSeed} from './workDays';
 
 /**
- * Each seed has one or both of:
+ * Each seed has any of:
  *
  * - `createRecords(company)`: sends its reference data, once, before the
  *   history. It sees the records of the seeds listed before it.
  * - `planDay(day, company)`: returns one employee's planned commands for one
  *   day. It is pure, and draws its random values from `day.random`.
+ * - `completeHistory(company)`: sends what depends on the whole history.
  */
 export const FEATURE_SEEDS = {
   usersSeed,
@@ -32,4 +34,5 @@ export const FEATURE_SEEDS = {
   ordersSeed,
   paymentsSeed,
   dispatchesSeed,
+  attentionSeed,
 };

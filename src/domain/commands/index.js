@@ -1,3 +1,4 @@
+import {applyAttentionItemCommand} from './attentionItem';
 import {applyClientCommand} from './client';
 import {applyCompanyCommand} from './company';
 import {applyDeletionRequestCommand} from './deletionRequest';
@@ -20,6 +21,7 @@ import {applyWorkScheduleCommand} from './workSchedule';
  * pure, and idempotent because `record` may already include the command.
  */
 export const COMMAND_FUNCTIONS = {
+  attentionItem: applyAttentionItemCommand,
   client: applyClientCommand,
   visit: applyVisitCommand,
   company: applyCompanyCommand,

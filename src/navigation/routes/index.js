@@ -4,6 +4,7 @@ import {clientRoutes} from './clients';
 import {companyRoutes} from './company';
 import {dispatchRoutes} from './dispatches';
 import {homeRoutes} from './home';
+import {reportRoutes} from './reports';
 import {salesRoutes} from './sales';
 import {spreadsheetRoutes} from './spreadsheets';
 import {syncRoutes} from './sync';
@@ -36,6 +37,7 @@ export const signedInRoutes = [
   ...companyRoutes,
   ...dispatchRoutes,
   ...homeRoutes,
+  ...reportRoutes,
   ...salesRoutes,
   ...spreadsheetRoutes,
   ...syncRoutes,

@@ -1,5 +1,7 @@
 import {ClockSkewBanner} from '../../components/sync/ClockSkewBanner';
 import {FailedItemsBanner} from '../../components/sync/FailedItemsBanner';
+import {SetupChecklist} from '../dashboard/SetupChecklist';
+import {TeamDashboard} from '../dashboard/TeamDashboard';
 import {HomeDispatchSection} from '../dispatches/HomeDispatchSection';
 import {AssignedOrdersSection} from '../orders/AssignedOrdersSection';
 import {CollectionsSection} from '../payments/CollectionsSection';
@@ -12,17 +14,30 @@ import {
 } from '../workDay/DutySection';
 import {HomeStats} from './HomeStats';
 
-/** Home's content, in order. A section renders nothing when it doesn't apply. */
-export const HOME_SECTIONS = [
-  FailedItemsBanner,
-  ClockSkewBanner,
-  EmployeeDutySection,
-  HomeStats,
+// Home's content, in order. A section renders nothing when it doesn't apply.
+
+const WARNING_SECTIONS = [FailedItemsBanner, ClockSkewBanner];
+
+const OWN_WORK_SECTIONS = [
   HomeVisitSection,
   HomeRouteSection,
   HomeDispatchSection,
   AssignedOrdersSection,
   NewTasksSection,
   CollectionsSection,
+];
+
+export const EMPLOYEE_SECTIONS = [
+  ...WARNING_SECTIONS,
+  EmployeeDutySection,
+  HomeStats,
+  ...OWN_WORK_SECTIONS,
+];
+
+export const SUPERVISOR_SECTIONS = [
+  ...WARNING_SECTIONS,
+  SetupChecklist,
+  TeamDashboard,
   SupervisorDutySection,
+  ...OWN_WORK_SECTIONS,
 ];

@@ -2,17 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StatCard} from '../../components';
 import {ROUTES} from '../../constants/routes';
-import {useIsSupervisor} from '../../hooks/useIsSupervisor';
 import {useTodayRoute} from '../../hooks/useTodayRoute';
 
 /** With a visit plan, it counts the planned clients visited, and any other visits apart. */
 export function VisitsStat() {
   const {t} = useTranslation('visits');
   const navigation = useNavigation();
-  const isSupervisor = useIsSupervisor();
   const {visits, visitedCount, plannedCount, extraVisitCount} = useTodayRoute();
   const hasPlan = plannedCount > 0;
-  const label = t(isSupervisor ? 'ownTitle' : 'title');
+  const label = t('title');
   return (
     <StatCard
       icon="store-marker-outline"

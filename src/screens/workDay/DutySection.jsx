@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {ROUTES} from '../../constants/routes';
-import {useIsSupervisor} from '../../hooks/useIsSupervisor';
 import {useSheet} from '../../hooks/useSheet';
 import {useDutyState} from '../../hooks/useWorkDay';
 import {DutyCard} from './DutyCard';
@@ -10,11 +9,11 @@ import {OnDutyWarnings} from './OnDutyWarnings';
 import {UnconfirmedEndNotice} from './UnconfirmedEndNotice';
 
 export function EmployeeDutySection() {
-  return useIsSupervisor() ? null : <DutySection DutySummary={DutyCard} />;
+  return <DutySection DutySummary={DutyCard} />;
 }
 
 export function SupervisorDutySection() {
-  return useIsSupervisor() ? <DutySection DutySummary={DutyRow} /> : null;
+  return <DutySection DutySummary={DutyRow} />;
 }
 
 /** The user's own day on Home, with its warnings and the End Day sheet. */

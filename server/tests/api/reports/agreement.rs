@@ -20,6 +20,19 @@ fn sum_matching(records: &[Value], key: &str, fields: Value) -> f64 {
         .sum()
 }
 
+async fn export_rows(company: &SampleCompany, dataset: &str) -> Vec<Value> {
+    let SampleCompany { app, team, .. } = company;
+    app.export_csv(&team.manager, dataset, PERIOD).await
+}
+
+fn sum_column(rows: &[Value], header: &str) -> f64 {
+    let cells = rows.iter().map(|row| row[header].as_str().unwrap());
+    cells
+        .filter(|cell| !cell.is_empty())
+        .map(|cell| cell.parse::<f64>().unwrap())
+        .sum()
+}
+
 #[sqlx::test(migrations = false)]
 async fn dashboard_agrees_with_report_of_today(pool: PgPool) {
     let SampleCompany { app, team, .. } = SampleCompany::create(pool).await;
@@ -105,4 +118,34 @@ async fn timeline_has_reported_distance(pool: PgPool) {
         parse_json::<f64>(&timeline["summary"]["distanceM"]).round(),
         2224.0
     );
+}
+
+#[sqlx::test(migrations = false)]
+async fn export_columns_add_up_to_report(pool: PgPool) {
+    let company = SampleCompany::create(pool).await;
+
+    for (dataset, header, expected) in [
+        ("orders", "Net sales", 140.0),
+        ("payments", "Amount", 92.5),
+        ("distance", "Estimated distance (km)", 2.224),
+        ("attendance", "Days present", 4.0),
+        ("attendance", "Late starts", 1.0),
+        ("attendance", "Days absent", 1.0),
+        ("attendance", "Leave days", 1.0),
+        ("attendance", "Confirmed hours", 15.0),
+        ("attendance", "Auto-ended hours", 8.0),
+    ] {
+        let rows = export_rows(&company, dataset).await;
+
+        assert_eq!(sum_column(&rows, header), expected, "{header}");
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn visit_export_has_reported_count(pool: PgPool) {
+    let company = SampleCompany::create(pool).await;
+
+    let rows = export_rows(&company, "visits").await;
+
+    assert_eq!(rows.len(), 4);
 }

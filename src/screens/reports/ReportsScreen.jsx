@@ -1,0 +1,76 @@
+import {useTranslation} from 'react-i18next';
+import {
+  ErrorState,
+  LinkButton,
+  OfflineState,
+  Screen,
+  Skeleton,
+} from '../../components';
+import {OutdatedNotice} from '../../components/feedback/OutdatedNotice';
+import {ROUTES} from '../../constants/routes';
+import {hasFigures} from '../../domain/reports';
+import {useRecord} from '../../hooks/useRecord';
+import {radii} from '../../theme/metrics';
+import {NoActivityState} from './NoActivityState';
+import {PeriodPicker} from './PeriodPicker';
+import {useReportQueries} from './reportQueries';
+import {ReportSections} from './ReportSections';
+import {useReportPeriod} from './useReportPeriod';
+
+const SKELETON_HEIGHTS = [240, 120, 200];
+
+/** The figures of everyone whom the user sees, or with `userId` of one person. */
+export function ReportsScreen({navigation, route}) {
+  const {t} = useTranslation('reports');
+  const userId = route.params?.userId;
+  const user = useRecord('user', userId);
+  const {period, linkParams, selection, setSelection} = useReportPeriod(
+    route.params,
+  );
+  const {queries, refresh} = useReportQueries(period, userId);
+  const {summary} = queries;
+  const openExport = () =>
+    navigation.navigate(ROUTES.export, {from: period.from, to: period.to});
+
+  return (
+    <Screen
+      title={user?.name ?? t('title')}
+      headerAction={
+        !userId && <LinkButton label={t('export')} onPress={openExport} />
+      }
+      toolbar={<PeriodPicker selection={selection} onChange={setSelection} />}
+      onRefresh={refresh}>
+      {summary.data && summary.error && <OutdatedNotice query={summary} />}
+      {summary.data && hasActivity(summary.data) ? (
+        <ReportSections
+          queries={queries}
+          period={period}
+          linkParams={linkParams}
+        />
+      ) : (
+        <ReportPlaceholder query={summary} />
+      )}
+    </Screen>
+  );
+}
+
+function hasActivity({totals, salesByType}) {
+  return (
+    hasFigures(totals) || salesByType.some(({orderCount}) => orderCount > 0)
+  );
+}
+
+function ReportPlaceholder({query: {data, error, isOffline, refresh}}) {
+  if (data) {
+    return <NoActivityState />;
+  }
+  if (isOffline) {
+    return <OfflineState onRetry={refresh} />;
+  }
+  if (error) {
+    return <ErrorState error={error} onRetry={refresh} />;
+  }
+  return SKELETON_HEIGHTS.map(height => (
+    <Skeleton key={height} height={height} radius={radii.card} />
+  ));
+}
