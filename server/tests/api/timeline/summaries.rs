@@ -142,3 +142,19 @@ async fn open_day_is_refreshed_after_5_minutes(pool: PgPool) {
 
     assert_eq!(get_refreshed_summary(&app).await["distance_m"], 1112);
 }
+
+#[sqlx::test(migrations = false)]
+async fn erasure_resets_the_summary(pool: PgPool) {
+    let (app, team, _) = start_app_with_summary(pool).await;
+    let (id, time) = (Uuid::now_v7(), parse_time("03-10 18:00"));
+    let request = json!({"action": "create", "id": id, "requestedAt": time});
+    app.apply(&team.employee, "deletionRequest", request).await;
+
+    let completion = json!({"action": "complete", "id": id, "completedAt": time});
+    app.apply(&team.admin, "deletionRequest", completion).await;
+
+    assert_fields(
+        &get_refreshed_summary(&app).await,
+        json!({"distance_m": 0, "longest_stop_at": null}),
+    );
+}
