@@ -198,7 +198,7 @@ async fn merge_start(
         return Err(ApiError::rejected("workDayEnded", message).with_field("startAt"));
     }
     if command.start_at >= work_day.start_at {
-        return Ok(());
+        return add_missing_selfie(transaction, work_day, command.start_selfie_id).await;
     }
 
     sqlx::query!(
@@ -216,5 +216,25 @@ async fn merge_start(
     )
     .execute(transaction.connection())
     .await?;
+    Ok(())
+}
+
+/// A later start's selfie stands in when the earlier start has none.
+async fn add_missing_selfie(
+    transaction: &mut CompanyTransaction,
+    work_day: &WorkDay,
+    selfie_id: Option<Uuid>,
+) -> ApiResult<()> {
+    if work_day.start_selfie_id.is_none() && selfie_id.is_some() {
+        sqlx::query!(
+            "UPDATE work_days SET start_selfie_id = $2, version = $3, updated_at = $4 WHERE id = $1",
+            work_day.id,
+            selfie_id,
+            transaction.allocate_version(Audience::Owner(work_day.user_id)),
+            transaction.now(),
+        )
+        .execute(transaction.connection())
+        .await?;
+    }
     Ok(())
 }

@@ -1,14 +1,28 @@
 import {toTimeMs} from '../time';
 import {applyExplanation} from './explanation';
 
-function applyStart(workDay, payload, {userId, autoEndAt}) {
-  const {startAt, startLat, startLng} = payload;
-  if (workDay) {
-    // A second start for a date merges; the earlier one stands.
-    return toTimeMs(startAt) < toTimeMs(workDay.startAt)
-      ? {...workDay, startAt, startLat, startLng}
-      : workDay;
+/** The earlier start stands. If it has no selfie, the day takes the later one's. */
+function mergeStart(
+  workDay,
+  {startAt, startLat, startLng, startSelfieId = null},
+) {
+  if (toTimeMs(startAt) >= toTimeMs(workDay.startAt)) {
+    return {...workDay, startSelfieId: workDay.startSelfieId ?? startSelfieId};
   }
+  return {
+    ...workDay,
+    startAt,
+    startLat,
+    startLng,
+    startSelfieId: startSelfieId ?? workDay.startSelfieId,
+  };
+}
+
+function applyStart(workDay, payload, {userId, autoEndAt}) {
+  if (workDay) {
+    return mergeStart(workDay, payload);
+  }
+  const {startAt, startLat, startLng} = payload;
   return {
     id: payload.id,
     userId,

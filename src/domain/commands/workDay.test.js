@@ -19,6 +19,17 @@ it.each([
   });
 });
 
+it.each(['2027-03-10T08:50:00.000Z', '2027-03-10T09:10:00.000Z'])(
+  'takes the selfie of a second start at %s when the day has none',
+  startAt => {
+    const payload = {action: 'start', startAt, startSelfieId: 'selfie'};
+
+    expect(applyWorkDayCommand(OPEN_DAY, payload, {}).startSelfieId).toBe(
+      'selfie',
+    );
+  },
+);
+
 it('confirms an auto-end with a manual end at the same time', () => {
   const workDay = {
     ...OPEN_DAY,

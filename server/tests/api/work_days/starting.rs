@@ -131,3 +131,17 @@ async fn second_start_after_end_is_rejected(pool: PgPool) {
 
     assert_eq!(error["code"], "workDayEnded");
 }
+
+#[sqlx::test(migrations = false)]
+async fn later_start_adds_missing_selfie(pool: PgPool) {
+    let (app, employee, id) = start_app_on_duty(pool).await;
+    let selfie = json!({"startSelfieId": Uuid::now_v7()});
+    let payload = merge_json(
+        create_start_payload(&employee, "03-10 09:10"),
+        selfie.clone(),
+    );
+
+    app.apply(&employee, "workDay", payload).await;
+
+    assert_fields(&app.get_record(&employee, "workDay", id).await, selfie);
+}
