@@ -9,7 +9,7 @@ import {applyOrderCommand} from './order';
 import {addReplacementPayment, applyPaymentCommand} from './payment';
 import {applyProductCommand} from './product';
 import {applyTaskCommand} from './task';
-import {applyUserCommand, reassignReports} from './user';
+import {applyUserCommand, eraseUser, reassignReports} from './user';
 import {applyVisitCommand} from './visit';
 import {applyVisitPlanCommand} from './visitPlan';
 import {applyWorkDayCommand} from './workDay';
@@ -52,6 +52,12 @@ export const COMMAND_FUNCTIONS = {
  * }>}
  */
 export const COMMAND_EFFECTS = [
+  {
+    entity: 'deletionRequest',
+    action: 'complete',
+    targetEntity: 'user',
+    getChangedRecords: eraseUser,
+  },
   {
     entity: 'payment',
     action: 'correct',

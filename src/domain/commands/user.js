@@ -42,3 +42,11 @@ export function reassignReports(usersById, {id, role}) {
     .filter(user => user.managerId === id)
     .map(user => ({...user, managerId: demotedUser.managerId}));
 }
+
+/** The effect of completing the deletion request of `context.erasedUserId`. */
+export function eraseUser(usersById, {completedAt}, context) {
+  const user = usersById[context.erasedUserId];
+  return user && !user.erasedAt
+    ? [{...deactivateUser(user, context), email: null, erasedAt: completedAt}]
+    : [];
+}

@@ -22,7 +22,7 @@ export function CompletionSheet({request, onClose}) {
   );
 
   async function eraseData() {
-    await dispatch(completeDeletion(request.id));
+    await dispatch(completeDeletion(request));
     showSnackbar(t('completion.saved'));
   }
 

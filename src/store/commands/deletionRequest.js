@@ -13,12 +13,16 @@ export const requestDeletion =
     );
 
 export const completeDeletion =
-  id =>
+  ({id, userId}) =>
   (dispatch, getState, {getCurrentInstant}) =>
     dispatch(
-      enqueueCommand('deletionRequest', {
-        action: 'complete',
-        id,
-        completedAt: getCurrentInstant(),
-      }),
+      enqueueCommand(
+        'deletionRequest',
+        {
+          action: 'complete',
+          id,
+          completedAt: getCurrentInstant(),
+        },
+        {context: {erasedUserId: userId}},
+      ),
     );
