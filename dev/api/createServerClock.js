@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '../../src/domain/time';
+import {MINUTE_MS, toTimestamp} from '../../src/domain/time';
 import {createHttpClient} from './createHttpClient';
 
 // A phone lags the server by up to two steps, which must stay under the 5
@@ -44,5 +44,9 @@ export function createServerClock(apiUrl) {
       await setOffset(offsetMs);
       return offsetMs;
     },
+
+    /** Stops the clock at `timeMs` until it is next set. */
+    freezeAt: timeMs =>
+      httpClient.put('/dev/clock/frozen', {time: toTimestamp(timeMs)}),
   };
 }

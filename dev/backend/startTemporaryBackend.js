@@ -8,12 +8,12 @@ import {startInbox} from './startInbox';
  * Starts a server and an inbox on free ports, with a database and a photo
  * directory that `stop` deletes.
  */
-export async function startTemporaryBackend() {
+export async function startTemporaryBackend({flags = []} = {}) {
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'fieldstride-'));
   const inbox = await startInbox();
   const devServer = startDevServer({
     cargoFlags: ['--quiet'],
-    flags: ['--temporary-database'],
+    flags: ['--temporary-database', ...flags],
     listenAddress: '127.0.0.1:0',
     smtpUrl: inbox.smtpUrl,
     photoDirectory,

@@ -1,26 +1,42 @@
-use std::sync::atomic::{AtomicI64, Ordering};
-
 use chrono::{DateTime, TimeDelta, Utc};
 use fieldstride_server::clock::{Clock, SystemClock};
+use tokio::sync::watch;
 
-/// The system time plus a settable offset.
-#[derive(Default)]
-pub struct OffsetClock {
-    offset_ms: AtomicI64,
+#[derive(Clone, Copy)]
+pub enum ClockMode {
+    /// Runs at this distance from the system time.
+    Offset(TimeDelta),
+    Frozen(DateTime<Utc>),
 }
 
-impl OffsetClock {
-    pub fn get_offset_ms(&self) -> i64 {
-        self.offset_ms.load(Ordering::Relaxed)
+pub struct SettableClock {
+    mode: watch::Sender<ClockMode>,
+}
+
+impl SettableClock {
+    pub fn new() -> Self {
+        Self {
+            mode: watch::Sender::new(ClockMode::Offset(TimeDelta::zero())),
+        }
     }
 
-    pub fn set_offset_ms(&self, offset_ms: i64) {
-        self.offset_ms.store(offset_ms, Ordering::Relaxed);
+    pub fn get_offset(&self) -> TimeDelta {
+        match *self.mode.borrow() {
+            ClockMode::Offset(offset) => offset,
+            ClockMode::Frozen(time) => time - SystemClock.now(),
+        }
+    }
+
+    pub fn set_mode(&self, mode: ClockMode) {
+        self.mode.send_replace(mode);
     }
 }
 
-impl Clock for OffsetClock {
+impl Clock for SettableClock {
     fn now(&self) -> DateTime<Utc> {
-        SystemClock.now() + TimeDelta::milliseconds(self.get_offset_ms())
+        match *self.mode.borrow() {
+            ClockMode::Offset(offset) => SystemClock.now() + offset,
+            ClockMode::Frozen(time) => time,
+        }
     }
 }

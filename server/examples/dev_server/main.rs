@@ -18,7 +18,7 @@ use fieldstride_server::state::AppState;
 use fieldstride_server::{logging, router, server};
 use tracing::level_filters::LevelFilter;
 
-use crate::clock::OffsetClock;
+use crate::clock::SettableClock;
 
 #[derive(Parser)]
 struct Arguments {
@@ -77,7 +77,7 @@ async fn run(
 }
 
 async fn serve(config: Config, listener: TcpListener) -> anyhow::Result<()> {
-    let clock = Arc::new(OffsetClock::default());
+    let clock = Arc::new(SettableClock::new());
     let mailer = SmtpMailer::new(&config.smtp_url, &config.mail_from)?;
     let pool = connect_and_migrate(&config.database_url).await?;
     let state = AppState::new(config, pool, clock.clone(), Arc::new(mailer));

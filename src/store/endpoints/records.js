@@ -2,7 +2,7 @@ import {baseApi} from '../baseApi';
 import {selectSyncStatus} from '../selectors/syncStatus';
 import {pageReceived} from '../slices/records';
 
-const LIST_PATHS = {
+export const LIST_PATHS = {
   dispatch: '/dispatches',
   leaveRequest: '/leave-requests',
   order: '/orders',
