@@ -24,7 +24,7 @@ pub struct Config {
     #[arg(long, env)]
     pub mail_from: String,
 
-    /// Directory of the photo files, shared by all instances.
+    /// An existing directory for the photo files, shared by all instances.
     #[arg(long, env)]
     pub photo_directory: PathBuf,
 
@@ -39,6 +39,10 @@ pub struct Config {
     /// A reverse proxy terminates TLS and sets X-Forwarded-For.
     #[arg(long, env, value_parser = BoolishValueParser::new())]
     pub behind_tls_proxy: bool,
+
+    /// Refuses new companies, so that only invited addresses can use the server.
+    #[arg(long, env, value_parser = BoolishValueParser::new())]
+    pub invitation_only: bool,
 
     /// A page of GET /changes ends with the record that exceeds this size, before compression.
     #[arg(long, env, default_value_t = 500_000)]

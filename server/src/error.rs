@@ -4,10 +4,13 @@ use axum::http::StatusCode;
 use axum::http::header::{HeaderValue, RETRY_AFTER, WWW_AUTHENTICATE};
 use axum::response::{IntoResponse, Response};
 use serde::{Deserialize, Serialize};
+use sqlx::error::DatabaseError;
 use utoipa::ToSchema;
 
-const DATA_EXCEPTION_CLASS: &str = "22";
-const CONSTRAINT_VIOLATION_CLASS: &str = "23";
+/// SQLSTATE prefixes: data exceptions and constraint violations.
+const VALUE_ERROR_STATES: &[&str] = &["22", "23"];
+/// A lost connection, a read-only standby, insufficient resources and a shutdown.
+const UNAVAILABLE_STATES: &[&str] = &["08", "25006", "53", "57"];
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -188,10 +191,11 @@ impl From<sqlx::Error> for ApiError {
             sqlx::Error::Database(cause) if cause.is_unique_violation() => {
                 Self::rejected("alreadyExists", cause.message()).with_status(StatusCode::CONFLICT)
             }
-            sqlx::Error::Database(cause)
-                if cause.code().is_some_and(|code| is_value_error(&code)) =>
-            {
+            sqlx::Error::Database(cause) if has_sql_state(&**cause, VALUE_ERROR_STATES) => {
                 Self::rejected("invalidValue", cause.message())
+            }
+            sqlx::Error::Database(cause) if has_sql_state(&**cause, UNAVAILABLE_STATES) => {
+                Self::Unavailable(error)
             }
             sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => {
                 Self::Unavailable(error)
@@ -202,8 +206,9 @@ impl From<sqlx::Error> for ApiError {
     }
 }
 
-fn is_value_error(sql_state: &str) -> bool {
-    sql_state.starts_with(DATA_EXCEPTION_CLASS) || sql_state.starts_with(CONSTRAINT_VIOLATION_CLASS)
+fn has_sql_state(error: &dyn DatabaseError, prefixes: &[&str]) -> bool {
+    let sql_state = error.code().unwrap_or_default();
+    prefixes.iter().any(|prefix| sql_state.starts_with(prefix))
 }
 
 pub trait ConstraintResultExt<T> {

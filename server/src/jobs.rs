@@ -1,8 +1,11 @@
 //! Periodic work. Every instance runs every job, so a job must be idempotent and safe to run
 //! concurrently.
 
+use std::panic::AssertUnwindSafe;
 use std::time::Duration;
 
+use anyhow::anyhow;
+use futures_util::FutureExt;
 use futures_util::future::BoxFuture;
 
 use crate::error::ApiResult;
@@ -64,7 +67,25 @@ async fn run_job_periodically(state: AppState, job: &Job) {
 
 /// A failure is only logged, because the next run repeats the work.
 async fn run_job(state: &AppState, job: &Job) {
-    if let Err(error) = (job.run)(state).await {
+    if let Err(error) = catch_panic((job.run)(state)).await {
         tracing::error!(job = job.name, error = error.describe_cause(), "job failed");
+    }
+}
+
+/// A panic would otherwise end the job's task until the server restarts.
+async fn catch_panic(run: impl Future<Output = ApiResult<()>>) -> ApiResult<()> {
+    let result = AssertUnwindSafe(run).catch_unwind().await;
+    result.map_err(|_| anyhow!("the job panicked"))?
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[tokio::test]
+    async fn panic_becomes_error() {
+        let result = catch_panic(async { panic!("defect") }).await;
+
+        assert_eq!(result.unwrap_err().describe_cause(), "the job panicked");
     }
 }

@@ -6,6 +6,7 @@ pub mod attention;
 pub mod auth;
 pub mod balances;
 pub mod blocking;
+pub mod capacity;
 pub mod clients;
 pub mod clock;
 pub mod companies;

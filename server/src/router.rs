@@ -1,7 +1,7 @@
 use std::time::Duration;
 
 use axum::extract::DefaultBodyLimit;
-use axum::http::StatusCode;
+use axum::http::{StatusCode, header};
 use axum::response::IntoResponse;
 use axum::{Router, middleware};
 use tower_http::catch_panic::CatchPanicLayer;
@@ -10,6 +10,7 @@ use tower_http::compression::{CompressionLayer, DefaultPredicate, Predicate};
 use tower_http::timeout::{RequestBodyDeadlineLayer, RequestBodyTimeoutLayer};
 use utoipa_axum::router::OpenApiRouter;
 
+use crate::capacity::limit_body_memory;
 use crate::error::ApiError;
 use crate::extract::MAX_JSON_BODY_MB;
 use crate::logging::log_request;
@@ -57,13 +58,20 @@ pub fn create_router(state: &AppState) -> Router {
         .method_not_allowed_fallback(reject_method)
         .layer((
             middleware::from_fn(log_request),
+            middleware::map_response(forbid_caching),
             CompressionLayer::new().compress_when(should_compress),
             CatchPanicLayer::custom(handle_panic),
+            middleware::from_fn_with_state(state.capacity.clone(), limit_body_memory),
             RequestBodyDeadlineLayer::new(BODY_TOTAL_TIMEOUT),
             RequestBodyTimeoutLayer::new(BODY_IDLE_TIMEOUT),
             DefaultBodyLimit::max(MAX_JSON_BODY_MB * 1024 * 1024),
         ))
         .with_state(state.clone())
+}
+
+/// The app keeps its own cache per user; a phone's HTTP cache would outlive sign-out.
+async fn forbid_caching(response: impl IntoResponse) -> impl IntoResponse {
+    ([(header::CACHE_CONTROL, "no-store")], response)
 }
 
 async fn reject_path() -> ApiError {

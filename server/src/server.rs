@@ -13,7 +13,7 @@ use tokio::signal::unix::{SignalKind, signal};
 
 use crate::config::Config;
 use crate::state::AppState;
-use crate::{jobs, live};
+use crate::{jobs, live, photos};
 
 const FIRST_REQUEST_TIMEOUT: Duration = Duration::from_secs(15);
 /// Also ends an idle connection. It exceeds the 2-minute tracking interval, so that a phone does
@@ -54,6 +54,7 @@ pub fn shut_down_on_signal(state: &AppState) -> io::Result<()> {
 /// requests and tasks in progress finish.
 pub async fn serve(state: &AppState, router: Router, listener: TcpListener) -> anyhow::Result<()> {
     let tls_config = load_tls_config(&state.config).await?;
+    photos::require_writable_directory(&state.config.photo_directory)?;
     live::start_relay(state).await?;
     jobs::start_jobs(state);
     tracing::info!(address = %listener.local_addr()?, tls = tls_config.is_some(), "listening");

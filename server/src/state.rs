@@ -1,13 +1,13 @@
 use std::sync::Arc;
 
 use sqlx::PgPool;
-use tokio::sync::{Semaphore, watch};
+use tokio::sync::watch;
 use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
+use crate::capacity::Capacity;
 use crate::clock::Clock;
 use crate::config::Config;
-use crate::database::MAX_CONNECTIONS;
 use crate::live::EventBus;
 use crate::mail::Mailer;
 
@@ -18,13 +18,11 @@ pub struct AppState {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
     pub events: Arc<EventBus>,
+    pub capacity: Arc<Capacity>,
     /// Background tasks, which a shutdown waits for.
     pub tasks: TaskTracker,
     pub shutdown: CancellationToken,
     pub(crate) job_requests: watch::Sender<()>,
-    /// Transactions that wait for a company lock get at most half of the pool, so that reads and
-    /// location points still get a connection.
-    pub(crate) write_permits: Arc<Semaphore>,
 }
 
 impl AppState {
@@ -40,10 +38,10 @@ impl AppState {
             clock,
             mailer,
             events: Arc::default(),
+            capacity: Arc::default(),
             tasks: TaskTracker::new(),
             shutdown: CancellationToken::new(),
             job_requests: watch::Sender::new(()),
-            write_permits: Arc::new(Semaphore::new(MAX_CONNECTIONS as usize / 2)),
         }
     }
 

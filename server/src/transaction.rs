@@ -17,7 +17,7 @@ pub struct CompanyTransaction {
     company_id: Uuid,
     now: DateTime<Utc>,
     pending: PendingEffects,
-    _permit: OwnedSemaphorePermit,
+    _permits: [OwnedSemaphorePermit; 2],
 }
 
 /// What a commit makes public besides the rows themselves.
@@ -32,8 +32,7 @@ pub(crate) struct Savepoint(PendingEffects);
 
 impl CompanyTransaction {
     pub async fn begin(state: &AppState, company_id: Uuid) -> ApiResult<Self> {
-        let permit = state.write_permits.clone().acquire_owned().await;
-        let permit = permit.context("write_permits is closed")?;
+        let permits = state.capacity.reserve_transaction(company_id).await?;
         let mut inner = state.pool.begin().await?;
         // FOR UPDATE would deadlock with the foreign key checks of concurrent inserts.
         let last_version = sqlx::query_scalar!(
@@ -53,7 +52,7 @@ impl CompanyTransaction {
                 events: Vec::new(),
                 requests_job_run: false,
             },
-            _permit: permit,
+            _permits: permits,
         })
     }
 

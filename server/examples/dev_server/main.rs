@@ -62,6 +62,7 @@ async fn run(
         "LISTEN_ADDRESS must be a loopback address, because the /dev routes are unauthenticated"
     );
     let listener = server::bind_listener(&config)?;
+    std::fs::create_dir_all(&config.photo_directory)?;
 
     if temporary_database {
         config.database_url = database::create_temporary_url(&config.database_url)?;

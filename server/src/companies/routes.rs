@@ -1,4 +1,5 @@
 use axum::extract::State;
+use axum::http::StatusCode;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
@@ -7,7 +8,7 @@ use uuid::Uuid;
 
 use super::record::{Company, validate_currency};
 use crate::auth::{self, Session};
-use crate::error::{ApiResult, ConstraintResultExt};
+use crate::error::{ApiError, ApiResult, ConstraintResultExt};
 use crate::extract::Json;
 use crate::state::AppState;
 use crate::users::{self, User};
@@ -52,6 +53,10 @@ async fn create_company(
     session: Session,
     Json(request): Json<CreateCompany>,
 ) -> ApiResult<Json<CreatedCompany>> {
+    if state.config.invitation_only {
+        let error = ApiError::rejected("invitationOnly", "INVITATION_ONLY forbids new companies");
+        return Err(error.with_status(StatusCode::FORBIDDEN));
+    }
     let name = validate_text("name", &request.name, MAX_NAME_LENGTH)?;
     let admin_name = validate_text("adminName", &request.admin_name, MAX_NAME_LENGTH)?;
     validate_currency(&request.currency)?;

@@ -132,7 +132,6 @@ fn create_response(
             header::CONTENT_DISPOSITION,
             format!("attachment; filename=\"{file_name}\""),
         ),
-        (header::CACHE_CONTROL, "no-store".to_owned()),
     ];
     file.rewind()?;
     let chunks = ReaderStream::with_capacity(tokio::fs::File::from_std(file), CHUNK_BYTES);

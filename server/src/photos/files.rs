@@ -1,4 +1,5 @@
-//! Photo files under `PHOTO_DIRECTORY`.
+//! Photo files under `PHOTO_DIRECTORY`. The server never creates that directory: when it is
+//! missing, its volume may be unmounted, and files written in its place would be lost.
 
 use std::fs::{self, File};
 use std::io::{ErrorKind, Write};
@@ -18,6 +19,16 @@ pub enum PhotoSize {
     #[default]
     Full,
     Thumbnail,
+}
+
+pub fn require_writable_directory(photo_directory: &Path) -> anyhow::Result<()> {
+    NamedTempFile::new_in(photo_directory).with_context(|| {
+        format!(
+            "cannot write to PHOTO_DIRECTORY {}",
+            photo_directory.display()
+        )
+    })?;
+    Ok(())
 }
 
 pub async fn read_photo_file(
@@ -56,10 +67,14 @@ pub async fn write_photo_files(
 /// Removes every photo and thumbnail of `owner_id`. Succeeds when there are none.
 pub async fn remove_owner_files(photo_directory: &Path, owner_id: Uuid) -> anyhow::Result<()> {
     let directory = photo_directory.join(owner_id.to_string());
-    match tokio::fs::remove_dir_all(&directory).await {
-        Err(error) if error.kind() == ErrorKind::NotFound => Ok(()),
-        result => result.with_context(|| format!("failed to remove {}", directory.display())),
-    }
+    let result = match tokio::fs::remove_dir_all(&directory).await {
+        // The owner has no files only if photo_directory itself exists.
+        Err(error) if error.kind() == ErrorKind::NotFound => {
+            tokio::fs::metadata(photo_directory).await.map(drop)
+        }
+        result => result,
+    };
+    result.with_context(|| format!("failed to remove {}", directory.display()))
 }
 
 fn get_photo_path(photo_directory: &Path, storage_key: &str, size: PhotoSize) -> PathBuf {
@@ -73,7 +88,7 @@ fn get_photo_path(photo_directory: &Path, storage_key: &str, size: PhotoSize) ->
 /// The temporary file is in the owner's directory, so erasure also removes one that a crash left.
 fn write_file_atomically(path: &Path, contents: &[u8]) -> anyhow::Result<()> {
     let directory = path.parent().context("path has no parent directory")?;
-    fs::create_dir_all(directory)?;
+    create_owner_directory(directory)?;
 
     let mut temporary_file = NamedTempFile::new_in(directory)?;
     temporary_file.write_all(contents)?;
@@ -81,4 +96,12 @@ fn write_file_atomically(path: &Path, contents: &[u8]) -> anyhow::Result<()> {
     temporary_file.persist(path)?;
     File::open(directory)?.sync_all()?;
     Ok(())
+}
+
+fn create_owner_directory(directory: &Path) -> std::io::Result<()> {
+    match fs::create_dir(directory) {
+        Ok(()) => File::open(directory.join(".."))?.sync_all(),
+        Err(error) if error.kind() == ErrorKind::AlreadyExists => Ok(()),
+        Err(error) => Err(error),
+    }
 }

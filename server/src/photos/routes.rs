@@ -4,6 +4,7 @@ use axum::http::{StatusCode, header};
 use axum::response::IntoResponse;
 use chrono::{DateTime, Utc};
 use serde::Deserialize;
+use tokio::sync::OwnedSemaphorePermit;
 use utoipa::IntoParams;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -58,10 +59,12 @@ async fn upload_photo(
 
     let taken_at = validate_event_time("takenAt", form.taken_at, state.clock.now())?;
     let sanitized_photo = sanitize_jpeg(form.file).await?;
+    let permit = state.capacity.reserve_photo_write().await?;
     // Spawned, so that a cancelled request cannot release the row lock during the write.
+    let storage = store_photo(state.clone(), photo, taken_at, sanitized_photo, permit);
     state
         .tasks
-        .spawn(store_photo(state.clone(), photo, taken_at, sanitized_photo))
+        .spawn(storage)
         .await
         .context("the photo storage task failed")??;
 
@@ -77,6 +80,7 @@ async fn store_photo(
     photo: Photo,
     taken_at: DateTime<Utc>,
     sanitized_photo: SanitizedPhoto,
+    _permit: OwnedSemaphorePermit,
 ) -> ApiResult<()> {
     let mut transaction = state.pool.begin().await?;
     let update = sqlx::query!(
@@ -134,12 +138,7 @@ async fn download_photo(
         options.size,
     )
     .await?;
-    let headers = [
-        (header::CONTENT_TYPE, "image/jpeg"),
-        // The app keeps its own cache per user; a phone's HTTP cache would outlive sign-out.
-        (header::CACHE_CONTROL, "no-store"),
-    ];
-    Ok((headers, file))
+    Ok(([(header::CONTENT_TYPE, "image/jpeg")], file))
 }
 
 async fn find_visible_photo(state: &AppState, actor: &Actor, id: Uuid) -> ApiResult<Photo> {

@@ -12,6 +12,9 @@ use crate::track_analysis::{
 use crate::visits::{CLIENT_RADIUS_M, Visit, list_work_day_visits};
 use crate::work_days::WorkDay;
 
+/// Bounds memory when a phone floods a day with points or interruptions. 24 hours have 720 points.
+const MAX_TRACK_ROW_COUNT: i64 = 10_000;
+
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct TimelinePoint {
@@ -103,8 +106,9 @@ async fn list_points(
 ) -> sqlx::Result<Vec<TimelinePoint>> {
     sqlx::query!(
         r#"SELECT id, lat, lng, accuracy_m, mocked, recorded_at, source AS "source: PointSource"
-           FROM location_points WHERE work_day_id = $1 ORDER BY recorded_at, id"#,
+           FROM location_points WHERE work_day_id = $1 ORDER BY recorded_at, id LIMIT $2"#,
         work_day_id,
+        MAX_TRACK_ROW_COUNT,
     )
     .map(|row| TimelinePoint {
         id: row.id,
@@ -127,8 +131,9 @@ async fn list_interruptions(
     sqlx::query_as!(
         Interruption,
         r#"SELECT cause AS "cause: _", occurred_at
-           FROM tracking_interruptions WHERE work_day_id = $1 ORDER BY occurred_at"#,
+           FROM tracking_interruptions WHERE work_day_id = $1 ORDER BY occurred_at LIMIT $2"#,
         work_day_id,
+        MAX_TRACK_ROW_COUNT,
     )
     .fetch_all(connection)
     .await

@@ -75,7 +75,8 @@ pub async fn auto_end_days(
     Ok(())
 }
 
-/// The auto-end job. One transaction per user keeps the company lock short.
+/// The auto-end job. One transaction per user keeps the company lock short, and one that fails
+/// does not stop the others.
 pub async fn auto_end_overdue_days(state: &AppState) -> ApiResult<()> {
     let now = state.clock.now();
     let owners = sqlx::query!(
@@ -86,12 +87,16 @@ pub async fn auto_end_overdue_days(state: &AppState) -> ApiResult<()> {
     .fetch_all(&state.pool)
     .await?;
 
+    let mut results = Vec::new();
     for owner in owners {
-        let mut transaction = CompanyTransaction::begin(state, owner.company_id).await?;
-        auto_end_days(&mut transaction, owner.user_id, now).await?;
-        transaction.commit().await?;
+        let auto_end = async {
+            let mut transaction = CompanyTransaction::begin(state, owner.company_id).await?;
+            auto_end_days(&mut transaction, owner.user_id, now).await?;
+            transaction.commit().await
+        };
+        results.push(auto_end.await);
     }
-    Ok(())
+    results.into_iter().collect()
 }
 
 /// After `autoEndAt` the day has already ended by itself, and `fix` is an off-duty position.

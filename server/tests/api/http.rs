@@ -119,3 +119,12 @@ async fn small_response_is_not_compressed(pool: PgPool) {
 
     assert_eq!(response.maybe_header("content-encoding"), None);
 }
+
+#[sqlx::test(migrations = false)]
+async fn response_forbids_caching(pool: PgPool) {
+    let (app, employee) = start_app_with_employee(pool).await;
+
+    let response = app.get(&employee, "/changes").await;
+
+    response.assert_header("cache-control", "no-store");
+}

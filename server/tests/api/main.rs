@@ -6,6 +6,7 @@ mod attention;
 mod clients;
 mod dispatches;
 mod exports;
+mod faults;
 mod feed;
 mod holidays;
 mod http;

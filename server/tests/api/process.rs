@@ -1,6 +1,5 @@
 use std::path::Path;
 
-use fieldstride_server::clock::{Clock, SystemClock};
 use fieldstride_server::config::Config;
 use fieldstride_server::server::require_encryption;
 use futures_util::{SinkExt, StreamExt};
@@ -9,14 +8,6 @@ use tokio::io::AsyncWriteExt;
 use crate::support::*;
 
 const SYNC_BODY: &str = r#"{"sentAt": "2027-03-10T09:00:00Z", "items": []}"#;
-
-/// Returns the running binary and a token that is valid by the system clock.
-async fn start_process(pool: PgPool) -> (ServerProcess, String) {
-    let app = TestApp::start(pool).await;
-    app.clock.set(SystemClock.now());
-    let token = app.create_team().await.employee.token;
-    (ServerProcess::start(&app.pool), token)
-}
 
 /// The server answers `100 Continue` once its handler is waiting for the body.
 fn format_sync_head(token: &str) -> String {
@@ -62,9 +53,8 @@ async fn binary_serves_https_on_empty_database(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn binary_serves_wss(pool: PgPool) {
-    let (process, token) = start_process(pool).await;
-    let handshake = tokio_tungstenite::client_async("wss://localhost/ws", process.connect().await);
-    let (mut socket, _) = handshake.await.unwrap();
+    let (process, token) = start_process_with_token(pool).await;
+    let mut socket = process.connect_socket().await;
 
     socket
         .send(json!({"token": token}).to_string().into())
@@ -79,7 +69,7 @@ async fn binary_serves_wss(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn request_log_names_route_without_query_or_token(pool: PgPool) {
-    let (mut process, token) = start_process(pool).await;
+    let (process, token) = start_process_with_token(pool).await;
     let head = format!("GET /changes?since=private HTTP/1.1\r\nAuthorization: Bearer {token}");
 
     process.send_request(&head).await;
@@ -92,7 +82,7 @@ async fn request_log_names_route_without_query_or_token(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn interrupted_body_answers_408(pool: PgPool) {
-    let (process, token) = start_process(pool).await;
+    let (process, token) = start_process_with_token(pool).await;
     let mut stream = process.connect().await;
     exchange_text(&mut stream, &format_sync_head(&token)).await;
 
@@ -106,11 +96,11 @@ async fn interrupted_body_answers_408(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn sigterm_lets_request_in_progress_finish(pool: PgPool) {
-    let (mut process, token) = start_process(pool).await;
+    let (mut process, token) = start_process_with_token(pool).await;
     let mut stream = process.connect().await;
     exchange_text(&mut stream, &format_sync_head(&token)).await;
 
-    process.send_sigterm();
+    process.send_signal("TERM");
     process.wait_for_log("shutting down");
 
     assert_eq!(

@@ -137,10 +137,11 @@ async fn constraint_violation_rolls_back_items_earlier_writes(pool: PgPool) {
 async fn server_error_leaves_item_retryable(pool: PgPool) {
     let (app, employee) = start_app_with_employee(pool).await;
     let items = [create_start_item(&employee, "03-10 09:00")];
-    let execute_sql = async |sql: &'static str| sqlx::query(sql).execute(&app.pool).await.unwrap();
-    execute_sql("ALTER TABLE location_points RENAME TO unavailable").await;
+    app.execute_sql("ALTER TABLE location_points RENAME TO unavailable")
+        .await;
     let response = app.post_items(&employee, &items).await;
-    execute_sql("ALTER TABLE unavailable RENAME TO location_points").await;
+    app.execute_sql("ALTER TABLE unavailable RENAME TO location_points")
+        .await;
 
     let results = app.sync(&employee, &items).await;
 

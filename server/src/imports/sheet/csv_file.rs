@@ -90,13 +90,13 @@ fn parse_rows(text: &str, delimiter: u8) -> ApiResult<Vec<Row>> {
 
     while reader.read_record(&mut record).map_err(reject_format)? {
         let end_offset = reader.position().byte() as usize;
-        let source = &text[start_offset..end_offset];
+        let mut source = &text[start_offset..end_offset];
         start_offset = end_offset;
         // The reader skips blank lines, which a spreadsheet program counts as rows.
         row_number += 1 + source.bytes().take_while(|byte| *byte == b'\n').count();
 
         for (column_index, field) in record.iter().enumerate() {
-            require_closed_quote(field, source, row_number)?;
+            source = require_closed_quote(field, source, row_number)?;
             if let Some(cell) = Cell::new(column_index, unescape_formula(field), None) {
                 collector.add_cell(row_number, Some(record.len()), cell)?;
             }
@@ -106,12 +106,17 @@ fn parse_rows(text: &str, delimiter: u8) -> ApiResult<Vec<Row>> {
 }
 
 /// After an unclosed quote, the csv crate reads the following rows into `field` without an error.
-fn require_closed_quote(field: &str, source: &str, row_number: usize) -> ApiResult<()> {
-    if field.contains('\n') && !source.contains(&format!("\"{}\"", field.replace('"', "\"\""))) {
+/// Returns the part of `source` to search next, which keeps the check of a wide row linear.
+fn require_closed_quote<'a>(field: &str, source: &'a str, row_number: usize) -> ApiResult<&'a str> {
+    if !field.contains('\n') {
+        return Ok(source);
+    }
+    let quoted_field = format!("\"{}\"", field.replace('"', "\"\""));
+    let (_, remainder) = source.split_once(&quoted_field).ok_or_else(|| {
         let message =
             format!("row {row_number} opens a quote that is not closed; close or remove it");
         let error = ApiError::rejected("unclosedQuote", message).with_field("file");
-        return Err(error.with_detail("rowNumber", row_number));
-    }
-    Ok(())
+        error.with_detail("rowNumber", row_number)
+    })?;
+    Ok(remainder)
 }

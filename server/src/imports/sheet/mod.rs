@@ -1,5 +1,6 @@
 //! Reads a CSV or XLSX file into rows of cells.
 
+mod archive;
 mod csv_file;
 mod rows;
 mod xlsx_file;

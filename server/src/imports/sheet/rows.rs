@@ -65,17 +65,22 @@ impl Row {
 }
 
 impl RowCollector {
+    /// A small XLSX file can repeat one long shared string, even a blank one, in millions of cells.
+    pub fn count_bytes(&mut self, byte_count: usize) -> ApiResult<()> {
+        self.content_bytes += byte_count;
+        if self.content_bytes > MAX_CONTENT_BYTES {
+            return Err(reject_content_size());
+        }
+        Ok(())
+    }
+
     pub fn add_cell(
         &mut self,
         row_number: usize,
         field_count: Option<usize>,
         cell: Cell,
     ) -> ApiResult<()> {
-        // A small XLSX file can repeat one long shared string in millions of cells.
-        self.content_bytes += size_of::<Cell>() + cell.text.len();
-        if self.content_bytes > MAX_CONTENT_BYTES {
-            return Err(reject_content_size());
-        }
+        self.count_bytes(size_of::<Cell>())?;
         if cell.column_index >= MAX_COLUMN_COUNT {
             return Err(reject_format(format!(
                 "row {row_number} has over {MAX_COLUMN_COUNT} columns"

@@ -1,29 +1,30 @@
-use std::io::{self, Cursor, Read};
+use std::io::Cursor;
 
 use calamine::{Data, DataType, Reader, SheetType, SheetVisible, Style, Xlsx};
 use rust_decimal::Decimal;
-use zip::ZipArchive;
 
-use super::rows::{Cell, MAX_CONTENT_BYTES, Row, RowCollector, reject_content_size};
+use super::archive::validate_archive;
+use super::rows::{Cell, Row, RowCollector};
 use super::{Sheet, reject_format};
 use crate::error::ApiResult;
 
 /// Excel shows this many digits; further ones are binary rounding errors.
 const SIGNIFICANT_DIGIT_COUNT: u32 = 15;
+/// Any number of sheets can refer to the same large entry, which is parsed again for each.
+const MAX_SEARCHED_SHEET_COUNT: usize = 20;
 
 type Workbook<'a> = Xlsx<Cursor<&'a [u8]>>;
 
 /// Reads the sheet `requested_name`, or else the first visible one with a header and a data row.
 pub fn read_sheet(file: &[u8], requested_name: Option<&str>) -> ApiResult<Sheet> {
-    // `Xlsx::new` loads every shared string.
-    validate_decompressed_size(file)?;
+    validate_archive(file)?;
     let mut workbook = Xlsx::new(Cursor::new(file)).map_err(reject_format)?;
     let visible_names = list_visible_sheets(&workbook);
 
-    for name in &visible_names {
-        if requested_name.is_some_and(|requested_name| requested_name != name) {
-            continue;
-        }
+    let candidate_names = visible_names
+        .iter()
+        .filter(|name| requested_name.is_none_or(|requested_name| requested_name == *name));
+    for name in candidate_names.take(MAX_SEARCHED_SHEET_COUNT) {
         let rows = read_rows(&mut workbook, name)?;
         if rows.len() > 1 {
             return Ok(Sheet {
@@ -34,23 +35,6 @@ pub fn read_sheet(file: &[u8], requested_name: Option<&str>) -> ApiResult<Sheet>
         }
     }
     Ok(Sheet::default())
-}
-
-fn validate_decompressed_size(file: &[u8]) -> ApiResult<()> {
-    let mut archive = ZipArchive::new(Cursor::new(file)).map_err(reject_format)?;
-    let mut remaining_bytes = MAX_CONTENT_BYTES as u64;
-    for index in 0..archive.len() {
-        let entry = archive.by_index(index).map_err(reject_format)?;
-        let declared_bytes = entry.size();
-        remaining_bytes = remaining_bytes
-            .checked_sub(declared_bytes)
-            .ok_or_else(reject_content_size)?;
-        let actual_bytes = io::copy(&mut entry.take(declared_bytes + 1), &mut io::sink());
-        if actual_bytes.map_err(reject_format)? > declared_bytes {
-            return Err(reject_format("a zip entry exceeds its declared size"));
-        }
-    }
-    Ok(())
 }
 
 fn list_visible_sheets(workbook: &Workbook) -> Vec<String> {
@@ -71,6 +55,7 @@ fn read_rows(workbook: &mut Workbook, sheet_name: &str) -> ApiResult<Vec<Row>> {
         let (row_index, column_index) = source.get_position();
         let value = Data::from(source.get_value().clone());
         let text = format_value(&value, reader.styles().get(style_id));
+        collector.count_bytes(text.len())?;
         if let Some(cell) = Cell::new(column_index as usize, &text, value.get_float()) {
             collector.add_cell(row_index as usize + 1, None, cell)?;
         }

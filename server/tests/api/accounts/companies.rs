@@ -172,3 +172,13 @@ async fn admin_cannot_update_another_company(pool: PgPool) {
 
     assert_eq!(error["code"], "notFound");
 }
+
+#[sqlx::test(migrations = false)]
+async fn invitation_only_server_refuses_new_company(pool: PgPool) {
+    let app = TestApp::start_with(pool, |config| config.invitation_only = true).await;
+    let token = app.receive_token(EMAIL).await;
+
+    let response = create_company(&app, &token, json!({})).await;
+
+    assert_error(&response, 403, "invitationOnly");
+}

@@ -10,6 +10,5 @@ mod invitations;
 mod sessions;
 mod sign_in;
 mod sign_in_limits;
-mod smtp;
 mod users;
 mod work_schedules;

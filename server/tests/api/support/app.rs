@@ -70,6 +70,10 @@ impl TestApp {
         self.clock.set(parse_time(time));
     }
 
+    pub async fn execute_sql(&self, sql: &'static str) {
+        sqlx::query(sql).execute(&self.pool).await.unwrap();
+    }
+
     pub async fn run_jobs(&self) {
         run_due_jobs(&self.state).await;
     }
@@ -114,6 +118,7 @@ pub fn create_config(photo_directory: &Path) -> Config {
         tls_cert_path: None,
         tls_key_path: None,
         behind_tls_proxy: false,
+        invitation_only: false,
         feed_page_bytes: 500_000,
     }
 }

@@ -34,7 +34,7 @@ impl TestApp {
         transaction
     }
 
-    async fn wait_for_blocked_query(&self) {
+    pub async fn wait_for_blocked_query(&self) {
         let sql = "SELECT FROM pg_stat_activity
                    WHERE datname = current_database() AND wait_event_type = 'Lock'";
         while sqlx::query(sql)

@@ -1,4 +1,5 @@
 mod app;
+mod certificate;
 mod concurrency;
 mod fakes;
 mod leave;
@@ -15,6 +16,7 @@ mod work_days;
 
 pub use app::*;
 pub use axum::http::StatusCode;
+pub use certificate::*;
 pub use concurrency::*;
 pub use leave::*;
 pub use photos::*;

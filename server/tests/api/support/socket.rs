@@ -49,24 +49,34 @@ impl TestSocket {
 
     /// Returns the messages caused by all events that this socket's instance has published so far.
     pub async fn take_messages(&mut self) -> Vec<Value> {
+        let mut messages = self.take_messages_with_pong().await;
+        messages.pop();
+        messages
+    }
+
+    /// The pong follows every event that was delivered before its ping.
+    pub async fn take_messages_with_pong(&mut self) -> Vec<Value> {
         flush_events(&self.state).await;
         self.connection.send_json(&json!({"type": "ping"})).await;
         let mut messages = Vec::new();
-        loop {
-            match self.receive_message().await {
-                message if message["type"] == "pong" => return messages,
-                message => messages.push(message),
-            }
+        while messages.last() != Some(&json!({"type": "pong"})) {
+            messages.push(self.receive_message().await);
+        }
+        messages
+    }
+
+    pub async fn receive_message_or_close_code(&mut self) -> Result<Value, Option<u16>> {
+        match await_with_timeout(self.connection.receive_message()).await {
+            WsMessage::Close(frame) => Err(frame.map(|frame| frame.code.into())),
+            message => Ok(serde_json::from_slice(&message.into_data()).unwrap()),
         }
     }
 
     /// Skips messages until the server closes the socket, and returns the close code.
     pub async fn receive_close_code(&mut self) -> Option<u16> {
         loop {
-            if let WsMessage::Close(frame) =
-                await_with_timeout(self.connection.receive_message()).await
-            {
-                return frame.map(|frame| frame.code.into());
+            if let Err(close_code) = self.receive_message_or_close_code().await {
+                return close_code;
             }
         }
     }

@@ -82,3 +82,21 @@ async fn rejected_command_still_auto_ends_overdue_day(pool: PgPool) {
         "autoEnded"
     );
 }
+
+#[sqlx::test(migrations = false)]
+async fn day_that_fails_to_end_does_not_stop_the_job(pool: PgPool) {
+    let (app, team, _) = start_team_on_duty(pool).await;
+    app.start_work_day(&team.other_employee, "03-10 09:00")
+        .await;
+    let id = app.start_work_day(&team.peer, "03-10 10:00").await;
+    app.execute_sql(
+        "ALTER TABLE work_days ADD CHECK (end_at IS NULL OR start_at > '2027-03-10 09:00Z')",
+    )
+    .await;
+    app.set_time("03-10 17:30");
+
+    app.run_jobs().await;
+
+    let work_day = app.get_record(&team.peer, "workDay", id).await;
+    assert_eq!(work_day["status"], "autoEnded");
+}
