@@ -1,7 +1,7 @@
 //! Filters and keyset pagination for the record lists, which are ordered by a time and an id,
 //! newest first.
 
-use chrono::{DateTime, NaiveDate, NaiveTime, Utc};
+use chrono::{DateTime, NaiveDate, NaiveTime, TimeDelta, Utc};
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use utoipa::{IntoParams, ToSchema};
@@ -15,6 +15,9 @@ use crate::visibility::list_visible_user_ids;
 const PAGE_SIZE: usize = 50;
 const MIN_DATE: NaiveDate = NaiveDate::from_ymd_opt(1, 1, 1).expect("valid date");
 const MAX_DATE: NaiveDate = NaiveDate::from_ymd_opt(9999, 12, 31).expect("valid date");
+/// Every record of a date is earlier than that date's UTC midnight plus this, even at the end of
+/// an overnight shift in the westernmost zone.
+const MAX_TIME_AFTER_DATE: TimeDelta = TimeDelta::hours(60);
 
 type SortKey = (DateTime<Utc>, Uuid);
 
@@ -35,6 +38,8 @@ pub struct ListFilter {
 /// The parameters of a list's SQL, with visibility applied and absent bounds filled in.
 pub struct ListQuery {
     pub company_id: Uuid,
+    /// `user_id = ANY($2)` can't read an index in order, so a query repeats a single id as
+    /// `user_id = $2[1]`. That takes effect in [`crate::database::begin_filtered_snapshot`].
     pub user_ids: Vec<Uuid>,
     pub client_id: Option<Uuid>,
     pub from: NaiveDate,
@@ -73,7 +78,11 @@ impl ListFilter {
             ));
         }
         let (before_time, before_id) = match &self.cursor {
-            None => (MAX_DATE.and_time(NaiveTime::MIN).and_utc(), Uuid::max()),
+            // Starts the index scan near `to` instead of at the newest record.
+            None => (
+                to.and_time(NaiveTime::MIN).and_utc() + MAX_TIME_AFTER_DATE,
+                Uuid::max(),
+            ),
             Some(cursor) => decode_cursor(cursor)
                 .ok_or_else(|| ApiError::invalid("cursor", "cursor must be a nextCursor value"))?,
         };

@@ -13,8 +13,9 @@ use crate::state::AppState;
 use crate::users::Role;
 
 const IDLE_TIMEOUT: TimeDelta = TimeDelta::days(30);
-/// `last_used_at` is written at most this often, so that a burst of requests costs one write.
-const LAST_USE_RESOLUTION: TimeDelta = TimeDelta::minutes(1);
+/// `last_used_at` is written at most this often, so that most location points, which arrive two
+/// minutes apart, cost one commit instead of two.
+const LAST_USE_RESOLUTION: TimeDelta = TimeDelta::minutes(10);
 
 /// A verified email address. Most routes extract an [`Actor`] instead.
 pub struct Session {

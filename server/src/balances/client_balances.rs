@@ -59,11 +59,9 @@ pub async fn list_client_balances(
     .await?;
     let balances = sqlx::query_as!(
         ClientBalance,
-        r#"SELECT client_id AS "client_id!", sum(amount) AS "balance!"
-           FROM ledger_entries
-           WHERE company_id = $1 AND ($2::uuid IS NULL OR client_id = $2)
-           GROUP BY client_id HAVING sum(amount) <> 0
-           ORDER BY sum(amount) DESC, client_id"#,
+        "SELECT client_id, balance FROM client_balances
+         WHERE company_id = $1 AND ($2::uuid IS NULL OR client_id = $2)
+         ORDER BY balance DESC, client_id",
         actor.company_id,
         filter.client_id,
     )

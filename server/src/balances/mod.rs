@@ -1,4 +1,5 @@
-//! What clients owe. Both routes read the view `ledger_entries`, which defines the balance.
+//! What clients owe. The view `ledger_entries` defines the balance, and triggers keep its sums in
+//! `client_balances`.
 
 mod client_balances;
 mod statement;

@@ -75,6 +75,7 @@ pub async fn list_dispatches(
     let ids = sqlx::query_scalar!(
         "SELECT id FROM dispatches
          WHERE company_id = $1 AND assignee_id = ANY($2)
+           AND (cardinality($2) > 1 OR assignee_id = $2[1])
            AND ($3::uuid IS NULL
                 OR id IN (SELECT dispatch_id FROM dispatch_stops WHERE client_id = $3))
            AND date BETWEEN $4 AND $5 AND (date, id) < ($6, $7)

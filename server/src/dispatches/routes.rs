@@ -7,7 +7,7 @@ use uuid::Uuid;
 use super::queries::{self, find_visible_dispatch};
 use super::record::Dispatch;
 use crate::auth::Actor;
-use crate::database::begin_snapshot;
+use crate::database::begin_filtered_snapshot;
 use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
 use crate::paging::{ListFilter, Page};
@@ -34,7 +34,7 @@ async fn list_dispatches(
     actor: Actor,
     Query(filter): Query<ListFilter>,
 ) -> ApiResult<Json<Page<Dispatch>>> {
-    let mut snapshot = begin_snapshot(&state.pool).await?;
+    let mut snapshot = begin_filtered_snapshot(&state.pool).await?;
     let query = filter.resolve(&mut snapshot, &actor).await?;
     let dispatches = queries::list_dispatches(&mut snapshot, &query).await?;
     Ok(Json(Page::from_rows(dispatches, |dispatch| {

@@ -6,6 +6,7 @@ use uuid::Uuid;
 
 use super::record::{LeaveRequest, find_visible_request, list_requests};
 use crate::auth::Actor;
+use crate::database::begin_filtered_snapshot;
 use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
 use crate::paging::{ListFilter, Page};
@@ -33,10 +34,10 @@ async fn list_leave_requests(
     actor: Actor,
     Query(filter): Query<ListFilter>,
 ) -> ApiResult<Json<Page<LeaveRequest>>> {
-    let mut connection = state.pool.acquire().await?;
-    let query = filter.resolve(&mut connection, &actor).await?;
+    let mut snapshot = begin_filtered_snapshot(&state.pool).await?;
+    let query = filter.resolve(&mut snapshot, &actor).await?;
     let requests = match query.client_id {
-        None => list_requests(&mut connection, &query).await?,
+        None => list_requests(&mut snapshot, &query).await?,
         Some(_) => Vec::new(),
     };
     Ok(Json(Page::from_rows(requests, |request| {

@@ -104,7 +104,8 @@ pub async fn list_payments(
 ) -> sqlx::Result<Vec<Payment>> {
     let ids = sqlx::query_scalar!(
         "SELECT id FROM payments
-         WHERE company_id = $1 AND user_id = ANY($2) AND ($3::uuid IS NULL OR client_id = $3)
+         WHERE company_id = $1 AND user_id = ANY($2) AND (cardinality($2) > 1 OR user_id = $2[1])
+           AND ($3::uuid IS NULL OR client_id = $3)
            AND date BETWEEN $4 AND $5 AND (recorded_at, id) < ($6, $7)
          ORDER BY recorded_at DESC, id DESC LIMIT $8",
         query.company_id,

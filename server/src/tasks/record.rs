@@ -84,8 +84,9 @@ pub async fn list_tasks(
                   status_changed_at, date, created_at, started_at, ended_at, note, cancelled_at,
                   cancelled_by_id, cancel_reason, worked_after_cancellation, version, updated_at
            FROM tasks
-           WHERE company_id = $1 AND assignee_id = ANY($2) AND date BETWEEN $3 AND $4
-             AND (status_changed_at, id) < ($5, $6)
+           WHERE company_id = $1 AND assignee_id = ANY($2)
+             AND (cardinality($2) > 1 OR assignee_id = $2[1])
+             AND date BETWEEN $3 AND $4 AND (status_changed_at, id) < ($5, $6)
            ORDER BY status_changed_at DESC, id DESC
            LIMIT $7"#,
         query.company_id,

@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::record::{self, Task, find_visible_task};
 use crate::auth::Actor;
+use crate::database::begin_filtered_snapshot;
 use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
 use crate::paging::{ListFilter, Page};
@@ -31,10 +32,10 @@ async fn list_tasks(
     actor: Actor,
     Query(filter): Query<ListFilter>,
 ) -> ApiResult<Json<Page<Task>>> {
-    let mut connection = state.pool.acquire().await?;
-    let query = filter.resolve(&mut connection, &actor).await?;
+    let mut snapshot = begin_filtered_snapshot(&state.pool).await?;
+    let query = filter.resolve(&mut snapshot, &actor).await?;
     let tasks = match query.client_id {
-        None => record::list_tasks(&mut connection, &query).await?,
+        None => record::list_tasks(&mut snapshot, &query).await?,
         Some(_) => Vec::new(),
     };
     let page = Page::from_rows(tasks, |task| (task.status_changed_at, task.id));

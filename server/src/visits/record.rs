@@ -91,7 +91,8 @@ pub async fn list_visits(
                   status AS "status: VisitStatus", auto_closed, explanation, explained_at, version,
                   updated_at
            FROM visits
-           WHERE company_id = $1 AND user_id = ANY($2) AND ($3::uuid IS NULL OR client_id = $3)
+           WHERE company_id = $1 AND user_id = ANY($2) AND (cardinality($2) > 1 OR user_id = $2[1])
+             AND ($3::uuid IS NULL OR client_id = $3)
              AND date BETWEEN $4 AND $5 AND (check_in_at, id) < ($6, $7)
            ORDER BY check_in_at DESC, id DESC LIMIT $8"#,
         query.company_id,

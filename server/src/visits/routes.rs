@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::record::{self, Visit, find_visible_visit};
 use crate::auth::Actor;
+use crate::database::begin_filtered_snapshot;
 use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
 use crate::paging::{ListFilter, Page};
@@ -29,9 +30,9 @@ async fn list_visits(
     actor: Actor,
     Query(filter): Query<ListFilter>,
 ) -> ApiResult<Json<Page<Visit>>> {
-    let mut connection = state.pool.acquire().await?;
-    let query = filter.resolve(&mut connection, &actor).await?;
-    let visits = record::list_visits(&mut connection, &query).await?;
+    let mut snapshot = begin_filtered_snapshot(&state.pool).await?;
+    let query = filter.resolve(&mut snapshot, &actor).await?;
+    let visits = record::list_visits(&mut snapshot, &query).await?;
     Ok(Json(Page::from_rows(visits, |visit| {
         (visit.check_in_at, visit.id)
     })))

@@ -102,6 +102,37 @@ async fn balance_omits_records_before_opening_balance_date(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn later_opening_balance_date_removes_earlier_records_from_balance(pool: PgPool) {
+    let (app, team, client_id) = start_app_with_client(pool).await;
+    set_opening_balance(&app, &team, client_id, "2027-03-01").await;
+    let overrides = json!({"recordedAt": parse_time("03-09 12:00")});
+    app.create_payment(&team.employee, client_id, overrides)
+        .await;
+
+    set_opening_balance(&app, &team, client_id, "2027-03-10").await;
+
+    assert_eq!(get_balance(&app, &team.employee, client_id).await, 500.0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn draft_submitted_for_another_client_counts_only_for_that_client(pool: PgPool) {
+    let (app, team, client_id) = start_app_with_client(pool).await;
+    let other_client_id = app.create_client(&team.manager, json!({})).await;
+    let draft_id = app
+        .create_order(&team.employee, client_id, json!({"status": "draft"}))
+        .await;
+
+    let payload = create_submit_payload(draft_id, json!({"clientId": other_client_id}));
+    app.apply(&team.employee, "order", payload).await;
+
+    let body = app.get_json(&team.employee, "/client-balances").await;
+    assert_eq!(
+        body["balances"],
+        json!([{"clientId": other_client_id, "balance": 17.5}])
+    );
+}
+
+#[sqlx::test(migrations = false)]
 async fn balance_includes_records_that_caller_cannot_see(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
 

@@ -124,3 +124,27 @@ async fn team_position_has_visit_count_and_open_visit(pool: PgPool) {
         json!({"visitCount": 2, "openVisitClientId": test.client_id}),
     );
 }
+
+#[sqlx::test(migrations = false)]
+async fn date_filter_includes_end_of_overnight_shift_in_western_zone(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let schedule = TestSchedule {
+        work_start: "23:00",
+        work_end: "22:00",
+        time_zone: "Pacific/Pago_Pago",
+    };
+    let team = app.create_team_with(schedule).await;
+    let client_id = app.create_client(&team.manager, json!({})).await;
+    app.set_time("03-12 09:00");
+    let work_day_id = get_work_day_id(&team.employee, "03-10");
+    let start = create_start_payload(&team.employee, "03-11 10:00");
+    let start = merge_json(start, json!({"id": work_day_id, "date": "2027-03-10"}));
+    app.apply(&team.employee, "workDay", start).await;
+    let visit_id = app
+        .check_in(&team.employee, work_day_id, client_id, "03-12 09:00")
+        .await;
+
+    let page = app.get_json(&team.manager, "/visits?to=2027-03-10").await;
+
+    assert_eq!(page["items"][0]["id"], json!(visit_id));
+}
