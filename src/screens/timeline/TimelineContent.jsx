@@ -75,7 +75,9 @@ export function TimelineContent({
         ListHeaderComponent={
           <TimelineHeader user={user} timeline={timeline} query={query} />
         }
-        ListFooterComponent={<TimelineFooter timeline={timeline} />}
+        ListFooterComponent={
+          <TimelineFooter isLocalOnly={!query.data} timeline={timeline} />
+        }
         refreshControl={refreshControl}
         // The explanation sheets are children of this list.
         keyboardShouldPersistTaps="handled"

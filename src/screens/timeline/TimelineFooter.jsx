@@ -36,14 +36,16 @@ function PlanSection({plan}) {
   );
 }
 
-export function TimelineFooter({timeline: {plan, points}}) {
+export function TimelineFooter({isLocalOnly, timeline: {plan, points}}) {
   const {t} = useTranslation('timeline');
   return (
     <Column style={styles.footer}>
       {plan.plannedCount > 0 && <PlanSection plan={plan} />}
       {points.length > 0 && (
         <AppText variant="detail" color="textSecondary" align="center">
-          {t('pointCount', {count: points.length})}
+          {t(isLocalOnly ? 'localPointCount' : 'pointCount', {
+            count: points.length,
+          })}
         </AppText>
       )}
     </Column>
