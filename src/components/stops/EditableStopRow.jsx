@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {IconButton} from '../buttons/IconButton';
@@ -5,7 +6,7 @@ import {Row} from '../layout/Row';
 import {NumberedClientRow} from './NumberedClientRow';
 
 /** A narrow screen has room only for the button that opens the menu. */
-export function EditableStopRow({client, index, onMove, onOpenMenu}) {
+export const EditableStopRow = memo(({client, index, onMove, onOpenMenu}) => {
   const {t} = useTranslation('stops');
   const isNarrowScreen = useIsNarrowScreen();
   const {name} = client;
@@ -22,7 +23,7 @@ export function EditableStopRow({client, index, onMove, onOpenMenu}) {
               color="link"
               label={t('edit.moveUpNamed', {name})}
               isDisabled={index === 0}
-              onPress={() => onMove(index - 1)}
+              onPress={() => onMove(client, index - 1)}
             />
           )}
           <IconButton
@@ -30,10 +31,10 @@ export function EditableStopRow({client, index, onMove, onOpenMenu}) {
             size={20}
             color="textSecondary"
             label={t('edit.menu', {name})}
-            onPress={onOpenMenu}
+            onPress={() => onOpenMenu(client)}
           />
         </Row>
       }
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {moveClient} from '../../domain/clientOrder';
 import {useClients} from '../../hooks/useClients';
@@ -22,15 +22,23 @@ export function StopListField({name, header, emptyHint, headerAction}) {
   const [menuClient, setMenuClient] = useState(null);
   const count = clientIds.length;
 
-  function changeStops(changedIds) {
-    setMenuClient(null);
-    setValue(changedIds);
-  }
+  // Stable callbacks keep a keystroke in `header` from rendering the map and 200 rows.
+  const changeStops = useCallback(
+    changedIds => {
+      setMenuClient(null);
+      setValue(changedIds);
+    },
+    [setValue],
+  );
+  const moveStop = useCallback(
+    (client, index) => changeStops(moveClient(clientIds, client.id, index)),
+    [changeStops, clientIds],
+  );
 
   const getStopProps = client => ({
     client,
     index: clientIds.indexOf(client.id),
-    onMove: index => changeStops(moveClient(clientIds, client.id, index)),
+    onMove: moveStop,
   });
 
   return (
@@ -40,7 +48,7 @@ export function StopListField({name, header, emptyHint, headerAction}) {
         renderRow={client => (
           <EditableStopRow
             {...getStopProps(client)}
-            onOpenMenu={() => setMenuClient(client)}
+            onOpenMenu={setMenuClient}
           />
         )}
         emptyState={null}

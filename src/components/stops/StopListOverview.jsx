@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   calculateClientRouteM,
@@ -12,7 +12,7 @@ import {StopsMap} from './StopsMap';
 const MIN_OPTIMIZABLE_STOP_COUNT = 3;
 
 /** The map of a list of stops. With `onChange`, it also offers the shortest order. */
-export function StopListOverview({clientIds, onChange}) {
+export const StopListOverview = memo(({clientIds, onChange}) => {
   const {t} = useTranslation('stops');
   const clients = useClients(clientIds);
   const [optimization, setOptimization] = useState(null);
@@ -45,4 +45,4 @@ export function StopListOverview({clientIds, onChange}) {
       )}
     </>
   );
-}
+});

@@ -40,7 +40,7 @@ export function StopMenuSheet({
             key={name}
             icon={icon}
             title={t(`edit.moves.${name}`)}
-            onPress={() => onMove(targetIndex)}
+            onPress={() => onMove(client, targetIndex)}
           />
         ))}
         <ListRow

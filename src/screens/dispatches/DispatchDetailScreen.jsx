@@ -69,7 +69,7 @@ export function DispatchDetailScreen({navigation, route}) {
         renderRow={stop => (
           <StopRow
             dispatchId={dispatchId}
-            stop={stop}
+            {...stop}
             isNext={stop === nextStop}
           />
         )}

@@ -16,13 +16,15 @@ export function DispatchRow({dispatch}) {
   const {t} = useTranslation('dispatches');
   const navigation = useNavigation();
   const assigneeName = useOwnerName({userId: dispatch.assigneeId});
-  const nextClient = useRecord('client', findNextStop(dispatch)?.clientId);
+  const nextStop = findNextStop(dispatch);
+  const nextClient = useRecord('client', nextStop?.clientId);
   const isPending = useSelector(state =>
     selectIsRecordPending(state, 'dispatch', dispatch.id),
   );
   const {progress, progressText, flagChips} = useDispatchSummary(dispatch);
+  const stage = nextStop?.arrivedAt ? 'arrived' : dispatch.status;
   const statusText = nextClient
-    ? t(`row.${dispatch.status}`, {name: nextClient.name})
+    ? t(`row.${stage}`, {name: nextClient.name})
     : t(`statuses.${dispatch.status}`);
 
   return (

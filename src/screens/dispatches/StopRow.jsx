@@ -11,8 +11,11 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useRecord} from '../../hooks/useRecord';
 import {selectIsStopPending} from '../../store/selectors/dispatch';
 
-/** Is memoized, so that marking one of 200 stops renders only the rows that change. */
-export const StopRow = memo(({dispatchId, stop, isNext}) => {
+/**
+ * Takes the stop's fields as props. A pull replaces every stop object, and `memo`
+ * then still skips the rows whose values are unchanged.
+ */
+export const StopRow = memo(({dispatchId, isNext, ...stop}) => {
   const {t} = useTranslation('dispatches');
   const {formatRecentTime} = useFormatters();
   const navigation = useNavigation();
