@@ -12,6 +12,9 @@
  */
 
 const MAX_BATCH_ITEM_COUNT = 500;
+// The server applies a company's commands one at a time, so a request with more
+// can time out when hundreds of its phones reconnect together.
+const MAX_BATCH_COMMAND_COUNT = 20;
 // At most 600 KB in UTF-8: within the server's 2 MB, and short enough to upload
 // on a slow link before the request times out.
 const MAX_BATCH_JSON_LENGTH = 200_000;
@@ -25,17 +28,21 @@ export const isLocationPoint = ({entity}) => entity === 'locationPoint';
 export function splitIntoBatches(items) {
   const batches = [];
   let batchLength = Infinity;
+  let commandCount = 0;
   for (const item of items) {
     const itemLength = JSON.stringify(item.payload).length;
     if (
       batchLength + itemLength > MAX_BATCH_JSON_LENGTH ||
-      batches.at(-1).length === MAX_BATCH_ITEM_COUNT
+      batches.at(-1).length === MAX_BATCH_ITEM_COUNT ||
+      commandCount === MAX_BATCH_COMMAND_COUNT
     ) {
       batches.push([]);
       batchLength = 0;
+      commandCount = 0;
     }
     batches.at(-1).push(item);
     batchLength += itemLength;
+    commandCount += isLocationPoint(item) ? 0 : 1;
   }
   return batches;
 }

@@ -11,8 +11,14 @@ const getBatchSizes = items =>
   splitIntoBatches(items).map(batch => batch.length);
 
 describe('splitIntoBatches', () => {
-  it('puts at most 500 items in a batch', () => {
-    expect(getBatchSizes(createItems(1001))).toEqual([500, 500, 1]);
+  it('puts at most 500 points in a batch', () => {
+    const points = Array(1001).fill({entity: 'locationPoint', payload: {}});
+
+    expect(getBatchSizes(points)).toEqual([500, 500, 1]);
+  });
+
+  it('puts at most 20 commands in a batch', () => {
+    expect(getBatchSizes(createItems(41))).toEqual([20, 20, 1]);
   });
 
   it('limits the size of a batch', () => {
