@@ -9,6 +9,14 @@ const CLUSTER_SIZE_DP = 44;
 const CLUSTER_OPTIONS = {extent: 256, radius: 56, maxZoom: 14};
 const WORLD_VIEWPORT = {zoom: 0, bounds: [-180, -90, 180, 90]};
 
+/** The plus sign tells a count from a stop's number. A label such as "1.2k" has no room for it. */
+function formatClusterCount({
+  point_count: count,
+  point_count_abbreviated: abbreviation,
+}) {
+  return count < 1000 ? `+${count}` : abbreviation;
+}
+
 function createClusterIndex(markers) {
   return new Supercluster(CLUSTER_OPTIONS).load(
     markers.map(marker => ({
@@ -49,7 +57,7 @@ export function useMarkerClusters({
       id: `${CLUSTER_ID_PREFIX}${properties.cluster_id}`,
       lat,
       lng,
-      label: String(properties.point_count_abbreviated),
+      label: formatClusterCount(properties),
       color: clusterColor,
       size: CLUSTER_SIZE_DP,
       accessibilityLabel: getClusterLabel(properties.point_count),

@@ -34,7 +34,7 @@ test('leaves 40 markers unclustered', () => {
 
 test('merges 300 nearby markers into one counted cluster', () => {
   expect(renderClusters(300).result.current.markers).toMatchObject([
-    {label: '300', accessibilityLabel: '300 clients'},
+    {label: '+300', accessibilityLabel: '300 clients'},
   ]);
 });
 
