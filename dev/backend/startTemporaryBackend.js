@@ -8,11 +8,14 @@ import {startInbox} from './startInbox';
  * Starts a server and an inbox on free ports, with a database and a photo
  * directory that `stop` deletes.
  */
-export async function startTemporaryBackend({flags = []} = {}) {
+export async function startTemporaryBackend({
+  cargoFlags = [],
+  flags = [],
+} = {}) {
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'fieldstride-'));
   const inbox = await startInbox();
   const devServer = startDevServer({
-    cargoFlags: ['--quiet'],
+    cargoFlags: ['--quiet', ...cargoFlags],
     flags: ['--temporary-database', ...flags],
     listenAddress: '127.0.0.1:0',
     smtpUrl: inbox.smtpUrl,
