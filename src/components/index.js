@@ -3,6 +3,7 @@ export {CountBadge} from './badges/CountBadge';
 export {IconDisc} from './badges/IconDisc';
 export {NotSyncedMark} from './badges/NotSyncedMark';
 export {StatusChip} from './badges/StatusChip';
+export {StatusChipRow} from './badges/StatusChipRow';
 export {AddButton} from './buttons/AddButton';
 export {Button} from './buttons/Button';
 export {ButtonRow} from './buttons/ButtonRow';
@@ -14,17 +15,16 @@ export {Card} from './cards/Card';
 export {ListCard} from './cards/ListCard';
 export {StatCard, StatRow} from './cards/StatCard';
 export {SummaryCard} from './cards/SummaryCard';
-export {Banner} from './feedback/Banner';
 export {EmptyState} from './feedback/EmptyState';
 export {
   DeniedState,
   ErrorState,
-  NoResultsState,
-  NotFoundState,
   OfflineState,
+  QueryErrorState,
 } from './feedback/emptyStatePresets';
 export {ErrorBoundary} from './feedback/ErrorBoundary';
 export {ListSkeleton} from './feedback/ListSkeleton';
+export {NotFoundScreen} from './feedback/NotFoundScreen';
 export {Notice} from './feedback/Notice';
 export {ProgressBar} from './feedback/ProgressBar';
 export {Skeleton} from './feedback/Skeleton';
@@ -36,10 +36,8 @@ export {UnderlineTabs} from './filters/UnderlineTabs';
 export {AmountField} from './forms/AmountField';
 export {ChipsField} from './forms/ChipsField';
 export {DateField, TimeField} from './forms/dateFields';
-export {DiscardGuard} from './forms/DiscardGuard';
 export {FormScreen} from './forms/FormScreen';
 export {SelectField} from './forms/SelectField';
-export {SheetSelectField} from './forms/SheetSelectField';
 export {StepperField} from './forms/StepperField';
 export {SwitchField} from './forms/SwitchField';
 export {TextField} from './forms/TextField';
@@ -63,6 +61,7 @@ export {RecordList} from './lists/RecordList';
 export {MapCard} from './maps/MapCard';
 export {MapSurface} from './maps/MapSurface';
 export {BottomSheet} from './sheets/BottomSheet';
+export {CancellationSheet} from './sheets/CancellationSheet';
 export {ConfirmationSheet} from './sheets/ConfirmationSheet';
 export {DateSheet} from './sheets/DateSheet';
 export {FormSheet} from './sheets/FormSheet';

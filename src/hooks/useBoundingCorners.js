@@ -1,16 +1,33 @@
 import {useMemo} from 'react';
 
-/** A map's `fitCoordinates`. Keeps its identity while the bounds do, so that a refetch does not undo the user's zoom. */
+const EMPTY_BOUNDS = {south: 90, west: 180, north: -90, east: -180};
+
+function extendBounds({south, west, north, east}, {lat, lng}) {
+  return {
+    south: Math.min(south, lat),
+    west: Math.min(west, lng),
+    north: Math.max(north, lat),
+    east: Math.max(east, lng),
+  };
+}
+
+/**
+ * A map's `fitCoordinates`. Its identity changes only with the bounds, so that a
+ * refetch or a new order of `coordinates` does not undo the user's zoom.
+ */
 export function useBoundingCorners(coordinates) {
-  const latitudes = coordinates.map(({lat}) => lat);
-  const longitudes = coordinates.map(({lng}) => lng);
-  const [south, north] = [Math.min(...latitudes), Math.max(...latitudes)];
-  const [west, east] = [Math.min(...longitudes), Math.max(...longitudes)];
+  const {south, west, north, east} = coordinates.reduce(
+    extendBounds,
+    EMPTY_BOUNDS,
+  );
   return useMemo(
-    () => [
-      {lat: south, lng: west},
-      {lat: north, lng: east},
-    ],
+    () =>
+      south > north
+        ? []
+        : [
+            {lat: south, lng: west},
+            {lat: north, lng: east},
+          ],
     [south, west, north, east],
   );
 }

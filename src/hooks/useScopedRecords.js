@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {hasFieldValue} from '../domain/pagedLists';
 import {selectUserId} from '../store/selectors/session';
 import {useFilteredRecords} from './useFilteredRecords';
-import {useIsSupervisor} from './useIsSupervisor';
+import {useScope} from './useScope';
 
 /**
  * The state of a paged list with Mine and Team tabs. The scope and the filters
@@ -22,7 +22,8 @@ export function useScopedRecords(
   const navigation = useNavigation();
   const {params} = useRoute();
   const userId = useSelector(selectUserId);
-  const isTeam = useIsSupervisor() && params?.scope !== 'mine';
+  const {scope, setScope} = useScope();
+  const isTeam = scope === 'team';
 
   const filters = useMemo(() => {
     const values = {...params, ...(!isTeam && {userId})};
@@ -53,10 +54,11 @@ export function useScopedRecords(
   return {
     records: scopedRecords,
     paging,
-    scope: isTeam ? 'team' : 'mine',
+    scope,
     filters,
     isFiltered,
     showsEmptyState: scopedRecords.length === 0 && isComplete && !isFiltered,
-    setParams: navigation.setParams,
+    setScope,
+    setFilters: navigation.setParams,
   };
 }

@@ -4,8 +4,8 @@ import {calculateDistanceM} from '../domain/geo';
 const MIN_MOVEMENT_M = 25;
 
 /**
- * Follows `fix` but ignores its drift, so that a list or a map that depends on
- * it holds still. While `fix` is null, the last position stays.
+ * Follows `fix` but ignores movements up to MIN_MOVEMENT_M, so that GPS drift
+ * neither reorders a list nor refits a map. A null `fix` keeps the last position.
  */
 export function useStablePosition(fix) {
   const [position, setPosition] = useState(fix);

@@ -2,8 +2,8 @@ import {useEffect, useState} from 'react';
 import {useAdapters} from '../providers/ApplicationProvider';
 
 /**
- * Follows `value`, but changes at most once per `intervalMs`: at once after a
- * quiet interval, and otherwise at the interval's end.
+ * Follows `value`, but changes at most once per `intervalMs`: on the leading
+ * and the trailing edge.
  */
 export function useThrottledValue(value, intervalMs) {
   const {clock} = useAdapters();

@@ -49,7 +49,7 @@ export function formatOrderText(order, productsById, context) {
     ),
     [
       `${t('orders:total')}: ${formatters.formatMoney(order.total)}`,
-      order.note && `${t('orders:fields.note')}: ${order.note}`,
+      order.note && `${t('common:fields.note')}: ${order.note}`,
     ],
   ]);
   return {title, text};

@@ -51,7 +51,6 @@ export function SignedInNavigator() {
               component={
                 canOpenRoute(route, role) ? route.component : AccessDeniedScreen
               }
-              options={route.options}
             />
           ))}
         </StackContainer>

@@ -1,3 +1,4 @@
+import {getActionFromState} from '@react-navigation/native';
 import {Linking} from 'react-native';
 import {ROUTES} from '../constants/routes';
 import {getTabRoutes} from './menus';
@@ -13,6 +14,17 @@ function consumeLaunchLink() {
   }
   isLaunchLinkConsumed = true;
   return Linking.getInitialURL();
+}
+
+/**
+ * A link pushes its screen. Navigating would give new params to an open screen of
+ * the same name, whose form would then save its values to another record.
+ */
+function getLinkAction(state, config) {
+  const action = getActionFromState(state, config);
+  const isStackLink =
+    action?.type === 'NAVIGATE' && action.payload.name !== ROUTES.tabs;
+  return isStackLink ? {...action, type: 'PUSH'} : action;
 }
 
 function getPathsByName(routes) {
@@ -37,6 +49,7 @@ export function createSignedInLinking(routes, role) {
   return {
     prefixes: PREFIXES,
     getInitialURL: consumeLaunchLink,
+    getActionFromState: getLinkAction,
     config: {
       initialRouteName: ROUTES.tabs,
       screens: {

@@ -1,5 +1,10 @@
 import {useEffect, useMemo, useState} from 'react';
-import {AccessibilityInfo, StatusBar, useColorScheme} from 'react-native';
+import {
+  AccessibilityInfo,
+  Appearance,
+  StatusBar,
+  useColorScheme,
+} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {createTheme} from '../theme/createTheme';
 import {useApplicationState} from './ApplicationProvider';
@@ -29,6 +34,13 @@ export function ThemeProvider({children}) {
     () => createTheme({isDark, isMotionReduced}),
     [isDark, isMotionReduced],
   );
+
+  // Native dialogs, pickers and the keyboard take their colours from Appearance.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      preferredScheme === 'system' ? 'unspecified' : preferredScheme,
+    );
+  }, [preferredScheme]);
 
   return (
     <PaperProvider theme={theme}>

@@ -62,7 +62,6 @@ export const DARK_PALETTE = {
     textSecondary: '#A4A4AD',
     divider: '#243447',
     scrim: 'rgba(0, 0, 0, 0.7)',
-    mapCluster: '#2E2929',
   },
   tones: createTones({
     info: {foreground: '#8CC6FF', background: '#0F3254'},

@@ -1,7 +1,6 @@
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 import {getReferenceNumber} from '../../domain/referenceNumber';
-import {selectIsRecordPending} from '../../store/selectors/records';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {NotSyncedMark} from '../badges/NotSyncedMark';
 import {Row} from '../layout/Row';
 import {AmountText} from '../text/AmountText';
@@ -10,9 +9,7 @@ import {Card} from './Card';
 
 /** Heads the detail screen of an order or a payment. */
 export function AmountCard({entity, record, amount, isVoid, chip, caption}) {
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, entity, record.id),
-  );
+  const isPending = useIsRecordPending(entity, record.id);
   return (
     <Card>
       <Row justify="space-between" isWrapping>

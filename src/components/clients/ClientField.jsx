@@ -7,14 +7,14 @@ import {SelectBox} from '../inputs/SelectBox';
 import {ClientSheet} from './ClientSheet';
 
 /** A form field whose value is a client's id. */
-export function ClientField({name, hint}) {
+export function ClientField({name}) {
   const {t} = useTranslation('clients');
   const {value: clientId, error, setValue} = useFormField(name);
   const client = useRecord('client', clientId);
   const sheet = useSheet();
 
   return (
-    <FieldFrame label={t('client')} hint={hint} error={error}>
+    <FieldFrame label={t('client')} error={error}>
       <SelectBox
         label={t('client')}
         text={client?.name}

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {getClientDistanceM, hasPin} from '../../domain/client';
 import {useFormatters} from '../../hooks/useFormatters';
-import {selectIsRecordPending} from '../../store/selectors/records';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {StatusChip} from '../badges/StatusChip';
 import {ListRow} from '../lists/ListRow';
 
@@ -10,9 +9,7 @@ import {ListRow} from '../lists/ListRow';
 export function ClientRow({client, position = null, ...rowProps}) {
   const {t} = useTranslation('clients');
   const {formatDistance} = useFormatters();
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'client', client.id),
-  );
+  const isPending = useIsRecordPending('client', client.id);
   const distanceM = position && getClientDistanceM(client, position);
 
   return (

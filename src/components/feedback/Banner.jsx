@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {sizes, spacing} from '../../theme/metrics';
 import {typography} from '../../theme/typography';
@@ -18,13 +18,11 @@ export function Banner({tone = 'neutral', icon, message, detail, onPress}) {
         {backgroundColor: tones[tone].background},
       ]}>
       {icon && <Icon name={icon} size={18} color={tone} />}
-      <AppText
-        variant="detail"
-        color={tone}
-        aria-live="polite"
-        style={styles.message}>
-        {message}
-      </AppText>
+      <View aria-live="polite" style={styles.message}>
+        <AppText variant="detail" color={tone}>
+          {message}
+        </AppText>
+      </View>
       {Boolean(detail) && (
         <AppText variant="detail" color={tone} style={typography.strong}>
           {detail}

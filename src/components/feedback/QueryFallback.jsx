@@ -4,7 +4,7 @@ import {radii} from '../../theme/metrics';
 import {OutdatedNotice} from './OutdatedNotice';
 import {Skeleton} from './Skeleton';
 
-/** Takes the place of a card, `height` high, whose `useOnlineQuery` has no data. */
+/** Replaces a card of `height` dp while its `useOnlineQuery` has no data. */
 export function QueryFallback({query, height}) {
   const {t} = useTranslation();
   if (!query.error) {

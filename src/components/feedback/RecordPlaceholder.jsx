@@ -1,29 +1,19 @@
 import {Screen} from '../layout/Screen';
-import {ErrorState, NotFoundState, OfflineState} from './emptyStatePresets';
+import {QueryErrorState} from './emptyStatePresets';
 import {ListSkeleton} from './ListSkeleton';
+import {NotFoundScreen} from './NotFoundScreen';
 
 // 400 answers a link whose id is not a UUID.
 const NOT_FOUND_STATUSES = [400, 404];
 
-function QueryState({isOffline, error, refresh}) {
-  if (!error) {
-    return <ListSkeleton />;
-  }
-  if (isOffline) {
-    return <OfflineState onRetry={refresh} />;
-  }
-  return NOT_FOUND_STATUSES.includes(error.status) ? (
-    <NotFoundState />
-  ) : (
-    <ErrorState error={error} onRetry={refresh} />
-  );
-}
-
 /** The whole screen while `query`, from `useRecordQuery`, has no record. */
 export function RecordPlaceholder({title, query}) {
+  if (NOT_FOUND_STATUSES.includes(query.error?.status)) {
+    return <NotFoundScreen title={title} />;
+  }
   return (
     <Screen title={title} layout={query.error ? 'fill' : 'scroll'}>
-      <QueryState {...query} />
+      {query.error ? <QueryErrorState query={query} /> : <ListSkeleton />}
     </Screen>
   );
 }

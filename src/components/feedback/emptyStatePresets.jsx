@@ -54,13 +54,12 @@ export function NoResultsState(overrides) {
   );
 }
 
-export function NotFoundState() {
-  const {t} = useTranslation();
-  return (
-    <NoResultsState
-      title={t('states.notFound.title')}
-      message={t('states.notFound.message')}
-    />
+/** Explains the failure of `query`, a result of `useOnlineQuery`. */
+export function QueryErrorState({query: {error, isOffline, refresh}}) {
+  return isOffline ? (
+    <OfflineState onRetry={refresh} />
+  ) : (
+    <ErrorState error={error} onRetry={refresh} />
   );
 }
 

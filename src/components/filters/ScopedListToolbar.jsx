@@ -42,14 +42,11 @@ export function ScopedListToolbar({list, menus = []}) {
     list.scope === 'team' ? [clientMenu, userMenu] : [clientMenu];
   return (
     <>
-      <ScopeTabs
-        value={list.scope}
-        onChange={scope => list.setParams({scope})}
-      />
+      <ScopeTabs value={list.scope} onChange={list.setScope} />
       <FilterMenus
         menus={[...menus, ...scopeMenus]}
         values={list.filters}
-        onChange={list.setParams}
+        onChange={list.setFilters}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {addDays, addMonths} from '../../domain/time';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useSheet} from '../../hooks/useSheet';
@@ -33,13 +33,11 @@ function PeriodSwitcher({
         {onPress && (
           <Icon name="calendar-blank-outline" size={18} color="link" />
         )}
-        <AppText
-          variant="section"
-          align="center"
-          aria-live="polite"
-          style={styles.label}>
-          {label}
-        </AppText>
+        <View aria-live="polite" style={styles.label}>
+          <AppText variant="section" align="center">
+            {label}
+          </AppText>
+        </View>
       </Touchable>
       <IconButton
         icon="chevron-right"

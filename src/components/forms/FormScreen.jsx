@@ -25,7 +25,6 @@ import {DiscardGuard} from './DiscardGuard';
 export function FormScreen({
   initialValues,
   validationSchema,
-  enableReinitialize,
   onSubmit,
   onSuccess,
   submitLabel,
@@ -55,7 +54,6 @@ export function FormScreen({
   const {formik, failureMessage} = useForm({
     initialValues,
     validationSchema,
-    enableReinitialize,
     onSubmit: saveValues,
   });
 

@@ -32,11 +32,10 @@ export function FieldFrame({
       )}
       {children}
       {Boolean(error) && (
-        <Row gap="xs" align="flex-start">
+        <Row aria-live="polite" gap="xs" align="flex-start">
           <Icon name="alert-circle-outline" size={18} color="error" />
           <AppText
             role="alert"
-            aria-live="polite"
             variant="detail"
             color="error"
             style={styles.error}>

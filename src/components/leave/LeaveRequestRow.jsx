@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useSelector} from 'react-redux';
 import {ROUTES} from '../../constants/routes';
-import {selectIsRecordPending} from '../../store/selectors/records';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {Avatar} from '../badges/Avatar';
 import {ListRow} from '../lists/ListRow';
 import {LeaveStatusChip} from './LeaveStatusChip';
@@ -15,10 +14,15 @@ import {useLeaveLabels} from './useLeaveLabels';
 export function LeaveRequestRow({request, showsOwner = false, ...rowProps}) {
   const navigation = useNavigation();
   const {dates, summary} = useLeaveLabels(request);
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'leaveRequest', request.id),
-  );
+  const isPending = useIsRecordPending('leaveRequest', request.id);
   const detail = request.rejectReason ? `“${request.rejectReason}”` : summary;
+
+  // One request's screen opens another's, so this pushes. A double tap must push once.
+  function openRequest() {
+    if (navigation.isFocused()) {
+      navigation.push(ROUTES.leaveDetail, {requestId: request.id});
+    }
+  }
 
   return (
     <ListRow
@@ -27,9 +31,7 @@ export function LeaveRequestRow({request, showsOwner = false, ...rowProps}) {
       subtitle={showsOwner ? `${dates}\n${summary}` : detail}
       trailing={<LeaveStatusChip status={request.status} />}
       isPending={isPending}
-      onPress={() =>
-        navigation.push(ROUTES.leaveDetail, {requestId: request.id})
-      }
+      onPress={openRequest}
       {...rowProps}
     />
   );

@@ -2,8 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {spacing} from '../../theme/metrics';
 import {IconDisc} from '../badges/IconDisc';
-import {NotSyncedMark} from '../badges/NotSyncedMark';
-import {StatusChip} from '../badges/StatusChip';
+import {StatusChipRow} from '../badges/StatusChipRow';
 import {Touchable} from '../buttons/Touchable';
 import {Column} from '../layout/Column';
 import {Row} from '../layout/Row';
@@ -28,14 +27,13 @@ export function ListRow({
   value = null,
   trailing,
   control,
-  chips = [],
+  chips,
   hasChevron = false,
-  isPending = false,
+  isPending,
   children,
   ...touchableProps
 }) {
   const hasControlBelow = useHasLargeText();
-  const visibleChips = chips.filter(Boolean);
   const hasValue = value !== null;
   return (
     <Row
@@ -59,14 +57,7 @@ export function ListRow({
               </AppText>
             )}
             {children}
-            {(visibleChips.length > 0 || isPending) && (
-              <Row rowGap="xs" isWrapping style={styles.marks}>
-                {visibleChips.map(chip => (
-                  <StatusChip key={chip.label} {...chip} />
-                ))}
-                {isPending && <NotSyncedMark />}
-              </Row>
-            )}
+            <StatusChipRow chips={chips} isPending={isPending} />
           </View>
           {(hasValue || Boolean(trailing)) && (
             <Column gap="xs" align="flex-end" style={styles.trailing}>
@@ -101,7 +92,6 @@ const styles = StyleSheet.create({
   body: {flex: 1},
   // A wider trailing element wraps under the text instead of squeezing it.
   text: {flexGrow: 1, flexBasis: '48%'},
-  marks: {marginTop: spacing.xs},
   trailing: {maxWidth: '100%'},
   controlBelow: {
     width: '100%',

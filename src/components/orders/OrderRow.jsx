@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {ROUTES} from '../../constants/routes';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useOwnerName} from '../../hooks/useOwnerName';
 import {useRecord} from '../../hooks/useRecord';
-import {selectIsRecordPending} from '../../store/selectors/records';
 import {ListRow} from '../lists/ListRow';
 import {AmountText} from '../text/AmountText';
 import {OrderStatusChip} from './OrderStatusChip';
@@ -22,9 +21,7 @@ export function OrderRow({order, isOnClientPage = false, ...rowProps}) {
   const client = useRecord('client', order.clientId);
   const detail =
     useOwnerName(order) ?? t('itemCount', {count: order.items.length});
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'order', order.id),
-  );
+  const isPending = useIsRecordPending('order', order.id);
 
   return (
     <ListRow

@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {ROUTES} from '../../constants/routes';
 import {isPaymentCounted} from '../../domain/payments';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useOwnerName} from '../../hooks/useOwnerName';
 import {useRecord} from '../../hooks/useRecord';
-import {selectIsRecordPending} from '../../store/selectors/records';
 import {ListRow} from '../lists/ListRow';
 import {AmountText} from '../text/AmountText';
 import {PaymentStatusChip} from './PaymentStatusChip';
@@ -25,9 +24,7 @@ export function PaymentRow({payment, isOnClientPage = false}) {
   const navigation = useNavigation();
   const client = useRecord('client', payment.clientId);
   const detail = useOwnerName(payment) ?? formatTime(payment.recordedAt);
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'payment', payment.id),
-  );
+  const isPending = useIsRecordPending('payment', payment.id);
   const isVoid = !isPaymentCounted(payment);
 
   return (

@@ -11,8 +11,8 @@ function useCameraPermission() {
   const {crashReporter, permissions} = useAdapters();
   const grantPermission = useGrantPermission();
   const [status, setStatus] = useState(null);
-  const isRefused = status !== null && status !== 'granted';
-  const shouldRecheck = useIsScreenActive() && isRefused;
+  const isDenied = status !== null && status !== 'granted';
+  const shouldRecheck = useIsScreenActive() && isDenied;
 
   useEffect(() => {
     permissions.request('camera').then(setStatus, () => setStatus('denied'));

@@ -1,6 +1,6 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StatusBar, StyleSheet, View} from 'react-native';
+import {Keyboard, Modal, StatusBar, StyleSheet, View} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppTheme} from '../../hooks/useAppTheme';
@@ -27,6 +27,8 @@ export function PhotoModal({title, headerAction, onClose, children}) {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
   };
+
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal

@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, Easing, StyleSheet} from 'react-native';
+import {Animated, Easing, Keyboard, StyleSheet} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppTheme} from '../../hooks/useAppTheme';
@@ -52,6 +52,9 @@ function OpenSheet({
   useEffect(() => {
     onCloseRef.current = onClose;
   });
+
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <RBSheet

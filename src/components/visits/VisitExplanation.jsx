@@ -1,5 +1,5 @@
 import {Explanation} from '../explanations/Explanation';
-import {useVisitFlagChips} from './VisitFlags';
+import {useVisitFlagChips} from './useVisitFlagChips';
 
 /** Only a flagged visit offers to add one. It stays if a late check-out clears the flag. */
 export function VisitExplanation({visit}) {

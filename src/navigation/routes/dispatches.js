@@ -1,26 +1,13 @@
-import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {SUPERVISOR_ROLES} from '../../constants/roles';
 import {ROUTES} from '../../constants/routes';
 import {DispatchDetailScreen} from '../../screens/dispatches/DispatchDetailScreen';
-import {DispatchesScreen} from '../../screens/dispatches/DispatchesScreen';
+import {
+  DispatchesScreen,
+  useDispatchesCaption,
+} from '../../screens/dispatches/DispatchesScreen';
 import {DispatchFormScreen} from '../../screens/dispatches/DispatchFormScreen';
 import {DispatchMapScreen} from '../../screens/dispatches/DispatchMapScreen';
 import {StopScreen} from '../../screens/dispatches/StopScreen';
-import {selectDispatchCount} from '../../store/selectors/dispatch';
-
-function useCaption() {
-  const {t} = useTranslation('dispatches');
-  const plannedCount = useSelector(state =>
-    selectDispatchCount(state, 'planned'),
-  );
-  const startedCount = useSelector(state =>
-    selectDispatchCount(state, 'inProgress'),
-  );
-  return startedCount > 0
-    ? t('caption.inProgress', {count: startedCount})
-    : t('caption.planned', {count: plannedCount});
-}
 
 export const dispatchRoutes = [
   {
@@ -31,7 +18,7 @@ export const dispatchRoutes = [
       labelKey: 'dispatches:title',
       icon: 'truck-outline',
       tone: 'warning',
-      useCaption,
+      useCaption: useDispatchesCaption,
     },
   },
   {

@@ -22,7 +22,6 @@ import {workDayRoutes} from './workDay';
  * @property {React.ComponentType} component
  * @property {string} path The deep link, after `fieldstride://`.
  * @property {string[]} [roles] Other roles see "Access denied".
- * @property {object} [options] Options of the native stack.
  * @property {{labelKey: string, icon: string, activeIcon?: string, useBadgeCount?: () => number}} [tab]
  *   Required of a route that menus.js lists as a tab.
  * @property {{labelKey: string, icon: string, tone: string, captionKey?: string, useCaption?: () => string}} [tile]

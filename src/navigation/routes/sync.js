@@ -1,8 +1,5 @@
 import {ROUTES} from '../../constants/routes';
-import {useSyncSummary} from '../../hooks/useSyncSummary';
-import {SyncScreen} from '../../screens/sync/SyncScreen';
-
-const useSyncCaption = () => useSyncSummary().label;
+import {SyncScreen, useSyncCaption} from '../../screens/sync/SyncScreen';
 
 export const syncRoutes = [
   {

@@ -3,18 +3,16 @@ import {useDispatch, useSelector} from 'react-redux';
 import {ConfirmationSheet, ListRow, StatusChip} from '../../components';
 import {ErasureSummary} from '../../components/users/ErasureSummary';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useSheet} from '../../hooks/useSheet';
 import {useSnackbar} from '../../hooks/useSnackbar';
 import {requestDeletion} from '../../store/commands/deletionRequest';
 import {selectOwnDeletionRequest} from '../../store/selectors/deletionRequest';
-import {selectIsRecordPending} from '../../store/selectors/records';
 
 function RequestStatusRow({request}) {
   const {t} = useTranslation('deletion');
   const {formatDateTime} = useFormatters();
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'deletionRequest', request.id),
-  );
+  const isPending = useIsRecordPending('deletionRequest', request.id);
 
   return (
     <ListRow

@@ -1,20 +1,18 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Button, ScopeTabs, Screen} from '../../components';
 import {ROUTES} from '../../constants/routes';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';
+import {useScope} from '../../hooks/useScope';
 import {selectUserId} from '../../store/selectors/session';
 import {TeamAttendance} from './TeamAttendance';
 import {UserAttendance} from './UserAttendance';
 
-export function AttendanceScreen({navigation, route}) {
+export function AttendanceScreen({navigation}) {
   const {t} = useTranslation('attendance');
   const userId = useSelector(selectUserId);
   const isSupervisor = useIsSupervisor();
-  const [scope, setScope] = useState(
-    isSupervisor && route.params?.scope !== 'mine' ? 'team' : 'mine',
-  );
+  const {scope, setScope} = useScope();
 
   return (
     <Screen

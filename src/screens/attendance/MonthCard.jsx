@@ -1,12 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  Card,
-  ErrorState,
-  MonthSwitcher,
-  OfflineState,
-  Skeleton,
-} from '../../components';
+import {Card, MonthSwitcher, QueryErrorState, Skeleton} from '../../components';
 import {OutdatedNotice} from '../../components/feedback/OutdatedNotice';
 import {radii, spacing} from '../../theme/metrics';
 import {AttendanceCalendar, getCalendarHeight} from './AttendanceCalendar';
@@ -16,19 +10,14 @@ import {useMonthAttendance} from './useMonthAttendance';
 
 const SKELETON_WEEK_COUNT = 6;
 
-function MonthPlaceholder({query: {error, isOffline, refresh}}) {
-  if (!error) {
-    return (
-      <Skeleton
-        height={getCalendarHeight(SKELETON_WEEK_COUNT)}
-        radius={radii.control}
-      />
-    );
-  }
-  return isOffline ? (
-    <OfflineState onRetry={refresh} />
+function MonthPlaceholder({query}) {
+  return query.error ? (
+    <QueryErrorState query={query} />
   ) : (
-    <ErrorState error={error} onRetry={refresh} />
+    <Skeleton
+      height={getCalendarHeight(SKELETON_WEEK_COUNT)}
+      radius={radii.control}
+    />
   );
 }
 

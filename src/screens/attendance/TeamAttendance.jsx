@@ -4,10 +4,9 @@ import {
   DateSwitcher,
   EmptyState,
   FilterChips,
-  RecordList,
   SearchField,
 } from '../../components';
-import {OutdatedNotice} from '../../components/feedback/OutdatedNotice';
+import {QueryList} from '../../components/lists/QueryList';
 import {createSearch} from '../../domain/search';
 import {useToday} from '../../hooks/useToday';
 import {getDisplayStatus} from './attendanceStyles';
@@ -53,21 +52,17 @@ export function TeamAttendance() {
   const [filter, setFilter] = useState('all');
   const [searchText, setSearchText] = useState('');
   const {days, query} = useTeamAttendance(date);
-  const hasResponse = Boolean(query.data);
   const isSearchable =
     days.length >= MIN_SEARCHABLE_USER_COUNT || searchText !== '';
 
   return (
-    <RecordList
+    <QueryList
+      query={query}
       records={searchDays(filterDays(days, filter), searchText)}
       renderRow={renderDay}
       getKey={getUserId}
       isFiltered={days.length > 0}
-      isLoading={query.isLoading}
-      isOffline={!hasResponse && query.isOffline}
-      error={!hasResponse && query.error}
-      onRetry={query.refresh}
-      onRefresh={query.refresh}
+
       header={
         <>
           <DateSwitcher date={date} onChange={setDate} />
@@ -81,7 +76,6 @@ export function TeamAttendance() {
           {days.length > 0 && (
             <StatusFilter days={days} value={filter} onChange={setFilter} />
           )}
-          {hasResponse && query.error && <OutdatedNotice query={query} />}
         </>
       }
       emptyState={

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {NotFoundState, Screen} from '../../components';
+import {NotFoundScreen, Screen} from '../../components';
 import {isDate} from '../../domain/time';
 import {selectTeamUsers} from '../../store/selectors/user';
 import {UserAttendance} from './UserAttendance';
@@ -10,17 +10,16 @@ export function UserAttendanceScreen({route}) {
   const {t} = useTranslation('attendance');
   const user = useSelector(selectTeamUsers).find(({id}) => id === userId);
 
+  if (!user) {
+    return <NotFoundScreen title={t('title')} />;
+  }
   return (
-    <Screen title={user?.name ?? t('title')} layout="fill">
-      {user ? (
-        <UserAttendance
-          key={`${userId}:${date}`}
-          userId={userId}
-          initialDate={isDate(date) ? date : null}
-        />
-      ) : (
-        <NotFoundState />
-      )}
+    <Screen title={user.name} layout="fill">
+      <UserAttendance
+        key={`${userId}:${date}`}
+        userId={userId}
+        initialDate={isDate(date) ? date : null}
+      />
     </Screen>
   );
 }

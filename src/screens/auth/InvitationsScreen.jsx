@@ -56,11 +56,10 @@ export function InvitationsScreen({navigation}) {
   const {t} = useTranslation('auth');
   const application = useApplication();
   const {email, invitations} = useApplicationState();
-  const refresh = useAsyncAction(application.refreshInvitations);
   const signOut = useAsyncAction(application.signOut);
 
   return (
-    <Screen background="card" onRefresh={refresh.run}>
+    <Screen background="card" onRefresh={application.refreshInvitations}>
       <AuthHeading
         title={t('invitations.title')}
         message={t('invitations.message', {count: invitations.length})}

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, MonthSwitcher, RecordList, Screen} from '../../components';
+import {EmptyState, MonthSwitcher, Screen} from '../../components';
+import {QueryList} from '../../components/lists/QueryList';
 import {getMonth} from '../../domain/time';
 import {useOnlineQuery} from '../../hooks/useOnlineQuery';
 import {useToday} from '../../hooks/useToday';
@@ -16,12 +17,11 @@ export function StatementScreen({route}) {
   const {t} = useTranslation('balances');
   const currentMonth = getMonth(useToday());
   const [month, setMonth] = useState(currentMonth);
-  const {
-    data: statement,
-    fetchedAt,
-    refresh,
-    ...status
-  } = useOnlineQuery(salesApi.endpoints.getStatement, {clientId, month});
+  const query = useOnlineQuery(salesApi.endpoints.getStatement, {
+    clientId,
+    month,
+  });
+  const {data: statement, fetchedAt} = query;
 
   return (
     <Screen
@@ -34,7 +34,8 @@ export function StatementScreen({route}) {
           maximum={currentMonth}
         />
       }>
-      <RecordList
+      <QueryList
+        query={query}
         records={statement?.entries ?? []}
         getDate={getDate}
         renderRow={renderEntry}
@@ -47,9 +48,7 @@ export function StatementScreen({route}) {
             />
           )
         }
-        onRefresh={refresh}
-        onRetry={refresh}
-        {...(!statement && status)}
+
         emptyState={
           <EmptyState
             icon="file-document-outline"

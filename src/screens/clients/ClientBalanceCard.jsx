@@ -9,18 +9,22 @@ import {
 import {ROUTES} from '../../constants/routes';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';
 
-/** `offersSales` adds the Order and Payment buttons. */
-export function ClientBalanceCard({clientId, offersSales}) {
+/** `showsSalesButtons` adds the Order and Payment buttons. */
+export function ClientBalanceCard({clientId, showsSalesButtons}) {
   const {t} = useTranslation('balances');
   const navigation = useNavigation();
   const isSupervisor = useIsSupervisor();
   return (
     <Card>
       <ClientBalanceRow clientId={clientId} />
-      {(offersSales || isSupervisor) && (
+      {(showsSalesButtons || isSupervisor) && (
         <ButtonRow>
-          {offersSales && <NewOrderButton clientId={clientId} isCompact />}
-          {offersSales && <NewPaymentButton clientId={clientId} isCompact />}
+          {showsSalesButtons && (
+            <NewOrderButton clientId={clientId} isCompact />
+          )}
+          {showsSalesButtons && (
+            <NewPaymentButton clientId={clientId} isCompact />
+          )}
           {isSupervisor && (
             <Button
               variant="outline"

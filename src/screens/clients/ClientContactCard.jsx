@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {Linking, StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 import {
   AppText,
   DetailRow,
@@ -11,15 +10,13 @@ import {
   Row,
 } from '../../components';
 import {findPhoneNumber} from '../../domain/client';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useSnackbar} from '../../hooks/useSnackbar';
-import {selectIsRecordPending} from '../../store/selectors/records';
 import {sizes} from '../../theme/metrics';
 
 export function ClientContactCard({client}) {
   const {t} = useTranslation('clients');
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'client', client.id),
-  );
+  const isPending = useIsRecordPending('client', client.id);
   return (
     <ListCard>
       <Row gap="md">

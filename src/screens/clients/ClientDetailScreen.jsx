@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Button, LinkButton, NotFoundState, Screen} from '../../components';
+import {Button, LinkButton, NotFoundScreen, Screen} from '../../components';
 import {
   ArchiveButton,
   ArchivedNotice,
@@ -29,15 +29,11 @@ export function ClientDetailScreen({navigation, route}) {
   const {refresh} = useSyncRefresh();
 
   if (!client) {
-    return (
-      <Screen title={t('client')} layout="fill">
-        <NotFoundState />
-      </Screen>
-    );
+    return <NotFoundScreen title={t('client')} />;
   }
 
   const isInVisit = openVisit?.clientId === clientId;
-  const offersCheckIn =
+  const showsCheckInButton =
     !client.archived && !isInVisit && (isOnDuty || !isSupervisor);
   const editButton = isSupervisor && (
     <LinkButton
@@ -45,7 +41,7 @@ export function ClientDetailScreen({navigation, route}) {
       onPress={() => navigation.navigate(ROUTES.clientForm, {clientId})}
     />
   );
-  const checkInButton = offersCheckIn && (
+  const checkInButton = showsCheckInButton && (
     <Button
       label={t('visits:checkIn.title')}
       onPress={() => navigation.navigate(ROUTES.checkIn, {clientId})}
@@ -69,12 +65,12 @@ export function ClientDetailScreen({navigation, route}) {
       {isInVisit && <OpenVisitCard visit={openVisit} />}
       <ClientBalanceCard
         clientId={clientId}
-        offersSales={!client.archived && !isInVisit}
+        showsSalesButtons={!client.archived && !isInVisit}
       />
       <ClientPinCard client={client} />
       <RecentSales clientId={clientId} />
       <RecentStops clientId={clientId} />
-      <RecentVisits client={client} />
+      <RecentVisits clientId={clientId} />
       {isSupervisor && !client.archived && (
         <ArchiveButton
           namespace="clients"

@@ -6,8 +6,7 @@ import {
   AmountField,
   DateField,
   FormScreen,
-  NotFoundState,
-  Screen,
+  NotFoundScreen,
   TextField,
 } from '../../components';
 import {ROUTES} from '../../constants/routes';
@@ -57,11 +56,7 @@ export function ClientFormScreen({navigation, route}) {
   }
 
   if (clientId && !client) {
-    return (
-      <Screen title={t('form.editTitle')} layout="fill">
-        <NotFoundState />
-      </Screen>
-    );
+    return <NotFoundScreen title={t('form.editTitle')} />;
   }
   return (
     <FormScreen

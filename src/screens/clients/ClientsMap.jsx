@@ -8,33 +8,8 @@ import {
 } from '../../components/clients/mapMarkers';
 import {hasPin} from '../../domain/client';
 import {useAppTheme} from '../../hooks/useAppTheme';
+import {useBoundingCorners} from '../../hooks/useBoundingCorners';
 import {useStyles} from '../../hooks/useStyles';
-
-/**
- * Returns the corners of the box around `coordinates`. Their identity survives a
- * new order of the same clients, so the map holds still while the user moves.
- */
-function useBoundingCorners(coordinates) {
-  const [south, west, north, east] = coordinates.reduce(
-    (box, {lat, lng}) => [
-      Math.min(box[0], lat),
-      Math.min(box[1], lng),
-      Math.max(box[2], lat),
-      Math.max(box[3], lng),
-    ],
-    [90, 180, -90, -180],
-  );
-  return useMemo(
-    () =>
-      south > north
-        ? []
-        : [
-            {lat: south, lng: west},
-            {lat: north, lng: east},
-          ],
-    [south, west, north, east],
-  );
-}
 
 /** Pressing a marker shows that client's row over the map. */
 export function ClientsMap({clients, position, renderClient}) {

@@ -6,7 +6,7 @@ import {useClientVisits} from '../../hooks/useVisits';
 import {ClientVisitRow} from './ClientVisitRow';
 import {RecentRecords} from './RecentRecords';
 
-export function RecentVisits({client: {id: clientId}}) {
+export function RecentVisits({clientId}) {
   const {t} = useTranslation('clients');
   const navigation = useNavigation();
   const visits = useClientVisits(clientId);

@@ -13,10 +13,10 @@ import {formatTimeZone} from '../../domain/timeZoneLabel';
 import {getWorkWindow} from '../../domain/workWindow';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
 import {useToday} from '../../hooks/useToday';
 import {formatCurrencyName} from '../../i18n/currencies';
-import {selectIsRecordPending} from '../../store/selectors/records';
 import {
   selectCompany,
   selectCurrentSchedule,
@@ -30,9 +30,7 @@ function formatWorkHours({workStart, workEnd}) {
 /** A card of one record's settings, under a header that opens its form. */
 function SettingsSection({title, editLabel, entity, id, onEdit, children}) {
   const {t} = useTranslation();
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, entity, id),
-  );
+  const isPending = useIsRecordPending(entity, id);
   return (
     <>
       <SectionHeader

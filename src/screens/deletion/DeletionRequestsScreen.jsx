@@ -12,13 +12,13 @@ import {
   UnderlineTabs,
 } from '../../components';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useRecord} from '../../hooks/useRecord';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
 import {
   selectCompletedDeletionRequests,
   selectOpenDeletionRequests,
 } from '../../store/selectors/deletionRequest';
-import {selectIsRecordPending} from '../../store/selectors/records';
 import {CompletionSheet} from './CompletionSheet';
 
 function OpenRequestRow({request, onReview}) {
@@ -49,9 +49,7 @@ function CompletedRequestRow({request}) {
   const {formatDateTime} = useFormatters();
   const name = useRecord('user', request.userId)?.name ?? '';
   const admin = useRecord('user', request.completedById);
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'deletionRequest', request.id),
-  );
+  const isPending = useIsRecordPending('deletionRequest', request.id);
 
   return (
     <ListRow

@@ -43,7 +43,7 @@ export function DispatchDetailScreen({navigation, route}) {
 
   const nextStop = findNextStop(dispatch);
   // A later date's stops can still be marked, but only from their own screens.
-  const isUnderway =
+  const showsNextStop =
     nextStop && canMarkStops(dispatch, user.id) && dispatch.date <= workDate;
   const mapAction = MapView &&
     hasPinnedStop && {
@@ -76,7 +76,7 @@ export function DispatchDetailScreen({navigation, route}) {
         onRefresh={refresh}
         header={
           <>
-            {isUnderway ? (
+            {showsNextStop ? (
               <NextStopCard dispatch={dispatch} stop={nextStop} />
             ) : (
               <DispatchSummaryCard dispatch={dispatch} />

@@ -60,7 +60,7 @@ export function DispatchFormScreen({navigation, route}) {
             />
             <TextField
               name="note"
-              label={t('fields.note')}
+              label={t('common:fields.note')}
               placeholder={t('form.notePlaceholder')}
               isOptional
             />

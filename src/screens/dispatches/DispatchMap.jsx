@@ -77,7 +77,7 @@ function TrackedMap({dispatch, ...mapProps}) {
  */
 export function DispatchMap({dispatch, ...mapProps}) {
   const {MapView} = useAdapters();
-  const hasBegun = dispatch.date <= useWorkDate();
+  const isDue = dispatch.date <= useWorkDate();
   const stops = useMemo(() => {
     const nextStop = findNextStop(dispatch);
     return dispatch.stops.map(stop => ({
@@ -86,7 +86,7 @@ export function DispatchMap({dispatch, ...mapProps}) {
     }));
   }, [dispatch]);
 
-  return MapView && hasBegun ? (
+  return MapView && isDue ? (
     <TrackedMap dispatch={dispatch} stops={stops} {...mapProps} />
   ) : (
     <StopsMap stops={stops} {...mapProps} />

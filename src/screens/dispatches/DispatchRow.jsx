@@ -1,14 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 import {ListRow, ProgressBar} from '../../components';
 import {DISPATCH_STATUS_STYLES} from '../../components/dispatches/dispatchStyles';
 import {ROUTES} from '../../constants/routes';
 import {findNextStop} from '../../domain/dispatches';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useOwnerName} from '../../hooks/useOwnerName';
 import {useRecord} from '../../hooks/useRecord';
-import {selectIsRecordPending} from '../../store/selectors/records';
 import {spacing} from '../../theme/metrics';
 import {useDispatchSummary} from './useDispatchSummary';
 
@@ -18,9 +17,7 @@ export function DispatchRow({dispatch}) {
   const assigneeName = useOwnerName({userId: dispatch.assigneeId});
   const nextStop = findNextStop(dispatch);
   const nextClient = useRecord('client', nextStop?.clientId);
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'dispatch', dispatch.id),
-  );
+  const isPending = useIsRecordPending('dispatch', dispatch.id);
   const {progress, progressText, flagChips} = useDispatchSummary(dispatch);
   const stage = nextStop?.arrivedAt ? 'arrived' : dispatch.status;
   const statusText = nextClient

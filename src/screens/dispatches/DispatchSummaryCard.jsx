@@ -1,19 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {Avatar, Card, ListRow, ProgressBar, StatusChip} from '../../components';
 import {DISPATCH_STATUS_STYLES} from '../../components/dispatches/dispatchStyles';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useRecord} from '../../hooks/useRecord';
-import {selectIsRecordPending} from '../../store/selectors/records';
 import {useDispatchSummary} from './useDispatchSummary';
 
 export function DispatchSummaryCard({dispatch}) {
   const {t} = useTranslation('dispatches');
   const {formatRelativeDate} = useFormatters();
   const assignee = useRecord('user', dispatch.assigneeId);
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'dispatch', dispatch.id),
-  );
+  const isPending = useIsRecordPending('dispatch', dispatch.id);
   const {progress, progressText, flagChips} = useDispatchSummary(dispatch);
 
   return (

@@ -1,11 +1,15 @@
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import {AddButton, EmptyState, PagedRecordList, Screen} from '../../components';
 import {ScopedListToolbar} from '../../components/filters/ScopedListToolbar';
 import {ROUTES} from '../../constants/routes';
 import {matchesDispatchFilter} from '../../domain/dispatches';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';
 import {useScopedRecords} from '../../hooks/useScopedRecords';
-import {selectDispatches} from '../../store/selectors/dispatch';
+import {
+  selectDispatchCount,
+  selectDispatches,
+} from '../../store/selectors/dispatch';
 import {DispatchRow} from './DispatchRow';
 
 const FILTER_NAMES = ['clientId', 'userId'];
@@ -50,4 +54,17 @@ export function DispatchesScreen({navigation}) {
       />
     </Screen>
   );
+}
+
+export function useDispatchesCaption() {
+  const {t} = useTranslation('dispatches');
+  const plannedCount = useSelector(state =>
+    selectDispatchCount(state, 'planned'),
+  );
+  const startedCount = useSelector(state =>
+    selectDispatchCount(state, 'inProgress'),
+  );
+  return startedCount > 0
+    ? t('caption.inProgress', {count: startedCount})
+    : t('caption.planned', {count: plannedCount});
 }

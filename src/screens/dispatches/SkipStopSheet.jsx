@@ -7,15 +7,15 @@ import {useRecord} from '../../hooks/useRecord';
 import {useSnackbar} from '../../hooks/useSnackbar';
 import {skipStop} from '../../store/commands/dispatch';
 
-const COMMON_REASONS = ['closed', 'absent', 'refused', 'outOfStock'];
+const PRESET_REASONS = ['closed', 'absent', 'refused', 'outOfStock'];
 
 /** Fills the sheet's text field in one tap. */
-function CommonReasonChips() {
+function PresetReasonChips() {
   const {t} = useTranslation('dispatches');
   const {value, setValue} = useFormField('text');
   return (
     <Row rowGap="none" isWrapping>
-      {COMMON_REASONS.map(name => t(`marks.skip.reasons.${name}`)).map(
+      {PRESET_REASONS.map(name => t(`marks.skip.reasons.${name}`)).map(
         reason => (
           <ChoiceChip
             key={reason}
@@ -46,10 +46,10 @@ export function SkipStopSheet({dispatchId, stop, onClose}) {
       onClose={onClose}
       title={t('marks.skip.title', {name: client?.name})}
       message={t('marks.skip.message')}
-      label={t('fields.reason')}
+      label={t('common:fields.reason')}
       confirmLabel={t('marks.skip.confirm')}
       onConfirm={saveSkip}>
-      <CommonReasonChips />
+      <PresetReasonChips />
     </ReasonSheet>
   );
 }

@@ -12,7 +12,7 @@ import {
 } from '../../store/commands/dispatch';
 import {SkipStopSheet} from './SkipStopSheet';
 
-// A saved mark puts another action under the finger, which a double tap must not press.
+// A saved mark replaces the pressed button, and a double tap must not press the new one.
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
 const MARK_THUNKS = {

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Card, ListRow} from '../../components';
+import {ClientDistanceMap} from '../../components/clients/ClientDistanceMap';
 import {useStopFlagChips} from '../../components/dispatches/useStopFlagChips';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRecord} from '../../hooks/useRecord';
-import {VisitMap} from '../visits/VisitMap';
 
 function PositionRow({stop}) {
   const {t} = useTranslation('dispatches');
@@ -46,7 +46,7 @@ export function StopPosition({stop}) {
         </Card>
       )}
       {client && (
-        <VisitMap
+        <ClientDistanceMap
           key={stop.locatedAt}
           client={client}
           position={stop.locatedAt && stop}

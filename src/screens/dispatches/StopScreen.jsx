@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {ListCard, ListRow, Screen} from '../../components';
+import {ListCard, ListRow, NotFoundScreen, Screen} from '../../components';
 import {ClientLinkRow} from '../../components/clients/ClientLinkRow';
 import {DISPATCH_STATUS_STYLES} from '../../components/dispatches/dispatchStyles';
 import {RecordPlaceholder} from '../../components/feedback/RecordPlaceholder';
@@ -34,8 +34,11 @@ export function StopScreen({navigation, route}) {
   const stop = dispatch?.stops[Number(seq) - 1];
   const assigneeName = useOwnerName({userId: dispatch?.assigneeId});
 
-  if (!stop) {
+  if (!dispatch) {
     return <RecordPlaceholder title={t('detail.title')} query={query} />;
+  }
+  if (!stop) {
+    return <NotFoundScreen title={t('detail.title')} />;
   }
 
   const hasActions =

@@ -15,8 +15,8 @@ import {selectIsOffline} from '../../store/selectors/syncStatus';
 import {DatasetField} from './DatasetField';
 import {RangeFields} from './RangeFields';
 
-// A month end takes several exports of one range.
-const stayOnScreen = () => {};
+// The form stays open, because users export several datasets of one range.
+const skipNavigation = () => {};
 
 function SyncNotice() {
   const {t} = useTranslation('exports');
@@ -63,7 +63,7 @@ export function ExportScreen({route}) {
       initialValues={{dataset: 'attendance', format: 'xlsx', ...range}}
       validationSchema={exportSchema}
       onSubmit={shareFile}
-      onSuccess={stayOnScreen}
+      onSuccess={skipNavigation}
       submitLabel={t('submit')}
       confirmsDiscard={false}>
       {({values}) => (

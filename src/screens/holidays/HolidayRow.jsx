@@ -1,13 +1,10 @@
-import {useSelector} from 'react-redux';
 import {ListRow} from '../../components';
 import {useFormatters} from '../../hooks/useFormatters';
-import {selectIsRecordPending} from '../../store/selectors/records';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 
 export function HolidayRow({holiday, control}) {
   const {formatLongDate} = useFormatters();
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'holiday', holiday.id),
-  );
+  const isPending = useIsRecordPending('holiday', holiday.id);
   return (
     <ListRow
       icon="star-outline"

@@ -17,18 +17,14 @@ export function ResultStep({flow: {entity, report}}) {
         <Button label={t('common:actions.done')} onPress={navigation.goBack} />
       }>
       <ReportList report={report}>
-        <Column align="center" gap="sm">
+        <Column aria-live="polite" align="center" gap="sm">
           <Illustration
             scene="clipboard"
             icon="file-table-outline"
             badgeIcon="check"
             badgeTone="success"
           />
-          <AppText
-            role="heading"
-            aria-live="polite"
-            variant="header"
-            align="center">
+          <AppText role="heading" variant="header" align="center">
             {t(`${entity}.imported`, {count: changeCount})}
           </AppText>
           {errorCount > 0 && (

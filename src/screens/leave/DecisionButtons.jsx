@@ -75,7 +75,7 @@ export function DecisionButtons({request, isCompact = false}) {
         isOpen={rejectionSheet.isOpen}
         onClose={rejectionSheet.close}
         title={t('reject.title')}
-        label={t('fields.reason')}
+        label={t('common:fields.reason')}
         placeholder={t('reject.placeholder', {name})}
         isDestructive
         confirmLabel={t('reject.label')}

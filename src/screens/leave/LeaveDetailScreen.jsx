@@ -17,11 +17,11 @@ import {LeaveStatusChip} from '../../components/leave/LeaveStatusChip';
 import {useLeaveLabels} from '../../components/leave/useLeaveLabels';
 import {ROUTES} from '../../constants/routes';
 import {isLeaveActive} from '../../domain/leave';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';
 import {useRecord} from '../../hooks/useRecord';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
 import {selectDecidableRequests} from '../../store/selectors/leaveRequest';
-import {selectIsRecordPending} from '../../store/selectors/records';
 import {selectUserId} from '../../store/selectors/session';
 import {CancelLeaveButton} from './CancelLeaveButton';
 import {ConcurrentLeaveSection} from './concurrentLeave';
@@ -30,9 +30,7 @@ import {LeaveHistory} from './LeaveHistory';
 
 function LeaveSummary({request}) {
   const {dates, summary} = useLeaveLabels(request);
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'leaveRequest', request.id),
-  );
+  const isPending = useIsRecordPending('leaveRequest', request.id);
   return (
     <Column gap="sm">
       <Row isWrapping>
@@ -87,7 +85,7 @@ export function LeaveDetailScreen({route}) {
   const isOwn = request.userId === userId;
   const isActive = isLeaveActive(request);
   // A supervisor ends another user's pending request with Reject.
-  const offersCancellation = isOwn ? isActive : request.status === 'approved';
+  const showsCancelButton = isOwn ? isActive : request.status === 'approved';
   return (
     <Screen
       title={t('detail.title')}
@@ -100,7 +98,7 @@ export function LeaveDetailScreen({route}) {
       </ListCard>
       {isActive && isSupervisor && <ConcurrentLeaveSection request={request} />}
       <LeaveHistory request={request} />
-      {offersCancellation && <CancelLeaveButton request={request} />}
+      {showsCancelButton && <CancelLeaveButton request={request} />}
     </Screen>
   );
 }

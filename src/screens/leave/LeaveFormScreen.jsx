@@ -78,7 +78,7 @@ export function LeaveFormScreen({route}) {
       <LeaveDateFields />
       <TextField
         name="reason"
-        label={t('fields.reason')}
+        label={t('common:fields.reason')}
         placeholder={t('form.reasonPlaceholder')}
         hint={t('form.reasonHint')}
         isMultiline

@@ -15,7 +15,7 @@ export function LeaveHistory({request}) {
 
   return (
     <>
-      <SectionHeader title={t('history.title')} />
+      <SectionHeader title={t('common:history')} />
       <ListCard>
         <HistoryRow
           {...LEAVE_STYLE}

@@ -53,7 +53,7 @@ export function AllocationForm({order}) {
   const footer = (
     <TextField
       name="note"
-      label={t('fields.note')}
+      label={t('common:fields.note')}
       placeholder={t('allocation.notePlaceholder')}
       isOptional
       isMultiline

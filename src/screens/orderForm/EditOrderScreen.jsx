@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {NotFoundState, Screen} from '../../components';
+import {NotFoundScreen} from '../../components';
 import {canSubmitOrder} from '../../domain/orders';
 import {useRecord} from '../../hooks/useRecord';
 import {selectCurrentUser} from '../../store/selectors/session';
@@ -16,11 +16,7 @@ export function EditOrderScreen({route}) {
   const [order] = useState(useRecord('order', route.params.orderId));
 
   if (!order || !canSubmitOrder(order, user)) {
-    return (
-      <Screen title={t('order')} layout="fill">
-        <NotFoundState />
-      </Screen>
-    );
+    return <NotFoundScreen title={t('order')} />;
   }
   return order.type === 'allocation' ? (
     <AllocationForm order={order} />

@@ -62,7 +62,7 @@ export function OrderFields({isDraft}) {
       <AddItemButton previousOrders={previousOrders} />
       <TextField
         name="note"
-        label={t('fields.note')}
+        label={t('common:fields.note')}
         placeholder={t(
           isBreakage ? 'form.breakagePlaceholder' : 'form.notePlaceholder',
         )}

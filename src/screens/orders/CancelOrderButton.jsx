@@ -31,7 +31,7 @@ export function CancelOrderButton({order, isOwnDraft}) {
         onClose={sheet.close}
         title={t(`${keyPrefix}.title`)}
         message={t(`${keyPrefix}.message`)}
-        label={t('cancel.reason')}
+        label={t('common:fields.reason')}
         cancelLabel={t('cancel.keep')}
         confirmLabel={t(`${keyPrefix}.action`)}
         isDestructive

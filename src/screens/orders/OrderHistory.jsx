@@ -23,7 +23,7 @@ export function OrderHistory({order}) {
   const {t} = useTranslation('orders');
   return (
     <>
-      <SectionHeader title={t('history.title')} />
+      <SectionHeader title={t('common:history')} />
       <ListCard>
         {listOrderEvents(order).map(event => (
           <EventRow key={event.status} event={event} />

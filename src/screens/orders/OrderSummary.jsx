@@ -34,7 +34,7 @@ export function OrderSummary({order}) {
         <ClientLinkRow clientId={order.clientId} />
         {ownerName && <DetailRow label={t('fields.owner')} value={ownerName} />}
         {order.note && (
-          <DetailRow label={t('fields.note')} value={order.note} />
+          <DetailRow label={t('common:fields.note')} value={order.note} />
         )}
       </ListCard>
       {order.items.length > 0 && <SectionHeader title={t('fields.items')} />}

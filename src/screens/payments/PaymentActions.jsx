@@ -70,7 +70,7 @@ function VoidButton({payment}) {
         onClose={sheet.close}
         title={t('void.title', {amount: formatMoney(payment.amount)})}
         message={t('void.message')}
-        label={t('fields.reason')}
+        label={t('common:fields.reason')}
         confirmLabel={t('void.action')}
         isDestructive
         onConfirm={confirmVoid}

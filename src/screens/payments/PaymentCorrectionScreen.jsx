@@ -47,7 +47,7 @@ export function PaymentCorrectionScreen({navigation, route}) {
       successMessage={t('correction.success')}>
       <Notice icon="information-outline" message={t('correction.message')} />
       <PaymentFields />
-      <TextField name="reason" label={t('fields.reason')} isMultiline />
+      <TextField name="reason" label={t('common:fields.reason')} isMultiline />
     </FormScreen>
   );
 }

@@ -22,7 +22,7 @@ export function PaymentHistory({payment}) {
   const {recordedAt, voidedAt, voidReason, originalId, replacementId} = payment;
   return (
     <>
-      <SectionHeader title={t('history.title')} />
+      <SectionHeader title={t('common:history')} />
       <ListCard>
         <HistoryRow
           icon="cash"

@@ -4,8 +4,7 @@ import {useDispatch} from 'react-redux';
 import {
   AmountField,
   FormScreen,
-  NotFoundState,
-  Screen,
+  NotFoundScreen,
   TextField,
 } from '../../components';
 import {
@@ -49,11 +48,7 @@ export function ProductFormScreen({route}) {
   }
 
   if (productId && !product) {
-    return (
-      <Screen title={t('form.editTitle')} layout="fill">
-        <NotFoundState />
-      </Screen>
-    );
+    return <NotFoundScreen title={t('form.editTitle')} />;
   }
   return (
     <FormScreen

@@ -1,16 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import {useSelector} from 'react-redux';
 import {ListRow} from '../../components';
 import {ROUTES} from '../../constants/routes';
 import {useFormatters} from '../../hooks/useFormatters';
-import {selectIsRecordPending} from '../../store/selectors/records';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 
 export function ProductRow({product: {id, name, code, unit, price, archived}}) {
   const {formatUnitPrice} = useFormatters();
   const navigation = useNavigation();
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'product', id),
-  );
+  const isPending = useIsRecordPending('product', id);
   return (
     <ListRow
       icon={archived ? 'archive-outline' : 'package-variant-closed'}

@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {AppText, Button, Column, Logo, Notice, Row} from '../../components';
 import {SYNC_PROBLEM_STYLES} from '../../constants/syncProblems';
 import {useAppTheme} from '../../hooks/useAppTheme';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useStyles} from '../../hooks/useStyles';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
 import {useApplication} from '../../providers/ApplicationProvider';
@@ -16,7 +17,7 @@ import {
 export function InitialDownloadScreen() {
   const {t} = useTranslation('sync');
   const styles = useStyles(createStyles);
-  const {signOut} = useApplication();
+  const {run: signOut} = useAsyncAction(useApplication().signOut);
   const {isSyncing, downloadedRecordCount} = useSelector(selectSyncStatus);
   const problem = useSelector(selectSyncProblem);
 
@@ -53,9 +54,9 @@ function DownloadProgress({recordCount}) {
   const {t} = useTranslation('sync');
   const {colors} = useAppTheme();
   return (
-    <Row justify="center">
+    <Row aria-live="polite" justify="center">
       <ActivityIndicator color={colors.link} aria-label={t('common:loading')} />
-      <AppText variant="label" color="link" aria-live="polite">
+      <AppText variant="label" color="link">
         {t('download.progress', {count: recordCount})}
       </AppText>
     </Row>

@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 import {EmptyState, RecordList, Screen} from '../../components';
 import {ScreenBannerContext} from '../../components/layout/screenContexts';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
+import {useSyncSummary} from '../../hooks/useSyncSummary';
 import {selectSyncEntries} from '../../store/selectors/syncEntries';
 import {FailedEntry} from './FailedEntry';
 import {SyncEntryRow} from './SyncEntryRow';
@@ -45,4 +46,8 @@ export function SyncScreen() {
       </Screen>
     </ScreenBannerContext>
   );
+}
+
+export function useSyncCaption() {
+  return useSyncSummary().label;
 }

@@ -45,7 +45,7 @@ export function TaskActionButton({task, isCompact = false, onStarted}) {
         onClose={sheet.close}
         title={t('end.title')}
         message={task.title}
-        label={t('fields.note')}
+        label={t('common:fields.note')}
         placeholder={t('end.notePlaceholder')}
         isOptional
         cancelLabel={t('end.dismiss')}

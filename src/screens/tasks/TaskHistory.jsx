@@ -16,7 +16,7 @@ export function TaskHistory({task}) {
 
   return (
     <>
-      <SectionHeader title={t('history.title')} />
+      <SectionHeader title={t('common:history')} />
       <ListCard>
         <HistoryRow
           {...TASK_STATUS_STYLES.todo}

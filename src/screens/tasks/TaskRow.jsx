@@ -9,8 +9,8 @@ import {
   isTaskOverdue,
 } from '../../domain/tasks';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useToday} from '../../hooks/useToday';
-import {selectIsRecordPending} from '../../store/selectors/records';
 import {selectUserId} from '../../store/selectors/session';
 import {selectIsTaskNew} from '../../store/selectors/task';
 import {TaskActionButton} from './TaskActionButton';
@@ -48,9 +48,7 @@ export function TaskRow({task}) {
   const navigation = useNavigation();
   const userId = useSelector(selectUserId);
   const isNew = useSelector(state => selectIsTaskNew(state, task.id));
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'task', task.id),
-  );
+  const isPending = useIsRecordPending('task', task.id);
   const isOverdue = isTaskOverdue(task, useToday());
   const summary = useStatusSummary(task);
   const canWork = canWorkOnTask(task, userId);
@@ -60,7 +58,7 @@ export function TaskRow({task}) {
   ) : (
     <IconDisc {...TASK_STATUS_STYLES[task.status]} />
   );
-  // Starting also opens the task: the next row would otherwise move under a second tap.
+  // Starting also opens the task: a double tap would otherwise start the next row's task.
   const openTask = () =>
     navigation.navigate(ROUTES.taskDetail, {taskId: task.id});
 

@@ -1,17 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {AppText, Card, Row, StatusChip, NotSyncedMark} from '../../components';
 import {isTaskOverdue} from '../../domain/tasks';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useToday} from '../../hooks/useToday';
-import {selectIsRecordPending} from '../../store/selectors/records';
 import {OVERDUE_STYLE, TASK_STATUS_STYLES} from './taskStatusStyles';
 
 export function TaskSummaryCard({task}) {
   const {t} = useTranslation('tasks');
   const isOverdue = isTaskOverdue(task, useToday());
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'task', task.id),
-  );
+  const isPending = useIsRecordPending('task', task.id);
 
   return (
     <Card>

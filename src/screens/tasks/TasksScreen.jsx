@@ -13,7 +13,13 @@ import {ROUTES} from '../../constants/routes';
 import {createSearch} from '../../domain/search';
 import {groupTasksByStage} from '../../domain/tasks';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';
-import {selectOwnTasks, selectTeamTasks} from '../../store/selectors/task';
+import {useScope} from '../../hooks/useScope';
+import {
+  selectNewTasks,
+  selectOpenTaskCount,
+  selectOwnTasks,
+  selectTeamTasks,
+} from '../../store/selectors/task';
 import {TaskList} from './TaskList';
 import {TasksEmptyState} from './TasksEmptyState';
 
@@ -21,12 +27,10 @@ const MIN_SEARCHABLE_TASK_COUNT = 8;
 
 const searchTasks = createSearch(task => [task.title, task.assigneeName]);
 
-export function TasksScreen({navigation, route}) {
+export function TasksScreen({navigation}) {
   const {t} = useTranslation('tasks');
   const isSupervisor = useIsSupervisor();
-  const [scope, setScope] = useState(
-    isSupervisor && route.params?.scope !== 'mine' ? 'team' : 'mine',
-  );
+  const {scope, setScope} = useScope();
   const [stage, setStage] = useState('todo');
   const [query, setQuery] = useState('');
   const tasks = useSelector(
@@ -96,4 +100,13 @@ export function TasksScreen({navigation, route}) {
       />
     </Screen>
   );
+}
+
+export function useTasksCaption() {
+  const {t} = useTranslation('tasks');
+  return t('openCount', {count: useSelector(selectOpenTaskCount)});
+}
+
+export function useNewTaskCount() {
+  return useSelector(selectNewTasks).length;
 }

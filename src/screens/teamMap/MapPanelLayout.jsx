@@ -16,7 +16,7 @@ export function MapPanelLayout({map, toolbar, panelHeader, children}) {
   const [totalHeight, setTotalHeight] = useState(0);
   const [toolbarHeight, setToolbarHeight] = useState(0);
   const collapsedHeight = Math.round(totalHeight * COLLAPSED_HEIGHT_RATIO);
-  const {height, isExpanded, panHandlers, toggle} = usePanelHeight({
+  const {height, isExpanded, panHandlers, togglePanel} = usePanelHeight({
     collapsedHeight,
     expandedHeight: totalHeight - insets.top - toolbarHeight,
   });
@@ -35,7 +35,7 @@ export function MapPanelLayout({map, toolbar, panelHeader, children}) {
         <View style={styles.panelHeader} {...panHandlers}>
           <Touchable
             accessibilityLabel={t(isExpanded ? 'collapseList' : 'expandList')}
-            onPress={toggle}
+            onPress={togglePanel}
             style={styles.handleButton}>
             <View style={styles.handle} />
           </Touchable>

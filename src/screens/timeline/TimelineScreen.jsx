@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {
   DateSwitcher,
   IconButton,
-  NotFoundState,
+  NotFoundScreen,
   Screen,
 } from '../../components';
 import {isDate} from '../../domain/time';
@@ -34,11 +34,7 @@ export function TimelineScreen({navigation, route: {params = {}}}) {
   const hasMap = Boolean(MapView) && timeline.points.length > 0;
 
   if (!user || query.error?.code === 'notFound') {
-    return (
-      <Screen title={t('title')} layout="fill">
-        <NotFoundState />
-      </Screen>
-    );
+    return <NotFoundScreen title={t('title')} />;
   }
   return (
     <Screen

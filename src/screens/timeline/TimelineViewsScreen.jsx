@@ -1,14 +1,8 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {
-  AppText,
-  Avatar,
-  EmptyState,
-  ListRow,
-  RecordList,
-  Screen,
-} from '../../components';
+import {AppText, Avatar, EmptyState, ListRow, Screen} from '../../components';
+import {QueryList} from '../../components/lists/QueryList';
 import {ROUTES} from '../../constants/routes';
 import {getLocalDate} from '../../domain/time';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -23,10 +17,8 @@ export function TimelineViewsScreen({navigation}) {
   const {t} = useTranslation('timeline');
   const {formatDate, formatTimeRange} = useFormatters();
   const timeZone = useSelector(selectTimeZone);
-  const {data, isLoading, isOffline, error, refresh} = useOnlineQuery(
-    timelineApi.endpoints.listTimelineViews,
-  );
-  const views = data?.views ?? [];
+  const query = useOnlineQuery(timelineApi.endpoints.listTimelineViews);
+  const views = query.data?.views ?? [];
   const getOpenedDate = useCallback(
     view => getLocalDate(view.openedAt, timeZone),
     [timeZone],
@@ -34,7 +26,8 @@ export function TimelineViewsScreen({navigation}) {
 
   return (
     <Screen title={t('views.title')} layout="fill">
-      <RecordList
+      <QueryList
+        query={query}
         records={views}
         getKey={getViewKey}
         getDate={getOpenedDate}
@@ -65,11 +58,6 @@ export function TimelineViewsScreen({navigation}) {
             }}
           />
         }
-        isLoading={isLoading}
-        isOffline={isOffline}
-        error={error}
-        onRetry={refresh}
-        onRefresh={refresh}
       />
     </Screen>
   );

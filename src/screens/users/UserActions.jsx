@@ -28,7 +28,7 @@ function ActiveUserActions({user}) {
   const isCurrentUser = useSelector(selectUserId) === user.id;
   const reportCount = listDirectReports(users, user.id).length;
 
-  async function deactivate() {
+  async function saveDeactivation() {
     await dispatch(deactivateUser(user.id));
     showSnackbar(t('deactivation.done'));
   }
@@ -58,7 +58,7 @@ function ActiveUserActions({user}) {
         )}
         confirmLabel={t('deactivation.confirm')}
         isDestructive
-        onConfirm={deactivate}>
+        onConfirm={saveDeactivation}>
         <LastSyncNotice
           userId={user.id}
           message={t('deactivation.unsentWork')}

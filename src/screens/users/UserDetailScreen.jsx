@@ -6,7 +6,7 @@ import {
   LinkButton,
   ListCard,
   ListRow,
-  NotFoundState,
+  NotFoundScreen,
   Notice,
   NotSyncedMark,
   Screen,
@@ -17,9 +17,9 @@ import {UserSummaryCard} from '../../components/users/UserSummaryCard';
 import {ROUTES} from '../../constants/routes';
 import {getUserStatus, listDirectReports} from '../../domain/users';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useRecord} from '../../hooks/useRecord';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
-import {selectIsRecordPending} from '../../store/selectors/records';
 import {selectUsers} from '../../store/selectors/user';
 import {UserActions} from './UserActions';
 import {UserStatusChip} from './UserStatusChip';
@@ -105,16 +105,10 @@ export function UserDetailScreen({navigation, route}) {
   const {t} = useTranslation('users');
   const {refresh} = useSyncRefresh();
   const user = useRecord('user', userId);
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'user', userId),
-  );
+  const isPending = useIsRecordPending('user', userId);
 
   if (!user) {
-    return (
-      <Screen title={t('detail.title')} layout="fill">
-        <NotFoundState />
-      </Screen>
-    );
+    return <NotFoundScreen title={t('detail.title')} />;
   }
 
   const isEditable = !user.erasedAt;

@@ -4,8 +4,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {
   DateField,
   FormScreen,
-  NotFoundState,
-  Screen,
+  NotFoundScreen,
   SectionHeader,
   SwitchField,
 } from '../../components';
@@ -144,11 +143,7 @@ export function UserFormScreen({navigation, route}) {
     return <InviteForm />;
   }
   if (!user || user.erasedAt) {
-    return (
-      <Screen title={t('form.editUser')} layout="fill">
-        <NotFoundState />
-      </Screen>
-    );
+    return <NotFoundScreen title={t('form.editUser')} />;
   }
   return <EditForm user={user} navigation={navigation} />;
 }

@@ -16,9 +16,9 @@ import {ROUTES} from '../../constants/routes';
 import {createSearch} from '../../domain/search';
 import {getUserStatus} from '../../domain/users';
 import {useImportActions} from '../../hooks/useImportActions';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useRecord} from '../../hooks/useRecord';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
-import {selectIsRecordPending} from '../../store/selectors/records';
 import {selectUsers} from '../../store/selectors/user';
 import {UserStatusChip} from './UserStatusChip';
 
@@ -35,9 +35,7 @@ function filterByStatus(users, status) {
 function UserRow({user, onPress}) {
   const {t} = useTranslation('users');
   const manager = useRecord('user', user.managerId);
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'user', user.id),
-  );
+  const isPending = useIsRecordPending('user', user.id);
   const role = t(`common:roles.${user.role}`);
 
   return (

@@ -6,7 +6,7 @@ import {
   Card,
   ListCard,
   ListRow,
-  NotFoundState,
+  NotFoundScreen,
   Screen,
 } from '../../components';
 import {ISO_WEEKDAYS} from '../../domain/time';
@@ -22,11 +22,7 @@ export function WeekPlanScreen({route}) {
   const count = useSelector(state => selectWeeklyVisitCount(state, owner?.id));
 
   if (!owner) {
-    return (
-      <Screen title={t('week.title')} layout="fill">
-        <NotFoundState />
-      </Screen>
-    );
+    return <NotFoundScreen title={t('week.title')} />;
   }
   return (
     <Screen title={t('week.title')} onRefresh={refresh}>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {EmptyState, NotFoundState, RecordList, Screen} from '../../components';
+import {EmptyState, NotFoundScreen, RecordList, Screen} from '../../components';
 import {StopListOverview} from '../../components/stops/StopListOverview';
 import {ISO_WEEKDAYS} from '../../domain/time';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -20,11 +20,7 @@ export function WeekdayPlanScreen({route}) {
   );
 
   if (!owner || !ISO_WEEKDAYS.includes(weekday)) {
-    return (
-      <Screen title={t('week.title')} layout="fill">
-        <NotFoundState />
-      </Screen>
-    );
+    return <NotFoundScreen title={t('week.title')} />;
   }
   if (isEditable) {
     return (

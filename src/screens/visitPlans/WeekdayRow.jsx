@@ -7,8 +7,8 @@ import {getIsoWeekday} from '../../domain/time';
 import {createVisitPlanId} from '../../domain/visitPlans';
 import {useClients} from '../../hooks/useClients';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useWorkDate} from '../../hooks/useWorkDate';
-import {selectIsRecordPending} from '../../store/selectors/records';
 import {selectCurrentSchedule} from '../../store/selectors/session';
 import {selectWeekdayClientIds} from '../../store/selectors/visitPlan';
 
@@ -24,9 +24,7 @@ export function WeekdayRow({userId, weekday, isEditable}) {
     useSelector(state => selectWeekdayClientIds(state, userId, weekday)),
   );
   const planId = createVisitPlanId(userId, weekday);
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'visitPlan', planId),
-  );
+  const isPending = useIsRecordPending('visitPlan', planId);
   const hasClients = clients.length > 0;
   const canOpen = isEditable || hasClients;
   const names = clients

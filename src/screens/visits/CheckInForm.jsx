@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {FormScreen, LinkButton, TextField} from '../../components';
+import {ClientDistanceMap} from '../../components/clients/ClientDistanceMap';
 import {ClientRow} from '../../components/clients/ClientRow';
 import {ClientSheet} from '../../components/clients/ClientSheet';
 import {PhotoField} from '../../components/photos/PhotoField';
@@ -12,7 +13,6 @@ import {useLiveFix} from '../../hooks/useLiveFix';
 import {useSheet} from '../../hooks/useSheet';
 import {checkIn} from '../../store/commands/visit';
 import {DistanceNotice} from './DistanceNotice';
-import {VisitMap} from './VisitMap';
 
 const INITIAL_VALUES = {selfie: null, note: ''};
 
@@ -26,7 +26,7 @@ export function CheckInForm({visitId, client, onClientChange}) {
   const isMapLast = useIsNarrowScreen();
 
   const map = (
-    <VisitMap
+    <ClientDistanceMap
       client={client}
       position={liveFix.fix}
       accuracyM={liveFix.fix?.accuracyM}
@@ -65,7 +65,7 @@ export function CheckInForm({visitId, client, onClientChange}) {
       />
       <TextField
         name="note"
-        label={t('note')}
+        label={t('common:fields.note')}
         placeholder={t('checkIn.notePlaceholder')}
         isOptional
       />

@@ -9,13 +9,13 @@ import {
   Notice,
   Screen,
 } from '../../components';
-import {ClientRow} from '../../components/clients/ClientRow';
+import {ClientDistanceMap} from '../../components/clients/ClientDistanceMap';
+import {ClientLinkRow} from '../../components/clients/ClientLinkRow';
 import {RecordPlaceholder} from '../../components/feedback/RecordPlaceholder';
 import {PhotoThumbnail} from '../../components/photos/PhotoThumbnail';
 import {OpenVisitActions} from '../../components/visits/OpenVisitActions';
 import {VisitExplanation} from '../../components/visits/VisitExplanation';
 import {VisitRow} from '../../components/visits/VisitRow';
-import {ROUTES} from '../../constants/routes';
 import {getCheckInPosition, isVisitOpen} from '../../domain/visit';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRecord} from '../../hooks/useRecord';
@@ -25,7 +25,6 @@ import {useVisit} from '../../hooks/useVisits';
 import {selectUserId} from '../../store/selectors/session';
 import {MissingPinNotice} from './MissingPinNotice';
 import {VisitFigures} from './VisitFigures';
-import {VisitMap} from './VisitMap';
 
 const SELFIE_SIZE = 64;
 
@@ -48,16 +47,7 @@ export function VisitDetailScreen({navigation, route}) {
       footer={isOwnOpenVisit && <OpenVisitActions visit={visit} />}
       onRefresh={refresh}>
       <ListCard>
-        {client && (
-          <ClientRow
-            client={client}
-            trailing={null}
-            hasChevron
-            onPress={() =>
-              navigation.navigate(ROUTES.clientDetail, {clientId: client.id})
-            }
-          />
-        )}
+        {client && <ClientLinkRow clientId={client.id} trailing={null} />}
         <VisitorRow visit={visit} />
       </ListCard>
       <VisitFigures visit={visit} />
@@ -67,8 +57,8 @@ export function VisitDetailScreen({navigation, route}) {
       <VisitExplanation visit={visit} />
       <MissingPinNotice visit={visit} client={client} />
       <NoteCard label={t('outcome')} text={visit.outcomeNote} />
-      <NoteCard label={t('note')} text={visit.note} />
-      <VisitMap
+      <NoteCard label={t('common:fields.note')} text={visit.note} />
+      <ClientDistanceMap
         client={client}
         position={getCheckInPosition(visit)}
         accuracyM={visit.accuracyM}

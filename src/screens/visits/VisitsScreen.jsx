@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {EmptyState, PagedRecordList, ScopeTabs, Screen} from '../../components';
@@ -6,17 +6,16 @@ import {VisitRow} from '../../components/visits/VisitRow';
 import {ROUTES} from '../../constants/routes';
 import {getVisitDate} from '../../domain/visit';
 import {useFormatters} from '../../hooks/useFormatters';
-import {useIsSupervisor} from '../../hooks/useIsSupervisor';
 import {usePagedRecords} from '../../hooks/usePagedRecords';
 import {useRecord} from '../../hooks/useRecord';
+import {useScope} from '../../hooks/useScope';
 import {useVisits} from '../../hooks/useVisits';
 import {selectUserId} from '../../store/selectors/session';
 
-export function VisitsScreen({navigation, route}) {
+export function VisitsScreen({navigation}) {
   const {t} = useTranslation('visits');
   const userId = useSelector(selectUserId);
-  const startsOnTeam = useIsSupervisor() && route.params?.scope !== 'mine';
-  const [scope, setScope] = useState(startsOnTeam ? 'team' : 'mine');
+  const {scope, setScope} = useScope();
   const isOwnScope = scope === 'mine';
   const paging = usePagedRecords('visit', isOwnScope ? {userId} : {});
   const allVisits = useVisits();

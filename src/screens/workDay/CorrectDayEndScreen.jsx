@@ -5,9 +5,8 @@ import {
   DetailRow,
   FormScreen,
   ListCard,
-  NotFoundState,
+  NotFoundScreen,
   Notice,
-  Screen,
   TimeField,
 } from '../../components';
 import {getLocalTime, toTimeMs} from '../../domain/time';
@@ -37,11 +36,7 @@ export function CorrectDayEndScreen({route}) {
   );
 
   if (!workDay) {
-    return (
-      <Screen title={t('correctEnd.title')} layout="fill">
-        <NotFoundState />
-      </Screen>
-    );
+    return <NotFoundScreen title={t('correctEnd.title')} />;
   }
   return <DayEndForm workDay={workDay} />;
 }

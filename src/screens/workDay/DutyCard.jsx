@@ -7,7 +7,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {selectDeviceId} from '../../store/selectors/session';
 import {selectLastPointMs} from '../../store/selectors/workDay';
-import {DUTY_STATUSES} from './dutyStatuses';
+import {DUTY_STATUS_STYLES} from './dutyStatusStyles';
 import {ShiftProgress} from './ShiftProgress';
 import {useNextStartText} from './useNextStartText';
 import {ViewDayLink} from './ViewDayLink';
@@ -108,7 +108,7 @@ function CardHeader({status, detail, isInverse = false}) {
   return (
     <Row justify="space-between" isWrapping>
       <StatusChip
-        {...DUTY_STATUSES[status]}
+        {...DUTY_STATUS_STYLES[status]}
         label={t(`status.${status}`)}
         isInverse={isInverse}
       />

@@ -3,7 +3,7 @@ import {Button, Card, ListRow} from '../../components';
 import {getDutyDurationMs} from '../../domain/workDay';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
-import {DUTY_STATUSES} from './dutyStatuses';
+import {DUTY_STATUS_STYLES} from './dutyStatusStyles';
 import {useNextStartText} from './useNextStartText';
 
 /** The compact form of `DutyCard`, with the same props. */
@@ -38,7 +38,7 @@ export function DutyRow({
   return (
     <Card>
       <ListRow
-        {...DUTY_STATUSES[status]}
+        {...DUTY_STATUS_STYLES[status]}
         title={t('row.title')}
         subtitle={status === 'outsideWorkHours' ? nextStartText : statusText}
         onPress={workDay && onView}

@@ -14,7 +14,7 @@ export function EndDaySheet({workDay, timeMs, isOpen, onClose}) {
   const showSnackbar = useSnackbar();
   const openVisit = useOpenVisit();
 
-  async function handleConfirm() {
+  async function saveDayEnd() {
     await dispatch(endWorkDay());
     showSnackbar(t('endDay.success'));
   }
@@ -29,7 +29,7 @@ export function EndDaySheet({workDay, timeMs, isOpen, onClose}) {
       })}
       confirmLabel={t('endDay.confirm')}
       cancelLabel={t('endDay.cancel')}
-      onConfirm={handleConfirm}>
+      onConfirm={saveDayEnd}>
       {openVisit && (
         <Notice
           tone="warning"

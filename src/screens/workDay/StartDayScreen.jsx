@@ -8,7 +8,7 @@ import {useLiveFix} from '../../hooks/useLiveFix';
 import {useDutyState} from '../../hooks/useWorkDay';
 import {startWorkDay} from '../../store/commands/workDay';
 import {CurrentPosition} from './CurrentPosition';
-import {DUTY_STATUSES} from './dutyStatuses';
+import {DUTY_STATUS_STYLES} from './dutyStatusStyles';
 import {LocationPermissionGate} from './LocationPermissionGate';
 import {TrackingHealthCard} from './TrackingHealthCard';
 import {useNextStartText} from './useNextStartText';
@@ -31,8 +31,8 @@ export function StartDayScreen({navigation}) {
     <Screen title={t('startDay.title')} background="card" layout="fill">
       <EmptyState
         icon="calendar-clock-outline"
-        badgeIcon={DUTY_STATUSES[status].icon}
-        badgeTone={DUTY_STATUSES[status].tone}
+        badgeIcon={DUTY_STATUS_STYLES[status].icon}
+        badgeTone={DUTY_STATUS_STYLES[status].tone}
         title={t(`status.${status}`)}
         message={
           status === 'outsideWorkHours'

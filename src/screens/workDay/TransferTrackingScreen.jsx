@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {FormScreen, NotFoundState, Notice, Screen} from '../../components';
+import {FormScreen, NotFoundScreen, Notice} from '../../components';
 import {useLiveFix} from '../../hooks/useLiveFix';
 import {useActiveWorkDay} from '../../hooks/useWorkDay';
 import {transferTracking} from '../../store/commands/workDay';
@@ -13,11 +13,7 @@ export function TransferTrackingScreen() {
   const workDay = useActiveWorkDay();
 
   if (!workDay) {
-    return (
-      <Screen title={t('transfer.title')} layout="fill">
-        <NotFoundState />
-      </Screen>
-    );
+    return <NotFoundScreen title={t('transfer.title')} />;
   }
   return (
     <LocationPermissionGate title={t('transfer.title')}>

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
-import {selectIsRecordPending} from '../../../store/selectors/records';
+import {useIsRecordPending} from '../../../hooks/useIsRecordPending';
 import {TimelineRow} from './TimelineRow';
 
 /** A row whose type is also its record's entity, with a button to the detail screen. */
@@ -9,9 +8,7 @@ export function RecordRow({routeName, routeParams, ...rowProps}) {
   const {type, record} = rowProps.row;
   const {t} = useTranslation('timeline');
   const navigation = useNavigation();
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, type, record.id),
-  );
+  const isPending = useIsRecordPending(type, record.id);
   return (
     <TimelineRow
       {...rowProps}

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {AppText, NotSyncedMark, Row, StatusChip} from '../../../components';
+import {AppText, Row, StatusChipRow} from '../../../components';
 import {spacing} from '../../../theme/metrics';
 
 /**
@@ -13,12 +13,11 @@ export function RowText({
   title,
   subtitle,
   value,
-  chips = [],
-  isPending = false,
+  chips,
+  isPending,
   isExpanded,
 }) {
   const collapsedLineCount = time ? 2 : 1;
-  const visibleChips = chips.filter(Boolean);
   const subtitleText = [time, subtitle].flat().filter(Boolean).join(' · ');
   return (
     <View style={styles.text}>
@@ -36,14 +35,7 @@ export function RowText({
           {subtitleText}
         </AppText>
       )}
-      {(visibleChips.length > 0 || isPending) && (
-        <Row gap="xs" isWrapping style={styles.chips}>
-          {visibleChips.map(chip => (
-            <StatusChip key={chip.label} {...chip} />
-          ))}
-          {isPending && <NotSyncedMark />}
-        </Row>
-      )}
+      <StatusChipRow chips={chips} isPending={isPending} />
     </View>
   );
 }
@@ -51,5 +43,4 @@ export function RowText({
 const styles = StyleSheet.create({
   text: {flex: 1, alignSelf: 'center', marginLeft: spacing.md},
   title: {flexShrink: 1},
-  chips: {marginTop: spacing.xs},
 });

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {useVisitFlagChips} from '../../../components/visits/useVisitFlagChips';
 import {VisitExplanation} from '../../../components/visits/VisitExplanation';
-import {useVisitFlagChips} from '../../../components/visits/VisitFlags';
 import {ROUTES} from '../../../constants/routes';
 import {getVisitDurationMs, isVisitOpen} from '../../../domain/visit';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';

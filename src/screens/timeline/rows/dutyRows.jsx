@@ -6,9 +6,12 @@ import {getDutyDurationMs} from '../../../domain/workDay';
 import {getWorkWindow, isLateStart} from '../../../domain/workWindow';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsRecordPending} from '../../../hooks/useIsRecordPending';
 import {useRecord} from '../../../hooks/useRecord';
-import {selectIsRecordPending} from '../../../store/selectors/records';
-import {selectUserId} from '../../../store/selectors/session';
+import {
+  selectCurrentSchedule,
+  selectUserId,
+} from '../../../store/selectors/session';
 import {POINT_FLAG_STYLES} from '../pointFlagStyles';
 import {TimelineRow} from './TimelineRow';
 
@@ -32,10 +35,11 @@ export function StartRow(props) {
   const {t} = useTranslation('timeline');
   const {formatDuration, formatTimeRange} = useFormatters();
   const quality = usePointQuality(props.row);
-  const isPending = useSelector(state =>
-    selectIsRecordPending(state, 'workDay', workDay.id),
-  );
-  const schedule = useRecord('workSchedule', workDay.workScheduleId);
+  const isPending = useIsRecordPending('workDay', workDay.id);
+  // A timeline response can arrive before the pull that delivers a new schedule.
+  const currentSchedule = useSelector(selectCurrentSchedule);
+  const schedule =
+    useRecord('workSchedule', workDay.workScheduleId) ?? currentSchedule;
   const {shiftStartMs, shiftEndMs} = getWorkWindow(schedule, workDay.date);
   const isLate = isLateStart(schedule, workDay);
 

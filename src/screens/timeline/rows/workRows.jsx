@@ -2,7 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {ORDER_TYPE_STYLES} from '../../../components/orders/orderStyles';
 import {AmountText} from '../../../components/text/AmountText';
 import {ROUTES} from '../../../constants/routes';
-import {toTimeMs} from '../../../domain/time';
+import {isPaymentCounted} from '../../../domain/payments';
+import {calculateTaskDurationMs} from '../../../domain/tasks';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRecord} from '../../../hooks/useRecord';
 import {RecordRow} from './RecordRow';
@@ -19,7 +20,7 @@ export function TaskEventRow(props) {
       title={task.title}
       subtitle={[
         t(`rows.task.${task.status}`),
-        endedAt && formatDuration(toTimeMs(endedAt) - toTimeMs(startedAt)),
+        endedAt && formatDuration(calculateTaskDurationMs(task)),
       ]}
       details={[
         t('rows.task.started', {time: formatDateTime(startedAt)}),
@@ -56,7 +57,7 @@ export function PaymentEventRow(props) {
   const payment = props.row.record;
   const {t} = useTranslation('payments');
   const client = useRecord('client', payment.clientId);
-  const isVoided = payment.status === 'voided';
+  const isVoided = !isPaymentCounted(payment);
   return (
     <RecordRow
       {...props}

@@ -1,13 +1,10 @@
 import {useMemo} from 'react';
-import {MapCard} from '../../components';
-import {
-  createClientMarker,
-  createPositionMarker,
-} from '../../components/clients/mapMarkers';
 import {hasPin} from '../../domain/client';
 import {CLIENT_RADIUS_M} from '../../domain/visit';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useStablePosition} from '../../hooks/useStablePosition';
+import {MapCard} from '../maps/MapCard';
+import {createClientMarker, createPositionMarker} from './mapMarkers';
 
 const METERS_PER_DEGREE = 111_195;
 const EDGE_PADDING = {top: 20, right: 24, bottom: 20, left: 24};
@@ -25,7 +22,12 @@ function getRadiusCorners({lat, lng}) {
  * The client's pin in its check-in radius, and a dashed line to `position`.
  * Either can be absent; without both it renders nothing.
  */
-export function VisitMap({client, position, accuracyM, positionLabel}) {
+export function ClientDistanceMap({
+  client,
+  position,
+  accuracyM,
+  positionLabel,
+}) {
   const {colors} = useAppTheme();
   const pin = useMemo(
     () =>

@@ -1,10 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {isLowAccuracy} from '../../domain/geo';
 import {useFormatters} from '../../hooks/useFormatters';
-import {spacing} from '../../theme/metrics';
-import {StatusChip} from '../badges/StatusChip';
-import {Row} from '../layout/Row';
 
 const FLAGS = [
   {name: 'away', tone: 'warning', isRaised: visit => visit.awayFromClient},
@@ -24,21 +20,3 @@ export function useVisitFlagChips(visit) {
     label: t(`flags.${name}`, {distance}),
   }));
 }
-
-/** Renders nothing for an ordinary visit. */
-export function VisitFlags({visit}) {
-  const chips = useVisitFlagChips(visit);
-  return (
-    chips.length > 0 && (
-      <Row gap="xs" isWrapping style={styles.flags}>
-        {chips.map(chip => (
-          <StatusChip key={chip.label} {...chip} />
-        ))}
-      </Row>
-    )
-  );
-}
-
-const styles = StyleSheet.create({
-  flags: {paddingTop: spacing.xs},
-});
