@@ -97,3 +97,11 @@ test('loads a period that was chosen offline after reconnecting', async ({
   await reportsPage.phone.goOnline();
   await expect(reportsPage.getMetric('Net sales')).toContainText('$120.00');
 });
+
+test("opens the export on the report's dates", async ({company, openPhone}) => {
+  const reportsPage = await openReports(openPhone, company.manager);
+
+  await reportsPage.pressButton('Export');
+
+  await expect(reportsPage.getRow('11 March')).toBeVisible();
+});

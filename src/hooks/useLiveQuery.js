@@ -18,10 +18,10 @@ export function useLiveQuery(
   const {currentData, error, isFetching, isUninitialized, refetch} = query;
   const isScreenActive = useIsScreenActive();
   const pullCount = useSelector(selectCompletedPullCount);
-  const currentKey = useThrottledValue(
-    `${pullCount}:${refetchKey}`,
-    minRefetchIntervalMs,
-  );
+  const latestKey = `${pullCount}:${refetchKey}`;
+  const throttledKey = useThrottledValue(latestKey, minRefetchIntervalMs);
+  // After a failure, a reconnection must not wait for the throttle.
+  const currentKey = error ? latestKey : throttledKey;
   const fetchedKey = useRef(currentKey);
   // RTK Query ignores a refetch during a request, so that one waits its turn.
   const canRefetch = isScreenActive && !isUninitialized && !isFetching;

@@ -1,15 +1,14 @@
-import {DAY_MS, toTimeMs, toTimestamp} from '../../../src/domain/time';
+import {toTimestamp} from '../../../src/domain/time';
 
-async function listOldFlags({members, nowMs}) {
+async function listOldFlags({members}) {
   const {groups} = await members.daniel.get('/attention');
   return groups
-    .flatMap(group => group.items)
-    .filter(item => item.isDismissible && item.kind !== 'overdueTask')
-    .filter(item => nowMs - toTimeMs(item.occurredAt) > DAY_MS);
+    .flatMap(group => group.items.slice(1))
+    .filter(item => item.isDismissible);
 }
 
 export const attentionSeed = {
-  /** The supervisors have reviewed every flag that is over a day old. */
+  /** The supervisors have reviewed all but the latest flag of each kind. */
   async completeHistory(company) {
     // A response has a limited number of items of each kind.
     let flags = await listOldFlags(company);

@@ -41,6 +41,7 @@ async function addFormerEmployee({apiUrl, members, firstDate}) {
     id: employee.id,
     joinedOn: addDays(leftOn, -180),
     leftOn,
+    attendanceRequired: false,
   });
   await members.daniel.sendCommand('user', {
     action: 'deactivate',

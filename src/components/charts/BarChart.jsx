@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useStyles} from '../../hooks/useStyles';
@@ -19,6 +20,7 @@ export const MAX_LABELLED_BARS = 7;
  * @param {(value: number) => string} props.formatValue
  */
 export function BarChart({bars, formatValue}) {
+  const {t} = useTranslation('reports');
   const styles = useStyles(createStyles);
   const isDense = useHasLargeText() || bars.length > MAX_LABELLED_BARS;
   const values = bars.map(bar => bar.value);
@@ -51,7 +53,9 @@ export function BarChart({bars, formatValue}) {
 
   return (
     <Column gap="xs">
-      {isDense && <ChartLabel text={formatValue(maxValue)} />}
+      {isDense && (
+        <ChartLabel text={t('highestValue', {value: formatValue(maxValue)})} />
+      )}
       <View style={[styles.plot, isDense && styles.densePlot]}>
         {bars.map(renderBar)}
       </View>
@@ -85,7 +89,7 @@ const createStyles = ({colors, spacing, tones}) =>
     bar: {
       width: '74%',
       maxWidth: 56,
-      borderRadius: 6,
+      borderRadius: spacing.xs,
       backgroundColor: tones.info.chart,
       opacity: 0.5,
     },

@@ -33,8 +33,9 @@ function useTextValues({userId, clientId, occurredAt, details}) {
 /**
  * @param {object} props Also accepts the props of ListRow.
  * @param {import('../../api/schema').components['schemas']['AttentionItem']} props.item
+ * @param {boolean} [props.isCompact] Leaves out the time of an event at a client, and shortens the explanation.
  */
-export function AttentionRow({item, ...rowProps}) {
+export function AttentionRow({item, isCompact = false, ...rowProps}) {
   const {t} = useTranslation('attention');
   const navigation = useNavigation();
   const values = useTextValues(item);
@@ -47,8 +48,16 @@ export function AttentionRow({item, ...rowProps}) {
       subtitle={t(`kinds.${item.kind}.subtitle`, values)}
       onPress={() => navigation.navigate(...getLink(item))}
       {...rowProps}>
+      {!isCompact && Boolean(item.clientId) && (
+        <AppText variant="detail" color="textSecondary">
+          {values.time}
+        </AppText>
+      )}
       {Boolean(item.explanation) && (
-        <AppText variant="detail" color="accent" numberOfLines={2}>
+        <AppText
+          variant="detail"
+          color="accent"
+          numberOfLines={isCompact ? 1 : 4}>
           {t('explanation', {text: item.explanation})}
         </AppText>
       )}

@@ -26,7 +26,7 @@ export function AttentionSection() {
       {query.data ? (
         <ListCard>
           {listTopItems(groups, MAX_HOME_ITEMS).map(item => (
-            <AttentionRow key={item.id} item={item} hasChevron />
+            <AttentionRow key={item.id} item={item} isCompact hasChevron />
           ))}
           {count === 0 && (
             <ListRow

@@ -20,6 +20,9 @@ export function MetricCard({metric, formatValue, report, period, children}) {
   const {formatDateRange} = useFormatters();
   const value = report.totals[metric];
   const change = calculateChange(value, report.previousTotals[metric]);
+  // More distance is neither good nor bad, and today is still catching up.
+  const isNeutral =
+    metric === 'distanceM' || (period.type === 'today' && change < 0);
   return (
     <Card>
       <View>
@@ -31,11 +34,7 @@ export function MetricCard({metric, formatValue, report, period, children}) {
             {formatValue(value)}
           </AppText>
           {change !== null && (
-            <ChangeChip
-              change={change}
-              period={period}
-              isNeutral={metric === 'distanceM'}
-            />
+            <ChangeChip change={change} period={period} isNeutral={isNeutral} />
           )}
         </Row>
       </View>
@@ -51,7 +50,6 @@ function getDirection(change) {
   return change > 0 ? 'up' : 'down';
 }
 
-/** `isNeutral` is for a metric whose rise is neither good nor bad. */
 function ChangeChip({change, period, isNeutral}) {
   const {t} = useTranslation('reports');
   const {formatDateRange, formatPercent} = useFormatters();
