@@ -1,21 +1,18 @@
 import {test as baseTest, expect} from '@playwright/test';
 import {v7 as createId} from 'uuid';
 import {preview} from 'vite';
-import {createDevSession} from '../dev/api/members';
 import {startTemporaryBackend} from '../dev/backend/startTemporaryBackend';
 import {createViteConfig} from '../dev/preview/createViteConfig';
-import {DEFAULT_SIZE, parseSize} from '../dev/preview/phoneUrl';
 import {seedCompany} from '../dev/seed/seedCompany';
 import {createInboxReader} from './support/createInboxReader';
 import {createTestClock} from './support/createTestClock';
 import {createEmail, createTestCompany} from './support/createTestCompany';
-import {Phone} from './support/Phone';
+import {launchPhone} from './support/launchPhone';
 
 export {createEmail, createId, expect};
 
 // A Wednesday, one hour into the test company's shift.
 const START_INSTANT = '2027-03-17T10:00:00Z';
-const LANGUAGE_TAGS = {en: 'en-US', es: 'es-MX'};
 
 // Chromium logs every 4xx response, though the app expects and handles them.
 const CLIENT_ERROR_LOG = /^Failed to load resource: .* status of 4\d\d/;
@@ -83,37 +80,14 @@ export const test = baseTest.extend({
   },
 
   async openPhone({backend, browser, browserErrors, phones}, provide) {
-    async function openPhone({
-      member,
-      deviceId = member?.id ?? createId(),
-      link,
-      language = 'en',
-      size = DEFAULT_SIZE,
-      theme = 'light',
-      timeZone = 'UTC',
-      ...settings
-    } = {}) {
-      const context = await browser.newContext({
-        colorScheme: theme,
-        // Chromium applies `text-size-adjust` only when it emulates a phone.
-        isMobile: 'fontScale' in settings,
-        timezoneId: timeZone,
-        viewport: parseSize(size),
-      });
-      collectErrors(context, browserErrors);
-      const phone = new Phone(await context.newPage(), deviceId);
+    const onContextCreated = context => collectErrors(context, browserErrors);
+
+    async function openPhone(options) {
+      const phone = await launchPhone(
+        {...backend, browser, onContextCreated},
+        options,
+      );
       phones.push(phone);
-      await phone.restart({
-        settings: {languageTag: LANGUAGE_TAGS[language], ...settings},
-      });
-      if (member) {
-        await phone.signIn(
-          await createDevSession(backend.apiUrl, member.email),
-        );
-      }
-      if (link) {
-        await phone.openLink(link);
-      }
       return phone;
     }
 

@@ -21,6 +21,11 @@ export class Phone {
     this.#handle = await this.page.evaluateHandle(() => window.phonePromise);
   }
 
+  /** Discards every screen and keeps the process, as Android may do. */
+  remountApp() {
+    return this.evaluate(phone => phone.remountApp());
+  }
+
   /** Runs `pageFunction(phone, argument)` in the page; see phone/main.jsx. */
   evaluate(pageFunction, argument) {
     return this.#handle.evaluate(pageFunction, argument);
@@ -101,8 +106,14 @@ export class Phone {
     return this.evaluate(({ioTracker}) => ioTracker.waitUntilIdle());
   }
 
-  /** `language`, `size` and `theme` stay in effect afterwards. */
-  async takeScreenshot(path, {language, size, theme} = {}) {
+  /** Also waits for the animations that the last operation started. */
+  async waitUntilSettled() {
+    await this.waitUntilIdle();
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await this.waitUntilIdle();
+  }
+
+  async setAppearance({language, size, theme}) {
     if (language) {
       await this.evaluate(
         ({application}, preferences) => application.setPreferences(preferences),
@@ -113,10 +124,14 @@ export class Phone {
       await this.page.setViewportSize(parseSize(size));
     }
     await this.page.emulateMedia({colorScheme: theme});
+  }
+
+  /** `appearance` stays in effect afterwards. */
+  async takeScreenshot(path, appearance = {}) {
+    await this.setAppearance(appearance);
     // A phone has no hover state.
     await this.page.mouse.move(0, 0);
-    await this.waitUntilIdle();
-    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await this.waitUntilSettled();
     await this.page.screenshot({path});
   }
 

@@ -15,6 +15,7 @@ import {
   createStorageKeychain,
 } from '../adapters/indexedDb';
 import {MapView} from '../adapters/map/MapView';
+import {ADAPTERS_BY_DEVICE_FAULT} from './deviceFaults';
 
 /** The fakes whose state follows the device's settings. */
 function createSensors({clock, settings}) {
@@ -80,5 +81,6 @@ export function createAdapters({
     MapView,
     CameraView,
     DatePicker,
+    ...ADAPTERS_BY_DEVICE_FAULT[settings.getState().deviceFault],
   };
 }

@@ -9,6 +9,8 @@ const DEFAULT_SETTINGS = {
   isInBackground: false,
   isOffline: false,
   serverFault: null,
+  // Read at launch; see deviceFaults.js.
+  deviceFault: null,
   // Statuses by name; a permission that is absent here is granted.
   permissions: {},
 };

@@ -27,6 +27,12 @@ function applyFontScale(fontScale) {
   Dimensions.addEventListener('change', setReportedScale);
 }
 
+function mountApp() {
+  return AppRegistry.runApplication('Fieldstride', {
+    rootTag: document.getElementById('app'),
+  });
+}
+
 async function startPhone(parameters) {
   const deviceName = parameters.get('device');
   const settings = createDeviceSettings(deviceName);
@@ -55,11 +61,21 @@ async function startPhone(parameters) {
   const Root = () => <App adapters={adapters} application={application} />;
   AppRegistry.registerComponent('Fieldstride', () => Root);
   applyFontScale(settings.getState().fontScale);
-  AppRegistry.runApplication('Fieldstride', {
-    rootTag: document.getElementById('app'),
-  });
+  let root = mountApp();
 
-  const phone = {adapters, application, ioTracker, settings, openLink};
+  function remountApp() {
+    root.unmount();
+    root = mountApp();
+  }
+
+  const phone = {
+    adapters,
+    application,
+    ioTracker,
+    settings,
+    openLink,
+    remountApp,
+  };
   createRoot(document.getElementById('system')).render(
     <SystemOverlay phone={phone} />,
   );

@@ -1,0 +1,15 @@
+function FailingMapView() {
+  throw new Error('MapView failed to render: deviceFault is "mapCrash"');
+}
+
+/** The adapters that each value of the `deviceFault` setting replaces. */
+export const ADAPTERS_BY_DEVICE_FAULT = {
+  noMap: {MapView: null},
+  mapCrash: {MapView: FailingMapView},
+  keychainError: {
+    keychain: {
+      getToken: () => Promise.reject(new Error('The keychain is locked')),
+    },
+  },
+  keychainTimeout: {keychain: {getToken: () => new Promise(() => {})}},
+};

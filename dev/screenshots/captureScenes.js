@@ -1,0 +1,97 @@
+import path from 'node:path';
+import {chromium} from '@playwright/test';
+import {launchPhone} from '../../e2e/support/launchPhone';
+import playwrightConfig from '../../playwright.config';
+import {auditAccessibility} from './auditAccessibility';
+import {VARIANTS} from './variants';
+
+export const OUTPUT_DIRECTORY = 'build/screenshots';
+
+const CONCURRENT_PHONE_COUNT = 3;
+const [DEFAULT_VARIANT] = VARIANTS;
+
+/** Scenes with the same user and device settings share one phone. */
+function groupByPhone(scenes) {
+  const scenesByKey = {};
+  for (const scene of scenes) {
+    const key = scene.isIsolated
+      ? scene.name
+      : JSON.stringify([scene.user, scene.settings]);
+    scenesByKey[key] = [...(scenesByKey[key] ?? []), scene];
+  }
+  return Object.values(scenesByKey).sort((a, b) => b.length - a.length);
+}
+
+async function preparePhone(run, {user, settings}) {
+  const phone = await launchPhone(run, {
+    member: run.sceneData.members[user],
+    ...(settings?.fontScale && {fontScale: settings.fontScale}),
+  });
+  if (settings) {
+    // Signing in needs the server, and a restart empties the query cache.
+    await phone.waitUntilIdle();
+    await phone.restart({settings});
+  }
+  return phone;
+}
+
+async function openScene(phone, {link, steps = []}, sceneData) {
+  await phone.setAppearance(DEFAULT_VARIANT.appearance);
+  await phone.remountApp();
+  await phone.waitUntilSettled();
+  if (link) {
+    await phone.openLink(
+      link.replace(/{(\w+)}/g, (_match, key) => sceneData.linkValues[key]),
+    );
+  }
+  for (const step of steps) {
+    await phone.waitUntilSettled();
+    await step({phone, sceneData});
+  }
+}
+
+async function captureScene(phone, scene, {sceneData, variants, reportFault}) {
+  await openScene(phone, scene, sceneData);
+  for (const {name, appearance} of variants) {
+    const fileName = path.join(name, `${scene.name}.png`);
+    await phone.takeScreenshot(
+      path.join(OUTPUT_DIRECTORY, fileName),
+      appearance,
+    );
+    for (const message of await auditAccessibility(phone.page)) {
+      reportFault(`${fileName}: ${message}`);
+    }
+  }
+}
+
+/** Saves each of `scenes` in each of `variants`, and passes faults to `reportFault`. */
+export async function captureScenes({scenes, ...options}) {
+  const {actionTimeout, launchOptions} = playwrightConfig.use;
+  const run = {
+    ...options,
+    browser: await chromium.launch(launchOptions),
+    onContextCreated: context => context.setDefaultTimeout(actionTimeout),
+  };
+  const groups = groupByPhone(scenes);
+
+  async function captureRemainingGroups() {
+    while (groups.length > 0) {
+      const group = groups.shift();
+      const phone = await preparePhone(run, group[0]);
+      for (const scene of group) {
+        await captureScene(phone, scene, run).catch(error =>
+          run.reportFault(`${scene.name}: ${error.message}`),
+        );
+      }
+      await phone.page.context().close();
+    }
+  }
+
+  try {
+    await Promise.all(
+      Array.from({length: CONCURRENT_PHONE_COUNT}, captureRemainingGroups),
+    );
+  } finally {
+    await run.browser.close();
+  }
+}

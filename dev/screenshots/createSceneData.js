@@ -1,0 +1,136 @@
+import {v7 as uuidv7} from 'uuid';
+import {
+  createEmail,
+  createTestCompany,
+} from '../../e2e/support/createTestCompany';
+import {createCompanyAdmin, createDevSession} from '../api/members';
+
+// The scenes' dates are relative to this Wednesday morning.
+export const SCENE_INSTANT = '2027-03-17T10:00:00Z';
+
+const LONG_NAME =
+  'Maximiliana Guadalupe Fernández de Castro y Villavicencio Paz';
+
+async function createRecord(member, entity, payload) {
+  const id = uuidv7();
+  await member.sendCommand(entity, {action: 'create', id, ...payload});
+  return id;
+}
+
+async function addEmployeeWithWorkDay(company, name, {startAt, endAt}) {
+  const employee = await company.addMember({name});
+  const id = await company.startWorkDay(employee, {startAt});
+  if (endAt) {
+    await employee.sendCommand('workDay', {action: 'end', id, endAt});
+  }
+  return employee;
+}
+
+async function inviteToEach(admins) {
+  const email = createEmail('Iris');
+  for (const admin of admins) {
+    const invitation = {action: 'invite', name: 'Iris Novak', role: 'employee'};
+    await createRecord(admin, 'user', {...invitation, email});
+  }
+  return email;
+}
+
+async function eraseData(admin, member) {
+  const id = await createRecord(member, 'deletionRequest', {
+    requestedAt: SCENE_INSTANT,
+  });
+  await admin.sendCommand('deletionRequest', {
+    action: 'complete',
+    id,
+    completedAt: SCENE_INSTANT,
+  });
+}
+
+/** Resolves to the values of the `{placeholders}` in scenes' links. */
+async function findLinkValues({daniel, kenji, maya, priya}) {
+  const records = await maya.pullRecords();
+  const companyRecords = await daniel.pullRecords();
+  const findId = (list, fields) =>
+    list.findLast(record =>
+      Object.entries(fields).every(([key, value]) => record[key] === value),
+    ).id;
+  const [{clientId, items}] = records.order;
+
+  return {
+    employee: maya.id,
+    erasedUser: kenji.id,
+    invitedUser: findId(companyRecords.user, {name: 'Rosa Vega'}),
+    formerUser: findId(companyRecords.user, {name: 'Victor Hale'}),
+    client: clientId,
+    unpinnedClient: findId(records.client, {lat: null}),
+    archivedClient: findId(records.client, {archived: true}),
+    product: records.product[0].id,
+    openVisit: findId(records.visit, {status: 'open'}),
+    closedVisit: findId(records.visit, {status: 'closed'}),
+    openTask: findId(records.task, {status: 'todo'}),
+    doneTask: findId(records.task, {status: 'done'}),
+    assignedOrder: findId(records.order, {status: 'assigned'}),
+    submittedOrder: findId(records.order, {status: 'submitted'}),
+    draftOrder: await createRecord(maya, 'order', {
+      type: 'adhoc',
+      status: 'draft',
+      clientId,
+      items,
+      createdAt: SCENE_INSTANT,
+    }),
+    payment: findId(records.payment, {method: 'cheque', status: 'recorded'}),
+    activeDispatch: findId(records.dispatch, {status: 'inProgress'}),
+    completedDispatch: findId(records.dispatch, {status: 'completed'}),
+    pendingLeave: findId(records.leaveRequest, {status: 'pending'}),
+    rejectedLeave: findId(records.leaveRequest, {status: 'rejected'}),
+    teamLeave: findId(companyRecords.leaveRequest, {userId: priya.id}),
+  };
+}
+
+/** Adds what the sample company lacks: empty companies and rare states. */
+export async function createSceneData(apiUrl, {members, schedule}) {
+  const emptyCompany = await createTestCompany(apiUrl);
+  const {workStart, workEnd, timeZone, workingDays} = schedule;
+  const createSession = async email => ({
+    email,
+    ...(await createDevSession(apiUrl, email)),
+  });
+  await eraseData(members.daniel, members.kenji);
+
+  return {
+    linkValues: await findLinkValues(members),
+    members: {
+      admin: members.daniel,
+      manager: members.grace,
+      employee: members.maya,
+      employeeBetweenVisits: members.luis,
+      employeeNotStarted: members.noah,
+      newManager: emptyCompany.manager,
+      newEmployee: emptyCompany.employee,
+      newAdmin: await createCompanyAdmin(apiUrl, {
+        name: 'Hillside Foods',
+        adminName: 'Sofia Marin',
+        email: createEmail('Sofia'),
+        currency: 'USD',
+        workStart,
+        workEnd,
+        timeZone,
+        workingDays,
+      }),
+      employeeEnded: await addEmployeeWithWorkDay(emptyCompany, LONG_NAME, {
+        startAt: '2027-03-17T08:50:00Z',
+        endAt: '2027-03-17T09:55:00Z',
+      }),
+      employeeAutoEnded: await addEmployeeWithWorkDay(emptyCompany, 'Sam Ito', {
+        startAt: '2027-03-16T09:00:00Z',
+      }),
+    },
+    sessions: {
+      employee: await createSession(members.noah.email),
+      uninvited: await createSession(createEmail('Nora')),
+      invited: await createSession(
+        await inviteToEach([members.daniel, emptyCompany.admin]),
+      ),
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import {NO_GPS_SIGNAL, OFFLINE, PERMISSIONS_BLOCKED} from '../conditions';
+import {fillField, openTab, pressButton, scrollToEnd} from '../steps';
+
+export const clientScreens = {
+  clients: {
+    user: 'employee',
+    link: 'clients',
+    states: {
+      filled: {},
+      manager: {user: 'manager'},
+      map: {steps: [openTab('Map')]},
+      noResults: {steps: [fillField('Search clients', 'zzz')]},
+      empty: {user: 'newAdmin'},
+      emptyEmployee: {user: 'newEmployee'},
+    },
+  },
+  clientDetail: {
+    user: 'employee',
+    link: 'clients/{client}',
+    states: {
+      filled: {},
+      end: {user: 'manager', steps: [scrollToEnd()]},
+      noPin: {user: 'manager', link: 'clients/{unpinnedClient}'},
+      archived: {user: 'manager', link: 'clients/{archivedClient}'},
+      archiveSheet: {user: 'manager', steps: [pressButton('Archive client')]},
+      offline: OFFLINE,
+      notFound: {user: 'newEmployee'},
+    },
+  },
+  clientForm: {
+    user: 'manager',
+    link: 'client-form',
+    states: {
+      empty: {},
+      invalid: {steps: [pressButton('Save client')]},
+      end: {link: 'client-form/{client}', steps: [scrollToEnd()]},
+    },
+  },
+  clientVisits: {
+    user: 'manager',
+    link: 'clients/{client}/visits',
+    states: {filled: {}, empty: {link: 'clients/{unpinnedClient}/visits'}},
+  },
+  visits: {
+    user: 'employee',
+    link: 'visits',
+    states: {filled: {}, team: {user: 'manager'}, empty: {user: 'newEmployee'}},
+  },
+  visitDetail: {
+    user: 'employee',
+    link: 'visits/{closedVisit}',
+    states: {
+      open: {link: 'visits/{openVisit}'},
+      closed: {user: 'manager'},
+      photoViewer: {steps: [pressButton('Open selfie')]},
+      offline: OFFLINE,
+    },
+  },
+  checkIn: {
+    user: 'employeeBetweenVisits',
+    link: 'check-in/{client}',
+    states: {
+      clientList: {link: 'check-in'},
+      filled: {steps: [pressButton('Take selfie'), pressButton('Take photo')]},
+      clientSheet: {steps: [pressButton(/^Change/)]},
+      loading: NO_GPS_SIGNAL,
+      denied: PERMISSIONS_BLOCKED,
+      visitOpen: {user: 'employee'},
+      offDuty: {user: 'employeeNotStarted'},
+    },
+  },
+  checkOut: {
+    user: 'employee',
+    link: 'visits/{openVisit}/check-out',
+    states: {filled: {}, closed: {link: 'visits/{closedVisit}/check-out'}},
+  },
+};

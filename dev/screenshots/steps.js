@@ -1,0 +1,76 @@
+// Each function returns one step of a scene. Steps run while the app is in English.
+
+function findControl(page, role, name) {
+  const dialog = page.getByRole('dialog');
+  const screenWithoutDialog = page.locator('body').filter({hasNot: dialog});
+  return dialog
+    .or(screenWithoutDialog)
+    .getByRole(role, {name, exact: true})
+    .first();
+}
+
+const createClickStep =
+  role =>
+  name =>
+  ({phone}) =>
+    findControl(phone.page, role, name).click();
+
+// `name` is a whole accessible name or a regular expression.
+export const pressButton = createClickStep('button');
+export const openTab = createClickStep('tab');
+export const chooseOption = createClickStep('radio');
+export const toggleCheckbox = createClickStep('checkbox');
+
+export const fillField =
+  (label, text) =>
+  ({phone}) =>
+    phone.page
+      .getByRole('textbox', {name: label})
+      .or(phone.page.getByRole('searchbox', {name: label}))
+      .last()
+      .fill(text);
+
+export const chooseCsvFile =
+  lines =>
+  async ({phone}) => {
+    const [fileChooser] = await Promise.all([
+      phone.page.waitForEvent('filechooser'),
+      pressButton('Choose file')({phone}),
+    ]);
+    await fileChooser.setFiles({
+      name: 'spring.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(lines.join('\n')),
+    });
+  };
+
+export const startSession =
+  user =>
+  ({phone, sceneData}) =>
+    phone.evaluate(
+      ({application}, session) =>
+        application.startSession(session, session.email),
+      sceneData.sessions[user],
+    );
+
+/** The server rejects every later sync item with the error `code`. */
+export const rejectSyncItems =
+  code =>
+  ({phone}) =>
+    phone.page.route('**/api/sync', route => {
+      const {items, sentAt} = route.request().postDataJSON();
+      const error = {code, message: code};
+      const results = items.map(({id}) => ({id, status: 'rejected', error}));
+      return route.fulfill({json: {results, serverTime: sentAt}});
+    });
+
+export const scrollToEnd =
+  () =>
+  ({phone}) =>
+    phone.page.evaluate(() => {
+      for (const element of document.querySelectorAll('div')) {
+        if (getComputedStyle(element).overflowY === 'auto') {
+          element.scrollTop = element.scrollHeight;
+        }
+      }
+    });
