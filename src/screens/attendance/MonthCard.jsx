@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card, MonthSwitcher, QueryErrorState, Skeleton} from '../../components';
 import {OutdatedNotice} from '../../components/feedback/OutdatedNotice';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {radii, spacing} from '../../theme/metrics';
 import {AttendanceCalendar, getCalendarHeight} from './AttendanceCalendar';
 import {DaySheet} from './DaySheet';
@@ -23,6 +24,7 @@ function MonthPlaceholder({query}) {
 
 /** One user's calendar and totals. Pressing a day opens its details. */
 export function MonthCard({userId, initialMonth}) {
+  const isNarrowScreen = useIsNarrowScreen();
   const [month, setMonth] = useState(initialMonth);
   const [selectedDate, setSelectedDate] = useState(null);
   const query = useMonthAttendance(userId, month);
@@ -32,7 +34,7 @@ export function MonthCard({userId, initialMonth}) {
   return (
     <>
       {days && query.error && <OutdatedNotice query={query} />}
-      <Card style={styles.card}>
+      <Card style={[styles.card, isNarrowScreen && styles.fullWidthCard]}>
         <View style={styles.switcher}>
           <MonthSwitcher month={month} onChange={setMonth} />
         </View>
@@ -54,5 +56,11 @@ export function MonthCard({userId, initialMonth}) {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.md},
+  // Seven touch targets need nearly all of a 320 dp screen.
+  fullWidthCard: {
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: spacing.xs,
+    borderRadius: 0,
+  },
   switcher: {paddingHorizontal: spacing.sm},
 });

@@ -1,15 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
 import {AppText, Button, Card, Row, StatusChip} from '../../components';
 import {getDutyDurationMs} from '../../domain/workDay';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
-import {selectDeviceId} from '../../store/selectors/session';
-import {selectLastPointMs} from '../../store/selectors/workDay';
 import {DUTY_STATUS_STYLES} from './dutyStatusStyles';
 import {ShiftProgress} from './ShiftProgress';
 import {useNextStartText} from './useNextStartText';
+import {useTrackingText} from './useTrackingText';
 import {ViewDayLink} from './ViewDayLink';
 
 const CARDS = {
@@ -58,13 +56,7 @@ function OutsideWorkHoursCard({status, workWindow}) {
 
 function OnDutyCard({status, workDay, timeMs, onEnd, onView}) {
   const {t} = useTranslation('workDay');
-  const {formatAge} = useFormatters();
-  const deviceId = useSelector(selectDeviceId);
-  const lastPointMs = useSelector(state => selectLastPointMs(state, workDay));
-  const detail =
-    workDay.trackingDeviceId === deviceId
-      ? t('card.locationSaved', {age: formatAge(lastPointMs)})
-      : t('card.trackedElsewhere');
+  const detail = useTrackingText(workDay, timeMs);
 
   return (
     <Card variant="primary">
