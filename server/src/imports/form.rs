@@ -29,7 +29,7 @@ pub struct ImportForm {
     pub dry_run: bool,
     /// An ISO 3166 alpha-2 code, which helps to identify the code page of a CSV file.
     pub region: Option<String>,
-    /// Defaults to the first visible sheet that has data.
+    /// Defaults to the visible sheet whose headers fit the entity best.
     pub sheet_name: Option<String>,
     /// Decides numbers such as `1.250` in a column whose other values do not.
     pub decimal_mark: Option<DecimalMark>,

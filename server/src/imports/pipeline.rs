@@ -6,6 +6,7 @@ use tokio::sync::Semaphore;
 use uuid::Uuid;
 
 use super::form::ImportForm;
+use super::header_row::score_sheet;
 use super::mapping::{resolve_mapping, suggest_mapping};
 use super::plan::{Change, Numbered, Plan, RecordFields, Stored};
 use super::report::ImportReport;
@@ -99,11 +100,7 @@ pub async fn run_import<I: Importer>(
 }
 
 fn parse_file<I: Importer>(form: &ImportForm) -> ApiResult<ParsedFile<I::Row>> {
-    let sheet = read_sheet(
-        &form.file,
-        form.sheet_name.as_deref(),
-        form.region.as_deref(),
-    )?;
+    let sheet = read_sheet(form, |rows| score_sheet(rows, I::VOCABULARY))?;
     let table = Table::from_sheet(sheet, I::VOCABULARY)?;
     let mapping = match &form.mapping {
         Some(column_names) => resolve_mapping(&table.columns, I::VOCABULARY, column_names)?,

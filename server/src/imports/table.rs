@@ -35,8 +35,7 @@ impl Table {
             find_header_index(&sheet.rows, vocabulary).ok_or_else(reject_empty_file)?;
         let mut rows = sheet.rows.split_off(header_index);
         let header = rows.remove(0);
-        // Paged reports and concatenated files repeat the header.
-        rows.retain(|row| !row.list_texts().eq(header.list_texts()));
+        rows.retain(|row| !is_layout_row(row, &header));
         if rows.is_empty() {
             return Err(reject_empty_file());
         }
@@ -88,6 +87,12 @@ impl Table {
                 .exactly_one()
                 .is_ok_and(|label| TOTAL_LABELS.contains(&create_word_key(label)))
     }
+}
+
+/// Printed reports repeat the header on each page, and draw lines with rows such as `-----`.
+fn is_layout_row(row: &Row, header: &Row) -> bool {
+    let mut bytes = row.list_texts().flat_map(str::bytes);
+    row.list_texts().eq(header.list_texts()) || bytes.all(|byte| byte.is_ascii_punctuation())
 }
 
 fn get_width(row: &Row) -> usize {

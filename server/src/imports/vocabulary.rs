@@ -66,12 +66,20 @@ impl Vocabulary {
     }
 
     /// Ignores keywords, which data such as `9 Harbor Street` contains too.
-    pub fn is_known_header(&self, text: &str) -> bool {
+    pub fn find_field(&self, header: &str) -> Option<&'static str> {
+        let is_named = |field: &&Field| {
+            self.rank_header(field, header)
+                .is_some_and(|rank| rank <= HeaderRank::Subject)
+        };
+        self.fields.iter().find(is_named).map(|field| field.name)
+    }
+
+    pub fn is_synonym(&self, header: &str) -> bool {
         let mut ranks = self
             .fields
             .iter()
-            .filter_map(|field| self.rank_header(field, text));
-        ranks.any(|rank| rank <= HeaderRank::Subject)
+            .map(|field| self.rank_header(field, header));
+        ranks.any(|rank| matches!(rank, Some(HeaderRank::Synonym(_))))
     }
 
     fn list_keys_without_subject<'a>(&self, key: &'a str) -> Vec<&'a str> {

@@ -28,7 +28,7 @@ pub const CLIENT_VOCABULARY: Vocabulary = Vocabulary {
         Field {
             name: "name",
             synonyms: NAME_SYNONYMS,
-            keywords: Words(""),
+            keywords: Words("name nombre navn"),
         },
         CODE,
         Field {
@@ -44,8 +44,9 @@ pub const CLIENT_VOCABULARY: Vocabulary = Vocabulary {
                 "address addressline addressline1 address1 direccion domicilio adresse",
             ),
             keywords: Words(
-                "street billingaddress shippingaddress deliveryaddress fulladdress direccion calle
-                 endereco morada indirizzo strasse straße adres",
+                "street gateadres gatuadres lieferadres deliveryaddress shippingaddress siteaddress
+                 fulladdress billingaddress mailingaddress direccion calle endereco morada indirizzo
+                 strasse straße adres",
             ),
         },
         Field {

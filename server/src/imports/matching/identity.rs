@@ -57,11 +57,12 @@ impl Identity {
         (&self.name, self.qualifier.as_deref(), self.tiebreaker)
     }
 
-    /// Ignores case, and the leading zeros that a spreadsheet program drops when it opens a CSV.
+    /// Ignores case, and what a spreadsheet program does to a code that it takes for a number:
+    /// `01101` becomes `1101`, `1,101` or `1101.0`.
     pub(super) fn get_normalized_code(&self) -> Option<String> {
-        Some(create_match_key(
-            self.code.as_ref()?.trim_start_matches('0'),
-        ))
+        let code = create_match_key(self.code.as_ref()?);
+        let code = code.strip_suffix(".0").unwrap_or(&code);
+        Some(code.trim_start_matches('0').replace([',', '.', ' '], ""))
     }
 
     pub(super) fn is_distant_from(&self, other: &Self) -> bool {

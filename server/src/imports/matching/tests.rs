@@ -49,6 +49,17 @@ fn code_without_its_leading_zeros_matches_record_of_same_name() {
 }
 
 #[test]
+fn code_formatted_as_number_matches_record_of_same_name() {
+    let rows = ["1,101", "1 102", "1103.0"].map(|code| create_product(Some(code), None, 1));
+    let records = ["1101", "1102", "1103"].map(|code| create_product(Some(code), None, 1));
+
+    assert_eq!(
+        match_changed_rows(&rows, &records),
+        [Record(0), Record(1), Record(2)]
+    );
+}
+
+#[test]
 fn exact_code_takes_precedence_over_code_without_zeros() {
     let rows = [
         create_product(Some("7"), None, 1),

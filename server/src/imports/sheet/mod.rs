@@ -7,6 +7,7 @@ mod xlsx_file;
 
 pub use rows::{Cell, MAX_HEADER_ROW_COUNT, MAX_ROW_COUNT, Row, reject_row_count};
 
+use super::form::ImportForm;
 use crate::error::{ApiError, ApiResult};
 
 const ZIP_SIGNATURE: &[u8] = b"PK\x03\x04";
@@ -22,11 +23,15 @@ pub struct Sheet {
 }
 
 /// The content decides the format, since phones report unreliable names and media types.
-pub fn read_sheet(file: &[u8], sheet_name: Option<&str>, region: Option<&str>) -> ApiResult<Sheet> {
-    if file.starts_with(ZIP_SIGNATURE) {
-        return xlsx_file::read_sheet(file, sheet_name);
+/// Unless `form` names a sheet, the one whose first rows get the highest `score_sheet` is read.
+pub fn read_sheet<Score: Ord>(
+    form: &ImportForm,
+    score_sheet: impl Fn(&[Row]) -> Score,
+) -> ApiResult<Sheet> {
+    if form.file.starts_with(ZIP_SIGNATURE) {
+        return xlsx_file::read_sheet(&form.file, form.sheet_name.as_deref(), score_sheet);
     }
-    let rows = csv_file::read_rows(file, region)?;
+    let rows = csv_file::read_rows(&form.file, form.region.as_deref())?;
     Ok(Sheet {
         rows,
         ..Sheet::default()

@@ -1,22 +1,26 @@
+use std::collections::BTreeMap;
 use std::io::Cursor;
 
 use calamine::{Data, DataType, Reader, SheetType, SheetVisible, Style, Xlsx};
 use rust_decimal::Decimal;
 
 use super::archive::validate_archive;
-use super::rows::{Cell, Row, RowCollector};
+use super::rows::{Cell, MAX_HEADER_ROW_COUNT, Row, RowCollector};
 use super::{Sheet, reject_format};
 use crate::error::ApiResult;
 
 /// Excel shows this many digits; further ones are binary rounding errors.
 const SIGNIFICANT_DIGIT_COUNT: u32 = 15;
 /// Any number of sheets can refer to the same large entry, which is parsed again for each.
-const MAX_SEARCHED_SHEET_COUNT: usize = 20;
+const MAX_SCORED_SHEET_COUNT: usize = 20;
 
 type Workbook<'a> = Xlsx<Cursor<&'a [u8]>>;
 
-/// Reads the sheet `requested_name`, or else the first visible one with a header and a data row.
-pub fn read_sheet(file: &[u8], requested_name: Option<&str>) -> ApiResult<Sheet> {
+pub fn read_sheet<Score: Ord>(
+    file: &[u8],
+    requested_name: Option<&str>,
+    score_sheet: impl Fn(&[Row]) -> Score,
+) -> ApiResult<Sheet> {
     validate_archive(file)?;
     let mut workbook = Xlsx::new(Cursor::new(file)).map_err(reject_format)?;
     let visible_names = list_visible_sheets(&workbook);
@@ -24,17 +28,32 @@ pub fn read_sheet(file: &[u8], requested_name: Option<&str>) -> ApiResult<Sheet>
     let candidate_names = visible_names
         .iter()
         .filter(|name| requested_name.is_none_or(|requested_name| requested_name == *name));
-    for name in candidate_names.take(MAX_SEARCHED_SHEET_COUNT) {
-        let rows = read_rows(&mut workbook, name)?;
+    let Some(name) = choose_sheet(&mut workbook, candidate_names, score_sheet)? else {
+        return Ok(Sheet::default());
+    };
+    Ok(Sheet {
+        rows: read_rows(&mut workbook, &name, usize::MAX)?,
+        name: Some(name),
+        visible_names,
+    })
+}
+
+/// Returns the first sheet with the highest score, among those with a header and a data row.
+fn choose_sheet<'a, Score: Ord>(
+    workbook: &mut Workbook,
+    names: impl Iterator<Item = &'a String>,
+    score_sheet: impl Fn(&[Row]) -> Score,
+) -> ApiResult<Option<String>> {
+    let mut first_names_by_score = BTreeMap::new();
+    for name in names.take(MAX_SCORED_SHEET_COUNT) {
+        let rows = read_rows(workbook, name, MAX_HEADER_ROW_COUNT)?;
         if rows.len() > 1 {
-            return Ok(Sheet {
-                name: Some(name.clone()),
-                visible_names,
-                rows,
-            });
+            first_names_by_score
+                .entry(score_sheet(&rows))
+                .or_insert(name);
         }
     }
-    Ok(Sheet::default())
+    Ok(first_names_by_score.into_values().next_back().cloned())
 }
 
 fn list_visible_sheets(workbook: &Workbook) -> Vec<String> {
@@ -46,12 +65,18 @@ fn list_visible_sheets(workbook: &Workbook) -> Vec<String> {
 }
 
 /// Streams the cells: `worksheet_range` would allocate the whole rectangle that they span.
-fn read_rows(workbook: &mut Workbook, sheet_name: &str) -> ApiResult<Vec<Row>> {
+fn read_rows(
+    workbook: &mut Workbook,
+    sheet_name: &str,
+    max_row_count: usize,
+) -> ApiResult<Vec<Row>> {
     let mut reader = workbook
         .worksheet_cells_reader(sheet_name)
         .map_err(reject_format)?;
     let mut collector = RowCollector::default();
-    while let Some((source, style_id)) = reader.next_cell_with_style_id().map_err(reject_format)? {
+    while collector.rows.len() <= max_row_count
+        && let Some((source, style_id)) = reader.next_cell_with_style_id().map_err(reject_format)?
+    {
         let (row_index, column_index) = source.get_position();
         let value = Data::from(source.get_value().clone());
         let text = format_value(&value, reader.styles().get(style_id));

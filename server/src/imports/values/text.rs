@@ -4,6 +4,7 @@ use unicode_normalization::char::is_combining_mark;
 
 const NO_BREAK_SPACES: [char; 3] = ['\u{a0}', '\u{2007}', '\u{202f}'];
 const ZERO_WIDTH_SPACES: [char; 2] = ['\u{200b}', '\u{feff}'];
+const MAX_LABEL_LENGTH: usize = 80;
 const STOP_WORDS: [&str; 5] = ["of", "de", "del", "do", "du"];
 /// As English and Spanish spreadsheet programs write them.
 const FORMULA_ERRORS: [&str; 15] = [
@@ -67,6 +68,7 @@ pub fn create_word_key(text: &str) -> String {
         .unwrap_or_default();
     let label: String = label
         .nfkd()
+        .take(MAX_LABEL_LENGTH)
         .filter(|character| !is_combining_mark(*character))
         .collect();
     label

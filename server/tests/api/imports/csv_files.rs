@@ -199,3 +199,8 @@ async fn refuses_quote_that_only_a_later_row_closes(pool: PgPool) {
         json!({"code": "unclosedQuote", "details": {"rowNumber": "2"}}),
     );
 }
+
+#[sqlx::test(migrations = false)]
+async fn skips_rows_of_punctuation(pool: PgPool) {
+    assert_equals_clean_file(pool, CLEAN_FILE.replace('\n', "\n----,----,=====\n")).await;
+}

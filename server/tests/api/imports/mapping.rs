@@ -137,3 +137,24 @@ async fn mapping_with_unknown_field_is_refused(pool: PgPool) {
 
     assert_fields(&error, json!({"code": "invalidValue", "field": "mapping"}));
 }
+
+#[sqlx::test(migrations = false)]
+async fn row_whose_values_resemble_headers_is_data(pool: PgPool) {
+    let context = ImportContext::start(pool, "clients").await;
+
+    context
+        .import_file("Type,Name,Channel\nStore,Aurora,Retailer\nKiosk,Parkside,Direct\n")
+        .await;
+
+    assert_eq!(
+        context.list_values("name").await,
+        json!(["Aurora", "Parkside"])
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn suggestion_prefers_address_of_premises_to_earlier_postal_one(pool: PgPool) {
+    let mapping = suggest_mapping(pool, "clients", "Name,Postadresse,Lieferadresse").await;
+
+    assert_eq!(mapping["addressLine"], "Lieferadresse");
+}

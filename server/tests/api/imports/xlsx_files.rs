@@ -143,3 +143,17 @@ async fn reads_sheet_with_stray_cell_in_last_column(pool: PgPool) {
         json!([[1_000_000, "Name", "missingValue"]])
     );
 }
+
+#[sqlx::test(migrations = false)]
+async fn reads_sheet_whose_headers_fit_the_entity(pool: PgPool) {
+    let context = ImportContext::start(pool, "products").await;
+    let file = create_xlsx([
+        create_worksheet(json!([["Exported in March"], ["See the next sheets"]])),
+        create_client_sheet("Kiosk"),
+        create_worksheet(json!([["Name", "Price"], ["Juice", 3]])),
+    ]);
+
+    context.import_file(file).await;
+
+    assert_eq!(context.list_values("name").await, json!(["Juice"]));
+}
