@@ -24,7 +24,7 @@ test('a manager imports the valid rows of a file into the empty client list', as
     'Parkside Deli;north;11',
   ]);
   await expect(page.getText('Row 3 · Parkside Deli')).toBeVisible();
-  await expect(page.getText(/^Lat: “north” isn't a number/)).toBeVisible();
+  await expect(page.getText(/^Lat: “north” isn't a latitude/)).toBeVisible();
   await page.pressButton('Import 1 client');
   await expect(page.getText('1 client imported')).toBeVisible();
   await page.pressButton('Done');
