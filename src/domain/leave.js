@@ -1,5 +1,5 @@
-import {ROLES} from '../constants/roles';
 import {sortBy} from './sorting';
+import {isSupervisorOf} from './supervision';
 import {countDaysBetween} from './time';
 import {isOnlyAdmin} from './users';
 
@@ -51,8 +51,5 @@ export function canCancelLeaveAsOwner(request, user, today) {
 
 /** A supervisor can cancel at any time, with a reason. */
 export function canCancelLeaveAsSupervisor(request, user) {
-  return (
-    isLeaveActive(request) &&
-    (request.userId !== user.id || user.role === ROLES.admin)
-  );
+  return isLeaveActive(request) && isSupervisorOf(request, user);
 }

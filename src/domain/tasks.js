@@ -1,4 +1,4 @@
-import {ROLES} from '../constants/roles';
+import {isSupervisorOf} from './supervision';
 import {MINUTE_MS, toTimeMs} from './time';
 
 /** @typedef {import('../api/schema').components['schemas']['Task']} Task */
@@ -35,9 +35,8 @@ export function canWorkOnTask(task, userId) {
   return isTaskOpen(task) && task.assigneeId === userId;
 }
 
-/** A user sees another's task only as their supervisor; an admin also supervises their own. */
 export function canCancelTask(task, user) {
-  const isSupervisor = task.assigneeId !== user.id || user.role === ROLES.admin;
+  const isSupervisor = isSupervisorOf({userId: task.assigneeId}, user);
   return isTaskOpen(task) && (isSupervisor || isTaskSelfCreated(task));
 }
 

@@ -6,7 +6,11 @@ import {
 } from '../dispatches';
 import {sortBy} from '../sorting';
 import {toTimeMs} from '../time';
-import {clearCancellation, NO_CANCELLATION} from './cancellation';
+import {
+  applyCancellation,
+  clearCancellation,
+  NO_CANCELLATION,
+} from './cancellation';
 
 function createPendingStop({seq, clientId}) {
   return {
@@ -41,17 +45,10 @@ function applyCreate({stops, ...fields}, {userId}) {
   };
 }
 
-function applyCancel(dispatch, {cancelledAt, reason = null}, {userId}) {
-  if (!isDispatchOpen(dispatch)) {
-    return dispatch;
-  }
-  return {
-    ...dispatch,
-    status: 'cancelled',
-    cancelledAt,
-    cancelledById: userId,
-    cancelReason: reason,
-  };
+function applyCancel(dispatch, payload, context) {
+  return isDispatchOpen(dispatch)
+    ? applyCancellation(dispatch, payload, context)
+    : dispatch;
 }
 
 /** Also derives the status from the stops. */

@@ -1,13 +1,12 @@
 import {isLeaveActive} from '../leave';
+import {applyCancellation, NO_CANCELLATION} from './cancellation';
 
 const NEW_REQUEST = {
   status: 'pending',
   decidedAt: null,
   decidedBy: null,
   rejectReason: null,
-  cancelledAt: null,
-  cancelledById: null,
-  cancelReason: null,
+  ...NO_CANCELLATION,
 };
 
 const DECISION_STATUSES = {approve: 'approved', reject: 'rejected'};
@@ -26,25 +25,22 @@ function applyDecision(request, {action, decidedAt, rejectReason}, {userId}) {
   };
 }
 
-function applyCancellation(request, {cancelledAt, reason}, {userId}) {
-  if (!isLeaveActive(request)) {
-    return request;
-  }
-  return {
-    ...request,
-    status: 'cancelled',
-    cancelledAt,
-    cancelledById: userId,
-    cancelReason: reason,
-  };
+function applyCancel(request, payload, context) {
+  return isLeaveActive(request)
+    ? applyCancellation(request, payload, context)
+    : request;
 }
+
+const TRANSITIONS = {
+  approve: applyDecision,
+  reject: applyDecision,
+  cancel: applyCancel,
+};
 
 export function applyLeaveRequestCommand(request, payload, context) {
   const {action, ...fields} = payload;
   if (action === 'create') {
     return request ?? {...NEW_REQUEST, ...fields, userId: context.userId};
   }
-  const applyTransition =
-    action === 'cancel' ? applyCancellation : applyDecision;
-  return request && applyTransition(request, payload, context);
+  return request && TRANSITIONS[action](request, payload, context);
 }

@@ -1,13 +1,8 @@
 import {calculateOrderTotal} from '../money';
 import {getLocalDate} from '../time';
+import {applyCancellation, NO_CANCELLATION} from './cancellation';
 
-const NO_CANCELLATION = {
-  cancelledAt: null,
-  cancelledById: null,
-  cancelReason: null,
-};
-
-const DEFAULT_FIELDS = {
+const NEW_ORDER = {
   note: null,
   assignedItems: null,
   submissionNote: null,
@@ -20,9 +15,9 @@ const DEFAULT_FIELDS = {
 
 const addTotal = order => ({...order, total: calculateOrderTotal(order.items)});
 
-function createOrder(fields, {userId, timeZone}) {
+function applyCreate(fields, {userId, timeZone}) {
   return addTotal({
-    ...DEFAULT_FIELDS,
+    ...NEW_ORDER,
     userId,
     createdById: userId,
     date: getLocalDate(fields.createdAt, timeZone),
@@ -31,8 +26,8 @@ function createOrder(fields, {userId, timeZone}) {
   });
 }
 
-function createAllocation(fields, context) {
-  return createOrder(
+function applyAssign(fields, context) {
+  return applyCreate(
     {
       ...fields,
       type: 'allocation',
@@ -43,11 +38,11 @@ function createAllocation(fields, context) {
   );
 }
 
-function updateDraft(order, changes) {
+function applyUpdate(order, changes) {
   return order.status === 'draft' ? addTotal({...order, ...changes}) : order;
 }
 
-function submitOrder(order, changes, {timeZone}) {
+function applySubmit(order, changes, {timeZone}) {
   const isSubmittable =
     order.type === 'allocation'
       ? order.submittedAt === null
@@ -65,7 +60,7 @@ function submitOrder(order, changes, {timeZone}) {
   });
 }
 
-function acknowledgeOrder(order, {acknowledgedAt}, {userId}) {
+function applyAcknowledge(order, {acknowledgedAt}, {userId}) {
   if (order.status !== 'submitted') {
     return order;
   }
@@ -77,32 +72,25 @@ function acknowledgeOrder(order, {acknowledgedAt}, {userId}) {
   };
 }
 
-function cancelOrder(order, {cancelledAt, reason = null}, {userId}) {
-  if (order.status === 'cancelled') {
-    return order;
-  }
-  return {
-    ...order,
-    status: 'cancelled',
-    cancelledAt,
-    cancelledById: userId,
-    cancelReason: reason,
-  };
+function applyCancel(order, fields, context) {
+  return order.status === 'cancelled'
+    ? order
+    : applyCancellation(order, fields, context);
 }
 
 const TRANSITIONS = {
-  update: updateDraft,
-  submit: submitOrder,
-  acknowledge: acknowledgeOrder,
-  cancel: cancelOrder,
+  update: applyUpdate,
+  submit: applySubmit,
+  acknowledge: applyAcknowledge,
+  cancel: applyCancel,
 };
 
 export function applyOrderCommand(order, {action, ...fields}, context) {
   switch (action) {
     case 'create':
-      return order ?? createOrder(fields, context);
+      return order ?? applyCreate(fields, context);
     case 'assign':
-      return order ?? createAllocation(fields, context);
+      return order ?? applyAssign(fields, context);
     default:
       return order && TRANSITIONS[action](order, fields, context);
   }

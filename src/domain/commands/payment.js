@@ -1,6 +1,6 @@
 import {getLocalDate} from '../time';
 
-const INITIAL_STATE = {
+const NEW_PAYMENT = {
   status: 'recorded',
   voidedAt: null,
   voidedById: null,
@@ -9,9 +9,9 @@ const INITIAL_STATE = {
   postedVersion: null,
 };
 
-function createPayment(fields, {userId, timeZone}) {
+function applyCreate(fields, {userId, timeZone}) {
   return {
-    ...INITIAL_STATE,
+    ...NEW_PAYMENT,
     userId,
     date: getLocalDate(fields.recordedAt, timeZone),
     reference: null,
@@ -22,7 +22,7 @@ function createPayment(fields, {userId, timeZone}) {
 }
 
 /** `fields` are those of a `void` or of a `correct`. */
-function voidPayment(payment, fields, {userId}) {
+function applyVoid(payment, fields, {userId}) {
   return {
     ...payment,
     status: 'voided',
@@ -35,10 +35,10 @@ function voidPayment(payment, fields, {userId}) {
 
 export function applyPaymentCommand(payment, {action, ...fields}, context) {
   if (action === 'create') {
-    return payment ?? createPayment(fields, context);
+    return payment ?? applyCreate(fields, context);
   }
   return payment?.status === 'recorded'
-    ? voidPayment(payment, fields, context)
+    ? applyVoid(payment, fields, context)
     : payment;
 }
 
@@ -58,7 +58,7 @@ export function addReplacementPayment(paymentsById, payload) {
   const copiedFields = {userId, recordedAt, date, receiptPhotoId};
   return [
     {
-      ...INITIAL_STATE,
+      ...NEW_PAYMENT,
       ...copiedFields,
       ...correctedFields,
       id: replacementId,

@@ -1,6 +1,10 @@
 import {isTaskOpen} from '../tasks';
 import {getLocalDate} from '../time';
-import {clearCancellation, NO_CANCELLATION} from './cancellation';
+import {
+  applyCancellation,
+  clearCancellation,
+  NO_CANCELLATION,
+} from './cancellation';
 
 const NEW_TASK = {
   details: null,
@@ -52,16 +56,13 @@ function applyEnd(task, {endedAt, note}, context) {
   };
 }
 
-function applyCancel(task, {cancelledAt, reason}, context) {
+function applyCancel(task, fields, context) {
   if (!isTaskOpen(task)) {
     return task;
   }
   return {
-    ...task,
-    ...createStatusFields('cancelled', cancelledAt, context),
-    cancelledAt,
-    cancelledById: context.userId,
-    cancelReason: reason,
+    ...applyCancellation(task, fields, context),
+    ...createStatusFields('cancelled', fields.cancelledAt, context),
   };
 }
 

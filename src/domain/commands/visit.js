@@ -1,7 +1,7 @@
 import {canCloseVisitAt, isAwayFromClient} from '../visit';
 import {applyExplanation} from './explanation';
 
-function createVisit(fields, {userId, date, distanceM}) {
+function applyCheckIn(fields, {userId, date, distanceM}) {
   return {
     mocked: false,
     note: null,
@@ -37,13 +37,12 @@ function applyCheckOut(visit, fields) {
   return visit.autoClosed ? {...visit, outcomeNote} : visit;
 }
 
+const TRANSITIONS = {checkOut: applyCheckOut, explain: applyExplanation};
+
 /** A check-in's `context` has the `date` and `distanceM` that the phone derived. */
 export function applyVisitCommand(visit, {action, ...fields}, context) {
   if (action === 'checkIn') {
-    return visit ?? createVisit(fields, context);
+    return visit ?? applyCheckIn(fields, context);
   }
-  if (action === 'explain') {
-    return visit && applyExplanation(visit, fields);
-  }
-  return visit && applyCheckOut(visit, fields);
+  return visit && TRANSITIONS[action](visit, fields);
 }

@@ -49,20 +49,20 @@ function applyEnd(workDay, {endAt, endLat = null, endLng = null}) {
     : {...workDay, status: 'ended', endAt, endLat, endLng};
 }
 
+const TRANSITIONS = {
+  end: applyEnd,
+  explain: applyExplanation,
+  transferTracking: (workDay, {trackingDeviceId}) => ({
+    ...workDay,
+    trackingDeviceId,
+  }),
+  reportInterruption: workDay => workDay,
+};
+
 /** `context.autoEndAt` is the bound that the phone derived for a start. */
 export function applyWorkDayCommand(workDay, payload, context) {
-  switch (payload.action) {
-    case 'start':
-      return applyStart(workDay, payload, context);
-    case 'end':
-      return workDay && applyEnd(workDay, payload);
-    case 'explain':
-      return workDay && applyExplanation(workDay, payload);
-    case 'transferTracking':
-      return (
-        workDay && {...workDay, trackingDeviceId: payload.trackingDeviceId}
-      );
-    default:
-      return workDay;
+  if (payload.action === 'start') {
+    return applyStart(workDay, payload, context);
   }
+  return workDay && TRANSITIONS[payload.action](workDay, payload);
 }

@@ -1,11 +1,11 @@
 import * as yup from 'yup';
-import {MAX_NAME_LENGTH} from '../../constants/limits';
 import {normalizeEmail} from '../users';
 import {getShiftMinutes, MAX_SHIFT_MINUTES} from '../workWindow';
+import {shortTextSchema} from './text';
 
 const MAX_EMAIL_LENGTH = 254;
 
-const nameSchema = yup.string().trim().required().max(MAX_NAME_LENGTH);
+const nameSchema = shortTextSchema.required();
 
 // yup's email() accepts a domain without a dot, which here is always a typo.
 const emailSchema = yup

@@ -1,10 +1,8 @@
 import * as yup from 'yup';
-import {MAX_NAME_LENGTH} from '../../constants/limits';
 import {parseAmount} from '../amountText';
 import {formatCoordinate, parseCoordinate} from '../coordinateText';
 import {createAmountSchema} from './amount';
-
-const lineSchema = yup.string().trim().max(MAX_NAME_LENGTH);
+import {shortTextSchema} from './text';
 
 const pinSchema = yup
   .string()
@@ -22,13 +20,13 @@ const pinSchema = yup
  */
 export function createClientSchema({otherClients, isPinOptional}) {
   return yup.object({
-    name: lineSchema.required(),
-    contact: lineSchema,
-    addressLine: lineSchema,
+    name: shortTextSchema.required(),
+    contact: shortTextSchema,
+    addressLine: shortTextSchema,
     pin: isPinOptional
       ? pinSchema
       : pinSchema.required('clients:validation.pinRequired'),
-    code: lineSchema.test(
+    code: shortTextSchema.test(
       'unique',
       'clients:errors.clientCodeInUse',
       code => !code || otherClients.every(client => client.code !== code),

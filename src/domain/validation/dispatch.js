@@ -1,5 +1,6 @@
 import * as yup from 'yup';
-import {MAX_NOTE_LENGTH, MAX_STOP_COUNT} from '../../constants/limits';
+import {MAX_STOP_COUNT} from '../../constants/limits';
+import {noteSchema} from './text';
 
 export const dispatchSchema = yup.object({
   assigneeId: yup.string().required('dispatches:validation.assigneeRequired'),
@@ -8,5 +9,5 @@ export const dispatchSchema = yup.object({
     .array()
     .min(1, 'dispatches:validation.stopRequired')
     .max(MAX_STOP_COUNT),
-  note: yup.string().trim().max(MAX_NOTE_LENGTH),
+  note: noteSchema,
 });

@@ -1,10 +1,10 @@
 import * as yup from 'yup';
-import {MAX_NAME_LENGTH} from '../../constants/limits';
+import {shortTextSchema} from './text';
 
 export function createHolidaySchema(existingHolidays) {
   const existingDates = existingHolidays.map(holiday => holiday.date);
   return yup.object({
-    name: yup.string().trim().required().max(MAX_NAME_LENGTH),
+    name: shortTextSchema.required(),
     date: yup
       .string()
       .required()

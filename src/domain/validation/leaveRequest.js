@@ -1,6 +1,6 @@
 import * as yup from 'yup';
-import {MAX_NOTE_LENGTH} from '../../constants/limits';
 import {countLeaveDays, LEAVE_TYPES, listOverlappingRequests} from '../leave';
+import {noteSchema} from './text';
 
 const MAX_LEAVE_DAYS = 366;
 
@@ -44,10 +44,6 @@ export function createLeaveRequestSchema(options) {
       .string()
       .required('leave:validation.toDateRequired')
       .test('dates', testDates),
-    reason: yup
-      .string()
-      .trim()
-      .required('leave:validation.reasonRequired')
-      .max(MAX_NOTE_LENGTH),
+    reason: noteSchema.required('leave:validation.reasonRequired'),
   });
 }

@@ -1,16 +1,14 @@
 import * as yup from 'yup';
-import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../../constants/limits';
 import {parseAmount} from '../amountText';
 import {calculateOrderTotal} from '../money';
 import {countItems, toItems, toLines} from '../orderLines';
 import {listItemsWithAssignment} from '../orders';
 import {MAX_AMOUNT} from './amount';
+import {noteSchema, shortTextSchema} from './text';
 import {toUnitPriceText, unitPriceSchema} from './unitPrice';
 
 export const MAX_QTY = 1_000_000;
 const MAX_ITEM_COUNT = 500;
-
-const noteSchema = yup.string().trim().max(MAX_NOTE_LENGTH);
 
 // Each line is validated once, as it is added, and not again on every keystroke.
 const linesSchema = yup
@@ -56,7 +54,7 @@ export const allocationSubmissionSchema = yup.object({
 });
 
 export const itemSchema = yup.object({
-  product: yup.string().trim().max(MAX_NAME_LENGTH).required(),
+  product: shortTextSchema.required(),
   qty: yup.number().integer().min(1).max(MAX_QTY),
   unitPrice: unitPriceSchema,
 });

@@ -1,7 +1,7 @@
 import * as yup from 'yup';
-import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../../constants/limits';
 import {parseAmount} from '../amountText';
 import {createAmountSchema} from './amount';
+import {noteSchema, shortTextSchema} from './text';
 
 // Text that is not an amount gets its error from createAmountSchema.
 function isPositiveIfAmount(text = '') {
@@ -14,11 +14,11 @@ export const paymentSchema = yup.object({
   amount: createAmountSchema()
     .required()
     .test('sign', 'payments:validation.amountNotPositive', isPositiveIfAmount),
-  reference: yup.string().trim().max(MAX_NAME_LENGTH),
+  reference: shortTextSchema,
 });
 
 export const correctionSchema = paymentSchema.shape({
-  reason: yup.string().trim().max(MAX_NOTE_LENGTH).required(),
+  reason: noteSchema.required(),
 });
 
 /** Converts a payment, or the client that a new one starts with, to form values. */

@@ -1,18 +1,16 @@
 import * as yup from 'yup';
-import {MAX_NAME_LENGTH} from '../../constants/limits';
 import {parseAmount} from '../amountText';
+import {shortTextSchema} from './text';
 import {toUnitPriceText, unitPriceSchema} from './unitPrice';
-
-const textSchema = yup.string().trim().max(MAX_NAME_LENGTH);
 
 /** @param {object[]} otherProducts Whose codes are taken, archived or not. */
 export function createProductSchema(otherProducts) {
   const usedCodes = new Set(otherProducts.map(product => product.code));
   return yup.object({
-    name: textSchema.required(),
+    name: shortTextSchema.required(),
     price: unitPriceSchema,
-    unit: textSchema,
-    code: textSchema.test(
+    unit: shortTextSchema,
+    code: shortTextSchema.test(
       'unique',
       'products:errors.productCodeInUse',
       code => !usedCodes.has(code),

@@ -1,13 +1,9 @@
 import * as yup from 'yup';
-import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../../constants/limits';
+import {noteSchema, shortTextSchema} from './text';
 
 export const taskSchema = yup.object({
-  title: yup
-    .string()
-    .trim()
-    .required('tasks:validation.titleRequired')
-    .max(MAX_NAME_LENGTH),
+  title: shortTextSchema.required('tasks:validation.titleRequired'),
   assigneeId: yup.string().required('tasks:validation.assigneeRequired'),
   dueDate: yup.string(),
-  details: yup.string().trim().max(MAX_NOTE_LENGTH),
+  details: noteSchema,
 });

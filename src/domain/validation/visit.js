@@ -1,7 +1,5 @@
 import * as yup from 'yup';
-import {MAX_NOTE_LENGTH} from '../../constants/limits';
-
-const noteSchema = yup.string().trim().max(MAX_NOTE_LENGTH);
+import {noteSchema} from './text';
 
 export const checkInSchema = yup.object({
   selfie: yup.mixed().required('visits:validation.selfieRequired'),

@@ -1,28 +1,16 @@
 import {v7 as uuidv7} from 'uuid';
-import {enqueueCommand} from './enqueueCommand';
+import {enqueueTimedCommand} from './enqueueTimedCommand';
 
-export const requestDeletion =
-  () =>
-  (dispatch, getState, {getCurrentInstant}) =>
-    dispatch(
-      enqueueCommand('deletionRequest', {
-        action: 'create',
-        id: uuidv7(),
-        requestedAt: getCurrentInstant(),
-      }),
-    );
+export const requestDeletion = () =>
+  enqueueTimedCommand('deletionRequest', 'requestedAt', {
+    action: 'create',
+    id: uuidv7(),
+  });
 
-export const completeDeletion =
-  ({id, userId}) =>
-  (dispatch, getState, {getCurrentInstant}) =>
-    dispatch(
-      enqueueCommand(
-        'deletionRequest',
-        {
-          action: 'complete',
-          id,
-          completedAt: getCurrentInstant(),
-        },
-        {context: {erasedUserId: userId}},
-      ),
-    );
+export const completeDeletion = ({id, userId}) =>
+  enqueueTimedCommand(
+    'deletionRequest',
+    'completedAt',
+    {action: 'complete', id},
+    {context: {erasedUserId: userId}},
+  );

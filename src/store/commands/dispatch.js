@@ -1,66 +1,54 @@
 import {getClientDistanceM} from '../../domain/client';
 import {selectRecord} from '../selectors/records';
-import {enqueueCommand} from './enqueueCommand';
-import {getDutyPosition, getEventTimestamp} from './workDay';
+import {getDutyPosition} from './dutyPosition';
+import {enqueueTimedCommand} from './enqueueTimedCommand';
 
-export const createDispatch =
-  ({id, assigneeId, date, clientIds, note}) =>
-  dispatch =>
-    dispatch(
-      enqueueCommand('dispatch', {
-        action: 'create',
-        id,
-        assigneeId,
-        date,
-        stops: clientIds.map(clientId => ({clientId})),
-        note: note.trim() || null,
-        createdAt: dispatch(getEventTimestamp()),
-      }),
-    );
+export const createDispatch = ({id, assigneeId, date, clientIds, note}) =>
+  enqueueTimedCommand('dispatch', 'createdAt', {
+    action: 'create',
+    id,
+    assigneeId,
+    date,
+    stops: clientIds.map(clientId => ({clientId})),
+    note: note.trim() || null,
+  });
 
-export const cancelDispatch = (dispatchId, reason) => dispatch =>
-  dispatch(
-    enqueueCommand('dispatch', {
-      action: 'cancel',
-      id: dispatchId,
-      cancelledAt: dispatch(getEventTimestamp()),
-      reason: reason || null,
+export const cancelDispatch = (id, reason) =>
+  enqueueTimedCommand('dispatch', 'cancelledAt', {
+    action: 'cancel',
+    id,
+    reason: reason || null,
+  });
+
+const markStop = (stop, timeField, fields) => async (dispatch, getState) => {
+  const position = await dispatch(getDutyPosition());
+  const client = selectRecord(getState(), 'client', stop.clientId);
+  const payload = {...fields, ...position, seq: stop.seq};
+  const context = {
+    clientId: stop.clientId,
+    distanceM: position && client && getClientDistanceM(client, position),
+  };
+  return dispatch(
+    enqueueTimedCommand('dispatch', timeField, payload, {
+      earliestInstant: stop.arrivedAt,
+      context,
     }),
   );
+};
 
-/** Marks `stop` now, in the field `timeField`. Only on duty does it read a position. */
-const markStop =
-  (dispatchId, stop, {timeField, ...fields}) =>
-  async (dispatch, getState) => {
-    const position = await dispatch(getDutyPosition());
-    const client = selectRecord(getState(), 'client', stop.clientId);
-    const payload = {
-      ...fields,
-      ...position,
-      id: dispatchId,
-      seq: stop.seq,
-      [timeField]: dispatch(getEventTimestamp(stop.arrivedAt ?? 0)),
-    };
-    const context = {
-      clientId: stop.clientId,
-      distanceM: position && client && getClientDistanceM(client, position),
-    };
-    return dispatch(enqueueCommand('dispatch', payload, {context}));
-  };
+export const arriveAtStop = (id, stop) =>
+  markStop(stop, 'arrivedAt', {action: 'arrive', id});
 
-export const arriveAtStop = (dispatchId, stop) =>
-  markStop(dispatchId, stop, {action: 'arrive', timeField: 'arrivedAt'});
+export const deliverStop = (id, stop) =>
+  markStop(stop, 'deliveredAt', {action: 'deliver', id});
 
-export const deliverStop = (dispatchId, stop) =>
-  markStop(dispatchId, stop, {action: 'deliver', timeField: 'deliveredAt'});
+export const skipStop = (id, stop, reason) =>
+  markStop(stop, 'skippedAt', {action: 'skip', id, reason});
 
-export const skipStop = (dispatchId, stop, reason) =>
-  markStop(dispatchId, stop, {action: 'skip', timeField: 'skippedAt', reason});
-
-export const reopenStop =
-  (dispatchId, {seq, clientId}) =>
-  dispatch => {
-    const reopenedAt = dispatch(getEventTimestamp());
-    const payload = {action: 'reopenStop', id: dispatchId, seq, reopenedAt};
-    return dispatch(enqueueCommand('dispatch', payload, {context: {clientId}}));
-  };
+export const reopenStop = (id, {seq, clientId}) =>
+  enqueueTimedCommand(
+    'dispatch',
+    'reopenedAt',
+    {action: 'reopenStop', id, seq},
+    {context: {clientId}},
+  );

@@ -1,17 +1,14 @@
-import {enqueueCommand} from './enqueueCommand';
-import {getEventTimestamp} from './workDay';
+import {enqueueTimedCommand} from './enqueueTimedCommand';
 
 /**
  * Sets the explanation of the user's own record. Blank `text` removes it.
  *
  * @param {'workDay' | 'visit'} entity
  */
-export const explainRecord = (entity, record, text) => dispatch =>
-  dispatch(
-    enqueueCommand(entity, {
-      action: 'explain',
-      id: record.id,
-      explanation: text.trim() || null,
-      explainedAt: dispatch(getEventTimestamp(record.explainedAt ?? 0)),
-    }),
+export const explainRecord = (entity, record, text) =>
+  enqueueTimedCommand(
+    entity,
+    'explainedAt',
+    {action: 'explain', id: record.id, explanation: text.trim() || null},
+    {earliestInstant: record.explainedAt},
   );

@@ -1,18 +1,8 @@
 import {v7 as uuidv7} from 'uuid';
-import {enqueueCommand} from './enqueueCommand';
-import {getEventTimestamp} from './workDay';
-
-/** Queues `payload` with the current time as its `timeField`. */
-const enqueueLeaveCommand = (timeField, payload) => dispatch =>
-  dispatch(
-    enqueueCommand('leaveRequest', {
-      ...payload,
-      [timeField]: dispatch(getEventTimestamp()),
-    }),
-  );
+import {enqueueTimedCommand} from './enqueueTimedCommand';
 
 export const requestLeave = ({type, fromDate, toDate, reason}) =>
-  enqueueLeaveCommand('createdAt', {
+  enqueueTimedCommand('leaveRequest', 'createdAt', {
     action: 'create',
     id: uuidv7(),
     type,
@@ -22,13 +12,17 @@ export const requestLeave = ({type, fromDate, toDate, reason}) =>
   });
 
 export const approveLeave = id =>
-  enqueueLeaveCommand('decidedAt', {action: 'approve', id});
+  enqueueTimedCommand('leaveRequest', 'decidedAt', {action: 'approve', id});
 
 export const rejectLeave = (id, rejectReason) =>
-  enqueueLeaveCommand('decidedAt', {action: 'reject', id, rejectReason});
+  enqueueTimedCommand('leaveRequest', 'decidedAt', {
+    action: 'reject',
+    id,
+    rejectReason,
+  });
 
 export const cancelLeave = (id, reason) =>
-  enqueueLeaveCommand('cancelledAt', {
+  enqueueTimedCommand('leaveRequest', 'cancelledAt', {
     action: 'cancel',
     id,
     reason: reason || null,

@@ -3,15 +3,14 @@ import {canSubmitOrder} from '../../domain/orders';
 import {selectRecord} from '../selectors/records';
 import {selectCurrentUser} from '../selectors/session';
 import {enqueueCommand} from './enqueueCommand';
-import {getEventTimestamp} from './workDay';
+import {enqueueTimedCommand, getEventTimestamp} from './enqueueTimedCommand';
 
 // The form supplies the id, so that saving it twice queues one command.
 const enqueueNewOrder = payload => (dispatch, getState) => {
   if (selectRecord(getState(), 'order', payload.id)) {
     return payload.id;
   }
-  const createdAt = dispatch(getEventTimestamp());
-  return dispatch(enqueueCommand('order', {...payload, createdAt}));
+  return dispatch(enqueueTimedCommand('order', 'createdAt', payload));
 };
 
 // The order can be cancelled, or submitted on another phone, while its form is open.
@@ -42,18 +41,16 @@ export const submitOrder = (id, changes) => dispatch => {
 };
 
 export const acknowledgeOrders = ids => async dispatch => {
-  const acknowledgedAt = dispatch(getEventTimestamp());
   for (const id of ids) {
     await dispatch(
-      enqueueCommand('order', {action: 'acknowledge', id, acknowledgedAt}),
+      enqueueTimedCommand('order', 'acknowledgedAt', {
+        action: 'acknowledge',
+        id,
+      }),
     );
   }
 };
 
 /** @param {string} [reason] Required, except for the user's own draft. */
-export const cancelOrder = (id, reason) => dispatch => {
-  const cancelledAt = dispatch(getEventTimestamp());
-  return dispatch(
-    enqueueCommand('order', {action: 'cancel', id, cancelledAt, reason}),
-  );
-};
+export const cancelOrder = (id, reason) =>
+  enqueueTimedCommand('order', 'cancelledAt', {action: 'cancel', id, reason});

@@ -1,8 +1,6 @@
 import {CodedError} from '../../domain/codedError';
 import {selectRecord} from '../selectors/records';
-import {enqueueCommand} from './enqueueCommand';
-import {enqueueCommandWithPhoto} from './photo';
-import {getEventTimestamp} from './workDay';
+import {enqueueTimedCommand} from './enqueueTimedCommand';
 
 /**
  * The form supplies `id`, so that saving it twice queues one command.
@@ -20,19 +18,14 @@ export const createPayment =
       id,
       ...fields,
       receiptPhotoId: receipt?.id,
-      recordedAt: dispatch(getEventTimestamp()),
     };
     return dispatch(
-      enqueueCommandWithPhoto('payment', payload, {photo: receipt}),
+      enqueueTimedCommand('payment', 'recordedAt', payload, {photo: receipt}),
     );
   };
 
-export const voidPayment = (id, reason) => dispatch => {
-  const voidedAt = dispatch(getEventTimestamp());
-  return dispatch(
-    enqueueCommand('payment', {action: 'void', id, voidedAt, reason}),
-  );
-};
+export const voidPayment = (id, reason) =>
+  enqueueTimedCommand('payment', 'voidedAt', {action: 'void', id, reason});
 
 /** @param {{replacementId: string, reason: string}} correction With the corrected fields. */
 export const correctPayment =
@@ -40,12 +33,10 @@ export const correctPayment =
     if (selectRecord(getState(), 'payment', id)?.status === 'voided') {
       throw new CodedError('paymentAlreadyVoided', `payment ${id} is voided`);
     }
-    const correctedAt = dispatch(getEventTimestamp());
     return dispatch(
-      enqueueCommand('payment', {
+      enqueueTimedCommand('payment', 'correctedAt', {
         action: 'correct',
         id,
-        correctedAt,
         ...correction,
       }),
     );

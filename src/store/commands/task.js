@@ -4,53 +4,36 @@ import {
   selectOwnTasks,
   selectSeenTaskIds,
 } from '../selectors/task';
-import {enqueueCommand} from './enqueueCommand';
+import {enqueueTimedCommand} from './enqueueTimedCommand';
 import {saveUserValue} from './localRecords';
-import {getEventTimestamp} from './workDay';
 
-export const createTask =
-  ({title, assigneeId, dueDate, details}) =>
-  dispatch =>
-    dispatch(
-      enqueueCommand('task', {
-        action: 'create',
-        id: uuidv7(),
-        assigneeId,
-        title: title.trim(),
-        details: details.trim() || null,
-        dueDate: dueDate || null,
-        createdAt: dispatch(getEventTimestamp()),
-      }),
-    );
+export const createTask = ({title, assigneeId, dueDate, details}) =>
+  enqueueTimedCommand('task', 'createdAt', {
+    action: 'create',
+    id: uuidv7(),
+    assigneeId,
+    title: title.trim(),
+    details: details.trim() || null,
+    dueDate: dueDate || null,
+  });
 
-export const startTask = task => dispatch =>
-  dispatch(
-    enqueueCommand('task', {
-      action: 'start',
-      id: task.id,
-      startedAt: dispatch(getEventTimestamp()),
-    }),
+export const startTask = ({id}) =>
+  enqueueTimedCommand('task', 'startedAt', {action: 'start', id});
+
+export const endTask = ({id, startedAt}, note) =>
+  enqueueTimedCommand(
+    'task',
+    'endedAt',
+    {action: 'end', id, note: note || null},
+    {earliestInstant: startedAt},
   );
 
-export const endTask = (task, note) => dispatch =>
-  dispatch(
-    enqueueCommand('task', {
-      action: 'end',
-      id: task.id,
-      endedAt: dispatch(getEventTimestamp(task.startedAt)),
-      note: note || null,
-    }),
-  );
-
-export const cancelTask = (task, reason) => dispatch =>
-  dispatch(
-    enqueueCommand('task', {
-      action: 'cancel',
-      id: task.id,
-      cancelledAt: dispatch(getEventTimestamp()),
-      reason: reason || null,
-    }),
-  );
+export const cancelTask = ({id}, reason) =>
+  enqueueTimedCommand('task', 'cancelledAt', {
+    action: 'cancel',
+    id,
+    reason: reason || null,
+  });
 
 /** Also drops the ids of tasks that have left `todo`, so the list stays short. */
 export const markTaskSeen = taskId => (dispatch, getState) => {

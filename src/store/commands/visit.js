@@ -3,9 +3,8 @@ import {CodedError} from '../../domain/codedError';
 import {selectRecord} from '../selectors/records';
 import {selectOpenVisit} from '../selectors/visit';
 import {selectActiveWorkDay, selectEarliestEndMs} from '../selectors/workDay';
-import {enqueueCommand} from './enqueueCommand';
-import {enqueueCommandWithPhoto} from './photo';
-import {getDutyPosition, getEventTimestamp} from './workDay';
+import {getDutyPosition} from './dutyPosition';
+import {enqueueTimedCommand} from './enqueueTimedCommand';
 
 /**
  * Opens visit `id` at the current position.
@@ -29,13 +28,11 @@ export const checkIn =
       throw new CodedError('checkInWithoutFix', 'no fix is at most 60 s old');
     }
 
-    const lastEventMs = selectEarliestEndMs(state, workDay);
     const payload = {
       action: 'checkIn',
       id,
       clientId,
       workDayId: workDay.id,
-      checkInAt: dispatch(getEventTimestamp(lastEventMs)),
       checkInLat: position.lat,
       checkInLng: position.lng,
       accuracyM: position.accuracyM,
@@ -49,23 +46,29 @@ export const checkIn =
       distanceM: getClientDistanceM(client, position),
     };
     return dispatch(
-      enqueueCommandWithPhoto('visit', payload, {photo: selfie, context}),
+      enqueueTimedCommand('visit', 'checkInAt', payload, {
+        earliestInstant: selectEarliestEndMs(state, workDay),
+        photo: selfie,
+        context,
+      }),
     );
   };
 
 /** Closes `visit` now, with or without a fix. */
 export const checkOut = (visit, outcomeNote) => async dispatch => {
   const position = await dispatch(getDutyPosition());
+  const payload = {
+    action: 'checkOut',
+    id: visit.id,
+    checkOutLat: position?.lat,
+    checkOutLng: position?.lng,
+    accuracyM: position?.accuracyM,
+    mocked: position?.mocked,
+    outcomeNote: outcomeNote.trim() || null,
+  };
   return dispatch(
-    enqueueCommand('visit', {
-      action: 'checkOut',
-      id: visit.id,
-      checkOutAt: dispatch(getEventTimestamp(visit.checkInAt)),
-      checkOutLat: position?.lat,
-      checkOutLng: position?.lng,
-      accuracyM: position?.accuracyM,
-      mocked: position?.mocked,
-      outcomeNote: outcomeNote.trim() || null,
+    enqueueTimedCommand('visit', 'checkOutAt', payload, {
+      earliestInstant: visit.checkInAt,
     }),
   );
 };

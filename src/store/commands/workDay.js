@@ -1,5 +1,5 @@
 import {CodedError} from '../../domain/codedError';
-import {SECOND_MS, toTimeMs, toTimestamp} from '../../domain/time';
+import {toTimeMs, toTimestamp} from '../../domain/time';
 import {createWorkDayId, getDutyState} from '../../domain/workDay';
 import {
   selectCurrentSchedule,
@@ -9,51 +9,15 @@ import {
 import {
   selectActiveWorkDay,
   selectEarliestEndMs,
-  selectLastPointMs,
   selectOwnWorkDays,
   selectWorkDayPoints,
 } from '../selectors/workDay';
+import {getDutyPosition} from './dutyPosition';
 import {enqueueCommand} from './enqueueCommand';
+import {getEventTimestamp} from './enqueueTimedCommand';
 import {removeLocalRecords} from './localRecords';
 import {enqueueCommandWithPhoto} from './photo';
 import {saveTrackingCheckpoint} from './tracking';
-
-const OPTIONAL_FIX_TIMEOUT_MS = 5 * SECOND_MS;
-
-/**
- * Returns the current time as a command's event time. In case the clock moved
- * back, it is at least each of `earlierInstants` and, on duty, the last point.
- */
-export const getEventTimestamp =
-  (...earlierInstants) =>
-  (dispatch, getState, {adapters}) => {
-    const timeMs = adapters.clock.getTime();
-    const workDay = selectActiveWorkDay(getState(), timeMs);
-    const lastPointMs = workDay ? selectLastPointMs(getState(), workDay) : 0;
-    return toTimestamp(
-      Math.max(timeMs, lastPointMs, ...earlierInstants.map(toTimeMs)),
-    );
-  };
-
-/**
- * Resolves to the position that a command carries: null without a fix, and
- * null off duty, when the location is not read at all.
- */
-export const getDutyPosition =
-  () =>
-  async (dispatch, getState, {adapters, getCurrentFix}) => {
-    const isOnDuty = () =>
-      selectActiveWorkDay(getState(), adapters.clock.getTime()) !== null;
-    if (!isOnDuty()) {
-      return null;
-    }
-    const fix = await getCurrentFix({timeoutMs: OPTIONAL_FIX_TIMEOUT_MS});
-    if (!fix || !isOnDuty()) {
-      return null;
-    }
-    const {lat, lng, accuracyM, mocked} = fix;
-    return {lat, lng, accuracyM, mocked};
-  };
 
 export const startWorkDay =
   ({fix, selfie = null}) =>

@@ -7,12 +7,7 @@ import {
 import {createTestContext} from '../../../dev/testing/createTestContext';
 import {MINUTE_MS, SECOND_MS} from '../../domain/time';
 import {selectOwnWorkDays, selectWorkDayPoints} from '../selectors/workDay';
-import {
-  correctWorkDayEnd,
-  endWorkDay,
-  getDutyPosition,
-  startWorkDay,
-} from './workDay';
+import {correctWorkDayEnd, endWorkDay, startWorkDay} from './workDay';
 
 const startDay = context => context.dispatch(startWorkDay({fix: START_FIX}));
 
@@ -137,29 +132,5 @@ describe('correctWorkDayEnd', () => {
     expect(
       context.select(selectWorkDayPoints, context.workDayId),
     ).toMatchObject([{recordedAt: '2027-03-10T17:12:00.000Z'}]);
-  });
-});
-
-describe('getDutyPosition', () => {
-  it('does not read the location off duty', async () => {
-    const context = await createTestContext();
-    const watchPosition = jest.spyOn(
-      context.adapters.location,
-      'watchPosition',
-    );
-
-    expect(await context.dispatch(getDutyPosition())).toBeNull();
-    expect(watchPosition).not.toHaveBeenCalled();
-  });
-
-  it('drops a fix that arrives after the auto-end', async () => {
-    const context = await createOnDutyContext();
-    context.adapters.location.setFirstFixDelay(4 * SECOND_MS);
-    context.clock.setTime(parseTime('17:29:58'));
-
-    const position = context.dispatch(getDutyPosition());
-    await context.clock.advance(4 * SECOND_MS);
-
-    expect(await position).toBeNull();
   });
 });

@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {sortBy, sortLatestFirst} from '../../domain/sorting';
 import {toTimeMs} from '../../domain/time';
 import {selectRecordList} from './records';
 import {selectUserId} from './session';
@@ -9,24 +10,20 @@ const selectRequests = state => selectRecordList(state, 'deletionRequest');
 export const selectOpenDeletionRequests = createSelector(
   [selectRequests],
   requests =>
-    requests
-      .filter(request => request.status === 'open')
-      .sort(
-        (left, right) =>
-          toTimeMs(left.requestedAt) - toTimeMs(right.requestedAt),
-      ),
+    sortBy(
+      requests.filter(request => request.status === 'open'),
+      request => toTimeMs(request.requestedAt),
+    ),
 );
 
 /** The latest completion comes first. */
 export const selectCompletedDeletionRequests = createSelector(
   [selectRequests],
   requests =>
-    requests
-      .filter(request => request.status === 'done')
-      .sort(
-        (left, right) =>
-          toTimeMs(right.completedAt) - toTimeMs(left.completedAt),
-      ),
+    sortLatestFirst(
+      requests.filter(request => request.status === 'done'),
+      request => request.completedAt,
+    ),
 );
 
 export const selectOwnDeletionRequest = state =>
