@@ -19,6 +19,7 @@ mod photos;
 mod process;
 mod reports;
 mod sales;
+mod security;
 mod support;
 mod sync;
 mod tasks;
