@@ -107,10 +107,7 @@ test('flags a delivery made offline after the cancellation', async ({
   );
   await phone.goOffline();
   await manager.pressButton('Cancel dispatch');
-  await manager.page
-    .getByRole('dialog')
-    .locator(manager.getButton('Cancel dispatch'))
-    .click();
+  await manager.pressSheetButton('Cancel dispatch');
   await expect
     .poll(() => company.manager.get(`/${link}`))
     .toMatchObject({status: 'cancelled'});

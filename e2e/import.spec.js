@@ -44,7 +44,7 @@ test('an unrecognized column is mapped by hand', async ({
     page.getText('Choose the column that holds this.'),
   ).toBeVisible();
 
-  await page.mapColumn('Name', 'Üzlet');
+  await page.chooseOption('Name', 'Üzlet');
   await page.pressButton('See preview');
 
   await expect(page.getButton('Import 1 client')).toBeVisible();
@@ -144,7 +144,7 @@ test('Back returns from the preview to the confirmed mapping', async ({
     await openPhone({member: company.manager, link: 'import/clients'}),
   );
   await page.chooseFile(['Name,Owner', 'Café Aurora,Ana Kovac']);
-  await page.mapColumn('Contact', 'Owner');
+  await page.chooseOption('Contact', 'Owner');
   await page.pressButton('See preview');
   await expect(page.getButton('Import 1 client')).toBeVisible();
 

@@ -112,10 +112,7 @@ test('submits a draft that was picked from the catalogue offline', async ({
   await orders.pressButton('Add item');
   await orders.fillField('Search by name or code', 'acai');
   await orders.pressButton('Add Açaí juice');
-  await orders.page
-    .getByRole('dialog')
-    .locator(orders.getButton('Increase quantity of Açaí juice'))
-    .click();
+  await orders.pressSheetButton('Increase quantity of Açaí juice');
   await orders.pressButton('Done');
   await orders.pressButton('Save draft');
   await orders.openTab('Orders');
@@ -189,10 +186,7 @@ test('shows the employee why their order was cancelled', async ({
 
   await manager.pressButton('Cancel order');
   await manager.fillField('Reason', 'Out of stock');
-  await manager.page
-    .getByRole('dialog')
-    .locator(manager.getButton('Cancel order'))
-    .click();
+  await manager.pressSheetButton('Cancel order');
 
   await expect(employee.getText('“Out of stock”')).toBeVisible();
 });

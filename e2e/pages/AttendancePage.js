@@ -2,23 +2,9 @@ import {BasePage} from './BasePage';
 
 /** The attendance calendar, the team's list, and the leave and holiday screens. */
 export class AttendancePage extends BasePage {
-  get sheet() {
-    return this.page.getByRole('dialog');
-  }
-
   /** `date` is, for example, "22 March". The cell's name ends with its status. */
   getDay(date) {
     return this.page.getByRole('button', {name: `, ${date}:`});
-  }
-
-  getRow(text) {
-    return this.page.getByRole('button').filter({hasText: text});
-  }
-
-  async chooseDate(label, date) {
-    await this.pressButton(label);
-    await this.setPickerValue(date);
-    await this.pressButton('Done');
   }
 
   async requestLeave({fromDate, toDate = fromDate}) {
@@ -32,7 +18,7 @@ export class AttendancePage extends BasePage {
   async cancelLeave(dates) {
     await this.getRow(dates).click();
     await this.pressButton('Cancel leave');
-    await this.sheet.locator(this.getButton('Cancel leave')).click();
+    await this.pressSheetButton('Cancel leave');
     await this.pressButton('Back');
   }
 

@@ -9,8 +9,20 @@ export class BasePage {
     this.page = phone.page;
   }
 
+  get sheet() {
+    return this.page.getByRole('dialog');
+  }
+
   getButton(name) {
     return this.page.getByRole('button', {name, exact: true});
+  }
+
+  getSheetButton(name) {
+    return this.sheet.locator(this.getButton(name));
+  }
+
+  getRow(text) {
+    return this.page.getByRole('button').filter({hasText: text});
   }
 
   getText(text) {
@@ -23,6 +35,25 @@ export class BasePage {
 
   async pressButton(name) {
     await this.getButton(name).click();
+  }
+
+  async pressSheetButton(name) {
+    await this.getSheetButton(name).click();
+  }
+
+  async selectOption(name) {
+    await this.page.getByRole('radio', {name}).click();
+  }
+
+  async chooseOption(fieldLabel, optionName) {
+    await this.pressButton(fieldLabel);
+    await this.selectOption(optionName);
+  }
+
+  async chooseDate(fieldLabel, date) {
+    await this.pressButton(fieldLabel);
+    await this.setPickerValue(date);
+    await this.pressButton('Done');
   }
 
   async fillField(label, value) {

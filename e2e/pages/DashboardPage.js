@@ -2,10 +2,6 @@ import {BasePage} from './BasePage';
 
 /** A supervisor's Home, and the attention list that it opens. */
 export class DashboardPage extends BasePage {
-  getRow(text) {
-    return this.page.getByRole('button').filter({hasText: text});
-  }
-
   async openAttentionList() {
     await this.page.getByRole('button', {name: 'See all'}).click();
   }

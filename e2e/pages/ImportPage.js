@@ -9,11 +9,6 @@ export class ImportPage extends BasePage {
     await (await chooser).setFiles({name, mimeType: 'text/csv', buffer});
   }
 
-  async mapColumn(fieldLabel, columnName) {
-    await this.pressButton(fieldLabel);
-    await this.page.getByRole('radio', {name: columnName}).click();
-  }
-
   /** Accepts the suggested mapping. */
   async previewFile(lines) {
     await this.chooseFile(lines);

@@ -6,15 +6,6 @@ export class OrdersPage extends BasePage {
     return this.page.getByRole('status').filter({hasText: 'Total'});
   }
 
-  getRow(text) {
-    return this.page.getByRole('button').filter({hasText: text});
-  }
-
-  async chooseOption(fieldLabel, name) {
-    await this.pressButton(fieldLabel);
-    await this.page.getByRole('radio', {name}).click();
-  }
-
   async chooseType(label) {
     await this.page
       .getByRole('combobox', {name: 'Order type'})
@@ -23,11 +14,10 @@ export class OrdersPage extends BasePage {
 
   /** Requires an empty catalogue, where "Add item" opens the free-text fields at once. */
   async addFreeTextItem({product, qty, unitPrice}) {
-    const sheet = this.page.getByRole('dialog');
     await this.pressButton('Add item');
-    await sheet.getByRole('textbox', {name: 'Product'}).fill(product);
-    await sheet.getByRole('textbox', {name: 'Unit price'}).fill(unitPrice);
-    await sheet.getByRole('textbox', {name: 'Quantity'}).fill(qty);
+    await this.sheet.getByRole('textbox', {name: 'Product'}).fill(product);
+    await this.sheet.getByRole('textbox', {name: 'Unit price'}).fill(unitPrice);
+    await this.sheet.getByRole('textbox', {name: 'Quantity'}).fill(qty);
     await this.pressButton('Add to order');
   }
 }

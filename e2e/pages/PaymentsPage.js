@@ -2,10 +2,6 @@ import {BasePage} from './BasePage';
 
 /** The payment list, and the forms and detail screen that it opens. */
 export class PaymentsPage extends BasePage {
-  getRow(text) {
-    return this.page.getByRole('button').filter({hasText: text});
-  }
-
   /** Stops at the confirmation sheet. */
   async enterAmount(amount) {
     await this.fillField('Amount', amount);

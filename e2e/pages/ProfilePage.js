@@ -1,19 +1,13 @@
 import {BasePage} from './BasePage';
 
 export class ProfilePage extends BasePage {
-  getSheetButton(name) {
-    return this.page
-      .getByRole('dialog')
-      .getByRole('button', {name, exact: true});
-  }
-
   async openRow(title) {
     await this.page.getByRole('button', {name: title}).click();
   }
 
   async choosePreference(title, optionLabel) {
     await this.openRow(title);
-    await this.page.getByRole('radio', {name: optionLabel}).click();
+    await this.selectOption(optionLabel);
   }
 
   async signOutOtherPhones() {

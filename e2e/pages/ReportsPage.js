@@ -10,10 +10,6 @@ export class ReportsPage extends BasePage {
     return this.page.getByRole('img', {name: description, exact: true});
   }
 
-  getRow(text) {
-    return this.page.getByRole('button').filter({hasText: text});
-  }
-
   async setRangeEnd(date) {
     await this.page.getByRole('button', {name: /^To /}).click();
     await this.setPickerValue(date);
@@ -22,6 +18,6 @@ export class ReportsPage extends BasePage {
 
   async rankEmployeesBy(name) {
     await this.page.getByRole('button', {name: 'Rank by'}).click();
-    await this.page.getByRole('radio', {name}).click();
+    await this.selectOption(name);
   }
 }

@@ -2,10 +2,6 @@ import {CheckInPage} from './CheckInPage';
 
 /** The screens of dispatches and visit plans, which share their stop editor. */
 export class RoutesPage extends CheckInPage {
-  getRow(text) {
-    return this.page.getByRole('button').filter({hasText: text});
-  }
-
   async addStops(clientNames) {
     await this.pressButton('Add stops');
     for (const name of clientNames) {
@@ -15,8 +11,7 @@ export class RoutesPage extends CheckInPage {
   }
 
   async chooseAssignee(name) {
-    await this.pressButton('Assigned to');
-    await this.page.getByRole('radio', {name}).click();
+    await this.chooseOption('Assigned to', name);
   }
 
   async arriveAtStop(seq) {
@@ -31,7 +26,7 @@ export class RoutesPage extends CheckInPage {
 
   async skipStop(seq, reason) {
     await this.pressButton('Skip');
-    await this.page.getByRole('radio', {name: reason}).click();
+    await this.selectOption(reason);
     await this.pressButton('Skip stop');
     await this.getText(`Stop ${seq} skipped`).waitFor();
   }

@@ -8,9 +8,6 @@ export class SyncPage extends BasePage {
 
   async discardFailedItem() {
     await this.pressButton('Discard');
-    await this.page
-      .getByRole('dialog')
-      .getByRole('button', {name: 'Discard', exact: true})
-      .click();
+    await this.pressSheetButton('Discard');
   }
 }

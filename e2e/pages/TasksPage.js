@@ -6,10 +6,6 @@ export class TasksPage extends BasePage {
     return this.page.getByRole('tab', {name: 'Tasks'});
   }
 
-  getRow(title) {
-    return this.page.getByRole('button').filter({hasText: title});
-  }
-
   async addTask(title) {
     await this.pressButton('Add task');
     await this.fillField('Title', title);
@@ -19,11 +15,8 @@ export class TasksPage extends BasePage {
   async assignTask({title, assigneeName, dueDate}) {
     await this.pressButton('Assign task');
     await this.fillField('Title', title);
-    await this.pressButton('Assigned to');
-    await this.page.getByRole('radio', {name: assigneeName}).click();
-    await this.pressButton('Due date');
-    await this.setPickerValue(dueDate);
-    await this.pressButton('Done');
+    await this.chooseOption('Assigned to', assigneeName);
+    await this.chooseDate('Due date', dueDate);
     await this.pressButton('Save task');
   }
 
@@ -35,7 +28,7 @@ export class TasksPage extends BasePage {
   async endTask(note) {
     await this.pressButton('End task');
     await this.fillField('Note', note);
-    await this.#confirmSheet('End task');
+    await this.pressSheetButton('End task');
     await this.getText('Task done').waitFor();
   }
 
@@ -43,10 +36,6 @@ export class TasksPage extends BasePage {
     await this.getRow(title).click();
     await this.pressButton('Cancel task');
     await this.fillField('Reason', reason);
-    await this.#confirmSheet('Cancel task');
-  }
-
-  async #confirmSheet(label) {
-    await this.page.getByRole('dialog').locator(this.getButton(label)).click();
+    await this.pressSheetButton('Cancel task');
   }
 }

@@ -16,16 +16,12 @@ export class TeamMapPage extends BasePage {
     return box.y;
   }
 
-  getRow(name) {
-    return this.page.getByRole('button').filter({hasText: name});
-  }
-
   async searchMembers(text) {
     await this.fillField('Find a team member', text);
   }
 
   async selectFilter(name) {
     await this.page.getByRole('button', {name: 'Filter by status'}).click();
-    await this.page.getByRole('radio', {name}).click();
+    await this.selectOption(name);
   }
 }

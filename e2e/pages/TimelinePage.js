@@ -25,6 +25,6 @@ export class TimelinePage extends BasePage {
     await this.pressButton(`Explain this ${subject}`);
     await this.fillField('Explanation', text);
     await this.pressButton('Save');
-    await this.page.getByRole('dialog').waitFor({state: 'hidden'});
+    await this.sheet.waitFor({state: 'hidden'});
   }
 }

@@ -18,9 +18,8 @@ export class UsersPage extends BasePage {
     await this.pressButton('Invite user');
     await this.fillField('Name', name);
     await this.fillField('Email', email);
-    await this.page.getByRole('radio', {name: role}).click();
-    await this.pressButton('Reports to');
-    await this.page.getByRole('radio', {name: managerName}).click();
+    await this.selectOption(role);
+    await this.chooseOption('Reports to', managerName);
     await this.pressButton('Send invitation');
   }
 }

@@ -18,11 +18,8 @@ export class WorkDayPage extends BasePage {
 
   async endDay() {
     await this.pressButton('End day');
-    await this.page
-      .getByRole('dialog')
-      .getByRole('button', {name: 'End day'})
-      .click();
-    await this.page.getByRole('dialog').waitFor({state: 'hidden'});
+    await this.pressSheetButton('End day');
+    await this.sheet.waitFor({state: 'hidden'});
   }
 
   async saveEndTime(time) {
