@@ -6,7 +6,7 @@ const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
  * response without one, or `network` when no response arrived.
  */
 export class ApiError extends Error {
-  /** @param {import('axios').AxiosError} cause */
+  /** @param {import('axios').AxiosError<import('./schema').components['schemas']['ErrorBody']>} cause */
   constructor(cause) {
     const {response} = cause;
     super(response?.data?.message ?? cause.message);

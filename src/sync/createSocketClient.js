@@ -10,7 +10,7 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
  * Keeps an authenticated WebSocket open between `connect` and `disconnect`.
  *
  * @param {object} options
- * @param {(message: {type: string}) => void} options.onMessage
+ * @param {(message: import('../api/schema').components['schemas']['ServerMessage']) => void} options.onMessage
  * @param {(isConnected: boolean) => void} options.onConnectionChange
  * @param {() => void} options.onUnauthorized
  */

@@ -3,12 +3,14 @@ import {selectTimeZone, selectUserId} from '../selectors/session';
 import {itemEnqueued} from '../slices/queue';
 import {recordsChanged} from '../slices/records';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /**
  * Queues a command. Resolves to `payload.id` once it is persisted; when storage
  * fails, rejects and changes nothing.
  *
- * @param {string} entity
- * @param {{action: string, id: string}} payload
+ * @param {Schemas['SyncItem']['entity']} entity
+ * @param {Schemas['SyncItem']['payload']} payload
  * @param {object} [options]
  * @param {object} [options.context] Values for the command function that the
  *   server computes itself, and that are therefore not sent.

@@ -1,7 +1,10 @@
 import {baseApi} from '../baseApi';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 export const accountsApi = baseApi.injectEndpoints({
   endpoints: build => ({
+    /** @returns {Schemas['LastSync']} */
     getLastSync: build.query({
       query: userId => ({url: `/users/${userId}/last-sync`}),
     }),

@@ -3,7 +3,9 @@ import {baseApi} from '../baseApi';
 import {saveUserValue} from '../commands/localRecords';
 import {getSnapshotKey, selectHasUnconfirmedSales} from '../selectors/balance';
 
-/** @param {import('../../api/schema').components['schemas']['ClientBalances']} response */
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/** @param {Schemas['ClientBalances']} response */
 function toSnapshot({asOf, version, balances}) {
   const entries = balances.map(({clientId, balance}) => [clientId, balance]);
   return {asOf, version, amountsByClientId: Object.fromEntries(entries)};
@@ -38,12 +40,14 @@ async function downloadBalances(
 export const salesApi = baseApi.injectEndpoints({
   endpoints: build => ({
     downloadBalances: build.query({queryFn: downloadBalances}),
+    /** @returns {Schemas['Statement']} */
     getStatement: build.query({
       query: ({clientId, month}) => ({
         url: `/clients/${encodeURIComponent(clientId)}/statement`,
         params: {month},
       }),
     }),
+    /** @returns {Schemas['PaymentTotals']} */
     getPaymentTotals: build.query({
       query: params => ({url: '/payment-totals', params}),
     }),

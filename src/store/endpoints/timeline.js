@@ -1,6 +1,8 @@
 import {baseApi} from '../baseApi';
 import {createRecordReceiver} from './records';
 
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
 /** An `end` event repeats the record of `start`. */
 const ENTITIES_BY_EVENT_TYPE = {
   start: 'workDay',
@@ -21,6 +23,7 @@ async function fetchTimeline({userId, date}, api, _options, sendRequest) {
   if (error) {
     return {error};
   }
+  /** @type {Schemas['Timeline']} */
   const {events, period, plannedVisits, points, summary, workDay} = data;
   for (const [type, entity] of Object.entries(ENTITIES_BY_EVENT_TYPE)) {
     const typeEvents = events.filter(event => event.type === type);
@@ -35,6 +38,7 @@ async function fetchTimeline({userId, date}, api, _options, sendRequest) {
 export const timelineApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getTimeline: build.query({queryFn: fetchTimeline}),
+    /** @returns {Schemas['TimelineViews']} */
     listTimelineViews: build.query({
       query: () => ({url: '/me/timeline-views'}),
     }),
