@@ -72,7 +72,10 @@ function createIosAdapters() {
   return {
     location: createLocation(Geolocation, {requiresContinuousWatch: true}),
     backgroundService: iosBackgroundService,
-    permissions: createIosPermissions(Permissions),
+    permissions: createIosPermissions({
+      Permissions,
+      DeviceSettings: NativeModules.DeviceSettings,
+    }),
   };
 }
 

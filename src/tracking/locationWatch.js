@@ -7,11 +7,12 @@ const DEFAULT_FIX_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** @returns {Promise<'permissionDenied' | 'locationOff' | null>} */
 export async function findAccessFailure(permissions) {
-  if ((await permissions.getStatus('location')) !== 'granted') {
-    return 'permissionDenied';
+  // Checked first: with location off, iOS also reports the permission as blocked.
+  if ((await permissions.getStatus('locationServices')) !== 'granted') {
+    return 'locationOff';
   }
-  const isOn = (await permissions.getStatus('locationServices')) === 'granted';
-  return isOn ? null : 'locationOff';
+  const isGranted = (await permissions.getStatus('location')) === 'granted';
+  return isGranted ? null : 'permissionDenied';
 }
 
 /**

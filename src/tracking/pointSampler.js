@@ -42,6 +42,10 @@ export function createPointSampler({
     if (accessFailure === 'permissionDenied') {
       return 'permissionRevoked';
     }
+    // iOS suspends the process when its watch stops delivering.
+    if (accessFailure === 'locationOff' && location.requiresContinuousWatch) {
+      return 'locationOff';
+    }
     return wasRunning ? (accessFailure ?? 'noSignal') : 'appStopped';
   }
 

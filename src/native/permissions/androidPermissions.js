@@ -1,6 +1,7 @@
 import {
   createPermissions,
   createPromptHandler,
+  createSettingHandler,
   grantedHandler,
 } from './createPermissions';
 
@@ -31,12 +32,6 @@ function createNotificationsHandler(Permissions) {
     getStatus: async () => (await Permissions.checkNotifications()).status,
     request: async () => (await Permissions.requestNotifications()).status,
   };
-}
-
-function createSettingHandler(isSettingEnabled) {
-  const getStatus = async () =>
-    (await isSettingEnabled()) ? 'granted' : 'blocked';
-  return {getStatus, request: getStatus};
 }
 
 export function createAndroidPermissions({

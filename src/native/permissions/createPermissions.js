@@ -16,6 +16,13 @@ export function createPromptHandler(Permissions, permission) {
   };
 }
 
+/** The handler of a system setting, which has no prompt. */
+export function createSettingHandler(isSettingEnabled) {
+  const getStatus = async () =>
+    (await isSettingEnabled()) ? 'granted' : 'blocked';
+  return {getStatus, request: getStatus};
+}
+
 /** @returns {import('../adapterTypes').Permissions} */
 export function createPermissions(handlersByName, openSettings) {
   return {

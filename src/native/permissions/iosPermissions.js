@@ -1,6 +1,7 @@
 import {
   createPermissions,
   createPromptHandler,
+  createSettingHandler,
   grantedHandler,
 } from './createPermissions';
 
@@ -26,7 +27,7 @@ function createAccuracyHandler(Permissions, locationHandler) {
   };
 }
 
-export function createIosPermissions(Permissions) {
+export function createIosPermissions({Permissions, DeviceSettings}) {
   const {CAMERA, LOCATION_ALWAYS, LOCATION_WHEN_IN_USE} =
     Permissions.PERMISSIONS.IOS;
   const location = createPromptHandler(Permissions, LOCATION_WHEN_IN_USE);
@@ -37,8 +38,9 @@ export function createIosPermissions(Permissions) {
     preciseLocation: createAccuracyHandler(Permissions, location),
     backgroundLocation: createPromptHandler(Permissions, LOCATION_ALWAYS),
     notifications: grantedHandler,
-    // With Location Services off, iOS reports `location` as blocked.
-    locationServices: grantedHandler,
+    locationServices: createSettingHandler(() =>
+      DeviceSettings.isLocationEnabled(),
+    ),
     unrestrictedBattery: grantedHandler,
   };
 

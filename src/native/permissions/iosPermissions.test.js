@@ -1,6 +1,10 @@
 import {createIosPermissions} from './iosPermissions';
 
-function createPermissions({accuracy = 'full', ...overrides} = {}) {
+function createPermissions({
+  accuracy = 'full',
+  isLocationEnabled = true,
+  ...overrides
+} = {}) {
   const statuses = {whenInUse: 'granted', ...overrides};
   async function getAccuracy() {
     if (statuses.whenInUse !== 'granted') {
@@ -8,7 +12,7 @@ function createPermissions({accuracy = 'full', ...overrides} = {}) {
     }
     return accuracy;
   }
-  return createIosPermissions({
+  const Permissions = {
     PERMISSIONS: {
       IOS: {
         CAMERA: 'camera',
@@ -19,7 +23,9 @@ function createPermissions({accuracy = 'full', ...overrides} = {}) {
     check: async permission => statuses[permission],
     checkLocationAccuracy: getAccuracy,
     requestLocationAccuracy: getAccuracy,
-  });
+  };
+  const DeviceSettings = {isLocationEnabled: async () => isLocationEnabled};
+  return createIosPermissions({Permissions, DeviceSettings});
 }
 
 test('distinguishes background from foreground location', async () => {
@@ -56,7 +62,13 @@ test('reports an unavailable permission as blocked', async () => {
   expect(await permissions.getStatus('camera')).toBe('blocked');
 });
 
-test.each(['notifications', 'unrestrictedBattery', 'locationServices'])(
+test('reports switched-off Location Services as blocked', async () => {
+  const permissions = createPermissions({isLocationEnabled: false});
+
+  expect(await permissions.getStatus('locationServices')).toBe('blocked');
+});
+
+test.each(['notifications', 'unrestrictedBattery'])(
   'grants %s without a prompt',
   async name => {
     expect(await createPermissions().request(name)).toBe('granted');
