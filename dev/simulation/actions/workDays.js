@@ -8,7 +8,7 @@ import {
   startWorkDay,
   transferTracking,
 } from '../../../src/store/commands/workDay';
-import {selectCurrentSchedule} from '../../../src/store/selectors/session';
+import {selectScheduleAt} from '../../../src/store/selectors/session';
 import {selectOpenVisit} from '../../../src/store/selectors/visit';
 import {
   selectActiveWorkDay,
@@ -23,7 +23,7 @@ const isOnDuty = ({state, timeMs}) =>
 
 function canStartDay({state, timeMs}) {
   const workDays = selectOwnWorkDays(state);
-  const schedule = selectCurrentSchedule(state);
+  const schedule = selectScheduleAt(state, timeMs);
   return getDutyState(workDays, schedule, timeMs).status === 'notStarted';
 }
 

@@ -2,8 +2,8 @@ import {CodedError} from '../../domain/codedError';
 import {toTimeMs, toTimestamp} from '../../domain/time';
 import {createWorkDayId, getDutyState} from '../../domain/workDay';
 import {
-  selectCurrentSchedule,
   selectDeviceId,
+  selectScheduleAt,
   selectUserId,
 } from '../selectors/session';
 import {
@@ -24,7 +24,7 @@ export const startWorkDay =
   async (dispatch, getState, {adapters}) => {
     const state = getState();
     const timeMs = adapters.clock.getTime();
-    const schedule = selectCurrentSchedule(state);
+    const schedule = selectScheduleAt(state, timeMs);
     const workDays = selectOwnWorkDays(state);
     const {status, workWindow} = getDutyState(workDays, schedule, timeMs);
     if (status !== 'notStarted') {

@@ -46,6 +46,25 @@ describe('startWorkDay', () => {
     });
   });
 
+  it.each([
+    ['10:05:00', 'newSchedule'],
+    ['10:05:01', WORK_SCHEDULE.id],
+  ])(
+    'at 10:00 with a new schedule effective at %s, names %s',
+    async (time, expectedId) => {
+      const effectiveFrom = `2027-03-10T${time}Z`;
+      const workSchedule = [
+        {...WORK_SCHEDULE, id: 'newSchedule', effectiveFrom},
+      ];
+
+      const context = await createOnDutyContext({records: {workSchedule}});
+
+      expect(context.select(selectOwnWorkDays)).toMatchObject([
+        {workScheduleId: expectedId},
+      ]);
+    },
+  );
+
   it('dates overnight shifts by their start', async () => {
     const context = await createOnDutyContext({
       time: '2027-03-10T22:05:00Z',

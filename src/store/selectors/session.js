@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {toTimeMs} from '../../domain/time';
 import {selectRecord, selectRecordList} from './records';
+import {MAX_CLOCK_OFFSET_MS} from './syncStatus';
 
 export const selectUserId = state => state.session.userId;
 
@@ -25,5 +26,16 @@ export const selectSchedules = createSelector(
 );
 
 export const selectCurrentSchedule = state => selectSchedules(state).at(-1);
+
+/**
+ * The schedule that the server accepts for a start at `timeMs`. On a phone whose
+ * clock is behind, the current schedule may not be in effect yet.
+ */
+export function selectScheduleAt(state, timeMs) {
+  const [firstSchedule, ...laterSchedules] = selectSchedules(state);
+  const isInEffect = ({effectiveFrom}) =>
+    toTimeMs(effectiveFrom) <= timeMs + MAX_CLOCK_OFFSET_MS;
+  return laterSchedules.filter(isInEffect).at(-1) ?? firstSchedule;
+}
 
 export const selectTimeZone = state => selectCurrentSchedule(state)?.timeZone;

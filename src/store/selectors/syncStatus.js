@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '../../domain/time';
 
-const MAX_CLOCK_OFFSET_MS = 5 * MINUTE_MS;
+/** The server tolerates the same offset. */
+export const MAX_CLOCK_OFFSET_MS = 5 * MINUTE_MS;
 const PROBLEMS_BY_ERROR_CODE = {
   network: 'unreachable',
   storageFailed: 'storageFailed',
