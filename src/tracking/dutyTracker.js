@@ -1,5 +1,6 @@
 import {toTimeMs} from '../domain/time';
 import {TRACKING_INTERVAL_MS} from '../domain/tracking';
+import {selectHasRejectedEnd} from '../store/selectors/queue';
 import {selectTrackedWorkDay} from '../store/selectors/workDay';
 import {createPointSampler} from './pointSampler';
 
@@ -25,8 +26,12 @@ export function startDutyTracker({
   let timeoutId = null;
   let serviceUpdate = Promise.resolve();
 
-  const getTrackedWorkDay = () =>
-    selectTrackedWorkDay(store.getState(), clock.getTime());
+  function getTrackedWorkDay() {
+    const state = store.getState();
+    const workDay = selectTrackedWorkDay(state, clock.getTime());
+    // A rejected end leaves the day open, but its user is off duty.
+    return workDay && !selectHasRejectedEnd(state, workDay) ? workDay : null;
+  }
 
   async function applyServiceState() {
     // Android crashes a location service that starts without the permission.

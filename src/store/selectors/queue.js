@@ -6,6 +6,7 @@ import {
   isRejected,
   listPhotoIds,
 } from '../../domain/syncItems';
+import {toTimeMs} from '../../domain/time';
 import {createListSelector} from './createListSelector';
 import {selectCommandItems, selectRecordList} from './records';
 
@@ -25,6 +26,15 @@ export const selectRejectedCommands = createFilterSelector(
   selectCommandItems,
   isRejected,
 );
+
+/** Whether the user has ended `workDay` with a command that was rejected. */
+export const selectHasRejectedEnd = (state, workDay) =>
+  selectRejectedCommands(state).some(
+    ({payload}) =>
+      payload.id === workDay.id &&
+      payload.action === 'end' &&
+      toTimeMs(payload.endAt) >= toTimeMs(workDay.startAt),
+  );
 
 export const selectPendingPoints = createFilterSelector(
   selectQueueItems,
