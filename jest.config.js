@@ -21,6 +21,8 @@ const sharedConfig = {
 };
 
 module.exports = {
+  // With an empty cache, the first render transforms most of React Native.
+  testTimeout: 120_000,
   projects: [
     {...sharedConfig, displayName: 'logic', testMatch: ['**/*.test.js']},
     {
@@ -28,6 +30,7 @@ module.exports = {
       displayName: 'components',
       preset: '@react-native/jest-preset',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/configureTestingLibrary.js'],
       testMatch: ['**/*.test.jsx'],
     },
   ],

@@ -11,7 +11,7 @@ const BREAK_PROBABILITY = 0.2;
 const AWAY_FROM_CLIENT_PROBABILITY = 0.04;
 
 /** The clients nearest to the grid point `territory`. */
-export function listTerritoryClients(clients, territory) {
+function listTerritoryClients(clients, territory) {
   const center = toCoordinate(territory);
   return clients
     .filter(client => client.lat !== null && !client.archived)

@@ -1,7 +1,7 @@
 export const MAX_IMPORT_FILE_BYTES = 20 * 1024 * 1024;
 
 /** The fields that a column can be mapped to. A new record needs the required ones. */
-export const IMPORT_FIELDS = {
+const IMPORT_FIELDS = {
   clients: [
     {name: 'name', isRequired: true},
     {name: 'code'},

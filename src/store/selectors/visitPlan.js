@@ -18,7 +18,7 @@ const selectPlansByUserId = createSelector(
 export const selectUserPlans = (state, userId) =>
   selectPlansByUserId(state).get(userId) ?? EMPTY_LIST;
 
-export const selectVisitPlan = (state, userId, weekday) =>
+const selectVisitPlan = (state, userId, weekday) =>
   selectUserPlans(state, userId).find(plan => plan.weekday === weekday);
 
 /** The latest revision, whether or not it applies yet. */
