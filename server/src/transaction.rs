@@ -16,6 +16,7 @@ pub struct CompanyTransaction {
     state: AppState,
     company_id: Uuid,
     now: DateTime<Utc>,
+    excluded_session_id: Option<Uuid>,
     pending: PendingEffects,
     _permits: [OwnedSemaphorePermit; 2],
 }
@@ -47,6 +48,7 @@ impl CompanyTransaction {
             state: state.clone(),
             company_id,
             now: state.clock.now(),
+            excluded_session_id: None,
             pending: PendingEffects {
                 last_version,
                 events: Vec::new(),
@@ -86,8 +88,21 @@ impl CompanyTransaction {
     pub fn allocate_versions(&mut self, audience: Audience, row_count: usize) -> i64 {
         let first_version = self.pending.last_version + 1;
         self.pending.last_version += row_count as i64;
-        self.publish(Event::Changes(audience));
+        self.publish_changes(audience);
         first_version
+    }
+
+    /// Leaves this session out of the audience of all later changes.
+    pub fn exclude_session(&mut self, session_id: Uuid) {
+        self.excluded_session_id = Some(session_id);
+    }
+
+    /// Prompts `audience` to pull after the commit.
+    pub fn publish_changes(&mut self, audience: Audience) {
+        self.publish(Event::Changes {
+            audience,
+            excluded_session_id: self.excluded_session_id,
+        });
     }
 
     /// Sends `event` to the company's sockets after the commit.

@@ -86,8 +86,8 @@ export function createSyncLoop(context, storedPointer) {
       isPullRequested = true;
       return retryLoop.requestRun();
     },
-    syncNow() {
-      isPullRequested = true;
+    syncNow({requiresPull}) {
+      isPullRequested ||= requiresPull;
       return retryLoop.runNow();
     },
     dispose: retryLoop.dispose,

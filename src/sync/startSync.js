@@ -10,10 +10,11 @@ export function startSync(context, {token, storedPointer}) {
   const syncLoop = createSyncLoop(context, storedPointer);
   const photoLoop = createPhotoLoop(context);
   let isAppActive = false;
+  let wasSocketConnected = false;
 
-  function syncNow() {
+  function syncNow({requiresPull = true} = {}) {
     photoLoop.uploadNow();
-    return syncLoop.syncNow();
+    return syncLoop.syncNow({requiresPull});
   }
 
   const socketClient = createSocketClient({
@@ -54,9 +55,11 @@ export function startSync(context, {token, storedPointer}) {
   function handleAppStateChange(isActive) {
     isAppActive = isActive;
     if (isActive) {
-      syncNow();
+      // The socket pulls once it is ready, unless this network blocks it.
+      syncNow({requiresPull: !wasSocketConnected});
       socketClient.connect();
     } else {
+      wasSocketConnected = selectSyncStatus(store.getState()).isSocketConnected;
       socketClient.disconnect();
     }
   }

@@ -119,6 +119,29 @@ describe('in the background', () => {
   });
 });
 
+describe('a return to the foreground', () => {
+  async function reopenApp() {
+    context.adapters.appState.setActive(false);
+    context.adapters.appState.setActive(true);
+    await context.waitUntilIdle();
+  }
+
+  it('pulls once', async () => {
+    await reopenApp();
+
+    expect(listRequests('/changes')).toHaveLength(1);
+  });
+
+  it('pulls without waiting for a socket that was not connected', async () => {
+    context.server.setReachable(false);
+    await context.clock.advance(65 * SECOND_MS);
+
+    await reopenApp();
+
+    expect(listRequests('/changes')).toHaveLength(1);
+  });
+});
+
 describe('the socket', () => {
   const listClients = () => context.select(selectRecordList, 'client');
 

@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::item::AttentionItem;
 use crate::auth::Actor;
 use crate::error::ApiResult;
-use crate::live::{Audience, Event};
+use crate::live::Audience;
 use crate::transaction::CompanyTransaction;
 use crate::validation::validate_event_time;
 use crate::visibility::require_visible;
@@ -50,7 +50,7 @@ pub async fn apply_command(
     require_visible(transaction.connection(), actor, user_id, "userId")
         .await?
         .require_supervisor()?;
-    transaction.publish(Event::Changes(Audience::Owner(user_id)));
+    transaction.publish_changes(Audience::Owner(user_id));
 
     match command {
         AttentionItemCommand::Dismiss(command) => dismiss_item(transaction, actor, command).await,

@@ -79,10 +79,16 @@ impl EventBus {
 
     pub(super) fn deliver(&self, CompanyEvent { company_id, event }: CompanyEvent) {
         match event {
-            Event::Changes(Audience::Company) | Event::VisibilityChanged => {
-                self.send(Topic::Company(company_id), event)
+            Event::Changes {
+                audience: Audience::Company,
+                ..
             }
-            Event::Changes(Audience::Owner(user_id)) | Event::SessionsRevoked { user_id } => {
+            | Event::VisibilityChanged => self.send(Topic::Company(company_id), event),
+            Event::Changes {
+                audience: Audience::Owner(user_id),
+                ..
+            }
+            | Event::SessionsRevoked { user_id } => {
                 self.send(Topic::Employee(user_id), event);
                 self.send(Topic::Supervisors(company_id), event);
             }

@@ -13,7 +13,11 @@ pub enum Audience {
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize)]
 pub enum Event {
     /// A record changed.
-    Changes(Audience),
+    Changes {
+        audience: Audience,
+        /// The session that made the change, if its phone needs no prompt to learn the result.
+        excluded_session_id: Option<Uuid>,
+    },
     /// A location point was stored.
     Position(Position),
     /// A user was added, or a role or manager changed: sockets reload whom they may see.

@@ -64,9 +64,16 @@ impl Subscription {
     pub async fn handle_event(&mut self, event: Event) -> ApiResult<Option<ServerMessage>> {
         let is_visible = |user_id| self.visible_user_ids.contains(&user_id);
         Ok(match event {
-            Event::Changes(Audience::Company) => Some(ServerMessage::Changes),
-            Event::Changes(Audience::Owner(user_id)) => {
-                is_visible(user_id).then_some(ServerMessage::Changes)
+            Event::Changes {
+                audience,
+                excluded_session_id,
+            } => {
+                let is_in_audience = match audience {
+                    Audience::Company => true,
+                    Audience::Owner(user_id) => is_visible(user_id),
+                };
+                let is_excluded = excluded_session_id == Some(self.actor.session_id);
+                (is_in_audience && !is_excluded).then_some(ServerMessage::Changes)
             }
             Event::Position(position) => {
                 is_visible(position.user_id).then_some(ServerMessage::Position(position))

@@ -68,7 +68,10 @@ async fn upload_photo(
         .await
         .context("the photo storage task failed")??;
 
-    let event = Event::Changes(Audience::Owner(actor.user_id));
+    let event = Event::Changes {
+        audience: Audience::Owner(actor.user_id),
+        excluded_session_id: Some(actor.session_id),
+    };
     state.events.publish(actor.company_id, event);
     Ok(StatusCode::NO_CONTENT)
 }

@@ -22,6 +22,8 @@ pub async fn apply_once(
         return Ok(outcome);
     }
 
+    // A phone pulls after each of its own commands, so a prompt would cause a second pull.
+    transaction.exclude_session(actor.session_id);
     let now = transaction.now();
     work_days::auto_end_days(&mut transaction, actor.user_id, now).await?;
 

@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::record::find_own_work_day;
 use crate::auth::Actor;
 use crate::error::ApiResult;
-use crate::live::{Audience, Event};
+use crate::live::Audience;
 use crate::transaction::CompanyTransaction;
 use crate::validation::{MAX_NAME_LENGTH, validate_event_time, validate_text};
 
@@ -102,6 +102,6 @@ pub async fn report_interruption(
     )
     .execute(transaction.connection())
     .await?;
-    transaction.publish(Event::Changes(Audience::Owner(actor.user_id)));
+    transaction.publish_changes(Audience::Owner(actor.user_id));
     Ok(())
 }

@@ -1,5 +1,13 @@
 use crate::support::*;
 
+async fn open_second_phone_socket(app: &TestApp, user: &TestUser) -> TestSocket {
+    let second_phone = TestUser {
+        token: app.create_token(user).await,
+        ..user.clone()
+    };
+    app.open_socket(&second_phone).await
+}
+
 #[sqlx::test(migrations = false)]
 async fn manager_receives_newest_point_of_batch(pool: PgPool) {
     let (app, team, id) = start_team_on_duty(pool).await;
@@ -41,9 +49,9 @@ async fn dropped_point_is_not_published(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn start_notifies_owner_and_supervisors(pool: PgPool) {
+async fn start_notifies_other_phones_and_supervisors(pool: PgPool) {
     let (app, team, _) = start_team_on_duty(pool).await;
-    let mut owner_socket = app.open_socket(&team.peer).await;
+    let mut owner_socket = open_second_phone_socket(&app, &team.peer).await;
     let mut admin_socket = app.open_socket(&team.admin).await;
 
     app.start_work_day(&team.peer, "03-10 09:00").await;
@@ -56,6 +64,16 @@ async fn start_notifies_owner_and_supervisors(pool: PgPool) {
         collect_field(&admin_socket.take_messages().await, "type"),
         json!(["changes", "position"])
     );
+}
+
+#[sqlx::test(migrations = false)]
+async fn command_does_not_notify_its_own_session(pool: PgPool) {
+    let (app, team, _) = start_team_on_duty(pool).await;
+    let mut socket = app.open_socket(&team.peer).await;
+
+    app.start_work_day(&team.peer, "03-10 09:00").await;
+
+    assert!(socket.take_messages().await.is_empty());
 }
 
 #[sqlx::test(migrations = false)]
@@ -120,12 +138,8 @@ async fn deactivation_closes_socket(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn sign_out_closes_only_that_sessions_socket(pool: PgPool) {
     let (app, team, _) = start_team_on_duty(pool).await;
-    let second_phone = TestUser {
-        token: app.create_token(&team.manager).await,
-        ..team.manager.clone()
-    };
     let mut first_socket = app.open_socket(&team.manager).await;
-    let mut second_socket = app.open_socket(&second_phone).await;
+    let mut second_socket = open_second_phone_socket(&app, &team.manager).await;
 
     app.delete(&team.manager, "/auth/session").await;
 

@@ -14,19 +14,26 @@ const createCheckpoint = (workDay, timeMs, reportedCause = null) => ({
   value: {workDayId: workDay.id, timeMs, reportedCause},
 });
 
+// Points are half of a phone's traffic. Seven decimals of a degree are 1 cm.
+const toCompactPosition = ({lat, lng, accuracyM, mocked}) => ({
+  lat: Number(lat.toFixed(7)),
+  lng: Number(lng.toFixed(7)),
+  // Rounding up keeps an accuracy on its side of a threshold in whole metres.
+  accuracyM: Math.ceil(accuracyM),
+  ...(mocked && {mocked}),
+});
+
 /** Queues an interval point and keeps a copy for the user's own timeline. */
 export const createLocationPoint = (workDay, fix) => (dispatch, getState) => {
-  const {timestampMs, ...position} = fix;
   // Points stay in order when the clock has moved back.
   const earliestMs = selectLastPointMs(getState(), workDay) + 1;
-  const recordedAtMs = Math.max(timestampMs, earliestMs);
+  const recordedAtMs = Math.max(fix.timestampMs, earliestMs);
   const point = {
     id: uuidv7(),
     workDayId: workDay.id,
     deviceId: selectDeviceId(getState()),
-    ...position,
+    ...toCompactPosition(fix),
     recordedAt: toTimestamp(recordedAtMs),
-    source: 'interval',
   };
   const localRecords = [
     {entity: 'locationPoint', record: point},

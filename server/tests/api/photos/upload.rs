@@ -214,6 +214,16 @@ async fn upload_writes_no_file_for_concurrently_deleted_photo(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn upload_does_not_notify_its_own_session(pool: PgPool) {
+    let test = PhotoTest::start(pool).await;
+    let mut socket = test.app.open_socket(&test.team.employee).await;
+
+    test.upload_selfie(create_jpeg(30, 40)).await;
+
+    assert!(socket.take_messages().await.is_empty());
+}
+
+#[sqlx::test(migrations = false)]
 async fn upload_notifies_manager(pool: PgPool) {
     let test = PhotoTest::start(pool).await;
     let mut socket = test.app.open_socket(&test.team.manager).await;

@@ -23,6 +23,7 @@ pub use photos::*;
 pub use process::*;
 pub use sales::*;
 pub use serde_json::{Value, json};
+pub use socket::TestSocket;
 pub use spreadsheets::*;
 pub use sqlx::PgPool;
 pub use sync::*;
