@@ -52,9 +52,8 @@ export function isAutoEndNear(workDay, timeMs) {
 export function getDutyState(workDays, schedule, timeMs) {
   const workWindow = getNextWorkWindow(schedule, timeMs);
   const isWindowOpen = timeMs >= workWindow.earliestStartMs;
-  const isToday = instant =>
-    getLocalDate(instant, schedule.timeZone) ===
-    getLocalDate(timeMs, schedule.timeZone);
+  const today = getLocalDate(timeMs, schedule.timeZone);
+  const isToday = instant => getLocalDate(instant, schedule.timeZone) === today;
   const storedWorkDay =
     workDays.find(workDay => isOnDuty(workDay, timeMs)) ??
     workDays.find(({date, autoEndAt}) =>

@@ -1,9 +1,10 @@
 import {useMemo} from 'react';
-import {useSelector} from 'react-redux';
 import {searchClients, sortClientsByDistance} from '../domain/client';
 import {toTimeMs} from '../domain/time';
 import {selectWorkDayPoints} from '../store/selectors/workDay';
+import {useIsScreenActive} from './useIsScreenActive';
 import {useLiveFix} from './useLiveFix';
+import {usePausedSelector} from './usePausedSelector';
 import {useStablePosition} from './useStablePosition';
 import {useActiveWorkDay} from './useWorkDay';
 
@@ -12,8 +13,10 @@ function useDutyPosition() {
   const workDay = useActiveWorkDay();
   const {fix} = useLiveFix({isEnabled: workDay !== null});
   const lastFix = useStablePosition(fix);
-  const lastPoint = useSelector(
+  // Otherwise a hidden list would sort all clients again for every point.
+  const lastPoint = usePausedSelector(
     state => workDay && selectWorkDayPoints(state, workDay.id).at(-1),
+    {isPaused: !useIsScreenActive()},
   );
   if (!workDay) {
     return null;

@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useRef} from 'react';
-import {useSelector} from 'react-redux';
 import {selectCompletedPullCount} from '../store/selectors/syncStatus';
 import {useIsScreenActive} from './useIsScreenActive';
+import {usePausedSelector} from './usePausedSelector';
 import {useRefresh} from './useRefresh';
 import {useThrottledValue} from './useThrottledValue';
 
@@ -17,7 +17,9 @@ export function useLiveQuery(
 ) {
   const {currentData, error, isFetching, isUninitialized, refetch} = query;
   const isScreenActive = useIsScreenActive();
-  const pullCount = useSelector(selectCompletedPullCount);
+  const pullCount = usePausedSelector(selectCompletedPullCount, {
+    isPaused: !isScreenActive,
+  });
   const latestKey = `${pullCount}:${refetchKey}`;
   const throttledKey = useThrottledValue(latestKey, minRefetchIntervalMs);
   // After a failure, a reconnection must not wait for the throttle.

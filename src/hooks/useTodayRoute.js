@@ -7,13 +7,13 @@ import {
 } from '../store/selectors/visitPlan';
 import {useOwnVisitsToday} from './useVisits';
 import {useWorkDate} from './useWorkDate';
-import {useDutyState} from './useWorkDay';
+import {useDutyDate, useDutyStatus} from './useWorkDay';
 
 /** The user's progress through the visit plan of their current work date. */
 export function useTodayRoute() {
-  const {status, workDay} = useDutyState();
+  const status = useDutyStatus();
   const workDate = useWorkDate();
-  const date = workDay?.date ?? workDate;
+  const date = useDutyDate() ?? workDate;
   const visits = useOwnVisitsToday();
   const plannedIds = useSelector(state =>
     selectOwnPlannedClientIds(state, date),
@@ -33,6 +33,6 @@ export function useTodayRoute() {
     plannedCount: plannedIds.length,
     savedM: routeOrder?.savedM ?? null,
     isOnDuty: status === 'onDuty',
-    hasDayEnded: Boolean(workDay?.endAt),
+    hasDayEnded: ['ended', 'autoEnded'].includes(status),
   };
 }

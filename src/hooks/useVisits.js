@@ -2,14 +2,13 @@ import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {selectUserId} from '../store/selectors/session';
 import {selectOpenVisit, selectVisits} from '../store/selectors/visit';
-import {useCurrentTime} from './useCurrentTime';
+import {useClockSelector} from './useClockValue';
 import {useToday} from './useToday';
-import {useDutyState} from './useWorkDay';
+import {useDutyDate} from './useWorkDay';
 
 /** Returns the visits on this phone, of all users, latest check-in first. */
 export function useVisits() {
-  const timeMs = useCurrentTime();
-  return useSelector(state => selectVisits(state, timeMs));
+  return useClockSelector(selectVisits);
 }
 
 export function useVisit(visitId) {
@@ -25,8 +24,7 @@ export function useClientVisits(clientId) {
 }
 
 export function useOpenVisit() {
-  const timeMs = useCurrentTime();
-  return useSelector(state => selectOpenVisit(state, timeMs));
+  return useClockSelector(selectOpenVisit);
 }
 
 /** Returns the user's visits of today, or of an overnight shift that reaches into it. */
@@ -34,7 +32,7 @@ export function useOwnVisitsToday() {
   const visits = useVisits();
   const userId = useSelector(selectUserId);
   const today = useToday();
-  const date = useDutyState().workDay?.date ?? today;
+  const date = useDutyDate() ?? today;
   return useMemo(
     () =>
       visits.filter(visit => visit.userId === userId && visit.date === date),

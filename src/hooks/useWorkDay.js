@@ -1,25 +1,25 @@
-import {useSelector} from 'react-redux';
-import {SECOND_MS} from '../domain/time';
-import {getDutyState} from '../domain/workDay';
-import {selectCurrentSchedule} from '../store/selectors/session';
-import {
-  selectActiveWorkDay,
-  selectOwnWorkDays,
-} from '../store/selectors/workDay';
-import {useCurrentTime} from './useCurrentTime';
-
-const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
+import {selectActiveWorkDay, selectDutyState} from '../store/selectors/workDay';
+import {useClockSelector} from './useClockValue';
 
 /** Returns the user's on-duty day, or null from its auto-end on. */
 export function useActiveWorkDay() {
-  const timeMs = useCurrentTime(REFRESH_INTERVAL_MS);
-  return useSelector(state => selectActiveWorkDay(state, timeMs));
+  return useClockSelector(selectActiveWorkDay);
 }
 
-/** Returns the current result of `getDutyState`, with its `timeMs`. */
+/** Returns the result of `selectDutyState`, whose `timeMs` changes at every tick. */
 export function useDutyState() {
-  const timeMs = useCurrentTime(REFRESH_INTERVAL_MS);
-  const workDays = useSelector(selectOwnWorkDays);
-  const schedule = useSelector(selectCurrentSchedule);
-  return {...getDutyState(workDays, schedule, timeMs), timeMs};
+  return useClockSelector(selectDutyState);
+}
+
+export function useDutyStatus() {
+  return useClockSelector(
+    (state, timeMs) => selectDutyState(state, timeMs).status,
+  );
+}
+
+/** Returns the date of the user's current day, open or ended, if there is one. */
+export function useDutyDate() {
+  return useClockSelector(
+    (state, timeMs) => selectDutyState(state, timeMs).workDay?.date,
+  );
 }

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {LIST_WINDOW_SIZE} from '../../constants/limits';
 import {useClientSearch} from '../../hooks/useClientSearch';
 import {selectActiveClients} from '../../store/selectors/client';
 import {spacing} from '../../theme/metrics';
@@ -50,12 +51,14 @@ export function ClientOptions({
         />
       </View>
       <FlatList
+        key={query}
         role={isMultiple ? 'group' : 'radiogroup'}
         data={matches}
         renderItem={renderClient}
         ListEmptyComponent={
           query ? <NoResultsState /> : <NoClientsState onNavigate={onClose} />
         }
+        windowSize={LIST_WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.options}
       />

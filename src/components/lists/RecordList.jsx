@@ -1,5 +1,6 @@
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
+import {LIST_WINDOW_SIZE} from '../../constants/limits';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {useStyles} from '../../hooks/useStyles';
@@ -12,11 +13,31 @@ const FLOATING_ACTION_CLEARANCE = 84;
 
 const getRecordId = record => record.id;
 
+const RecordCell = memo(function RecordCell({
+  record,
+  renderRow,
+  isFirst,
+  isLast,
+}) {
+  const styles = useStyles(createStyles);
+  return (
+    <ListCell
+      hasDivider={!isFirst}
+      style={[
+        styles.cell,
+        isFirst && styles.firstCell,
+        isLast && styles.lastCell,
+      ]}>
+      {renderRow(record)}
+    </ListCell>
+  );
+});
+
 /**
  * A virtualized list that draws each group of rows as one card, and shows its
  * own loading, empty, error and offline states. `records` are already sorted.
  * For a long list, define the getters at module level, so that it regroups only
- * when `records` changes.
+ * when `records` changes, and memoize `renderRow`, so that only changed rows render.
  *
  * @param {object} props The remaining props are those of ListPlaceholder and ListFooter.
  * @param {(record: object) => string} [props.getDate] Groups by company date.
@@ -55,15 +76,12 @@ export function RecordList({
       );
     }
     return (
-      <ListCell
-        hasDivider={!item.isFirst}
-        style={[
-          styles.cell,
-          item.isFirst && styles.firstCell,
-          item.isLast && styles.lastCell,
-        ]}>
-        {renderRow(item.record)}
-      </ListCell>
+      <RecordCell
+        record={item.record}
+        renderRow={renderRow}
+        isFirst={item.isFirst}
+        isLast={item.isLast}
+      />
     );
   }
 
@@ -78,6 +96,7 @@ export function RecordList({
       ListFooterComponent={hasRecords ? <ListFooter {...stateProps} /> : null}
       onEndReached={onEndReached}
       refreshControl={refreshControl}
+      windowSize={LIST_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

@@ -1,11 +1,9 @@
 import {memo, useContext} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
+import {LIST_WINDOW_SIZE} from '../../constants/limits';
 import {useStyles} from '../../hooks/useStyles';
 import {BackgroundContext} from '../layout/screenContexts';
 import {ListCell} from '../lists/ListCell';
-
-// In screen heights. The default of 21 keeps over a hundred steppers mounted.
-const WINDOW_SIZE = 7;
 
 // Every keystroke in a form's header or footer re-renders the list.
 const LineCell = memo(function LineCell({line, renderLine, isFirst, isLast}) {
@@ -50,7 +48,7 @@ export function ItemList({lines, renderLine, header, footer}) {
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
-      windowSize={WINDOW_SIZE}
+      windowSize={LIST_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       // On Android, clipping makes an input near the bottom lose focus when the keyboard opens.
       removeClippedSubviews={false}

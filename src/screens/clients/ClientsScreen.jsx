@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {
@@ -61,15 +61,18 @@ export function ClientsScreen({navigation}) {
     />
   );
 
-  const renderClient = client => (
-    <ClientRow
-      client={client}
-      position={position}
-      hasChevron={view === 'map' || !position}
-      onPress={() =>
-        navigation.navigate(ROUTES.clientDetail, {clientId: client.id})
-      }
-    />
+  const renderClient = useCallback(
+    client => (
+      <ClientRow
+        client={client}
+        position={position}
+        hasChevron={view === 'map' || !position}
+        onPress={() =>
+          navigation.navigate(ROUTES.clientDetail, {clientId: client.id})
+        }
+      />
+    ),
+    [navigation, position, view],
   );
 
   return (
@@ -87,6 +90,8 @@ export function ClientsScreen({navigation}) {
         />
       ) : (
         <RecordList
+          // A new query starts at the top, and renders only the first rows before its frame.
+          key={query}
           records={matches}
           renderRow={renderClient}
           isFiltered={clients.length > 0}

@@ -1,16 +1,16 @@
 import {Screen} from '../../components';
-import {useBalancePrefetch} from '../../hooks/useBalances';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
+import {BalancePrefetch} from './BalancePrefetch';
 import {HomeHeader} from './HomeHeader';
 import {EMPLOYEE_SECTIONS, SUPERVISOR_SECTIONS} from './homeSections';
 
 export function HomeScreen() {
   const sections = useIsSupervisor() ? SUPERVISOR_SECTIONS : EMPLOYEE_SECTIONS;
   const {refresh} = useSyncRefresh();
-  useBalancePrefetch();
   return (
     <Screen header={<HomeHeader />} onRefresh={refresh}>
+      <BalancePrefetch />
       {sections.map((Section, index) => (
         <Section key={index} />
       ))}

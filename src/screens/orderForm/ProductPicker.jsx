@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {ListCell, ListRow, SearchField} from '../../components';
+import {LIST_WINDOW_SIZE} from '../../constants/limits';
 import {setProductQty} from '../../domain/orderLines';
 import {
   getRecentProductIds,
@@ -62,10 +63,12 @@ export function ProductPicker({lines, setLines, previousOrders, onTypeItem}) {
         />
       </View>
       <FlatList
+        key={query}
         data={matches}
         renderItem={renderProduct}
         ListHeaderComponent={name ? null : freeTextRow}
         ListFooterComponent={name ? freeTextRow : null}
+        windowSize={LIST_WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         removeClippedSubviews={false}
       />

@@ -4,6 +4,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {AppText, EmptyState} from '../../components';
 import {ListPlaceholder} from '../../components/lists/listStates';
+import {LIST_WINDOW_SIZE} from '../../constants/limits';
 import {ROLES} from '../../constants/roles';
 import {ROUTES} from '../../constants/routes';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -47,6 +48,7 @@ export function TeamList({members, query, hasTeam, onMemberPress}) {
       renderItem={renderMember}
       ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
       refreshControl={refreshControl}
+      windowSize={LIST_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -99,6 +99,14 @@ it('renders no other row when one member moves', async () => {
   expect(getRowProps(LUIS)).toBe(luisRowProps);
 });
 
+it('renders no row at a clock tick that changes no age', async () => {
+  const luisRowProps = getRowProps(LUIS);
+
+  await act(() => context.clock.advance(20_000));
+
+  expect(getRowProps(LUIS)).toBe(luisRowProps);
+});
+
 it("opens an on-duty member's timeline on the date of their shift", () => {
   fireEvent.press(screen.getByText('Luis Soto'));
 

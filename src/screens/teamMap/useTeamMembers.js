@@ -5,6 +5,7 @@ import {listTeamMembers} from '../../domain/teamMap';
 import {SECOND_MS} from '../../domain/time';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useOnlineQuery} from '../../hooks/useOnlineQuery';
+import {usePausedSelector} from '../../hooks/usePausedSelector';
 import {teamPositionsApi} from '../../store/endpoints/teamPositions';
 import {selectUserId} from '../../store/selectors/session';
 import {selectIsSocketConnected} from '../../store/selectors/syncStatus';
@@ -24,10 +25,9 @@ export function useTeamMembers() {
   const users = useSelector(selectAssignableUsers);
   const isSocketConnected = useSelector(selectIsSocketConnected);
   // A large team sends several positions a second; a hidden tab ignores them.
-  const livePositions = useSelector(
-    selectLivePositions,
-    (previous, next) => !isFocused || previous === next,
-  );
+  const livePositions = usePausedSelector(selectLivePositions, {
+    isPaused: !isFocused,
+  });
   const {data, ...query} = useOnlineQuery(
     teamPositionsApi.endpoints.getTeamPositions,
   );

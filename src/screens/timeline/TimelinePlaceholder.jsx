@@ -10,7 +10,7 @@ import {
   Skeleton,
 } from '../../components';
 import {ROUTES} from '../../constants/routes';
-import {useDutyState} from '../../hooks/useWorkDay';
+import {useDutyStatus} from '../../hooks/useWorkDay';
 import {radii, spacing} from '../../theme/metrics';
 
 const MAP_SKELETON_HEIGHT = 180;
@@ -37,7 +37,7 @@ export function TimelinePlaceholder({query, isComplete, isOwnCurrentDate}) {
 function EmptyTimeline({isOwnCurrentDate}) {
   const {t} = useTranslation('timeline');
   const navigation = useNavigation();
-  const canStart = useDutyState().status === 'notStarted' && isOwnCurrentDate;
+  const canStart = useDutyStatus() === 'notStarted' && isOwnCurrentDate;
   const state = canStart ? 'notStarted' : 'empty';
   return (
     <EmptyState

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {RecordList, Screen, SearchField} from '../../components';
@@ -16,6 +16,16 @@ export function CheckInClientList({onSelect}) {
     query,
   );
   const {refresh} = useSyncRefresh();
+  const renderClient = useCallback(
+    client => (
+      <ClientRow
+        client={client}
+        position={position}
+        onPress={() => onSelect(client.id)}
+      />
+    ),
+    [onSelect, position],
+  );
 
   return (
     <Screen
@@ -29,14 +39,9 @@ export function CheckInClientList({onSelect}) {
         />
       }>
       <RecordList
+        key={query}
         records={matches}
-        renderRow={client => (
-          <ClientRow
-            client={client}
-            position={position}
-            onPress={() => onSelect(client.id)}
-          />
-        )}
+        renderRow={renderClient}
         isFiltered={query !== ''}
         emptyState={<NoClientsState />}
         onRefresh={refresh}

@@ -1,20 +1,23 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {v7 as uuidv7} from 'uuid';
 import {useRecord} from '../../hooks/useRecord';
 import {useOpenVisit} from '../../hooks/useVisits';
-import {useDutyState} from '../../hooks/useWorkDay';
+import {useDutyStatus} from '../../hooks/useWorkDay';
 import {OffDutyScreen, VisitOpenScreen} from './checkInBlockers';
 import {CheckInClientList} from './CheckInClientList';
 import {CheckInForm} from './CheckInForm';
 
 /** Without the route's optional `clientId`, it first asks for the client. */
 export function CheckInScreen({navigation, route}) {
-  const {status} = useDutyState();
+  const status = useDutyStatus();
   const openVisit = useOpenVisit();
   const client = useRecord('client', route.params?.clientId);
   // Known in advance, so that the visit this screen opens doesn't count as a blocker.
   const [visitId] = useState(() => uuidv7());
-  const selectClient = clientId => navigation.setParams({clientId});
+  const selectClient = useCallback(
+    clientId => navigation.setParams({clientId}),
+    [navigation],
+  );
 
   if (status !== 'onDuty') {
     return <OffDutyScreen canStartDay={status === 'notStarted'} />;

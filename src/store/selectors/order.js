@@ -11,15 +11,17 @@ import {selectRecordList} from './records';
 import {selectCurrentUser, selectUserId} from './session';
 import {selectAssignableUsers} from './user';
 
+const selectUnsortedOrders = state => selectRecordList(state, 'order');
+
+const sortOrders = orders => sortLatestFirst(orders, getOrderedAt);
+
 /** The orders on this phone, of all users, latest first. */
-export const selectOrders = createSelector(
-  [state => selectRecordList(state, 'order')],
-  orders => sortLatestFirst(orders, getOrderedAt),
-);
+export const selectOrders = createSelector([selectUnsortedOrders], sortOrders);
 
 export const selectClientOrders = createListSelector(
-  [selectOrders, (_state, clientId) => clientId],
-  (orders, clientId) => orders.filter(order => order.clientId === clientId),
+  [selectUnsortedOrders, (_state, clientId) => clientId],
+  (orders, clientId) =>
+    sortOrders(orders.filter(order => order.clientId === clientId)),
 );
 
 /** A client's submitted and acknowledged orders, which new orders draw on. */
@@ -29,14 +31,14 @@ export const selectCountedClientOrders = createListSelector(
 );
 
 const selectOwnOrders = createSelector(
-  [selectOrders, selectUserId],
+  [selectUnsortedOrders, selectUserId],
   (orders, userId) => orders.filter(order => order.userId === userId),
 );
 
 /** The allocations that the user has yet to submit. */
 export const selectAssignedOrders = createListSelector(
   [selectOwnOrders],
-  orders => orders.filter(order => order.status === 'assigned'),
+  orders => sortOrders(orders.filter(order => order.status === 'assigned')),
 );
 
 export const selectOwnOrderCount = createSelector(
@@ -46,7 +48,7 @@ export const selectOwnOrderCount = createSelector(
 );
 
 export const selectHasOrdersToAcknowledge = createSelector(
-  [selectOrders, selectCurrentUser],
+  [selectUnsortedOrders, selectCurrentUser],
   (orders, user) => orders.some(order => canAcknowledgeOrder(order, user)),
 );
 

@@ -4,22 +4,29 @@ import {createListSelector} from './createListSelector';
 import {selectRecordList} from './records';
 import {selectUserId} from './session';
 
+const selectUnsortedPayments = state => selectRecordList(state, 'payment');
+
+const sortPayments = payments =>
+  sortLatestFirst(payments, payment => payment.recordedAt);
+
 /** The payments on this phone, of all users, latest first. */
 export const selectPayments = createSelector(
-  [state => selectRecordList(state, 'payment')],
-  payments => sortLatestFirst(payments, payment => payment.recordedAt),
+  [selectUnsortedPayments],
+  sortPayments,
 );
 
 export const selectClientPayments = createListSelector(
-  [selectPayments, (_state, clientId) => clientId],
+  [selectUnsortedPayments, (_state, clientId) => clientId],
   (payments, clientId) =>
-    payments.filter(payment => payment.clientId === clientId),
+    sortPayments(payments.filter(payment => payment.clientId === clientId)),
 );
 
 export const selectOwnPaymentsOn = createListSelector(
-  [selectPayments, selectUserId, (_state, date) => date],
+  [selectUnsortedPayments, selectUserId, (_state, date) => date],
   (payments, userId, date) =>
-    payments.filter(
-      payment => payment.userId === userId && payment.date === date,
+    sortPayments(
+      payments.filter(
+        payment => payment.userId === userId && payment.date === date,
+      ),
     ),
 );

@@ -31,9 +31,8 @@ export const selectVisits = (state, timeMs) =>
   selectVisitsForActiveDay(state, selectActiveWorkDay(state, timeMs));
 
 /** Returns the current user's open visit, or undefined. */
-export function selectOpenVisit(state, timeMs) {
-  const userId = selectUserId(state);
-  return selectVisits(state, timeMs).find(
-    visit => isVisitOpen(visit) && visit.userId === userId,
-  );
-}
+export const selectOpenVisit = createSelector(
+  [selectVisits, selectUserId],
+  (visits, userId) =>
+    visits.find(visit => isVisitOpen(visit) && visit.userId === userId),
+);

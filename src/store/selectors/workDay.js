@@ -1,10 +1,10 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {TRACKING_CHECKPOINT_KEY} from '../../constants/entities';
 import {sortBy} from '../../domain/sorting';
 import {toTimeMs} from '../../domain/time';
-import {getEarliestEndMs, isOnDuty} from '../../domain/workDay';
+import {getDutyState, getEarliestEndMs, isOnDuty} from '../../domain/workDay';
 import {selectRecordList, selectUserValue} from './records';
-import {selectDeviceId, selectUserId} from './session';
+import {selectCurrentSchedule, selectDeviceId, selectUserId} from './session';
 
 /** Returns the user's days, newest first, without the derived auto-end. */
 export const selectOwnWorkDays = createSelector(
@@ -21,6 +21,17 @@ export function selectActiveWorkDay(state, timeMs) {
     selectOwnWorkDays(state).find(workDay => isOnDuty(workDay, timeMs)) ?? null
   );
 }
+
+/** Returns the result of `getDutyState`, with its `timeMs`. */
+export const selectDutyState = createSelector(
+  [selectOwnWorkDays, selectCurrentSchedule, (_state, timeMs) => timeMs],
+  (workDays, schedule, timeMs) => ({
+    ...getDutyState(workDays, schedule, timeMs),
+    timeMs,
+  }),
+  // The default would keep the result for every timeMs.
+  {memoize: lruMemoize},
+);
 
 /** Returns the active day when this phone is its tracking device. */
 export function selectTrackedWorkDay(state, timeMs) {
