@@ -19,7 +19,6 @@ export {EmptyState} from './feedback/EmptyState';
 export {
   DeniedState,
   ErrorState,
-  OfflineState,
   QueryErrorState,
 } from './feedback/emptyStatePresets';
 export {ErrorBoundary} from './feedback/ErrorBoundary';
@@ -67,6 +66,7 @@ export {DateSheet} from './sheets/DateSheet';
 export {FormSheet} from './sheets/FormSheet';
 export {ReasonSheet} from './sheets/ReasonSheet';
 export {SelectionSheet} from './sheets/SelectionSheet';
+export {SheetList} from './sheets/SheetList';
 export {AmountText} from './text/AmountText';
 export {AppText} from './text/AppText';
 export {Icon} from './text/Icon';

@@ -9,3 +9,9 @@ export const MAX_STOP_COUNT = 200;
 
 /** The screen heights of rows that a list keeps mounted. The default of 21 is over 200 rows. */
 export const LIST_WINDOW_SIZE = 7;
+
+/** A shorter list has no search field. */
+export const MIN_SEARCHABLE_ROW_COUNT = 8;
+
+/** Rows in a section of Home or of a client's page, before "See all". */
+export const MAX_SECTION_ROW_COUNT = 3;

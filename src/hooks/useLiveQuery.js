@@ -25,7 +25,7 @@ export function useLiveQuery(
   // After a failure, a reconnection must not wait for the throttle.
   const currentKey = error ? latestKey : throttledKey;
   const fetchedKey = useRef(currentKey);
-  // RTK Query ignores a refetch during a request, so that one waits its turn.
+  // RTK Query ignores a refetch during a request, so it is deferred until that ends.
   const canRefetch = isScreenActive && !isUninitialized && !isFetching;
 
   useEffect(() => {

@@ -8,7 +8,7 @@ import {AppText} from '../text/AppText';
 
 const PLOT_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 2;
-export const MAX_LABELLED_BARS = 7;
+export const MAX_LABELLED_BAR_COUNT = 7;
 
 /**
  * Labels each bar where there is room, and otherwise the highest value and the
@@ -22,7 +22,7 @@ export const MAX_LABELLED_BARS = 7;
 export function BarChart({bars, formatValue}) {
   const {t} = useTranslation('reports');
   const styles = useStyles(createStyles);
-  const isDense = useHasLargeText() || bars.length > MAX_LABELLED_BARS;
+  const isDense = useHasLargeText() || bars.length > MAX_LABELLED_BAR_COUNT;
   const values = bars.map(bar => bar.value);
   const maxValue = Math.max(0, ...values);
   const minValue = Math.min(0, ...values);

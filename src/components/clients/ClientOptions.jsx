@@ -1,14 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {LIST_WINDOW_SIZE} from '../../constants/limits';
 import {useClientSearch} from '../../hooks/useClientSearch';
 import {selectActiveClients} from '../../store/selectors/client';
-import {spacing} from '../../theme/metrics';
 import {NoResultsState} from '../feedback/emptyStatePresets';
-import {SearchField} from '../filters/SearchField';
 import {ListCell} from '../lists/ListCell';
+import {SheetList} from '../sheets/SheetList';
 import {ClientRow} from './ClientRow';
 import {NoClientsState} from './NoClientsState';
 
@@ -42,31 +39,16 @@ export function ClientOptions({
   );
 
   return (
-    <>
-      <View style={styles.search}>
-        <SearchField
-          value={query}
-          onChangeText={setQuery}
-          placeholder={t('search')}
-        />
-      </View>
-      <FlatList
-        key={query}
-        role={isMultiple ? 'group' : 'radiogroup'}
-        data={matches}
-        renderItem={renderClient}
-        ListEmptyComponent={
-          query ? <NoResultsState /> : <NoClientsState onNavigate={onClose} />
-        }
-        windowSize={LIST_WINDOW_SIZE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.options}
-      />
-    </>
+    <SheetList
+      query={query}
+      onQueryChange={setQuery}
+      searchPlaceholder={t('search')}
+      role={isMultiple ? 'group' : 'radiogroup'}
+      data={matches}
+      renderItem={renderClient}
+      ListEmptyComponent={
+        query ? <NoResultsState /> : <NoClientsState onNavigate={onClose} />
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
-  options: {flexGrow: 1, paddingBottom: spacing.lg},
-});

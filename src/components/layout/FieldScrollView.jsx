@@ -1,4 +1,10 @@
-import {createContext, useCallback, useRef, useState} from 'react';
+import {
+  createContext,
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import {ScrollView} from 'react-native';
 import {spacing} from '../../theme/metrics';
 
@@ -8,13 +14,14 @@ export const FieldScrollContext = createContext(null);
  * A scroll view whose fields can bring themselves into view. The context's
  * `revealView` changes with the viewport's height, as when the keyboard opens.
  */
-export function FieldScrollView(scrollViewProps) {
+export function FieldScrollView({ref, onLayout, onScroll, ...scrollViewProps}) {
   const scrollViewRef = useRef(null);
   const offsetRef = useRef(0);
   const isRevealingRef = useRef(false);
   const [viewportHeight, setViewportHeight] = useState(0);
+  useImperativeHandle(ref, () => scrollViewRef.current, []);
 
-  // Of several requests in one render, the first, and so the topmost, wins.
+  // Of several requests in one render, only the first, which is the topmost, scrolls.
   const revealView = useCallback(
     view => {
       if (isRevealingRef.current) {
@@ -37,18 +44,31 @@ export function FieldScrollView(scrollViewProps) {
     [viewportHeight],
   );
 
+  function handleLayout(event) {
+    setViewportHeight(event.nativeEvent.layout.height);
+    onLayout?.(event);
+  }
+
+  function handleScroll(event) {
+    offsetRef.current = event.nativeEvent.contentOffset.y;
+    onScroll?.(event);
+  }
+
   return (
     <FieldScrollContext value={viewportHeight > 0 ? revealView : null}>
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
-        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
-        onScroll={event => {
-          offsetRef.current = event.nativeEvent.contentOffset.y;
-        }}
+        onLayout={handleLayout}
+        onScroll={handleScroll}
         {...scrollViewProps}
       />
     </FieldScrollContext>
   );
+}
+
+/** The `renderScrollComponent` of a virtualized list that contains fields. */
+export function renderFieldScrollView(scrollViewProps) {
+  return <FieldScrollView {...scrollViewProps} />;
 }

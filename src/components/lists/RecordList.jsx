@@ -54,6 +54,7 @@ export function RecordList({
   header,
   onRefresh,
   onEndReached,
+  renderScrollComponent,
   ...stateProps
 }) {
   const styles = useStyles(createStyles);
@@ -90,6 +91,7 @@ export function RecordList({
     <FlatList
       data={items}
       renderItem={renderItem}
+      renderScrollComponent={renderScrollComponent}
       ListHeaderComponent={header || null}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={<ListPlaceholder {...stateProps} />}
@@ -98,6 +100,8 @@ export function RecordList({
       refreshControl={refreshControl}
       windowSize={LIST_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
+      // On Android, clipping a row under the keyboard would close the sheet that it opened.
+      removeClippedSubviews={false}
       contentContainerStyle={[
         styles.content,
         hasRecords && styles.filledContent,

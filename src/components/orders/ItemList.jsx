@@ -2,6 +2,7 @@ import {memo, useContext} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {LIST_WINDOW_SIZE} from '../../constants/limits';
 import {useStyles} from '../../hooks/useStyles';
+import {renderFieldScrollView} from '../layout/FieldScrollView';
 import {BackgroundContext} from '../layout/screenContexts';
 import {ListCell} from '../lists/ListCell';
 
@@ -44,6 +45,7 @@ export function ItemList({lines, renderLine, header, footer}) {
       data={lines}
       keyExtractor={line => String(line.key)}
       renderItem={renderItem}
+      renderScrollComponent={renderFieldScrollView}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}

@@ -1,15 +1,12 @@
 import {useMemo, useState} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {MIN_SEARCHABLE_ROW_COUNT} from '../../constants/limits';
 import {createSearch} from '../../domain/search';
-import {spacing} from '../../theme/metrics';
 import {NoResultsState} from '../feedback/emptyStatePresets';
-import {SearchField} from '../filters/SearchField';
 import {ListCell} from '../lists/ListCell';
 import {ListRow} from '../lists/ListRow';
 import {Icon} from '../text/Icon';
 import {BottomSheet} from './BottomSheet';
-
-const MIN_SEARCHABLE_OPTION_COUNT = 8;
+import {SheetList} from './SheetList';
 
 const searchOptions = createSearch(option => [
   option.label,
@@ -42,22 +39,16 @@ function OptionList({options, value, onSelect, isSearchable, emptyState}) {
   }
 
   return (
-    <>
-      {isSearchable && (
-        <View style={styles.search}>
-          <SearchField value={query} onChangeText={setQuery} />
-        </View>
-      )}
-      <FlatList
-        role="radiogroup"
-        data={matches}
-        keyExtractor={option => String(option.value)}
-        renderItem={renderOption}
-        ListEmptyComponent={query ? <NoResultsState /> : emptyState}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.options}
-      />
-    </>
+    <SheetList
+      query={query}
+      onQueryChange={setQuery}
+      isSearchable={isSearchable}
+      role="radiogroup"
+      data={matches}
+      keyExtractor={option => String(option.value)}
+      renderItem={renderOption}
+      ListEmptyComponent={query ? <NoResultsState /> : emptyState}
+    />
   );
 }
 
@@ -75,7 +66,7 @@ export function SelectionSheet({
   onClose,
   ...sheetProps
 }) {
-  const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+  const isSearchable = options.length >= MIN_SEARCHABLE_ROW_COUNT;
 
   function selectValue(selectedValue) {
     onClose();
@@ -98,8 +89,3 @@ export function SelectionSheet({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
-  options: {flexGrow: 1, paddingBottom: spacing.lg},
-});

@@ -5,6 +5,7 @@ import {useClients} from '../../hooks/useClients';
 import {useFormField} from '../../hooks/useFormField';
 import {SectionHeader} from '../headers/SectionHeader';
 import {FieldFrame} from '../inputs/FieldFrame';
+import {renderFieldScrollView} from '../layout/FieldScrollView';
 import {RecordList} from '../lists/RecordList';
 import {EditableStopRow} from './EditableStopRow';
 import {StopListOverview} from './StopListOverview';
@@ -51,6 +52,7 @@ export function StopListField({name, header, emptyHint, headerAction}) {
             onOpenMenu={setMenuClient}
           />
         )}
+        renderScrollComponent={renderFieldScrollView}
         emptyState={null}
         header={
           <>

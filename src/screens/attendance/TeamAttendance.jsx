@@ -7,13 +7,13 @@ import {
   SearchField,
 } from '../../components';
 import {QueryList} from '../../components/lists/QueryList';
+import {MIN_SEARCHABLE_ROW_COUNT} from '../../constants/limits';
 import {createSearch} from '../../domain/search';
 import {useToday} from '../../hooks/useToday';
 import {getDisplayStatus} from './attendanceStyles';
 import {TeamAttendanceRow} from './TeamAttendanceRow';
 import {useTeamAttendance} from './useTeamAttendance';
 
-const MIN_SEARCHABLE_USER_COUNT = 8;
 const FILTERS = [
   'all',
   'present',
@@ -53,7 +53,7 @@ export function TeamAttendance() {
   const [searchText, setSearchText] = useState('');
   const {days, query} = useTeamAttendance(date);
   const isSearchable =
-    days.length >= MIN_SEARCHABLE_USER_COUNT || searchText !== '';
+    days.length >= MIN_SEARCHABLE_ROW_COUNT || searchText !== '';
 
   return (
     <QueryList

@@ -9,7 +9,13 @@ import {ATTENTION_KINDS} from './attentionKinds';
 /** The values that a kind's texts can interpolate. */
 function useTextValues({userId, clientId, occurredAt, details}) {
   const {t} = useTranslation('attention');
-  const format = useFormatters();
+  const {
+    formatDateRange,
+    formatDistance,
+    formatDuration,
+    formatMoney,
+    formatRecentTime,
+  } = useFormatters();
   const {
     date,
     toDate = date,
@@ -20,11 +26,11 @@ function useTextValues({userId, clientId, occurredAt, details}) {
   return {
     name: useRecord('user', userId)?.name ?? t('common:teamMember'),
     client: useRecord('client', clientId)?.name ?? t('reports:unknownClient'),
-    time: format.formatRecentTime(occurredAt),
-    dates: date && format.formatDateRange(date, toDate),
-    amount: format.formatMoney(amount),
-    distance: format.formatDistance(distanceM),
-    duration: format.formatDuration(durationS * SECOND_MS),
+    time: formatRecentTime(occurredAt),
+    dates: date && formatDateRange(date, toDate),
+    amount: formatMoney(amount),
+    distance: formatDistance(distanceM),
+    duration: formatDuration(durationS * SECOND_MS),
     task: details.taskTitle,
     count: details.orderCount,
   };

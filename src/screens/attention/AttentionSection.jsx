@@ -2,12 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ListCard, ListRow, SectionHeader} from '../../components';
 import {QueryFallback} from '../../components/feedback/QueryFallback';
+import {MAX_SECTION_ROW_COUNT} from '../../constants/limits';
 import {ROUTES} from '../../constants/routes';
 import {countItems, listTopItems} from '../../domain/attention';
 import {AttentionRow} from './AttentionRow';
 import {useAttentionList} from './useAttentionList';
-
-const MAX_HOME_ITEMS = 3;
 
 /** The most urgent items, on Home. */
 export function AttentionSection() {
@@ -25,7 +24,7 @@ export function AttentionSection() {
       <SectionHeader title={t('title')} action={count > 0 && seeAllAction} />
       {query.data ? (
         <ListCard>
-          {listTopItems(groups, MAX_HOME_ITEMS).map(item => (
+          {listTopItems(groups, MAX_SECTION_ROW_COUNT).map(item => (
             <AttentionRow key={item.id} item={item} isCompact hasChevron />
           ))}
           {count === 0 && (

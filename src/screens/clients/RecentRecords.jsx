@@ -6,9 +6,8 @@ import {
   ListSkeleton,
   SectionHeader,
 } from '../../components';
+import {MAX_SECTION_ROW_COUNT} from '../../constants/limits';
 import {translateError} from '../../i18n/translateError';
-
-const RECENT_RECORD_COUNT = 3;
 
 /**
  * A section of the client page with the first few of `records`. `query` is the
@@ -23,7 +22,7 @@ export function RecentRecords({
   onSeeAll,
 }) {
   const {t} = useTranslation();
-  const hasMore = records.length > RECENT_RECORD_COUNT;
+  const hasMore = records.length > MAX_SECTION_ROW_COUNT;
   return (
     <>
       <SectionHeader
@@ -32,7 +31,7 @@ export function RecentRecords({
       />
       {records.length > 0 ? (
         <ListCard>
-          {records.slice(0, RECENT_RECORD_COUNT).map(renderRow)}
+          {records.slice(0, MAX_SECTION_ROW_COUNT).map(renderRow)}
         </ListCard>
       ) : (
         <Placeholder query={query} emptyMessage={emptyMessage} />

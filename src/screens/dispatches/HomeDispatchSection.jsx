@@ -2,12 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ListCard, SectionHeader} from '../../components';
+import {MAX_SECTION_ROW_COUNT} from '../../constants/limits';
 import {ROUTES} from '../../constants/routes';
 import {useWorkDate} from '../../hooks/useWorkDate';
 import {selectCurrentDispatches} from '../../store/selectors/dispatch';
 import {DispatchRow} from './DispatchRow';
-
-const MAX_ROW_COUNT = 3;
 
 /** Today's and overdue dispatches: the user's own and, for a supervisor, the team's. */
 export function HomeDispatchSection() {
@@ -30,7 +29,7 @@ export function HomeDispatchSection() {
           }}
         />
         <ListCard>
-          {dispatches.slice(0, MAX_ROW_COUNT).map(dispatch => (
+          {dispatches.slice(0, MAX_SECTION_ROW_COUNT).map(dispatch => (
             <DispatchRow key={dispatch.id} dispatch={dispatch} />
           ))}
         </ListCard>

@@ -1,9 +1,7 @@
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {ListCell, ListRow, SearchField} from '../../components';
-import {LIST_WINDOW_SIZE} from '../../constants/limits';
+import {ListCell, ListRow, SheetList} from '../../components';
 import {setProductQty} from '../../domain/orderLines';
 import {
   getRecentProductIds,
@@ -11,7 +9,6 @@ import {
   sortRecentFirst,
 } from '../../domain/products';
 import {selectActiveProducts} from '../../store/selectors/product';
-import {spacing} from '../../theme/metrics';
 import {ProductOption} from './ProductOption';
 
 /** Searches the catalogue and sets quantities on the form, without closing after each product. */
@@ -19,7 +16,7 @@ export function ProductPicker({lines, setLines, previousOrders, onTypeItem}) {
   const {t} = useTranslation('orders');
   const products = useSelector(selectActiveProducts);
   const [query, setQuery] = useState('');
-  // Read once, so that a sync doesn't move the rows under the user's finger.
+  // Read once, so that a sync doesn't reorder the rows between two presses.
   const [recentIds] = useState(() => getRecentProductIds(previousOrders));
   const matches = useMemo(
     () => sortRecentFirst(searchProducts(products, query), recentIds),
@@ -54,28 +51,15 @@ export function ProductPicker({lines, setLines, previousOrders, onTypeItem}) {
   );
 
   return (
-    <>
-      <View style={styles.search}>
-        <SearchField
-          value={query}
-          onChangeText={setQuery}
-          placeholder={t('products:search')}
-        />
-      </View>
-      <FlatList
-        key={query}
-        data={matches}
-        renderItem={renderProduct}
-        ListHeaderComponent={name ? null : freeTextRow}
-        ListFooterComponent={name ? freeTextRow : null}
-        windowSize={LIST_WINDOW_SIZE}
-        keyboardShouldPersistTaps="handled"
-        removeClippedSubviews={false}
-      />
-    </>
+    <SheetList
+      query={query}
+      onQueryChange={setQuery}
+      searchPlaceholder={t('products:search')}
+      data={matches}
+      renderItem={renderProduct}
+      ListHeaderComponent={name ? null : freeTextRow}
+      ListFooterComponent={name ? freeTextRow : null}
+      removeClippedSubviews={false}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
-});

@@ -3,17 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ListCard, SectionHeader} from '../../components';
 import {OrderRow} from '../../components/orders/OrderRow';
+import {MAX_SECTION_ROW_COUNT} from '../../constants/limits';
 import {ROUTES} from '../../constants/routes';
 import {selectAssignedOrders} from '../../store/selectors/order';
-
-const MAX_ROW_COUNT = 3;
 
 /** Home's list of allocations to submit. Each opens its prefilled form. */
 export function AssignedOrdersSection() {
   const {t} = useTranslation('orders');
   const navigation = useNavigation();
   const orders = useSelector(selectAssignedOrders);
-  const seeAllAction = orders.length > MAX_ROW_COUNT && {
+  const seeAllAction = orders.length > MAX_SECTION_ROW_COUNT && {
     label: t('common:actions.seeAll'),
     onPress: () =>
       navigation.navigate(ROUTES.orders, {scope: 'mine', status: 'assigned'}),
@@ -27,7 +26,7 @@ export function AssignedOrdersSection() {
           action={seeAllAction}
         />
         <ListCard>
-          {orders.slice(0, MAX_ROW_COUNT).map(order => (
+          {orders.slice(0, MAX_SECTION_ROW_COUNT).map(order => (
             <OrderRow
               key={order.id}
               order={order}

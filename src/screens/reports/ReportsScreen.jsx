@@ -1,11 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {
-  ErrorState,
-  LinkButton,
-  OfflineState,
-  Screen,
-  Skeleton,
-} from '../../components';
+import {LinkButton, QueryErrorState, Screen, Skeleton} from '../../components';
 import {OutdatedNotice} from '../../components/feedback/OutdatedNotice';
 import {ROUTES} from '../../constants/routes';
 import {hasFigures} from '../../domain/reports';
@@ -60,15 +54,12 @@ function hasActivity({totals, salesByType}) {
   );
 }
 
-function ReportPlaceholder({query: {data, error, isOffline, refresh}}) {
-  if (data) {
+function ReportPlaceholder({query}) {
+  if (query.data) {
     return <NoActivityState />;
   }
-  if (isOffline) {
-    return <OfflineState onRetry={refresh} />;
-  }
-  if (error) {
-    return <ErrorState error={error} onRetry={refresh} />;
+  if (query.error) {
+    return <QueryErrorState query={query} />;
   }
   return SKELETON_HEIGHTS.map(height => (
     <Skeleton key={height} height={height} radius={radii.card} />

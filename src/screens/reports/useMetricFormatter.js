@@ -3,15 +3,21 @@ import {useFormatters} from '../../hooks/useFormatters';
 
 /** Returns `formatMetric(metric, figures)` for the keys of `METRIC_GETTERS`. */
 export function useMetricFormatter() {
-  const format = useFormatters();
+  const {
+    formatDistance,
+    formatDuration,
+    formatNumber,
+    formatPercent,
+    formatWholeMoney,
+  } = useFormatters();
   const formatters = {
-    netSales: format.formatWholeMoney,
-    collectedAmount: format.formatWholeMoney,
-    visitCount: format.formatNumber,
-    orderShare: format.formatPercent,
-    planAdherence: format.formatPercent,
-    confirmedDurationMs: format.formatDuration,
-    distanceM: format.formatDistance,
+    netSales: formatWholeMoney,
+    collectedAmount: formatWholeMoney,
+    visitCount: formatNumber,
+    orderShare: formatPercent,
+    planAdherence: formatPercent,
+    confirmedDurationMs: formatDuration,
+    distanceM: formatDistance,
   };
   return (metric, figures) => {
     const value = METRIC_GETTERS[metric](figures);

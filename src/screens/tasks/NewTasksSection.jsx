@@ -2,11 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {ListCard, SectionHeader} from '../../components';
+import {MAX_SECTION_ROW_COUNT} from '../../constants/limits';
 import {ROUTES} from '../../constants/routes';
 import {selectNewTasks} from '../../store/selectors/task';
 import {TaskRow} from './TaskRow';
-
-const MAX_ROW_COUNT = 3;
 
 /** Home's list of new assignments. */
 export function NewTasksSection() {
@@ -25,7 +24,7 @@ export function NewTasksSection() {
         action={{label: t('common:actions.seeAll'), onPress: openTasks}}
       />
       <ListCard>
-        {tasks.slice(0, MAX_ROW_COUNT).map(task => (
+        {tasks.slice(0, MAX_SECTION_ROW_COUNT).map(task => (
           <TaskRow key={task.id} task={task} />
         ))}
       </ListCard>

@@ -18,12 +18,12 @@ import {OVERDUE_STYLE, TASK_STATUS_STYLES} from './taskStatusStyles';
 
 function useStatusSummary(task) {
   const {t} = useTranslation('tasks');
-  const format = useFormatters();
+  const {formatDate, formatDuration, formatTime} = useFormatters();
   const today = useToday();
 
   if (task.status === 'done') {
     return t('summary.done', {
-      duration: format.formatDuration(calculateTaskDurationMs(task)),
+      duration: formatDuration(calculateTaskDurationMs(task)),
     });
   }
   if (task.status === 'cancelled') {
@@ -31,15 +31,15 @@ function useStatusSummary(task) {
   }
   if (task.status === 'inProgress') {
     return task.date === today
-      ? t('summary.startedAt', {time: format.formatTime(task.startedAt)})
-      : t('summary.startedOn', {date: format.formatDate(task.date)});
+      ? t('summary.startedAt', {time: formatTime(task.startedAt)})
+      : t('summary.startedOn', {date: formatDate(task.date)});
   }
   if (task.dueDate === today) {
     return t('summary.dueToday');
   }
   return task.dueDate
-    ? t('summary.dueOn', {date: format.formatDate(task.dueDate)})
-    : t('summary.addedOn', {date: format.formatDate(task.date)});
+    ? t('summary.dueOn', {date: formatDate(task.dueDate)})
+    : t('summary.addedOn', {date: formatDate(task.date)});
 }
 
 /** `task.assigneeName` is set on the tasks of the team. */

@@ -9,6 +9,7 @@ import {
   SearchField,
   UnderlineTabs,
 } from '../../components';
+import {MIN_SEARCHABLE_ROW_COUNT} from '../../constants/limits';
 import {ROUTES} from '../../constants/routes';
 import {createSearch} from '../../domain/search';
 import {groupTasksByStage} from '../../domain/tasks';
@@ -22,8 +23,6 @@ import {
 } from '../../store/selectors/task';
 import {TaskList} from './TaskList';
 import {TasksEmptyState} from './TasksEmptyState';
-
-const MIN_SEARCHABLE_TASK_COUNT = 8;
 
 const searchTasks = createSearch(task => [task.title, task.assigneeName]);
 
@@ -51,7 +50,7 @@ export function TasksScreen({navigation}) {
     {value: 'closed', label: t('closedTab')},
   ];
   const isSearchable =
-    stageTasks.length >= MIN_SEARCHABLE_TASK_COUNT || query !== '';
+    stageTasks.length >= MIN_SEARCHABLE_ROW_COUNT || query !== '';
 
   function openForm() {
     setStage('todo');

@@ -46,7 +46,8 @@ export function TimelineHeader({user, timeline, query}) {
 
 function TimelineFigures({timeline}) {
   const {t} = useTranslation('timeline');
-  const format = useFormatters();
+  const {formatDistance, formatDuration, formatNumber, formatPercent} =
+    useFormatters();
   const timeMs = useCurrentTime();
   const sheet = useSheet();
   const {workDay, visits, summary} = timeline;
@@ -57,23 +58,21 @@ function TimelineFigures({timeline}) {
         items={[
           {
             label: t('figures.duty'),
-            value: format.formatDuration(getDutyDurationMs(workDay, timeMs)),
+            value: formatDuration(getDutyDurationMs(workDay, timeMs)),
           },
           {
             label: t('figures.distance'),
-            value: summary
-              ? format.formatDistance(summary.distanceM)
-              : UNKNOWN_VALUE,
+            value: summary ? formatDistance(summary.distanceM) : UNKNOWN_VALUE,
             onPress: summary && sheet.open,
           },
           {
             label: t('figures.visits'),
-            value: format.formatNumber(visits.length),
+            value: formatNumber(visits.length),
           },
           {
             label: t('figures.coverage'),
             value: summary
-              ? format.formatPercent(summary.coverageRatio)
+              ? formatPercent(summary.coverageRatio)
               : UNKNOWN_VALUE,
           },
         ]}

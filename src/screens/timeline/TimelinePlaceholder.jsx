@@ -4,9 +4,8 @@ import {StyleSheet} from 'react-native';
 import {
   Column,
   EmptyState,
-  ErrorState,
   ListSkeleton,
-  OfflineState,
+  QueryErrorState,
   Skeleton,
 } from '../../components';
 import {ROUTES} from '../../constants/routes';
@@ -20,11 +19,8 @@ export function TimelinePlaceholder({query, isComplete, isOwnCurrentDate}) {
   if (isComplete) {
     return <EmptyTimeline isOwnCurrentDate={isOwnCurrentDate} />;
   }
-  if (query.isOffline) {
-    return <OfflineState onRetry={query.refresh} />;
-  }
   if (query.error) {
-    return <ErrorState error={query.error} onRetry={query.refresh} />;
+    return <QueryErrorState query={query} />;
   }
   return (
     <Column style={styles.skeleton}>

@@ -1,26 +1,27 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ListCard, ListRow, SectionHeader} from '../../components';
+import {MAX_SECTION_ROW_COUNT} from '../../constants/limits';
 import {ROUTES} from '../../constants/routes';
 import {useSampledPosition} from '../../hooks/useSampledPosition';
 import {useTodayRoute} from '../../hooks/useTodayRoute';
 import {RemainingStopRow} from './routeRows';
 
-const MAX_ROW_COUNT = 3;
-
 function NextStops({route}) {
   const position = useSampledPosition();
   return (
     <ListCard>
-      {route.remainingIds.slice(0, MAX_ROW_COUNT).map((clientId, index) => (
-        <RemainingStopRow
-          key={clientId}
-          clientId={clientId}
-          number={route.visitedCount + index + 1}
-          position={position}
-          isOnDuty={route.isOnDuty}
-        />
-      ))}
+      {route.remainingIds
+        .slice(0, MAX_SECTION_ROW_COUNT)
+        .map((clientId, index) => (
+          <RemainingStopRow
+            key={clientId}
+            clientId={clientId}
+            number={route.visitedCount + index + 1}
+            position={position}
+            isOnDuty={route.isOnDuty}
+          />
+        ))}
     </ListCard>
   );
 }

@@ -1,5 +1,5 @@
-import {useCallback, useState} from 'react';
-import {v7 as uuidv7} from 'uuid';
+import {useCallback} from 'react';
+import {useNewRecordId} from '../../hooks/useNewRecordId';
 import {useRecord} from '../../hooks/useRecord';
 import {useOpenVisit} from '../../hooks/useVisits';
 import {useDutyStatus} from '../../hooks/useWorkDay';
@@ -13,7 +13,7 @@ export function CheckInScreen({navigation, route}) {
   const openVisit = useOpenVisit();
   const client = useRecord('client', route.params?.clientId);
   // Known in advance, so that the visit this screen opens doesn't count as a blocker.
-  const [visitId] = useState(() => uuidv7());
+  const visitId = useNewRecordId();
   const selectClient = useCallback(
     clientId => navigation.setParams({clientId}),
     [navigation],

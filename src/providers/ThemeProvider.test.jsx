@@ -1,0 +1,22 @@
+import {Appearance} from 'react-native';
+import {createTestContext} from '../../dev/testing/createTestContext';
+import {renderApp} from '../../dev/testing/renderApp';
+
+// The first render loads and transforms most of React Native.
+jest.setTimeout(120_000);
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])(
+  'applies the %s theme to native views as %s',
+  async (theme, expectedScheme) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    const context = await createTestContext();
+    await context.application.setPreferences({theme});
+
+    await renderApp(context);
+
+    expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+  },
+);
