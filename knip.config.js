@@ -1,7 +1,7 @@
 // Knip finds the other entry points in package.json and the tools' configs.
 module.exports = {
   entry: [
-    'dev/benchmarks/*.js',
+    'dev/bench/logic/main.js',
     'dev/preview/{panel,phone}/main.jsx',
     'dev/simulation/worker.js',
   ],

@@ -26,6 +26,21 @@ describe('cadence', () => {
     ]);
   });
 
+  it('rounds a position to 1 cm and its accuracy up to 1 m', async () => {
+    const context = await createOnDutyContext();
+    context.adapters.location.setPosition({
+      lat: 48.123456789,
+      lng: 11.987654321,
+      accuracyM: 100.2,
+    });
+
+    await runUntil(context, '10:02');
+
+    expect(context.server.getRecords('locationPoint')).toMatchObject([
+      {lat: 48.1234568, lng: 11.9876543, accuracyM: 101},
+    ]);
+  });
+
   it('keeps a mocked, low-accuracy fix', async () => {
     const context = await createOnDutyContext();
     const position = {lat: 48.01, lng: 11, accuracyM: 850, mocked: true};

@@ -4,7 +4,7 @@ import {sortBy} from '../../domain/sorting';
 import {toTimeMs} from '../../domain/time';
 import {getDutyState, getEarliestEndMs, isOnDuty} from '../../domain/workDay';
 import {selectRecordList, selectUserValue} from './records';
-import {selectCurrentSchedule, selectDeviceId, selectUserId} from './session';
+import {selectDeviceId, selectScheduleAt, selectUserId} from './session';
 
 /** Returns the user's days, newest first, without the derived auto-end. */
 export const selectOwnWorkDays = createSelector(
@@ -24,7 +24,7 @@ export function selectActiveWorkDay(state, timeMs) {
 
 /** Returns the result of `getDutyState`, with its `timeMs`. */
 export const selectDutyState = createSelector(
-  [selectOwnWorkDays, selectCurrentSchedule, (_state, timeMs) => timeMs],
+  [selectOwnWorkDays, selectScheduleAt, (_state, timeMs) => timeMs],
   (workDays, schedule, timeMs) => ({
     ...getDutyState(workDays, schedule, timeMs),
     timeMs,
