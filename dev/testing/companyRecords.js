@@ -30,6 +30,7 @@ export function createUser(overrides) {
     active: true,
     joinedOn: '2027-01-04',
     leftOn: null,
+    inactivePeriods: [],
     attendanceRequired: true,
     ...overrides,
   };

@@ -45,6 +45,8 @@ CREATE TABLE users (
     -- NULL until the invitation is accepted.
     joined_on date,
     left_on date,
+    -- One {fromDate, toDate} per reactivation: the dates after the left_on that it cleared.
+    inactive_periods jsonb NOT NULL DEFAULT '[]',
     attendance_required boolean NOT NULL,
     erased_at timestamptz,
     version bigint NOT NULL,
@@ -97,13 +99,13 @@ CREATE TABLE rate_limit_entries (
 
 CREATE INDEX rate_limit_entries_by_subject ON rate_limit_entries (subject, limit_name, expires_at);
 
-CREATE TYPE mail_language AS ENUM ('en', 'es');
+CREATE TYPE language_code AS ENUM ('en', 'es');
 
 -- Invitation mails that the SMTP server has not accepted yet.
 CREATE TABLE invitation_mails (
     id uuid PRIMARY KEY,
     user_id uuid NOT NULL UNIQUE REFERENCES users,
-    language mail_language NOT NULL,
+    language language_code NOT NULL,
     attempt_count integer NOT NULL,
     next_attempt_at timestamptz NOT NULL
 );

@@ -30,12 +30,13 @@ CREATE TABLE visits (
     explained_at timestamptz,
     version bigint NOT NULL,
     updated_at timestamptz NOT NULL,
-    UNIQUE (company_id, id),
     CONSTRAINT visits_check_out_matches_status CHECK ((status = 'open') = (check_out_at IS NULL)),
     CONSTRAINT visits_check_out_follows_check_in CHECK (check_out_at >= check_in_at),
     FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id),
     FOREIGN KEY (company_id, client_id) REFERENCES clients (company_id, id),
-    FOREIGN KEY (company_id, work_day_id) REFERENCES work_days (company_id, id)
+    FOREIGN KEY (company_id, work_day_id) REFERENCES work_days (company_id, id),
+    FOREIGN KEY (company_id, check_in_selfie_id) REFERENCES photos (company_id, id)
+        ON DELETE SET NULL (check_in_selfie_id)
 );
 
 CREATE UNIQUE INDEX visits_one_open_per_user ON visits (user_id) WHERE status = 'open';

@@ -22,7 +22,6 @@ CREATE TABLE tasks (
     worked_after_cancellation boolean NOT NULL DEFAULT false,
     version bigint NOT NULL,
     updated_at timestamptz NOT NULL,
-    UNIQUE (company_id, id),
     CONSTRAINT tasks_end_follows_start
         CHECK (ended_at IS NULL OR (started_at IS NOT NULL AND ended_at >= started_at)),
     CONSTRAINT tasks_end_matches_status CHECK ((status = 'done') = (ended_at IS NOT NULL)),
@@ -37,3 +36,5 @@ CREATE INDEX tasks_feed_by_company ON tasks (company_id, version);
 CREATE INDEX tasks_feed_by_assignee ON tasks (assignee_id, version);
 CREATE INDEX tasks_by_company ON tasks (company_id, status_changed_at, id);
 CREATE INDEX tasks_by_assignee ON tasks (assignee_id, status_changed_at, id);
+CREATE INDEX tasks_by_start ON tasks (assignee_id, started_at);
+CREATE INDEX tasks_by_end ON tasks (assignee_id, ended_at);

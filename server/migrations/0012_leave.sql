@@ -37,7 +37,6 @@ CREATE TABLE leave_requests (
     cancel_reason text,
     version bigint NOT NULL,
     updated_at timestamptz NOT NULL,
-    UNIQUE (company_id, id),
     CONSTRAINT leave_requests_dates_ordered CHECK (to_date >= from_date),
     CONSTRAINT leave_requests_rejection_has_reason
         CHECK ((status = 'rejected') = (reject_reason IS NOT NULL)),

@@ -46,6 +46,9 @@ BEGIN ATOMIC
           AND (work_days.id IS NOT NULL OR (
               dates.date BETWEEN users.joined_on AND coalesce(users.left_on, 'infinity')
               AND NOT EXISTS (
+                  SELECT FROM jsonb_to_recordset(users.inactive_periods) AS ("fromDate" date, "toDate" date)
+                  WHERE dates.date BETWEEN "fromDate" AND "toDate")
+              AND NOT EXISTS (
                   SELECT FROM holidays
                   WHERE holidays.company_id = plans.company_id AND holidays.date = dates.date)
               AND NOT EXISTS (

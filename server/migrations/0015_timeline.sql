@@ -13,8 +13,6 @@ CREATE TABLE timeline_views (
 );
 
 CREATE INDEX timeline_views_by_user ON timeline_views (user_id, opened_at);
-CREATE INDEX tasks_by_start ON tasks (assignee_id, started_at);
-CREATE INDEX tasks_by_end ON tasks (assignee_id, ended_at);
 
 -- The totals of each day's track analysis, so that a report reads no location points.
 CREATE TABLE track_summaries (

@@ -8,18 +8,16 @@ use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-use crate::attendance::{
-    Attendance, AttendanceDay, AttendanceQuery, AttendanceStatus, UserRecords, load_attendance,
-};
+use crate::attendance::{Attendance, DutyStatus, get_duty_status, load_attendance};
 use crate::auth::Actor;
 use crate::company_calendar::get_work_hours;
 use crate::database::begin_aggregation;
 use crate::error::ApiResult;
 use crate::extract::Json;
-use crate::reports::{ReportScope, load_totals};
+use crate::report_scope::ReportScope;
+use crate::reports::load_totals;
 use crate::state::AppState;
 use crate::visibility::list_visible_user_ids;
-use crate::work_days::WorkDayStatus;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -43,16 +41,6 @@ struct TeamCounts {
     on_leave: u32,
 }
 
-#[derive(PartialEq)]
-pub enum DutyStatus {
-    OnDuty,
-    NotStarted,
-    Ended,
-    OnLeave,
-    /// A holiday, a day off, or a user whose attendance is not required.
-    NotExpected,
-}
-
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(get_dashboard))
 }
@@ -72,23 +60,16 @@ async fn get_dashboard(State(state): State<AppState>, actor: Actor) -> ApiResult
     let hours = get_work_hours(&mut snapshot, actor.company_id, now).await?;
     let (shift_date, date) = (hours.get_shift_date(now), hours.get_date(now));
 
-    let attendance_query = AttendanceQuery {
-        company_id: actor.company_id,
-        user_ids: &user_ids,
-        from: shift_date,
-        to: shift_date,
-        now,
-    };
-    let attendance = load_attendance(&mut snapshot, &attendance_query).await?;
     let scope = ReportScope {
         company_id: actor.company_id,
         user_ids,
         from: date,
         to: date,
     };
+    let shift_scope = scope.with_dates(shift_date, shift_date);
+    let attendance = load_attendance(&mut snapshot, &shift_scope, now).await?;
     let mut totals = load_totals(&mut snapshot, &scope).await?;
     if shift_date != date {
-        let shift_scope = scope.with_dates(shift_date, shift_date);
         totals.visit_count = load_totals(&mut snapshot, &shift_scope).await?.visit_count;
     }
 
@@ -100,17 +81,6 @@ async fn get_dashboard(State(state): State<AppState>, actor: Actor) -> ApiResult
         net_sales: totals.net_sales,
         collected_amount: totals.collected_amount,
     }))
-}
-
-pub fn get_duty_status(user: &UserRecords, day: &AttendanceDay) -> DutyStatus {
-    match (day.work_day, day.status) {
-        (Some(work_day), _) if work_day.status == WorkDayStatus::OnDuty => DutyStatus::OnDuty,
-        (Some(_), _) => DutyStatus::Ended,
-        _ if !user.is_attendance_required_on(day.date) => DutyStatus::NotExpected,
-        (None, AttendanceStatus::Leave) => DutyStatus::OnLeave,
-        (None, _) if day.is_working_day => DutyStatus::NotStarted,
-        (None, _) => DutyStatus::NotExpected,
-    }
 }
 
 fn count_duty_statuses(attendance: &Attendance) -> TeamCounts {

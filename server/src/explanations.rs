@@ -62,8 +62,7 @@ pub async fn explain_visit(
     command: ExplainRecord,
 ) -> ApiResult<()> {
     let command = command.validate(transaction.now())?;
-    let (visit, access) =
-        find_visible_visit(transaction.connection(), actor, command.id, "id").await?;
+    let (visit, access) = find_visible_visit(transaction.connection(), actor, command.id).await?;
     access.require_owner()?;
     sqlx::query!(
         "UPDATE visits SET explanation = $2, explained_at = $3, version = $4, updated_at = $5

@@ -12,15 +12,15 @@ impl Coordinate {
     /// `lat_field` names the latitude in the request; the longitude's name is derived from it.
     pub fn validate(lat_field: &str, lat: f64, lng: f64) -> ApiResult<Self> {
         if !(-90.0..=90.0).contains(&lat) {
-            return Err(create_error(lat_field, "must be between -90 and 90"));
+            return Err(reject_value(lat_field, "must be between -90 and 90"));
         }
         if !(-180.0..=180.0).contains(&lng) {
             let lng_field = lat_field.replace("lat", "lng").replace("Lat", "Lng");
-            return Err(create_error(&lng_field, "must be between -180 and 180"));
+            return Err(reject_value(&lng_field, "must be between -180 and 180"));
         }
         // Location providers report (0, 0) when they have no fix.
         if lat == 0.0 && lng == 0.0 {
-            return Err(create_error(
+            return Err(reject_value(
                 lat_field,
                 "and its longitude must not both be 0",
             ));
@@ -36,7 +36,7 @@ impl Coordinate {
         match (lat, lng) {
             (Some(lat), Some(lng)) => Self::validate(lat_field, lat, lng).map(Some),
             (None, None) => Ok(None),
-            _ => Err(create_error(
+            _ => Err(reject_value(
                 lat_field,
                 "and its longitude must be set together",
             )),
@@ -83,7 +83,7 @@ impl Fix {
     ) -> ApiResult<Self> {
         let accuracy_m = accuracy_m
             .filter(|accuracy_m| *accuracy_m >= 0.0)
-            .ok_or_else(|| create_error("accuracyM", "must be a number >= 0"))?;
+            .ok_or_else(|| reject_value("accuracyM", "must be a number >= 0"))?;
         Ok(Self {
             coordinate,
             accuracy_m,
@@ -93,7 +93,7 @@ impl Fix {
 }
 
 /// The message omits the value, so that a coordinate never reaches a log or a stored sync result.
-fn create_error(field: &str, requirement: &str) -> ApiError {
+fn reject_value(field: &str, requirement: &str) -> ApiError {
     ApiError::invalid(field, format!("{field} {requirement}"))
 }
 

@@ -9,7 +9,7 @@ use uuid::Uuid;
 
 use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult};
-use crate::validation::validate_date;
+use crate::validation::{validate_date, validate_date_order};
 use crate::visibility::list_visible_user_ids;
 
 const PAGE_SIZE: usize = 50;
@@ -21,7 +21,7 @@ const MAX_TIME_AFTER_DATE: TimeDelta = TimeDelta::hours(60);
 
 type SortKey = (DateTime<Utc>, Uuid);
 
-#[derive(Default, Deserialize, IntoParams)]
+#[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub struct ListFilter {
@@ -71,18 +71,10 @@ impl ListFilter {
         let to = self
             .to
             .map_or(Ok(MAX_DATE), |date| validate_date("to", date))?;
-        if to < from {
-            return Err(ApiError::invalid(
-                "to",
-                format!("to must be >= {from}, got {to}"),
-            ));
-        }
+        validate_date_order("to", from, to)?;
         let (before_time, before_id) = match &self.cursor {
             // Starts the index scan near `to` instead of at the newest record.
-            None => (
-                to.and_time(NaiveTime::MIN).and_utc() + MAX_TIME_AFTER_DATE,
-                Uuid::max(),
-            ),
+            None => (to_sort_time(to) + MAX_TIME_AFTER_DATE, Uuid::max()),
             Some(cursor) => decode_cursor(cursor)
                 .ok_or_else(|| ApiError::invalid("cursor", "cursor must be a nextCursor value"))?,
         };
@@ -120,6 +112,11 @@ impl<T> Page<T> {
             next_cursor,
         }
     }
+}
+
+/// Lets a list that is ordered by date use the same cursor; `date_naive` converts it back.
+pub fn to_sort_time(date: NaiveDate) -> DateTime<Utc> {
+    date.and_time(NaiveTime::MIN).and_utc()
 }
 
 fn encode_cursor((time, id): SortKey) -> String {

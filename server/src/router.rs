@@ -14,6 +14,7 @@ use crate::capacity::limit_body_memory;
 use crate::error::ApiError;
 use crate::extract::MAX_JSON_BODY_MB;
 use crate::logging::log_request;
+use crate::multipart::BYTES_PER_MB;
 use crate::state::AppState;
 
 const BODY_IDLE_TIMEOUT: Duration = Duration::from_secs(30);
@@ -64,7 +65,7 @@ pub fn create_router(state: &AppState) -> Router {
             middleware::from_fn_with_state(state.capacity.clone(), limit_body_memory),
             RequestBodyDeadlineLayer::new(BODY_TOTAL_TIMEOUT),
             RequestBodyTimeoutLayer::new(BODY_IDLE_TIMEOUT),
-            DefaultBodyLimit::max(MAX_JSON_BODY_MB * 1024 * 1024),
+            DefaultBodyLimit::max(MAX_JSON_BODY_MB * BYTES_PER_MB),
         ))
         .with_state(state.clone())
 }

@@ -64,6 +64,15 @@ pub fn validate_event_time(
     Ok(event_time.trunc_subsecs(3))
 }
 
+/// For an event time that is only displayed, and therefore defaults to `now`.
+pub fn validate_optional_event_time(
+    field: &str,
+    event_time: Option<DateTime<Utc>>,
+    now: DateTime<Utc>,
+) -> ApiResult<DateTime<Utc>> {
+    validate_event_time(field, event_time.unwrap_or(now), now)
+}
+
 pub fn validate_date(field: &str, date: NaiveDate) -> ApiResult<NaiveDate> {
     if !SUPPORTED_YEARS.contains(&date.year()) {
         let message = format!("{field} must be in the years {SUPPORTED_YEARS:?}, got {date}");
@@ -72,18 +81,28 @@ pub fn validate_date(field: &str, date: NaiveDate) -> ApiResult<NaiveDate> {
     Ok(date)
 }
 
-/// Both dates are inclusive.
-pub fn validate_date_range(from: NaiveDate, to: NaiveDate) -> ApiResult<()> {
-    let day_count = (validate_date("to", to)? - validate_date("from", from)?).num_days() + 1;
-    if day_count < 1 {
-        return Err(ApiError::invalid(
-            "to",
-            format!("to must be >= {from}, got {to}"),
-        ));
+pub fn validate_date_order(to_field: &str, from: NaiveDate, to: NaiveDate) -> ApiResult<()> {
+    if to < from {
+        let message = format!("{to_field} must be >= {from}, got {to}");
+        return Err(ApiError::invalid(to_field, message));
     }
+    Ok(())
+}
+
+/// Both dates are inclusive.
+pub fn validate_date_range(
+    (from_field, from): (&str, NaiveDate),
+    (to_field, to): (&str, NaiveDate),
+) -> ApiResult<()> {
+    validate_date(from_field, from)?;
+    validate_date(to_field, to)?;
+    validate_date_order(to_field, from, to)?;
+    let day_count = (to - from).num_days() + 1;
     if day_count > MAX_RANGE_DAYS {
-        let message = format!("from..=to must span <= {MAX_RANGE_DAYS} days, got {day_count}");
-        return Err(ApiError::limit_exceeded("to", message));
+        let message = format!(
+            "{from_field}..={to_field} must span <= {MAX_RANGE_DAYS} days, got {day_count}"
+        );
+        return Err(ApiError::limit_exceeded(to_field, message));
     }
     Ok(())
 }

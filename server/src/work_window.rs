@@ -9,15 +9,15 @@ use jiff::tz::{AmbiguousOffset, TimeZone};
 
 use crate::error::{ApiError, ApiResult};
 
-pub const START_GRACE: TimeDelta = TimeDelta::minutes(15);
+const START_GRACE: TimeDelta = TimeDelta::minutes(15);
 const AUTO_END_DELAY: TimeDelta = TimeDelta::minutes(30);
 const MAX_SHIFT_HOURS: i64 = 23;
 
 #[derive(Clone, Debug)]
 pub struct WorkHours {
-    pub work_start: NaiveTime,
-    pub work_end: NaiveTime,
-    pub time_zone: TimeZone,
+    work_start: NaiveTime,
+    work_end: NaiveTime,
+    time_zone: TimeZone,
 }
 
 #[derive(Clone, Copy, Debug)]
@@ -70,6 +70,11 @@ impl WorkHours {
         nearby_dates.into_iter().find(is_open).unwrap_or(date)
     }
 
+    /// Returns the first instant of `date` in the schedule's zone.
+    pub fn get_midnight(&self, date: NaiveDate) -> DateTime<Utc> {
+        self.resolve_local_time(date.and_time(NaiveTime::MIN))
+    }
+
     pub fn get_local_time(&self, instant: DateTime<Utc>) -> NaiveDateTime {
         let offset = self.time_zone.to_offset(to_timestamp(instant));
         instant.naive_utc() + TimeDelta::seconds(offset.seconds().into())
@@ -77,7 +82,7 @@ impl WorkHours {
 
     /// The offset before a transition moves a nonexistent time forward by the gap, and selects the
     /// first occurrence of an ambiguous one.
-    pub fn resolve_local_time(&self, local_time: NaiveDateTime) -> DateTime<Utc> {
+    fn resolve_local_time(&self, local_time: NaiveDateTime) -> DateTime<Utc> {
         let civil_time = TimeZone::UTC.to_datetime(to_timestamp(local_time.and_utc()));
         let offset = match self.time_zone.to_ambiguous_timestamp(civil_time).offset() {
             AmbiguousOffset::Unambiguous { offset } => offset,

@@ -10,10 +10,13 @@ import {isLateStart} from './workWindow';
 
 /** Whether missing work on `date` is an absence. `joinedOn` and `leftOn` are inclusive. */
 export function isAttendanceRequiredOn(user, date) {
-  const {attendanceRequired, joinedOn, leftOn} = user;
+  const {attendanceRequired, joinedOn, leftOn, inactivePeriods = []} = user;
   const hasJoined = Boolean(joinedOn) && joinedOn <= date;
   const hasLeft = Boolean(leftOn) && leftOn < date;
-  return attendanceRequired && hasJoined && !hasLeft;
+  const wasInactive = inactivePeriods.some(
+    ({fromDate, toDate}) => fromDate <= date && date <= toDate,
+  );
+  return attendanceRequired && hasJoined && !hasLeft && !wasInactive;
 }
 
 function summarizeWorkDay(workDay, {schedules}, timeMs) {

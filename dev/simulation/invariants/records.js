@@ -10,7 +10,7 @@ const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT/;
 const SERVER_FIELDS = ['version', 'updatedAt', 'postedVersion'];
 const SERVER_FIELDS_BY_ENTITY = {
   company: ['currencyLocked'],
-  user: ['leftOn'],
+  user: ['leftOn', 'inactivePeriods'],
   visitPlan: ['effectiveFrom', 'previousClientIds'],
   workDay: ['status', 'endAt', 'endLat', 'endLng', 'hasClockSkew'],
   workSchedule: ['effectiveFrom'],

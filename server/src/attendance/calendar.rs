@@ -5,16 +5,9 @@ use chrono::{DateTime, Datelike, NaiveDate, Utc};
 use itertools::Itertools;
 use uuid::Uuid;
 
+use crate::company_calendar::CalendarSchedule;
 use crate::error::ApiResult;
-use crate::work_window::{Shift, WorkHours};
-
-pub struct CalendarSchedule {
-    pub id: Uuid,
-    pub hours: WorkHours,
-    /// ISO weekdays: 1 is Monday.
-    pub working_days: Vec<i16>,
-    pub effective_from: DateTime<Utc>,
-}
+use crate::work_window::Shift;
 
 /// What one date is for everyone in the company.
 #[derive(Clone, Copy)]

@@ -3,24 +3,17 @@ use std::collections::HashMap;
 use chrono::{DateTime, NaiveDate, Utc};
 use itertools::Itertools;
 use sqlx::PgConnection;
+use sqlx::types::Json;
 use uuid::Uuid;
 
-use super::calendar::{CalendarSchedule, WorkCalendar};
+use super::calendar::WorkCalendar;
 use super::day::{AttendanceDay, AttendanceLeave};
 use super::user_records::{StoredWorkDay, UserRecords};
+use crate::company_calendar::load_schedules;
 use crate::error::ApiResult;
 use crate::leave_requests::{LeaveStatus, LeaveType};
-use crate::work_window::WorkHours;
-
-pub struct AttendanceQuery<'a> {
-    pub company_id: Uuid,
-    /// The caller applies visibility.
-    pub user_ids: &'a [Uuid],
-    pub from: NaiveDate,
-    /// Inclusive.
-    pub to: NaiveDate,
-    pub now: DateTime<Utc>,
-}
+use crate::report_scope::ReportScope;
+use crate::users::InactivePeriod;
 
 /// Holds stored records only. Days are derived on demand, so a long range costs little memory.
 pub struct Attendance {
@@ -40,23 +33,26 @@ impl Attendance {
 /// Runs five queries for any number of users and dates. `connection` should be in a snapshot.
 pub async fn load_attendance(
     connection: &mut PgConnection,
-    query: &AttendanceQuery<'_>,
+    scope: &ReportScope,
+    now: DateTime<Utc>,
 ) -> ApiResult<Attendance> {
-    let calendar = load_calendar(connection, query).await?;
-    let mut work_days_by_user = load_work_days(connection, query).await?;
-    let mut leave_by_user = load_leave_requests(connection, query).await?;
+    let calendar = load_calendar(connection, scope, now).await?;
+    let mut work_days_by_user = load_work_days(connection, scope).await?;
+    let mut leave_by_user = load_leave_requests(connection, scope).await?;
     let users = sqlx::query!(
-        "SELECT id, joined_on, left_on, attendance_required
-         FROM users
-         WHERE company_id = $1 AND id = ANY($2)
-         ORDER BY name, id",
-        query.company_id,
-        query.user_ids,
+        r#"SELECT id, joined_on, left_on, attendance_required,
+                  inactive_periods AS "inactive_periods: Json<Vec<InactivePeriod>>"
+           FROM users
+           WHERE company_id = $1 AND id = ANY($2)
+           ORDER BY name, id"#,
+        scope.company_id,
+        &scope.user_ids,
     )
     .map(|user| UserRecords {
         user_id: user.id,
         joined_on: user.joined_on,
         left_on: user.left_on,
+        inactive_periods: user.inactive_periods.0,
         attendance_required: user.attendance_required,
         work_days: work_days_by_user.remove(&user.id).unwrap_or_default(),
         leave_requests: leave_by_user.remove(&user.id).unwrap_or_default(),
@@ -66,51 +62,26 @@ pub async fn load_attendance(
     Ok(Attendance { calendar, users })
 }
 
-/// Ignores `query.user_ids`.
-pub async fn load_calendar(
+async fn load_calendar(
     connection: &mut PgConnection,
-    query: &AttendanceQuery<'_>,
+    scope: &ReportScope,
+    now: DateTime<Utc>,
 ) -> ApiResult<WorkCalendar> {
-    let schedules = load_schedules(connection, query.company_id).await?;
+    let schedules = load_schedules(connection, scope.company_id).await?;
     let holiday_dates = sqlx::query_scalar!(
         "SELECT date FROM holidays WHERE company_id = $1 AND date BETWEEN $2 AND $3",
-        query.company_id,
-        query.from,
-        query.to,
+        scope.company_id,
+        scope.from,
+        scope.to,
     )
     .fetch_all(connection)
     .await?;
-    WorkCalendar::new(schedules, &holiday_dates, query.from..=query.to, query.now)
-}
-
-async fn load_schedules(
-    connection: &mut PgConnection,
-    company_id: Uuid,
-) -> ApiResult<Vec<CalendarSchedule>> {
-    let rows = sqlx::query!(
-        "SELECT id, work_start, work_end, time_zone, working_days, effective_from
-         FROM work_schedules
-         WHERE company_id = $1
-         ORDER BY version",
-        company_id,
-    )
-    .fetch_all(connection)
-    .await?;
-
-    let schedules = rows.into_iter().map(|row| {
-        Ok(CalendarSchedule {
-            id: row.id,
-            hours: WorkHours::new(row.work_start, row.work_end, &row.time_zone)?,
-            working_days: row.working_days,
-            effective_from: row.effective_from,
-        })
-    });
-    schedules.collect()
+    WorkCalendar::new(schedules, &holiday_dates, scope.from..=scope.to, now)
 }
 
 async fn load_work_days(
     connection: &mut PgConnection,
-    query: &AttendanceQuery<'_>,
+    scope: &ReportScope,
 ) -> sqlx::Result<HashMap<Uuid, HashMap<NaiveDate, StoredWorkDay>>> {
     let work_days = sqlx::query_as!(
         StoredWorkDay,
@@ -118,10 +89,10 @@ async fn load_work_days(
                   auto_end_at
            FROM work_days
            WHERE company_id = $1 AND user_id = ANY($2) AND date BETWEEN $3 AND $4"#,
-        query.company_id,
-        query.user_ids,
-        query.from,
-        query.to,
+        scope.company_id,
+        &scope.user_ids,
+        scope.from,
+        scope.to,
     )
     .map(|work_day| (work_day.user_id, (work_day.date, work_day)))
     .fetch_all(connection)
@@ -131,7 +102,7 @@ async fn load_work_days(
 
 async fn load_leave_requests(
     connection: &mut PgConnection,
-    query: &AttendanceQuery<'_>,
+    scope: &ReportScope,
 ) -> sqlx::Result<HashMap<Uuid, Vec<AttendanceLeave>>> {
     let requests = sqlx::query!(
         r#"SELECT id, user_id, leave_type AS "leave_type: LeaveType",
@@ -139,10 +110,10 @@ async fn load_leave_requests(
            FROM leave_requests
            WHERE company_id = $1 AND user_id = ANY($2) AND to_date >= $3 AND from_date <= $4
              AND status IN ('pending', 'approved')"#,
-        query.company_id,
-        query.user_ids,
-        query.from,
-        query.to,
+        scope.company_id,
+        &scope.user_ids,
+        scope.from,
+        scope.to,
     )
     .map(|row| {
         let leave = AttendanceLeave {

@@ -3,14 +3,16 @@
 
 mod calendar;
 mod day;
+mod duty_status;
 mod loading;
 mod routes;
 mod totals;
 mod user_records;
 
-pub use calendar::{CalendarDate, CalendarSchedule, WorkCalendar};
-pub use day::{AttendanceDay, AttendanceLeave, AttendanceStatus, AttendanceWorkDay};
-pub use loading::{Attendance, AttendanceQuery, load_attendance, load_calendar};
+pub use calendar::WorkCalendar;
+pub use day::{AttendanceDay, AttendanceLeave, AttendanceStatus};
+pub use duty_status::{DutyStatus, get_duty_status};
+pub use loading::{Attendance, load_attendance};
 pub use routes::create_router;
 pub use totals::{AttendanceTotals, calculate_totals};
 pub use user_records::{StoredWorkDay, UserRecords};

@@ -7,11 +7,12 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::day::AttendanceDay;
-use super::loading::{AttendanceQuery, load_attendance};
+use super::loading::load_attendance;
 use crate::auth::Actor;
 use crate::database::begin_snapshot;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Query};
+use crate::report_scope::ReportScope;
 use crate::state::AppState;
 use crate::validation::{parse_month, validate_date};
 use crate::visibility::resolve_user_ids;
@@ -70,14 +71,13 @@ async fn get_attendance(
     let (from, to) = filter.resolve_dates()?;
     let mut snapshot = begin_snapshot(&state.pool).await?;
     let user_ids = resolve_user_ids(&mut snapshot, &actor, filter.user_id).await?;
-    let query = AttendanceQuery {
+    let scope = ReportScope {
         company_id: actor.company_id,
-        user_ids: &user_ids,
+        user_ids,
         from,
         to,
-        now: state.clock.now(),
     };
-    let attendance = load_attendance(&mut snapshot, &query).await?;
+    let attendance = load_attendance(&mut snapshot, &scope, state.clock.now()).await?;
     let days = attendance.derive_days().collect();
     Ok(Json(AttendanceDays { days }))
 }

@@ -6,6 +6,7 @@ use uuid::Uuid;
 use super::calendar::{CalendarDate, WorkCalendar};
 use super::day::{AttendanceDay, AttendanceLeave, AttendanceStatus, AttendanceWorkDay};
 use crate::leave_requests::LeaveStatus;
+use crate::users::InactivePeriod;
 use crate::work_days::WorkDayStatus;
 
 /// The records from which one user's attendance is derived.
@@ -13,6 +14,7 @@ pub struct UserRecords {
     pub user_id: Uuid,
     pub joined_on: Option<NaiveDate>,
     pub left_on: Option<NaiveDate>,
+    pub inactive_periods: Vec<InactivePeriod>,
     pub attendance_required: bool,
     pub work_days: HashMap<NaiveDate, StoredWorkDay>,
     /// Pending and approved requests only, so they do not overlap.
@@ -41,6 +43,10 @@ impl UserRecords {
         self.attendance_required
             && self.joined_on.is_some_and(|joined_on| joined_on <= date)
             && self.left_on.is_none_or(|left_on| date <= left_on)
+            && !self
+                .inactive_periods
+                .iter()
+                .any(|period| period.contains(date))
     }
 
     fn derive_day(&self, calendar: &WorkCalendar, calendar_date: CalendarDate) -> AttendanceDay {

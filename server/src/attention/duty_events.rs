@@ -9,9 +9,9 @@ use uuid::Uuid;
 
 use super::item::{AttentionDetails, AttentionEvent, AttentionKind};
 use super::scope::AttentionScope;
-use crate::attendance::{AttendanceDay, AttendanceQuery, UserRecords, load_attendance};
-use crate::dashboard::{DutyStatus, get_duty_status};
+use crate::attendance::{AttendanceDay, DutyStatus, UserRecords, get_duty_status, load_attendance};
 use crate::error::ApiResult;
+use crate::report_scope::ReportScope;
 use crate::team_positions::list_positions;
 use crate::track_analysis::MAX_POINT_INTERVAL;
 use crate::work_days::derive_work_day_id;
@@ -56,20 +56,19 @@ async fn list_start_events(
     connection: &mut PgConnection,
     scope: &AttentionScope,
 ) -> ApiResult<Vec<AttentionEvent>> {
-    let query = AttendanceQuery {
+    let report_scope = ReportScope {
         company_id: scope.actor.company_id,
-        user_ids: &scope.user_ids,
+        user_ids: scope.user_ids.clone(),
         from: scope.get_first_date(),
         to: scope.hours.get_shift_date(scope.now),
-        now: scope.now,
     };
-    let attendance = load_attendance(connection, &query).await?;
+    let attendance = load_attendance(connection, &report_scope, scope.now).await?;
 
     let mut events = Vec::new();
     for user in &attendance.users {
         for day in user.derive_days(&attendance.calendar) {
             events.extend(find_late_start(user, &day));
-            if day.date == query.to {
+            if day.date == report_scope.to {
                 events.extend(find_missing_start(scope, user, &day));
             }
         }

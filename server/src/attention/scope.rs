@@ -1,4 +1,4 @@
-use chrono::{DateTime, Days, NaiveDate, NaiveTime, Utc};
+use chrono::{DateTime, Days, NaiveDate, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -47,7 +47,6 @@ impl AttentionScope {
     }
 
     pub fn get_first_instant(&self) -> DateTime<Utc> {
-        let midnight = self.get_first_date().and_time(NaiveTime::MIN);
-        self.hours.resolve_local_time(midnight)
+        self.hours.get_midnight(self.get_first_date())
     }
 }

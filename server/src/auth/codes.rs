@@ -2,15 +2,17 @@
 
 use anyhow::Context;
 use argon2::Argon2;
-use argon2::password_hash::phc::PasswordHash;
-use argon2::password_hash::{PasswordHasher, PasswordVerifier};
+use argon2::password_hash::PasswordHasher;
 use axum::http::StatusCode;
 use chrono::TimeDelta;
 use tokio::sync::Semaphore;
 
 use super::rate_limit::{CODES_PER_EMAIL, FAILED_ATTEMPTS_PER_EMAIL};
+use super::token::matches_hash;
+use crate::blocking::run_blocking_with_permit;
 use crate::error::{ApiError, ApiResult};
-use crate::mail::{MailLanguage, create_code_mail};
+use crate::language::Language;
+use crate::mail::create_code_mail;
 use crate::state::AppState;
 
 const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
@@ -20,7 +22,7 @@ const MAX_ATTEMPTS_PER_CODE: i32 = 5;
 static HASH_PERMITS: Semaphore = Semaphore::const_new(4);
 
 /// Mails a new code to `email`, replacing its previous one.
-pub async fn send_code(state: &AppState, email: &str, language: MailLanguage) -> ApiResult<()> {
+pub async fn send_code(state: &AppState, email: &str, language: Language) -> ApiResult<()> {
     let limit_entry = CODES_PER_EMAIL.acquire(state, email).await?;
     let code = format!("{:06}", rand::random_range(0..1_000_000));
     let code_hash = hash_code(code.clone()).await?;
@@ -65,7 +67,7 @@ pub async fn redeem_code(state: &AppState, email: &str, code: String) -> ApiResu
     )
     .fetch_optional(&state.pool)
     .await?
-    .ok_or_else(create_expired_error)?;
+    .ok_or_else(reject_expired_code)?;
 
     if stored_code.attempt_count > MAX_ATTEMPTS_PER_CODE {
         let message = format!("code allows {MAX_ATTEMPTS_PER_CODE} attempts");
@@ -83,12 +85,12 @@ pub async fn redeem_code(state: &AppState, email: &str, code: String) -> ApiResu
     .execute(&state.pool)
     .await?;
     if deletion.rows_affected() == 0 {
-        return Err(create_expired_error());
+        return Err(reject_expired_code());
     }
     limit_entry.release(state).await
 }
 
-fn create_expired_error() -> ApiError {
+fn reject_expired_code() -> ApiError {
     ApiError::rejected(
         "codeExpired",
         "code is expired, used or was never requested",
@@ -96,34 +98,14 @@ fn create_expired_error() -> ApiError {
     .with_field("code")
 }
 
-async fn hash_code(code: String) -> anyhow::Result<String> {
-    run_hash_task(move || {
-        Ok(Argon2::default()
-            .hash_password(code.as_bytes())?
-            .to_string())
+async fn hash_code(code: String) -> ApiResult<String> {
+    run_blocking_with_permit(&HASH_PERMITS, move || {
+        let code_hash = Argon2::default().hash_password(code.as_bytes());
+        Ok(code_hash.context("cannot hash code")?.to_string())
     })
     .await
 }
 
-async fn verify_code_hash(code: String, code_hash: String) -> anyhow::Result<bool> {
-    run_hash_task(move || {
-        let code_hash = PasswordHash::new(&code_hash)?;
-        Ok(Argon2::default()
-            .verify_password(code.as_bytes(), &code_hash)
-            .is_ok())
-    })
-    .await
-}
-
-async fn run_hash_task<T: Send + 'static>(
-    task: impl FnOnce() -> anyhow::Result<T> + Send + 'static,
-) -> anyhow::Result<T> {
-    let permit = HASH_PERMITS.acquire().await?;
-    // The task owns the permit because it keeps running when the request is cancelled.
-    tokio::task::spawn_blocking(move || {
-        let _permit = permit;
-        task()
-    })
-    .await
-    .context("the hash task panicked")?
+async fn verify_code_hash(code: String, code_hash: String) -> ApiResult<bool> {
+    run_blocking_with_permit(&HASH_PERMITS, move || Ok(matches_hash(&code, &code_hash))).await
 }

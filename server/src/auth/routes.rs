@@ -11,8 +11,9 @@ use super::{Actor, Session, SignIn, codes, sign_in};
 use crate::error::ApiResult;
 use crate::extract::Json;
 use crate::invitations::{self, Invitation};
+use crate::language::Language;
 use crate::live::Event;
-use crate::mail::{MailLanguage, validate_email};
+use crate::mail::validate_email;
 use crate::state::AppState;
 use crate::users::{self, User};
 
@@ -29,7 +30,7 @@ pub fn create_router() -> OpenApiRouter<AppState> {
 struct CodeRequest {
     email: String,
     #[serde(default)]
-    language: MailLanguage,
+    language: Language,
 }
 
 /// Mails a sign-in code. The answer is the same for known and unknown addresses.

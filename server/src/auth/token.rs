@@ -43,11 +43,7 @@ impl Token {
     }
 
     pub fn matches_hash(&self, secret_hash: &str) -> bool {
-        PasswordHash::new(secret_hash).is_ok_and(|hash| {
-            Argon2::default()
-                .verify_password(self.secret.as_bytes(), &hash)
-                .is_ok()
-        })
+        matches_hash(&self.secret, secret_hash)
     }
 }
 
@@ -55,4 +51,13 @@ impl fmt::Display for Token {
     fn fmt(&self, formatter: &mut fmt::Formatter) -> fmt::Result {
         write!(formatter, "{}.{}", self.session_id, self.secret)
     }
+}
+
+/// Verifies at the cost that `hash` itself states.
+pub(super) fn matches_hash(secret: &str, hash: &str) -> bool {
+    PasswordHash::new(hash).is_ok_and(|hash| {
+        Argon2::default()
+            .verify_password(secret.as_bytes(), &hash)
+            .is_ok()
+    })
 }

@@ -6,6 +6,7 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use crate::auth::Actor;
+use crate::companies::get_last_version;
 use crate::database::begin_filtered_snapshot;
 use crate::error::ApiResult;
 use crate::extract::{Json, Query};
@@ -51,12 +52,7 @@ pub async fn list_client_balances(
 ) -> ApiResult<Json<ClientBalances>> {
     let mut snapshot = begin_filtered_snapshot(&state.pool).await?;
     let as_of = state.clock.now();
-    let version = sqlx::query_scalar!(
-        "SELECT last_version FROM companies WHERE id = $1",
-        actor.company_id
-    )
-    .fetch_one(&mut *snapshot)
-    .await?;
+    let version = get_last_version(&mut snapshot, actor.company_id).await?;
     let balances = sqlx::query_as!(
         ClientBalance,
         "SELECT client_id, balance FROM client_balances

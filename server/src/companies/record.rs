@@ -42,6 +42,13 @@ pub async fn find_company(connection: &mut PgConnection, id: Uuid) -> sqlx::Resu
     .await
 }
 
+/// Returns the highest `version` of any record of the company.
+pub async fn get_last_version(connection: &mut PgConnection, id: Uuid) -> sqlx::Result<i64> {
+    sqlx::query_scalar!("SELECT last_version FROM companies WHERE id = $1", id)
+        .fetch_one(connection)
+        .await
+}
+
 pub async fn list_changes(
     connection: &mut PgConnection,
     query: &FeedQuery,

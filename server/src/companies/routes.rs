@@ -105,7 +105,10 @@ async fn create_company(
     )
     .execute(&mut *transaction)
     .await
-    .on_constraint(users::MEMBERSHIP_CONSTRAINT, users::create_membership_error)?;
+    .on_constraint(
+        users::MEMBERSHIP_CONSTRAINT,
+        users::reject_second_membership,
+    )?;
 
     auth::attach_sessions(&mut transaction, &session.email, user_id).await?;
     let user = users::find_user(&mut transaction, company.id, user_id).await?;

@@ -1,7 +1,9 @@
 //! A supervisor's commands.
 
+use std::collections::BTreeMap;
+use std::iter::zip;
+
 use chrono::{DateTime, NaiveDate, Utc};
-use itertools::Itertools;
 use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -14,7 +16,7 @@ use crate::live::Audience;
 use crate::transaction::CompanyTransaction;
 use crate::validation::{
     MAX_NOTE_LENGTH, MAX_STOP_COUNT, validate_count, validate_date, validate_event_time,
-    validate_optional_text,
+    validate_optional_event_time, validate_optional_text,
 };
 use crate::visibility::require_assignable;
 
@@ -24,16 +26,18 @@ pub struct CreateDispatch {
     id: Uuid,
     assignee_id: Uuid,
     date: NaiveDate,
-    /// In the planned order, which gives each stop its `seq`.
     stops: Vec<DispatchStopInput>,
     note: Option<String>,
-    created_at: DateTime<Utc>,
+    /// Defaults to server time.
+    created_at: Option<DateTime<Utc>>,
 }
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct DispatchStopInput {
     client_id: Uuid,
+    /// The stop's number in the planned order, from 1. Defaults to its position in `stops`.
+    seq: Option<i32>,
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -52,7 +56,8 @@ pub async fn create_dispatch(
     let date = validate_date("date", command.date)?;
     let client_ids = validate_stops(&command.stops)?;
     let note = validate_optional_text("note", command.note.as_deref(), MAX_NOTE_LENGTH)?;
-    let created_at = validate_event_time("createdAt", command.created_at, transaction.now())?;
+    let created_at =
+        validate_optional_event_time("createdAt", command.created_at, transaction.now())?;
     let assignee_id = command.assignee_id;
     require_assignable(transaction.connection(), actor, assignee_id, "assigneeId")
         .await?
@@ -99,11 +104,18 @@ pub async fn cancel_dispatch(
     Ok(save_status(transaction, &dispatch).await?)
 }
 
-/// Returns the stops' client ids.
+/// Returns the stops' client ids in the planned order.
 fn validate_stops(stops: &[DispatchStopInput]) -> ApiResult<Vec<Uuid>> {
     if stops.is_empty() {
         return Err(ApiError::invalid("stops", "stops must not be empty"));
     }
     validate_count("stops", stops.len(), MAX_STOP_COUNT)?;
-    Ok(stops.iter().map(|stop| stop.client_id).collect_vec())
+    let client_ids_by_seq: BTreeMap<i32, Uuid> = zip(1.., stops)
+        .map(|(position, stop)| (stop.seq.unwrap_or(position), stop.client_id))
+        .collect();
+    if !client_ids_by_seq.keys().copied().eq(1..=stops.len() as i32) {
+        let message = format!("stops must use each seq from 1 to {} once", stops.len());
+        return Err(ApiError::invalid("stops", message));
+    }
+    Ok(client_ids_by_seq.into_values().collect())
 }

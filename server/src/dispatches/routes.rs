@@ -1,5 +1,4 @@
 use axum::extract::State;
-use chrono::NaiveTime;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
@@ -10,7 +9,7 @@ use crate::auth::Actor;
 use crate::database::begin_filtered_snapshot;
 use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
-use crate::paging::{ListFilter, Page};
+use crate::paging::{ListFilter, Page, to_sort_time};
 use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -38,8 +37,7 @@ async fn list_dispatches(
     let query = filter.resolve(&mut snapshot, &actor).await?;
     let dispatches = queries::list_dispatches(&mut snapshot, &query).await?;
     Ok(Json(Page::from_rows(dispatches, |dispatch| {
-        let midnight = dispatch.date.and_time(NaiveTime::MIN).and_utc();
-        (midnight, dispatch.id)
+        (to_sort_time(dispatch.date), dispatch.id)
     })))
 }
 

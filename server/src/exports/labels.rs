@@ -1,13 +1,4 @@
-use serde::Deserialize;
-use utoipa::ToSchema;
-
-#[derive(Clone, Copy, Default, Deserialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub enum ExportLanguage {
-    #[default]
-    En,
-    Es,
-}
+use crate::language::Language;
 
 /// A header or a status, in English and in Spanish.
 #[derive(Clone, Copy)]
@@ -22,10 +13,10 @@ pub const NOTE: Label = Label("Note", "Nota");
 pub const STATUS: Label = Label("Status", "Estado");
 
 impl Label {
-    pub fn translate(self, language: ExportLanguage) -> &'static str {
+    pub fn translate(self, language: Language) -> &'static str {
         match language {
-            ExportLanguage::En => self.0,
-            ExportLanguage::Es => self.1,
+            Language::En => self.0,
+            Language::Es => self.1,
         }
     }
 }

@@ -6,7 +6,7 @@ mod csv_writer;
 mod datasets;
 mod formula_escape;
 mod labels;
-mod query;
+mod options;
 mod routes;
 mod writer;
 mod xlsx_writer;

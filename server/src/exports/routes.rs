@@ -18,7 +18,7 @@ use super::csv_writer::CsvWriter;
 use super::datasets::{
     write_attendance, write_clients, write_distance, write_orders, write_payments, write_visits,
 };
-use super::query::{ExportFormat, ExportOptions};
+use super::options::{ExportFormat, ExportOptions};
 use super::writer::{ExportLocale, FileWriter};
 use super::xlsx_writer::XlsxWriter;
 use crate::auth::Actor;
@@ -103,13 +103,13 @@ async fn write_file(
     };
 
     // The client list has no date range, so an invalid range fails only the other datasets.
-    let query = options.resolve(connection, actor).await;
+    let scope = options.resolve(connection, actor).await;
     match dataset {
-        ExportDataset::Attendance => write_attendance(connection, &query?, now, writer).await?,
-        ExportDataset::Visits => write_visits(connection, &query?, writer).await?,
-        ExportDataset::Orders => write_orders(connection, &query?, writer).await?,
-        ExportDataset::Payments => write_payments(connection, &query?, writer).await?,
-        ExportDataset::Distance => write_distance(connection, &query?, writer).await?,
+        ExportDataset::Attendance => write_attendance(connection, &scope?, now, writer).await?,
+        ExportDataset::Visits => write_visits(connection, &scope?, writer).await?,
+        ExportDataset::Orders => write_orders(connection, &scope?, writer).await?,
+        ExportDataset::Payments => write_payments(connection, &scope?, writer).await?,
+        ExportDataset::Distance => write_distance(connection, &scope?, writer).await?,
         ExportDataset::Clients => write_clients(connection, actor, writer).await?,
     }
     writer.finish_file()

@@ -1,13 +1,14 @@
 use futures_util::{Stream, TryStreamExt};
 
 use super::column::{Column, Value};
-use super::labels::{ExportLanguage, Label};
+use super::labels::Label;
 use crate::error::ApiResult;
+use crate::language::Language;
 use crate::work_window::WorkHours;
 
 /// Decides how labels and instants are written.
 pub struct ExportLocale {
-    pub language: ExportLanguage,
+    pub language: Language,
     /// Holds the company's time zone.
     pub hours: WorkHours,
 }

@@ -9,6 +9,7 @@ use super::changes::{MAX_PAGE_LENGTH, calculate_page_length, list_changes};
 use super::cursor::Cursor;
 use super::entities::Change;
 use crate::auth::Actor;
+use crate::companies::get_last_version;
 use crate::error::ApiResult;
 use crate::visibility::{hash_scope, list_visible_user_ids};
 
@@ -50,12 +51,7 @@ pub async fn read_page(
     now: DateTime<Utc>,
     page_bytes: usize,
 ) -> ApiResult<ChangePage> {
-    let last_version = sqlx::query_scalar!(
-        "SELECT last_version FROM companies WHERE id = $1",
-        actor.company_id
-    )
-    .fetch_one(&mut *snapshot)
-    .await?;
+    let last_version = get_last_version(snapshot, actor.company_id).await?;
     let scope_hash = hash_scope(snapshot, actor).await?;
 
     let since = since.filter(|cursor| {

@@ -7,7 +7,7 @@ use utoipa::ToSchema;
 
 use super::values::DecimalMark;
 use crate::error::{ApiError, ApiResult};
-use crate::mail::MailLanguage;
+use crate::language::Language;
 use crate::multipart::FormParts;
 use crate::state::AppState;
 use crate::validation::validate_date;
@@ -37,7 +37,7 @@ pub struct ImportForm {
     pub opening_balance_date: Option<NaiveDate>,
     /// The language of the invitation mails.
     #[schema(required = false)]
-    pub language: MailLanguage,
+    pub language: Language,
 }
 
 impl FromRequest<AppState> for ImportForm {

@@ -96,7 +96,10 @@ pub async fn join_company(state: &AppState, email: &str, invitation_id: Uuid) ->
     )
     .execute(transaction.connection())
     .await
-    .on_constraint(users::MEMBERSHIP_CONSTRAINT, users::create_membership_error)?;
+    .on_constraint(
+        users::MEMBERSHIP_CONSTRAINT,
+        users::reject_second_membership,
+    )?;
     if update.rows_affected() == 0 {
         return Err(ApiError::NotFound("id"));
     }

@@ -4,7 +4,8 @@ use futures_util::future::try_join_all;
 use uuid::Uuid;
 
 use crate::error::ApiResult;
-use crate::mail::{InvitationDetails, MailLanguage, create_invitation_mail};
+use crate::language::Language;
+use crate::mail::{InvitationDetails, create_invitation_mail};
 use crate::state::AppState;
 use crate::transaction::CompanyTransaction;
 
@@ -16,7 +17,7 @@ const MAX_ATTEMPTS: i32 = 55;
 struct QueuedMail {
     id: Uuid,
     user_id: Uuid,
-    language: MailLanguage,
+    language: Language,
     attempt_count: i32,
 }
 
@@ -24,7 +25,7 @@ struct QueuedMail {
 pub async fn enqueue_invitation_mails(
     transaction: &mut CompanyTransaction,
     user_ids: &[Uuid],
-    language: MailLanguage,
+    language: Language,
 ) -> ApiResult<()> {
     let now = transaction.now();
     // The replacement takes a new id, so that a send in progress does not dequeue it.
@@ -34,7 +35,7 @@ pub async fn enqueue_invitation_mails(
          ON CONFLICT (user_id) DO UPDATE
          SET id = excluded.id, language = $2, attempt_count = 0, next_attempt_at = $3",
         user_ids,
-        language as MailLanguage,
+        language as Language,
         now,
     )
     .execute(transaction.connection())
@@ -68,7 +69,7 @@ async fn claim_due_mails(state: &AppState) -> sqlx::Result<Vec<QueuedMail>> {
            SET attempt_count = attempt_count + 1,
                next_attempt_at = $1 + make_interval(mins => attempt_count + 1)
            WHERE id IN (SELECT id FROM due)
-           RETURNING id, user_id, language AS "language: MailLanguage", attempt_count"#,
+           RETURNING id, user_id, language AS "language: Language", attempt_count"#,
         state.clock.now(),
         BATCH_SIZE,
     )

@@ -3,7 +3,8 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::record::{LeaveRequest, LeaveStatus, find_visible_request};
+use super::queries::find_visible_request;
+use super::record::{LeaveRequest, LeaveStatus};
 use crate::auth::Actor;
 use crate::company_calendar::get_company_date;
 use crate::error::{ApiError, ApiResult};

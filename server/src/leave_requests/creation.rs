@@ -9,9 +9,9 @@ use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult};
 use crate::live::Audience;
 use crate::transaction::CompanyTransaction;
-use crate::validation::{MAX_NOTE_LENGTH, validate_date, validate_event_time, validate_text};
-
-const MAX_LEAVE_DAYS: i64 = 366;
+use crate::validation::{
+    MAX_NOTE_LENGTH, validate_date_range, validate_optional_event_time, validate_text,
+};
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -24,7 +24,8 @@ pub struct CreateLeaveRequest {
     /// Inclusive.
     to_date: NaiveDate,
     reason: String,
-    created_at: DateTime<Utc>,
+    /// Defaults to server time.
+    created_at: Option<DateTime<Utc>>,
 }
 
 pub async fn create_request(
@@ -32,9 +33,10 @@ pub async fn create_request(
     actor: &Actor,
     command: CreateLeaveRequest,
 ) -> ApiResult<()> {
-    validate_dates(command.from_date, command.to_date)?;
+    validate_date_range(("fromDate", command.from_date), ("toDate", command.to_date))?;
     let reason = validate_text("reason", &command.reason, MAX_NOTE_LENGTH)?;
-    let created_at = validate_event_time("createdAt", command.created_at, transaction.now())?;
+    let created_at =
+        validate_optional_event_time("createdAt", command.created_at, transaction.now())?;
     require_no_overlap(transaction.connection(), actor.user_id, &command).await?;
 
     sqlx::query!(
@@ -54,22 +56,6 @@ pub async fn create_request(
     )
     .execute(transaction.connection())
     .await?;
-    Ok(())
-}
-
-fn validate_dates(from_date: NaiveDate, to_date: NaiveDate) -> ApiResult<()> {
-    validate_date("fromDate", from_date)?;
-    validate_date("toDate", to_date)?;
-    if to_date < from_date {
-        let message = format!("toDate must be >= {from_date}, got {to_date}");
-        return Err(ApiError::invalid("toDate", message));
-    }
-    let day_count = (to_date - from_date).num_days() + 1;
-    if day_count > MAX_LEAVE_DAYS {
-        let message =
-            format!("fromDate to toDate must span <= {MAX_LEAVE_DAYS} days, got {day_count}");
-        return Err(ApiError::limit_exceeded("toDate", message));
-    }
     Ok(())
 }
 

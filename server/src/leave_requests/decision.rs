@@ -5,33 +5,36 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::record::{LeaveRequest, LeaveStatus, find_visible_request};
+use super::queries::find_visible_request;
+use super::record::{LeaveRequest, LeaveStatus};
 use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult};
 use crate::live::Audience;
 use crate::transaction::CompanyTransaction;
 use crate::users::find_user;
-use crate::validation::{MAX_NOTE_LENGTH, validate_event_time, validate_text};
+use crate::validation::{MAX_NOTE_LENGTH, validate_optional_event_time, validate_text};
 use crate::visibility::require_permission;
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct ApproveLeaveRequest {
     id: Uuid,
-    decided_at: DateTime<Utc>,
+    /// Defaults to server time.
+    decided_at: Option<DateTime<Utc>>,
 }
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct RejectLeaveRequest {
     id: Uuid,
-    decided_at: DateTime<Utc>,
+    /// Defaults to server time.
+    decided_at: Option<DateTime<Utc>>,
     reject_reason: String,
 }
 
 struct Decision {
     status: LeaveStatus,
-    decided_at: DateTime<Utc>,
+    decided_at: Option<DateTime<Utc>>,
     reject_reason: Option<String>,
 }
 
@@ -68,7 +71,8 @@ async fn decide_request(
     id: Uuid,
     decision: Decision,
 ) -> ApiResult<()> {
-    let decided_at = validate_event_time("decidedAt", decision.decided_at, transaction.now())?;
+    let decided_at =
+        validate_optional_event_time("decidedAt", decision.decided_at, transaction.now())?;
     let (request, access) = find_visible_request(transaction.connection(), actor, id).await?;
     access.require_supervisor()?;
     if access.is_owner {

@@ -5,9 +5,11 @@ mod cancellation;
 mod commands;
 mod creation;
 mod decision;
+mod queries;
 mod record;
 mod routes;
 
 pub use commands::{LeaveRequestCommand, apply_command};
-pub use record::{LeaveRequest, LeaveStatus, LeaveType, list_changes};
+pub use queries::list_changes;
+pub use record::{LeaveRequest, LeaveStatus, LeaveType};
 pub use routes::create_router;

@@ -1,15 +1,15 @@
 use axum::extract::State;
-use chrono::NaiveTime;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::record::{LeaveRequest, find_visible_request, list_requests};
+use super::queries::{find_visible_request, list_requests};
+use super::record::LeaveRequest;
 use crate::auth::Actor;
 use crate::database::begin_filtered_snapshot;
 use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
-use crate::paging::{ListFilter, Page};
+use crate::paging::{ListFilter, Page, to_sort_time};
 use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -41,8 +41,7 @@ async fn list_leave_requests(
         Some(_) => Vec::new(),
     };
     Ok(Json(Page::from_rows(requests, |request| {
-        let start_at = request.from_date.and_time(NaiveTime::MIN).and_utc();
-        (start_at, request.id)
+        (to_sort_time(request.from_date), request.id)
     })))
 }
 

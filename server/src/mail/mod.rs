@@ -1,3 +1,5 @@
+//! Sign-in codes and invitations: their texts, and the SMTP transport.
+
 mod address;
 mod smtp;
 mod templates;
@@ -5,7 +7,7 @@ mod templates;
 pub use address::validate_email;
 use futures_util::future::BoxFuture;
 pub use smtp::SmtpMailer;
-pub use templates::{InvitationDetails, MailLanguage, create_code_mail, create_invitation_mail};
+pub use templates::{InvitationDetails, create_code_mail, create_invitation_mail};
 
 #[derive(Clone, Debug)]
 pub struct Mail {

@@ -1,26 +1,16 @@
 use itertools::Itertools;
-use serde::Deserialize;
-use utoipa::ToSchema;
 
 use super::Mail;
-
-#[derive(Clone, Copy, Default, Deserialize, ToSchema, sqlx::Type)]
-#[serde(rename_all = "camelCase")]
-#[sqlx(type_name = "mail_language", rename_all = "camelCase")]
-pub enum MailLanguage {
-    #[default]
-    En,
-    Es,
-}
+use crate::language::Language;
 
 pub fn create_code_mail(
-    language: MailLanguage,
+    language: Language,
     email: &str,
     code: &str,
     lifetime_minutes: i64,
 ) -> Mail {
     let (subject, text) = match language {
-        MailLanguage::En => (
+        Language::En => (
             "Your Fieldstride sign-in code",
             format!(
                 "Enter this code in Fieldstride to sign in:\n\n\
@@ -29,7 +19,7 @@ pub fn create_code_mail(
                  If you didn't ask for a code, you can ignore this email.\n"
             ),
         ),
-        MailLanguage::Es => (
+        Language::Es => (
             "Tu código de acceso a Fieldstride",
             format!(
                 "Escribe este código en Fieldstride para iniciar sesión:\n\n\
@@ -53,7 +43,7 @@ pub struct InvitationDetails {
     pub company_name: String,
 }
 
-pub fn create_invitation_mail(language: MailLanguage, details: InvitationDetails) -> Mail {
+pub fn create_invitation_mail(language: Language, details: InvitationDetails) -> Mail {
     let InvitationDetails {
         email,
         name,
@@ -61,7 +51,7 @@ pub fn create_invitation_mail(language: MailLanguage, details: InvitationDetails
         company_name,
     } = details;
     let (subject, text) = match language {
-        MailLanguage::En => (
+        Language::En => (
             format!("Join {company_name} on Fieldstride"),
             format!(
                 "Hi {name},\n\n\
@@ -74,7 +64,7 @@ pub fn create_invitation_mail(language: MailLanguage, details: InvitationDetails
                  If you weren't expecting this invitation, you can ignore this email.\n"
             ),
         ),
-        MailLanguage::Es => (
+        Language::Es => (
             format!("Únete a {company_name} en Fieldstride"),
             format!(
                 "Hola, {name}:\n\n\

@@ -3,10 +3,12 @@
 
 mod commands;
 mod creation;
+mod queries;
 mod record;
 mod routes;
 mod voiding;
 
 pub use commands::{PaymentCommand, apply_command};
-pub use record::{Payment, PaymentMethod, PaymentStatus, list_changes, load_payments};
+pub use queries::{list_changes, load_payments};
+pub use record::{Payment, PaymentMethod, PaymentStatus};
 pub use routes::create_router;

@@ -5,7 +5,8 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::record::{self, Payment, PaymentMethodTotal, find_visible_payment};
+use super::queries::{self, PaymentMethodTotal, find_visible_payment};
+use super::record::Payment;
 use crate::auth::Actor;
 use crate::database::begin_filtered_snapshot;
 use crate::error::ApiResult;
@@ -40,7 +41,7 @@ async fn list_payments(
 ) -> ApiResult<Json<Page<Payment>>> {
     let mut snapshot = begin_filtered_snapshot(&state.pool).await?;
     let query = filter.resolve(&mut snapshot, &actor).await?;
-    let payments = record::list_payments(&mut snapshot, &query).await?;
+    let payments = queries::list_payments(&mut snapshot, &query).await?;
     Ok(Json(Page::from_rows(payments, |payment| {
         (payment.recorded_at, payment.id)
     })))
@@ -79,6 +80,6 @@ async fn get_payment_totals(
 ) -> ApiResult<Json<PaymentTotals>> {
     let mut snapshot = begin_filtered_snapshot(&state.pool).await?;
     let query = filter.resolve(&mut snapshot, &actor).await?;
-    let totals = record::sum_by_method(&mut snapshot, &query).await?;
+    let totals = queries::sum_by_method(&mut snapshot, &query).await?;
     Ok(Json(PaymentTotals { totals }))
 }

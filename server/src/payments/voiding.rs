@@ -5,7 +5,7 @@ use serde_with::rust::double_option;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::record::find_visible_payment;
+use super::queries::find_visible_payment;
 use super::{Payment, PaymentMethod, PaymentStatus};
 use crate::auth::Actor;
 use crate::clients::find_client;

@@ -2,14 +2,13 @@
 //! `orders.net_amount`, attendance totals, track summaries and planned visits.
 
 mod figures;
+mod filter;
 mod rankings;
 mod routes;
-mod scope;
 mod summary;
 mod summary_rows;
 mod totals;
 mod unvisited_clients;
 
 pub use routes::create_router;
-pub use scope::ReportScope;
 pub use totals::load_totals;

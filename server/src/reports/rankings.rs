@@ -4,7 +4,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::scope::ReportScope;
+use crate::report_scope::ReportScope;
 
 const MAX_RANKED_ITEMS: usize = 200;
 

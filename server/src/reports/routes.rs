@@ -7,8 +7,8 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
+use super::filter::ReportFilter;
 use super::rankings::{ClientSales, ProductSales, Ranking, list_client_sales, list_product_sales};
-use super::scope::{ReportFilter, ReportScope};
 use super::summary::ReportSummary;
 use super::summary_rows::load_summary_rows;
 use super::totals::{PeriodTotals, load_totals};
@@ -18,6 +18,7 @@ use crate::company_calendar::get_company_date;
 use crate::database::begin_aggregation;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Query};
+use crate::report_scope::ReportScope;
 use crate::state::AppState;
 use crate::users::Role;
 use crate::validation::validate_date_range;
@@ -45,7 +46,7 @@ impl PreviousPeriod {
         match (self.previous_from, self.previous_to) {
             (None, None) => Ok(None),
             (Some(from), Some(to)) => {
-                validate_date_range(from, to)?;
+                validate_date_range(("previousFrom", from), ("previousTo", to))?;
                 Ok(Some(scope.with_dates(from, to)))
             }
             _ => Err(ApiError::invalid(

@@ -6,13 +6,13 @@ use rust_decimal::Decimal;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::scope::ReportScope;
-use crate::attendance::{self, Attendance, AttendanceQuery};
+use crate::attendance::{self, Attendance};
 use crate::company_calendar::get_work_hours;
 use crate::database::begin_aggregation;
 use crate::error::ApiResult;
 use crate::orders::OrderType;
 use crate::payments::PaymentMethod;
+use crate::report_scope::ReportScope;
 
 pub struct SummaryRows {
     pub sales: Vec<SalesRow>,
@@ -174,13 +174,6 @@ async fn load_attendance(
     scope: &ReportScope,
     now: DateTime<Utc>,
 ) -> ApiResult<Attendance> {
-    let query = AttendanceQuery {
-        company_id: scope.company_id,
-        user_ids: &scope.user_ids,
-        from: scope.from,
-        to: scope.to,
-        now,
-    };
     let mut snapshot = begin_aggregation(pool).await?;
-    attendance::load_attendance(&mut snapshot, &query).await
+    attendance::load_attendance(&mut snapshot, scope, now).await
 }

@@ -3,7 +3,7 @@ use serde::Serialize;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
 
-use super::scope::ReportScope;
+use crate::report_scope::ReportScope;
 
 /// The figures that need no breakdown: those of the dashboard and of a report's previous period.
 #[derive(Serialize, ToSchema)]

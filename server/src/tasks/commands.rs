@@ -3,15 +3,16 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::record::{Task, find_visible_task};
+use super::queries::find_visible_task;
+use super::record::Task;
 use crate::auth::Actor;
 use crate::company_calendar::get_company_date;
 use crate::error::ApiResult;
 use crate::live::Audience;
 use crate::transaction::CompanyTransaction;
 use crate::validation::{
-    MAX_NAME_LENGTH, MAX_NOTE_LENGTH, validate_date, validate_event_time, validate_optional_text,
-    validate_text,
+    MAX_NAME_LENGTH, MAX_NOTE_LENGTH, validate_date, validate_event_time,
+    validate_optional_event_time, validate_optional_text, validate_text,
 };
 use crate::visibility::{require_assignable, require_permission};
 
@@ -33,7 +34,8 @@ pub struct CreateTask {
     title: String,
     details: Option<String>,
     due_date: Option<NaiveDate>,
-    created_at: DateTime<Utc>,
+    /// Defaults to server time.
+    created_at: Option<DateTime<Utc>>,
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -83,7 +85,8 @@ async fn create_task(
         .due_date
         .map(|date| validate_date("dueDate", date))
         .transpose()?;
-    let created_at = validate_event_time("createdAt", command.created_at, transaction.now())?;
+    let created_at =
+        validate_optional_event_time("createdAt", command.created_at, transaction.now())?;
     let assignee_id = command.assignee_id.unwrap_or(actor.user_id);
     require_assignable(transaction.connection(), actor, assignee_id, "assigneeId").await?;
     let date = get_company_date(transaction.connection(), actor.company_id, created_at).await?;

@@ -2,10 +2,12 @@
 //! `inProgress` to `done`, unless it is cancelled.
 
 mod commands;
+mod queries;
 mod record;
 mod routes;
 mod transitions;
 
 pub use commands::{TaskCommand, apply_command};
-pub use record::{Task, TaskStatus, list_changes, list_worked_tasks};
+pub use queries::{list_changes, list_worked_tasks};
+pub use record::Task;
 pub use routes::create_router;

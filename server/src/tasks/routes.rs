@@ -3,7 +3,8 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::record::{self, Task, find_visible_task};
+use super::queries::{self, find_visible_task};
+use super::record::Task;
 use crate::auth::Actor;
 use crate::database::begin_filtered_snapshot;
 use crate::error::ApiResult;
@@ -35,7 +36,7 @@ async fn list_tasks(
     let mut snapshot = begin_filtered_snapshot(&state.pool).await?;
     let query = filter.resolve(&mut snapshot, &actor).await?;
     let tasks = match query.client_id {
-        None => record::list_tasks(&mut snapshot, &query).await?,
+        None => queries::list_tasks(&mut snapshot, &query).await?,
         Some(_) => Vec::new(),
     };
     let page = Page::from_rows(tasks, |task| (task.status_changed_at, task.id));

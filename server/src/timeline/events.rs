@@ -85,7 +85,7 @@ async fn list_task_events(
     query: &EventQuery,
 ) -> sqlx::Result<Vec<TimelineEvent>> {
     let range = query.period.start_at..query.period.end_at;
-    let tasks = list_worked_tasks(connection, query.user_id, &range).await?;
+    let tasks = list_worked_tasks(connection, query.company_id, query.user_id, &range).await?;
     let events = tasks.into_iter().filter_map(|task| {
         let started_at = task.started_at.filter(|instant| range.contains(instant));
         let occurred_at = started_at.or(task.ended_at)?;

@@ -1,12 +1,13 @@
 //! Which instants belong to a date's timeline. The app has the same rule, and
 //! `test-vectors/timelinePeriod.json` checks both.
 
-use chrono::{DateTime, Days, NaiveDate, NaiveTime, TimeDelta, Utc};
+use chrono::{DateTime, Days, NaiveDate, TimeDelta, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use crate::company_calendar::{get_date_start, load_schedules};
+use crate::error::ApiResult;
 use crate::track_analysis::TimeRange;
-use crate::work_window::WorkHours;
 
 /// A period starts at midnight, unless that would split the previous date's duty or its own.
 pub fn get_period_start(
@@ -23,10 +24,11 @@ pub fn get_period_start(
 /// The result's `end_at` is exclusive: it is the start of the next date's period.
 pub async fn load_period(
     connection: &mut PgConnection,
-    hours: &WorkHours,
+    company_id: Uuid,
     user_id: Uuid,
     date: NaiveDate,
-) -> sqlx::Result<TimeRange> {
+) -> ApiResult<TimeRange> {
+    let schedules = load_schedules(connection, company_id).await?;
     let work_days = sqlx::query!(
         r#"SELECT date, start_at, coalesce(end_at, auto_end_at) AS "end_at!"
            FROM work_days WHERE user_id = $1 AND date BETWEEN $2::date - 1 AND $2::date + 1"#,
@@ -37,12 +39,15 @@ pub async fn load_period(
     .await?;
 
     let find_work_day = |date| work_days.iter().find(|work_day| work_day.date == date);
-    let [start_at, end_at] = [date, date + Days::new(1)].map(|date| {
-        get_period_start(
-            hours.resolve_local_time(date.and_time(NaiveTime::MIN)),
+    let get_start = |date| -> ApiResult<_> {
+        Ok(get_period_start(
+            get_date_start(&schedules, date)?,
             find_work_day(date - Days::new(1)).map(|work_day| work_day.end_at),
             find_work_day(date).map(|work_day| work_day.start_at),
-        )
-    });
-    Ok(TimeRange::new(start_at, end_at))
+        ))
+    };
+    Ok(TimeRange::new(
+        get_start(date)?,
+        get_start(date + Days::new(1))?,
+    ))
 }

@@ -12,7 +12,6 @@ use super::period::load_period;
 use super::track::{AnalyzedTrack, TimelinePoint, load_analyzed_track};
 use super::views::{TimelineView, list_views, record_view};
 use crate::auth::Actor;
-use crate::company_calendar::get_work_hours;
 use crate::database::begin_snapshot;
 use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
@@ -116,8 +115,7 @@ async fn load_timeline(
     date: NaiveDate,
     now: DateTime<Utc>,
 ) -> ApiResult<Timeline> {
-    let hours = get_work_hours(snapshot, company_id, now).await?;
-    let period = load_period(snapshot, &hours, user_id, date).await?;
+    let period = load_period(snapshot, company_id, user_id, date).await?;
     let work_day = find_work_day(snapshot, derive_work_day_id(user_id, date)).await?;
     let track = match &work_day {
         Some(work_day) => load_analyzed_track(snapshot, work_day, now).await?,

@@ -43,7 +43,7 @@ pub async fn load_analyzed_track(
     now: DateTime<Utc>,
 ) -> sqlx::Result<AnalyzedTrack> {
     let mut points = list_points(connection, work_day.id).await?;
-    let visits = list_work_day_visits(connection, work_day.id).await?;
+    let visits = list_work_day_visits(connection, work_day).await?;
     let interruptions = list_interruptions(connection, work_day.id).await?;
 
     // A phone whose clock is ahead dates its points after `now`.

@@ -15,7 +15,7 @@ use utoipa::ToSchema;
 pub use self::dwell_periods::{DwellPeriod, VisitPeriod};
 pub use self::flags::PointFlag;
 pub use self::gaps::{Gap, Interruption, MAX_POINT_INTERVAL};
-pub use self::legs::{Leg, LegKind};
+pub use self::legs::Leg;
 use crate::geo::Fix;
 
 #[derive(Clone, Copy)]

@@ -1,8 +1,8 @@
-use chrono::NaiveDate;
+use chrono::Days;
 use uuid::Uuid;
 
 use super::hierarchy::require_remaining_admin;
-use super::{MEMBERSHIP_CONSTRAINT, create_membership_error, find_user};
+use super::{InactivePeriod, MEMBERSHIP_CONSTRAINT, User, find_user, reject_second_membership};
 use crate::company_calendar::get_company_date;
 use crate::error::{ApiError, ApiResult, ConstraintResultExt};
 use crate::live::{Audience, Event};
@@ -12,7 +12,7 @@ use crate::work_days;
 /// Ends the user's open day and sessions. For an invited user, withdraws the invitation.
 pub async fn deactivate_user(transaction: &mut CompanyTransaction, user_id: Uuid) -> ApiResult<()> {
     let (company_id, now) = (transaction.company_id(), transaction.now());
-    let user = find_user(transaction.connection(), company_id, user_id).await?;
+    let mut user = find_user(transaction.connection(), company_id, user_id).await?;
     if !user.active {
         return Ok(());
     }
@@ -21,8 +21,9 @@ pub async fn deactivate_user(transaction: &mut CompanyTransaction, user_id: Uuid
 
     let today = get_company_date(transaction.connection(), company_id, now).await?;
     let last_date = user.left_on.map_or(today, |left_on| left_on.min(today));
-    let left_on = user.joined_on.map(|joined_on| last_date.max(joined_on));
-    save_activation(transaction, user_id, false, left_on).await?;
+    user.left_on = user.joined_on.map(|joined_on| last_date.max(joined_on));
+    user.active = false;
+    save_activation(transaction, &user).await?;
     require_remaining_admin(transaction).await?;
 
     sqlx::query!(
@@ -38,8 +39,8 @@ pub async fn deactivate_user(transaction: &mut CompanyTransaction, user_id: Uuid
 
 /// Lets the user sign in again; their old sessions stay revoked.
 pub async fn reactivate_user(transaction: &mut CompanyTransaction, user_id: Uuid) -> ApiResult<()> {
-    let company_id = transaction.company_id();
-    let user = find_user(transaction.connection(), company_id, user_id).await?;
+    let (company_id, now) = (transaction.company_id(), transaction.now());
+    let mut user = find_user(transaction.connection(), company_id, user_id).await?;
     if user.erased_at.is_some() {
         let message = format!("user {user_id} is erased and cannot be reactivated");
         return Err(ApiError::rejected("userErased", message));
@@ -47,25 +48,32 @@ pub async fn reactivate_user(transaction: &mut CompanyTransaction, user_id: Uuid
     if user.active {
         return Ok(());
     }
-    save_activation(transaction, user_id, true, None).await
+
+    let today = get_company_date(transaction.connection(), company_id, now).await?;
+    if let Some(left_on) = user.left_on.filter(|left_on| *left_on < today) {
+        user.inactive_periods.push(InactivePeriod {
+            from_date: left_on + Days::new(1),
+            to_date: today,
+        });
+    }
+    user.left_on = None;
+    user.active = true;
+    save_activation(transaction, &user).await
 }
 
-async fn save_activation(
-    transaction: &mut CompanyTransaction,
-    user_id: Uuid,
-    active: bool,
-    left_on: Option<NaiveDate>,
-) -> ApiResult<()> {
+async fn save_activation(transaction: &mut CompanyTransaction, user: &User) -> ApiResult<()> {
     sqlx::query!(
-        "UPDATE users SET active = $2, left_on = $3, version = $4, updated_at = $5 WHERE id = $1",
-        user_id,
-        active,
-        left_on,
+        "UPDATE users SET active = $2, left_on = $3, inactive_periods = $4, version = $5, updated_at = $6
+         WHERE id = $1",
+        user.id,
+        user.active,
+        user.left_on,
+        &user.inactive_periods as _,
         transaction.allocate_version(Audience::Company),
         transaction.now(),
     )
     .execute(transaction.connection())
     .await
-    .on_constraint(MEMBERSHIP_CONSTRAINT, create_membership_error)?;
+    .on_constraint(MEMBERSHIP_CONSTRAINT, reject_second_membership)?;
     Ok(())
 }

@@ -7,8 +7,9 @@ use super::{Role, User, find_user};
 use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult, ConstraintResultExt};
 use crate::invitations::enqueue_invitation_mails;
+use crate::language::Language;
 use crate::live::{Audience, Event};
-use crate::mail::{MailLanguage, validate_email};
+use crate::mail::validate_email;
 use crate::transaction::CompanyTransaction;
 use crate::validation::{MAX_NAME_LENGTH, validate_text};
 
@@ -23,14 +24,14 @@ pub struct InviteUser {
     role: Role,
     manager_id: Option<Uuid>,
     #[serde(default)]
-    language: MailLanguage,
+    language: Language,
 }
 
 #[derive(Deserialize, ToSchema)]
 pub struct ResendInvitation {
     id: Uuid,
     #[serde(default)]
-    language: MailLanguage,
+    language: Language,
 }
 
 pub async fn invite_user(
@@ -62,7 +63,7 @@ pub async fn invite_user(
     )
     .execute(transaction.connection())
     .await
-    .on_constraint(EMAIL_CONSTRAINT, create_duplicate_email_error)?;
+    .on_constraint(EMAIL_CONSTRAINT, reject_duplicate_email)?;
     enqueue_invitation_mails(transaction, &[command.id], command.language).await
 }
 
@@ -82,7 +83,7 @@ pub async fn correct_invitation_email(
     transaction: &mut CompanyTransaction,
     user: &User,
     email: &str,
-    language: MailLanguage,
+    language: Language,
 ) -> ApiResult<()> {
     let email = validate_email(email)?;
     if user.email.as_ref() == Some(&email) {
@@ -92,7 +93,7 @@ pub async fn correct_invitation_email(
     sqlx::query!("UPDATE users SET email = $2 WHERE id = $1", user.id, email)
         .execute(transaction.connection())
         .await
-        .on_constraint(EMAIL_CONSTRAINT, create_duplicate_email_error)?;
+        .on_constraint(EMAIL_CONSTRAINT, reject_duplicate_email)?;
     enqueue_invitation_mails(transaction, &[user.id], language).await
 }
 
@@ -107,7 +108,7 @@ fn require_open_invitation(user: &User) -> ApiResult<()> {
     Err(ApiError::rejected("invitationClosed", message))
 }
 
-fn create_duplicate_email_error() -> ApiError {
+fn reject_duplicate_email() -> ApiError {
     ApiError::rejected(
         "duplicateEmail",
         "email belongs to another user of this company",

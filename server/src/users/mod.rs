@@ -1,3 +1,5 @@
+//! The members of a company and their managers. Only admins change them.
+
 mod activation;
 mod commands;
 mod hierarchy;
@@ -10,6 +12,8 @@ mod update;
 pub use activation::deactivate_user;
 pub use commands::{UserCommand, apply_command};
 pub use hierarchy::reassign_reports;
-pub use record::{MEMBERSHIP_CONSTRAINT, User, create_membership_error, find_user, list_changes};
+pub use record::{
+    InactivePeriod, MEMBERSHIP_CONSTRAINT, User, find_user, list_changes, reject_second_membership,
+};
 pub use role::Role;
 pub use routes::create_router;

@@ -1,7 +1,8 @@
 use axum::http::StatusCode;
 use chrono::{DateTime, NaiveDate, Utc};
-use serde::Serialize;
+use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
+use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -26,6 +27,8 @@ pub struct User {
     /// Null until the invitation is accepted.
     pub joined_on: Option<NaiveDate>,
     pub left_on: Option<NaiveDate>,
+    #[schema(value_type = Vec<InactivePeriod>)]
+    pub inactive_periods: Json<Vec<InactivePeriod>>,
     pub attendance_required: bool,
     /// When the user's deletion request was completed.
     pub erased_at: Option<DateTime<Utc>>,
@@ -33,7 +36,21 @@ pub struct User {
     pub updated_at: DateTime<Utc>,
 }
 
-pub fn create_membership_error() -> ApiError {
+/// The dates after a user's last day, up to and including the date of their reactivation.
+#[derive(Debug, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct InactivePeriod {
+    pub from_date: NaiveDate,
+    pub to_date: NaiveDate,
+}
+
+impl InactivePeriod {
+    pub fn contains(&self, date: NaiveDate) -> bool {
+        (self.from_date..=self.to_date).contains(&date)
+    }
+}
+
+pub fn reject_second_membership() -> ApiError {
     ApiError::rejected(
         "alreadyMember",
         "email is already an active member of a company",
@@ -49,7 +66,8 @@ pub async fn find_user(
     sqlx::query_as!(
         User,
         r#"SELECT id, company_id, email, name, role AS "role: Role", manager_id, active, joined_on,
-                  left_on, attendance_required, erased_at, version, updated_at
+                  left_on, inactive_periods AS "inactive_periods: _", attendance_required,
+                  erased_at, version, updated_at
            FROM users WHERE company_id = $1 AND id = $2"#,
         company_id,
         id,
@@ -67,7 +85,8 @@ pub async fn list_changes(
     sqlx::query_as!(
         User,
         r#"SELECT id, company_id, email, name, role AS "role: Role", manager_id, active, joined_on,
-                  left_on, attendance_required, erased_at, version, updated_at
+                  left_on, inactive_periods AS "inactive_periods: _", attendance_required,
+                  erased_at, version, updated_at
            FROM users
            WHERE company_id = $1 AND (id = ANY($2) OR id = $3) AND version > $4
            ORDER BY version LIMIT $5"#,

@@ -8,8 +8,8 @@ use super::hierarchy::{reassign_reports, require_remaining_admin, validate_manag
 use super::invite::correct_invitation_email;
 use super::{Role, User, find_user};
 use crate::error::{ApiError, ApiResult, ConstraintResultExt};
+use crate::language::Language;
 use crate::live::{Audience, Event};
-use crate::mail::MailLanguage;
 use crate::transaction::CompanyTransaction;
 use crate::validation::{MAX_NAME_LENGTH, validate_date, validate_text};
 
@@ -22,7 +22,7 @@ pub struct UpdateUser {
     /// Can change only while the invitation is open, which is then mailed again in `language`.
     email: Option<String>,
     #[serde(default)]
-    language: MailLanguage,
+    language: Language,
     role: Option<Role>,
     #[serde(default, with = "double_option")]
     manager_id: Option<Option<Uuid>>,

@@ -45,7 +45,7 @@ pub async fn check_out(
     let outcome_note = validate_optional_text("outcomeNote", outcome_note, MAX_NOTE_LENGTH)?;
 
     let connection = transaction.connection();
-    let (visit, access) = find_visible_visit(connection, actor, command.id, "id").await?;
+    let (visit, access) = find_visible_visit(connection, actor, command.id).await?;
     access.require_owner()?;
     if visit.status == VisitStatus::Closed && !visit.auto_closed {
         let message = format!("visit {} already has a check-out", visit.id);

@@ -3,7 +3,8 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::record::{self, Visit, find_visible_visit};
+use super::queries::{self, find_visible_visit};
+use super::record::Visit;
 use crate::auth::Actor;
 use crate::database::begin_filtered_snapshot;
 use crate::error::ApiResult;
@@ -32,7 +33,7 @@ async fn list_visits(
 ) -> ApiResult<Json<Page<Visit>>> {
     let mut snapshot = begin_filtered_snapshot(&state.pool).await?;
     let query = filter.resolve(&mut snapshot, &actor).await?;
-    let visits = record::list_visits(&mut snapshot, &query).await?;
+    let visits = queries::list_visits(&mut snapshot, &query).await?;
     Ok(Json(Page::from_rows(visits, |visit| {
         (visit.check_in_at, visit.id)
     })))
@@ -52,6 +53,6 @@ async fn get_visit(
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Visit>> {
     let mut connection = state.pool.acquire().await?;
-    let (visit, _access) = find_visible_visit(&mut connection, &actor, id, "id").await?;
+    let (visit, _access) = find_visible_visit(&mut connection, &actor, id).await?;
     Ok(Json(visit))
 }

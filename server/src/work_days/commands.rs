@@ -2,8 +2,8 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::ending::{EndWorkDay, apply_end};
-use super::starting::{StartWorkDay, apply_start};
+use super::ending::{EndWorkDay, end_work_day};
+use super::starting::{StartWorkDay, start_work_day};
 use super::tracking::{
     ReportInterruption, TransferTracking, report_interruption, transfer_tracking,
 };
@@ -40,8 +40,8 @@ pub async fn apply_command(
     command: WorkDayCommand,
 ) -> ApiResult<()> {
     match command {
-        WorkDayCommand::Start(command) => apply_start(transaction, actor, command).await,
-        WorkDayCommand::End(command) => apply_end(transaction, actor, command).await,
+        WorkDayCommand::Start(command) => start_work_day(transaction, actor, command).await,
+        WorkDayCommand::End(command) => end_work_day(transaction, actor, command).await,
         WorkDayCommand::TransferTracking(command) => {
             transfer_tracking(transaction, actor, command).await
         }

@@ -27,7 +27,7 @@ pub struct EndWorkDay {
 }
 
 /// The earliest end stands. An end exactly at `autoEndAt` confirms an automatic one.
-pub async fn apply_end(
+pub async fn end_work_day(
     transaction: &mut CompanyTransaction,
     actor: &Actor,
     command: EndWorkDay,
@@ -112,7 +112,7 @@ async fn end_manually(
 
     let last_event_at = get_last_visit_event_time(transaction.connection(), work_day.id).await?;
     let end_at = requested_end_at.max(last_event_at.unwrap_or(work_day.start_at));
-    end_work_day(transaction, work_day, WorkDayStatus::Ended, end_at, fix).await?;
+    save_end(transaction, work_day, WorkDayStatus::Ended, end_at, fix).await?;
     if let Some(fix) = fix {
         add_event_point(transaction, work_day.user_id, fix, end_at).await?;
     }
@@ -124,7 +124,7 @@ async fn end_automatically(
     work_day: &WorkDay,
 ) -> ApiResult<()> {
     let end_at = work_day.auto_end_at;
-    end_work_day(
+    save_end(
         transaction,
         work_day,
         WorkDayStatus::AutoEnded,
@@ -136,7 +136,7 @@ async fn end_automatically(
 
 /// Every end goes through here. The update waits for point inserts in progress, so the separate
 /// delete that follows sees their rows.
-async fn end_work_day(
+async fn save_end(
     transaction: &mut CompanyTransaction,
     work_day: &WorkDay,
     status: WorkDayStatus,

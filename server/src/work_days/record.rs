@@ -22,6 +22,8 @@ pub enum WorkDayStatus {
 #[serde(rename_all = "camelCase")]
 pub struct WorkDay {
     pub id: Uuid,
+    #[serde(skip)]
+    pub company_id: Uuid,
     pub user_id: Uuid,
     pub date: NaiveDate,
     pub work_schedule_id: Uuid,
@@ -80,8 +82,8 @@ pub async fn find_work_day(
 ) -> sqlx::Result<Option<WorkDay>> {
     sqlx::query_as!(
         WorkDay,
-        r#"SELECT id, user_id, date, work_schedule_id, tracking_device_id, start_at, start_lat,
-                  start_lng, start_selfie_id, end_at, end_lat, end_lng, auto_end_at,
+        r#"SELECT id, company_id, user_id, date, work_schedule_id, tracking_device_id, start_at,
+                  start_lat, start_lng, start_selfie_id, end_at, end_lat, end_lng, auto_end_at,
                   status AS "status: _", has_clock_skew, explanation, explained_at, version,
                   updated_at
            FROM work_days
@@ -98,8 +100,8 @@ pub async fn list_open_work_days(
 ) -> sqlx::Result<Vec<WorkDay>> {
     sqlx::query_as!(
         WorkDay,
-        r#"SELECT id, user_id, date, work_schedule_id, tracking_device_id, start_at, start_lat,
-                  start_lng, start_selfie_id, end_at, end_lat, end_lng, auto_end_at,
+        r#"SELECT id, company_id, user_id, date, work_schedule_id, tracking_device_id, start_at,
+                  start_lat, start_lng, start_selfie_id, end_at, end_lat, end_lng, auto_end_at,
                   status AS "status: _", has_clock_skew, explanation, explained_at, version,
                   updated_at
            FROM work_days
@@ -117,8 +119,8 @@ pub async fn list_changes(
 ) -> sqlx::Result<Vec<WorkDay>> {
     sqlx::query_as!(
         WorkDay,
-        r#"SELECT id, user_id, date, work_schedule_id, tracking_device_id, start_at, start_lat,
-                  start_lng, start_selfie_id, end_at, end_lat, end_lng, auto_end_at,
+        r#"SELECT id, company_id, user_id, date, work_schedule_id, tracking_device_id, start_at,
+                  start_lat, start_lng, start_selfie_id, end_at, end_lat, end_lng, auto_end_at,
                   status AS "status: _", has_clock_skew, explanation, explained_at, version,
                   updated_at
            FROM work_days

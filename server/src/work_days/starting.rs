@@ -58,7 +58,7 @@ impl StartWorkDay {
     }
 }
 
-pub async fn apply_start(
+pub async fn start_work_day(
     transaction: &mut CompanyTransaction,
     actor: &Actor,
     command: StartWorkDay,

@@ -1,11 +1,12 @@
 //! Rules that the app implements too, checked against the shared cases in `test-vectors/`.
 
+use fieldstride_server::company_calendar::{CalendarSchedule, get_date_start};
 use fieldstride_server::geo::{Coordinate, calculate_distance_m};
 use fieldstride_server::work_window::WorkHours;
 
 use crate::support::*;
 
-pub fn parse_hours(schedule: &Value) -> WorkHours {
+fn parse_hours(schedule: &Value) -> WorkHours {
     let time_zone = schedule["timeZone"].as_str().unwrap();
     WorkHours::new(
         parse_json(&schedule["workStart"]),
@@ -13,6 +14,19 @@ pub fn parse_hours(schedule: &Value) -> WorkHours {
         time_zone,
     )
     .unwrap()
+}
+
+pub fn parse_list<T>(list: &Value, parse_item: fn(&Value) -> T) -> Vec<T> {
+    list.as_array().unwrap().iter().map(parse_item).collect()
+}
+
+pub fn parse_schedule(schedule: &Value) -> CalendarSchedule {
+    CalendarSchedule {
+        id: parse_json(&schedule["id"]),
+        hours: parse_hours(schedule),
+        working_days: parse_json(&schedule["workingDays"]),
+        effective_from: parse_json(&schedule["effectiveFrom"]),
+    }
 }
 
 fn parse_coordinate(coordinate: &Value) -> Coordinate {
@@ -71,5 +85,24 @@ fn start_dates_match_work_window_vectors() {
             .find(|date| hours.get_shift(*date).allows_start_at(start_at));
 
         assert_eq!(json!(date), case["expectedDate"], "{}", case["name"]);
+    }
+}
+
+#[test]
+fn date_starts_match_date_start_vectors() {
+    for case in read_vectors("dateStart").as_array().unwrap() {
+        let schedules = parse_list(&case["schedules"], |schedule| {
+            let defaults = json!({
+                "id": Uuid::nil(),
+                "workStart": "09:00",
+                "workEnd": "17:00",
+                "workingDays": [1],
+            });
+            parse_schedule(&merge_json(defaults, schedule.clone()))
+        });
+
+        let start_at = get_date_start(&schedules, parse_json(&case["date"])).unwrap();
+
+        assert_eq!(json!(start_at), case["expected"], "{}", case["name"]);
     }
 }

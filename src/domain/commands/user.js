@@ -1,5 +1,5 @@
 import {ROLES} from '../../constants/roles';
-import {getLocalDate} from '../time';
+import {addDays, getLocalDate} from '../time';
 
 function createInvitedUser(fields) {
   return {
@@ -7,22 +7,42 @@ function createInvitedUser(fields) {
     active: true,
     joinedOn: null,
     leftOn: null,
+    inactivePeriods: [],
     attendanceRequired: fields.role !== ROLES.admin,
     erasedAt: null,
     ...fields,
   };
 }
 
+function hasLeftBefore({leftOn}, date) {
+  return Boolean(leftOn) && leftOn < date;
+}
+
 function deactivateUser(user, {savedAt, timeZone}) {
-  const leftOn = user.leftOn ?? getLocalDate(savedAt, timeZone);
+  const today = getLocalDate(savedAt, timeZone);
+  const leftOn = hasLeftBefore(user, today) ? user.leftOn : today;
   return {...user, active: false, leftOn: user.joinedOn && leftOn};
+}
+
+function reactivateUser(user, {savedAt, timeZone}) {
+  if (user.active) {
+    return user;
+  }
+  const today = getLocalDate(savedAt, timeZone);
+  const inactivePeriods = hasLeftBefore(user, today)
+    ? [
+        ...user.inactivePeriods,
+        {fromDate: addDays(user.leftOn, 1), toDate: today},
+      ]
+    : user.inactivePeriods;
+  return {...user, active: true, leftOn: null, inactivePeriods};
 }
 
 const UPDATES = {
   update: (user, fields) => ({...user, ...fields}),
   resendInvitation: user => user,
   deactivate: (user, _fields, context) => deactivateUser(user, context),
-  reactivate: user => ({...user, active: true, leftOn: null}),
+  reactivate: (user, _fields, context) => reactivateUser(user, context),
 };
 
 export function applyUserCommand(user, {action, ...fields}, context) {

@@ -6,7 +6,7 @@ import {mergePoints} from '../../domain/timelineTrack';
 import {applyAutoEnd} from '../../domain/workDay';
 import {createListSelector} from './createListSelector';
 import {selectRecord, selectRecordList} from './records';
-import {selectTimeZone} from './session';
+import {selectSchedules} from './session';
 import {selectVisits} from './visit';
 import {selectWorkDayPoints} from './workDay';
 
@@ -46,13 +46,13 @@ const selectPeriod = createSelector(
   [
     selectWorkDays,
     selectWorkDay,
-    selectTimeZone,
+    selectSchedules,
     selectResponse,
     (_state, {date}) => date,
   ],
-  (workDays, workDay, timeZone, response, date) =>
+  (workDays, workDay, schedules, response, date) =>
     !response || isReplicated(workDay)
-      ? getTimelinePeriod(date, workDays, timeZone)
+      ? getTimelinePeriod(date, workDays, schedules)
       : response.period,
 );
 

@@ -7,15 +7,15 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use crate::attendance::{
-    AttendanceDay, AttendanceQuery, AttendanceStatus, AttendanceTotals, UserRecords, WorkCalendar,
-    calculate_totals, load_attendance,
+    AttendanceDay, AttendanceStatus, AttendanceTotals, UserRecords, WorkCalendar, calculate_totals,
+    load_attendance,
 };
 use crate::error::ApiResult;
 use crate::exports::column::{self, Value};
 use crate::exports::labels::{DATE, EMAIL, EMPLOYEE, Label, STATUS};
-use crate::exports::query::ExportQuery;
 use crate::exports::writer::{FileWriter, write_sheet};
 use crate::leave_requests::{LeaveStatus, LeaveType};
+use crate::report_scope::ReportScope;
 
 const MS_PER_HOUR: i64 = 3_600_000;
 
@@ -36,28 +36,12 @@ struct Period {
 
 pub async fn write_attendance(
     connection: &mut PgConnection,
-    query: &ExportQuery,
+    scope: &ReportScope,
     now: DateTime<Utc>,
     writer: &mut dyn FileWriter,
 ) -> ApiResult<()> {
-    let &ExportQuery {
-        company_id,
-        ref user_ids,
-        from,
-        to,
-    } = query;
-    let attendance = load_attendance(
-        connection,
-        &AttendanceQuery {
-            company_id,
-            user_ids,
-            from,
-            to,
-            now,
-        },
-    )
-    .await?;
-    let employees = load_employees(connection, user_ids).await?;
+    let attendance = load_attendance(connection, scope, now).await?;
+    let employees = load_employees(connection, &scope.user_ids).await?;
     let calendar = &attendance.calendar;
     let users = attendance
         .users

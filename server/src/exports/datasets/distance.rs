@@ -5,8 +5,8 @@ use sqlx::PgConnection;
 use crate::error::ApiResult;
 use crate::exports::column::{self, Value};
 use crate::exports::labels::{DATE, EMAIL, EMPLOYEE, Label};
-use crate::exports::query::ExportQuery;
 use crate::exports::writer::{FileWriter, write_sheet};
+use crate::report_scope::ReportScope;
 
 type Column = column::Column<DistanceRecord>;
 
@@ -23,7 +23,7 @@ struct DistanceRecord {
 
 pub async fn write_distance(
     connection: &mut PgConnection,
-    query: &ExportQuery,
+    scope: &ReportScope,
     writer: &mut dyn FileWriter,
 ) -> ApiResult<()> {
     let days = sqlx::query_as!(
@@ -38,10 +38,10 @@ pub async fn write_distance(
            LEFT JOIN track_summaries ON work_day_id = work_days.id
            WHERE work_days.company_id = $1 AND user_id = ANY($2) AND date BETWEEN $3 AND $4
            ORDER BY date, users.name, user_id"#,
-        query.company_id,
-        &query.user_ids,
-        query.from,
-        query.to,
+        scope.company_id,
+        &scope.user_ids,
+        scope.from,
+        scope.to,
     )
     .fetch(connection);
     write_sheet(writer, Label("Distance", "Distancia"), list_columns(), days).await

@@ -7,9 +7,9 @@ use super::format_reference_number;
 use crate::error::ApiResult;
 use crate::exports::column::{self, Value};
 use crate::exports::labels::{CLIENT, CLIENT_CODE, DATE, EMPLOYEE, Label, NOTE, STATUS};
-use crate::exports::query::ExportQuery;
 use crate::exports::writer::{FileWriter, write_sheet};
 use crate::orders::{OrderStatus, OrderType};
+use crate::report_scope::ReportScope;
 
 type Column = column::Column<LineRecord>;
 
@@ -36,7 +36,7 @@ struct LineRecord {
 /// Writes the lines of every order that was submitted, including those cancelled afterwards.
 pub async fn write_orders(
     connection: &mut PgConnection,
-    query: &ExportQuery,
+    scope: &ReportScope,
     writer: &mut dyn FileWriter,
 ) -> ApiResult<()> {
     let lines = sqlx::query_as!(
@@ -56,10 +56,10 @@ pub async fn write_orders(
            WHERE orders.company_id = $1 AND user_id = ANY($2) AND date BETWEEN $3 AND $4
              AND submitted_at IS NOT NULL
            ORDER BY ordered_at, orders.id, line_number"#,
-        query.company_id,
-        &query.user_ids,
-        query.from,
-        query.to,
+        scope.company_id,
+        &scope.user_ids,
+        scope.from,
+        scope.to,
     )
     .fetch(connection);
     write_sheet(

@@ -7,9 +7,9 @@ use super::format_reference_number;
 use crate::error::ApiResult;
 use crate::exports::column::{self, Value};
 use crate::exports::labels::{CLIENT, CLIENT_CODE, DATE, EMPLOYEE, Label, STATUS};
-use crate::exports::query::ExportQuery;
 use crate::exports::writer::{FileWriter, write_sheet};
 use crate::payments::{PaymentMethod, PaymentStatus};
+use crate::report_scope::ReportScope;
 
 type Column = column::Column<PaymentRecord>;
 
@@ -29,7 +29,7 @@ struct PaymentRecord {
 
 pub async fn write_payments(
     connection: &mut PgConnection,
-    query: &ExportQuery,
+    scope: &ReportScope,
     writer: &mut dyn FileWriter,
 ) -> ApiResult<()> {
     let payments = sqlx::query_as!(
@@ -42,10 +42,10 @@ pub async fn write_payments(
            JOIN clients ON clients.id = client_id
            WHERE payments.company_id = $1 AND user_id = ANY($2) AND date BETWEEN $3 AND $4
            ORDER BY recorded_at, payments.id"#,
-        query.company_id,
-        &query.user_ids,
-        query.from,
-        query.to,
+        scope.company_id,
+        &scope.user_ids,
+        scope.from,
+        scope.to,
     )
     .fetch(connection);
     write_sheet(writer, Label("Payments", "Pagos"), list_columns(), payments).await

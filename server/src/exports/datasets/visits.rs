@@ -4,8 +4,8 @@ use sqlx::PgConnection;
 use crate::error::ApiResult;
 use crate::exports::column::{self, Value};
 use crate::exports::labels::{CLIENT, CLIENT_CODE, DATE, EMPLOYEE, Label, NOTE};
-use crate::exports::query::ExportQuery;
 use crate::exports::writer::{FileWriter, write_sheet};
+use crate::report_scope::ReportScope;
 
 type Column = column::Column<VisitRecord>;
 
@@ -27,7 +27,7 @@ struct VisitRecord {
 
 pub async fn write_visits(
     connection: &mut PgConnection,
-    query: &ExportQuery,
+    scope: &ReportScope,
     writer: &mut dyn FileWriter,
 ) -> ApiResult<()> {
     let visits = sqlx::query_as!(
@@ -40,10 +40,10 @@ pub async fn write_visits(
            JOIN clients ON clients.id = client_id
            WHERE visits.company_id = $1 AND user_id = ANY($2) AND date BETWEEN $3 AND $4
            ORDER BY check_in_at, visits.id"#,
-        query.company_id,
-        &query.user_ids,
-        query.from,
-        query.to,
+        scope.company_id,
+        &scope.user_ids,
+        scope.from,
+        scope.to,
     )
     .fetch(connection);
     write_sheet(writer, Label("Visits", "Visitas"), list_columns(), visits).await

@@ -13,8 +13,9 @@ use crate::imports::row_reader::{RowReader, require_value};
 use crate::imports::values::create_word_key;
 use crate::imports::vocabulary::{Vocabulary, Words};
 use crate::invitations::enqueue_invitation_mails;
+use crate::language::Language;
 use crate::live::{Audience, Event};
-use crate::mail::{MailLanguage, validate_email};
+use crate::mail::validate_email;
 use crate::transaction::CompanyTransaction;
 use crate::users::{Role, find_user, reassign_reports};
 
@@ -36,7 +37,7 @@ const ROLE_NAMES: [(Role, Words); 3] = [
 #[derive(Clone, Copy)]
 pub struct UserImporter {
     pub actor_id: Uuid,
-    pub language: MailLanguage,
+    pub language: Language,
 }
 
 pub struct UserRow {

@@ -1,2 +1,3 @@
 mod endpoint;
+mod reactivation;
 mod vectors;

@@ -1,24 +1,10 @@
 use fieldstride_server::attendance::{
-    AttendanceDay, AttendanceLeave, CalendarSchedule, StoredWorkDay, UserRecords, WorkCalendar,
-    calculate_totals,
+    AttendanceDay, AttendanceLeave, StoredWorkDay, UserRecords, WorkCalendar, calculate_totals,
 };
 use fieldstride_server::leave_requests::LeaveType;
 
 use crate::support::*;
-use crate::vectors::parse_hours;
-
-fn parse_list<T>(list: &Value, parse_item: fn(&Value) -> T) -> Vec<T> {
-    list.as_array().unwrap().iter().map(parse_item).collect()
-}
-
-fn parse_schedule(schedule: &Value) -> CalendarSchedule {
-    CalendarSchedule {
-        id: parse_json(&schedule["id"]),
-        hours: parse_hours(schedule),
-        working_days: parse_json(&schedule["workingDays"]),
-        effective_from: parse_json(&schedule["effectiveFrom"]),
-    }
-}
+use crate::vectors::{parse_list, parse_schedule};
 
 fn parse_work_day(work_day: &Value) -> StoredWorkDay {
     StoredWorkDay {
@@ -55,6 +41,7 @@ fn derive_days(case: &Value) -> Vec<AttendanceDay> {
         user_id: Uuid::nil(),
         joined_on: parse_json(&case["user"]["joinedOn"]),
         left_on: parse_json(&case["user"]["leftOn"]),
+        inactive_periods: parse_json(&case["user"]["inactivePeriods"]),
         attendance_required: parse_json(&case["user"]["attendanceRequired"]),
         work_days: work_days.into_iter().map(|day| (day.date, day)).collect(),
         leave_requests: parse_list(&case["leaveRequests"], parse_leave),

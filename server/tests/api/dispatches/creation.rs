@@ -30,6 +30,47 @@ async fn stops_are_numbered_in_the_given_order(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn stops_keep_their_requested_seq(pool: PgPool) {
+    let fixture = DispatchFixture::create(pool).await;
+    let [first_id, second_id] = fixture.client_ids;
+    let stops = json!([{"clientId": second_id, "seq": 2}, {"clientId": first_id, "seq": 1}]);
+
+    let id = fixture.add_dispatch(json!({"stops": stops})).await;
+
+    let dispatch = fixture
+        .app
+        .get_record(&fixture.team.manager, "dispatch", id)
+        .await;
+    assert_fields(
+        &dispatch["stops"][0],
+        json!({"seq": 1, "clientId": first_id}),
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn create_rejects_stops_numbered_from_zero(pool: PgPool) {
+    let fixture = DispatchFixture::create(pool).await;
+    let stop = json!({"clientId": fixture.client_ids[0], "seq": 0});
+
+    let error = reject_creation(&fixture, json!({"stops": [stop]})).await;
+
+    assert_fields(&error, json!({"code": "invalidValue", "field": "stops"}));
+}
+
+#[sqlx::test(migrations = false)]
+async fn created_at_defaults_to_server_time(pool: PgPool) {
+    let fixture = DispatchFixture::create(pool).await;
+
+    let id = fixture.add_dispatch(json!({"createdAt": null})).await;
+
+    let dispatch = fixture
+        .app
+        .get_record(&fixture.team.manager, "dispatch", id)
+        .await;
+    assert_eq!(dispatch["createdAt"], "2027-03-10T09:00:00Z");
+}
+
+#[sqlx::test(migrations = false)]
 async fn create_ignores_a_requested_stop_state(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
     let stop = json!({"clientId": fixture.client_ids[0], "state": "delivered"});

@@ -10,41 +10,40 @@ async fn get_range_error(pool: PgPool, query: &str) -> Value {
         .json()
 }
 
-#[sqlx::test(migrations = false)]
-async fn xlsx_has_typed_cells_and_no_formula(pool: PgPool) {
+/// Returns the XLSX row of a payment with `overrides`.
+async fn export_payment_row(pool: PgPool, overrides: Value) -> Vec<Data> {
     let (app, team, client_id) = start_company(pool).await;
-    app.create_payment(
-        &team.employee,
-        client_id,
-        json!({"amount": 19.99, "reference": "=1+1"}),
-    )
-    .await;
-
-    let response = app
-        .get(&team.manager, &format!("/exports/payments?{MARCH_RANGE}"))
+    app.create_payment(&team.employee, client_id, overrides)
         .await;
+    let path = format!("/exports/payments?{MARCH_RANGE}");
+    read_xlsx_rows(&app.get(&team.manager, &path).await, 0)[1].clone()
+}
 
-    let row = &read_xlsx_rows(&response, 0)[1];
-    assert_eq!(
-        row[0]
-            .get_datetime()
-            .unwrap()
-            .as_datetime()
-            .unwrap()
-            .to_string(),
-        "2027-03-10 00:00:00"
-    );
-    assert_eq!(
-        row[2]
-            .get_datetime()
-            .unwrap()
-            .as_datetime()
-            .unwrap()
-            .to_string(),
-        "2027-03-10 09:00:00"
-    );
-    assert_eq!(row[7], Data::String("=1+1".into()));
+fn format_date_cell(cell: &Data) -> String {
+    let date_time = cell.get_datetime().unwrap().as_datetime();
+    date_time.unwrap().to_string()
+}
+
+#[sqlx::test(migrations = false)]
+async fn xlsx_stores_dates_and_instants_in_date_cells(pool: PgPool) {
+    let row = export_payment_row(pool, json!({})).await;
+
+    assert_eq!(format_date_cell(&row[0]), "2027-03-10 00:00:00");
+    assert_eq!(format_date_cell(&row[2]), "2027-03-10 09:00:00");
+}
+
+#[sqlx::test(migrations = false)]
+async fn xlsx_stores_an_amount_as_a_number(pool: PgPool) {
+    let row = export_payment_row(pool, json!({"amount": 19.99})).await;
+
     assert_eq!(row[9], Data::Float(19.99));
+}
+
+#[sqlx::test(migrations = false)]
+async fn xlsx_stores_text_that_starts_like_a_formula_as_text(pool: PgPool) {
+    let row = export_payment_row(pool, json!({"reference": "=1+1"})).await;
+
+    assert_eq!(row[7], Data::String("=1+1".into()));
 }
 
 #[sqlx::test(migrations = false)]

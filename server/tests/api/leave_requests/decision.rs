@@ -123,3 +123,19 @@ async fn one_of_two_admins_cannot_decide_their_own_request(pool: PgPool) {
 
     assert_eq!(error["code"], "forbidden");
 }
+
+#[sqlx::test(migrations = false)]
+async fn decided_at_defaults_to_server_time(pool: PgPool) {
+    let (app, team, id) = start_app_with_request(pool).await;
+    app.set_time("03-10 11:00");
+
+    app.apply(
+        &team.manager,
+        ENTITY,
+        json!({"action": "approve", "id": id}),
+    )
+    .await;
+
+    let request = app.get_record(&team.employee, ENTITY, id).await;
+    assert_eq!(request["decidedAt"], "2027-03-10T11:00:00Z");
+}

@@ -197,3 +197,13 @@ async fn summary_accepts_366_days(pool: PgPool) {
 
     assert_eq!(report["days"][365]["date"], "2027-03-10");
 }
+
+#[sqlx::test(migrations = false)]
+async fn reversed_previous_period_names_its_own_parameter(pool: PgPool) {
+    let (app, employee) = start_app_with_employee(pool).await;
+    let path = format!("/reports/summary?{PERIOD}&previousFrom=2027-03-09&previousTo=2027-03-08");
+
+    let error: Value = app.get(&employee, &path).await.json();
+
+    assert_eq!(error["field"], "previousTo");
+}

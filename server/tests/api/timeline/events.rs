@@ -171,3 +171,20 @@ fn period_starts_match_vectors() {
         assert_eq!(json!(period_start), case["periodStart"], "{}", case["name"]);
     }
 }
+
+#[sqlx::test(migrations = false)]
+async fn change_of_time_zone_leaves_a_payment_on_its_date(pool: PgPool) {
+    let (app, team, client_id) = start_app_with_client(pool, TestSchedule::default()).await;
+    add_payment(&app, &team.employee, client_id, "03-10 16:00").await;
+    let schedule = TestSchedule {
+        time_zone: "Pacific/Auckland",
+        ..TestSchedule::default()
+    };
+
+    app.insert_schedule(team.company_id, schedule).await;
+
+    assert_eq!(
+        list_events(&app, &team.employee, "03-10").await,
+        ["16:00 payment"]
+    );
+}

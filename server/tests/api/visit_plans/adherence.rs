@@ -10,14 +10,6 @@ async fn list_visited_flags(fixture: &PlanFixture, date: &str) -> Value {
     collect_field(&fixture.list_planned_visits(date).await, "isVisited")
 }
 
-async fn add_holiday(fixture: &PlanFixture, date: &str) {
-    let holiday = json!({"action": "create", "id": Uuid::now_v7(), "date": date, "name": "Fair"});
-    fixture
-        .app
-        .apply(&fixture.team.admin, "holiday", holiday)
-        .await;
-}
-
 #[sqlx::test(migrations = false)]
 async fn timeline_tells_visited_clients_from_missed_ones(pool: PgPool) {
     let fixture = create_planned_fixture(pool).await;
@@ -67,7 +59,10 @@ async fn plan_applies_only_to_its_weekday(pool: PgPool) {
 async fn nothing_is_planned_on_a_holiday(pool: PgPool) {
     let fixture = create_planned_fixture(pool).await;
 
-    add_holiday(&fixture, "2027-03-17").await;
+    fixture
+        .app
+        .add_holiday(&fixture.team.admin, "2027-03-17")
+        .await;
 
     assert_eq!(fixture.list_planned_ids("03-17").await, json!([]));
 }
@@ -75,7 +70,10 @@ async fn nothing_is_planned_on_a_holiday(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn plan_applies_on_a_holiday_that_is_worked(pool: PgPool) {
     let fixture = create_planned_fixture(pool).await;
-    add_holiday(&fixture, "2027-03-10").await;
+    fixture
+        .app
+        .add_holiday(&fixture.team.admin, "2027-03-10")
+        .await;
 
     fixture.start_duty().await;
 
@@ -89,20 +87,11 @@ async fn plan_applies_on_a_holiday_that_is_worked(pool: PgPool) {
 async fn nothing_is_planned_during_approved_leave(pool: PgPool) {
     let fixture = create_planned_fixture(pool).await;
     let PlanFixture { app, team, .. } = &fixture;
-    let (id, now) = (Uuid::now_v7(), parse_time("03-10 09:00"));
-    let request = json!({
-        "action": "create",
-        "id": id,
-        "type": "casual",
-        "fromDate": "2027-03-16",
-        "toDate": "2027-03-17",
-        "reason": "Wedding",
-        "createdAt": now,
-    });
-    let approval = json!({"action": "approve", "id": id, "decidedAt": now});
-    app.apply(&team.employee, "leaveRequest", request).await;
+    let id = app
+        .request_leave(&team.employee, "2027-03-16", "2027-03-17")
+        .await;
 
-    app.apply(&team.manager, "leaveRequest", approval).await;
+    app.approve_leave(&team.manager, id).await;
 
     assert_eq!(fixture.list_planned_ids("03-17").await, json!([]));
 }
@@ -115,6 +104,17 @@ async fn nothing_is_planned_after_the_user_left(pool: PgPool) {
     fixture
         .app
         .apply(&fixture.team.admin, "user", deactivation)
+        .await;
+
+    assert_eq!(fixture.list_planned_ids("03-17").await, json!([]));
+}
+
+#[sqlx::test(migrations = false)]
+async fn nothing_is_planned_in_an_inactive_period(pool: PgPool) {
+    let fixture = create_planned_fixture(pool).await;
+    let PlanFixture { app, team, .. } = &fixture;
+
+    app.deactivate_employee_between(team, "03-10 18:00", "03-22 08:00")
         .await;
 
     assert_eq!(fixture.list_planned_ids("03-17").await, json!([]));

@@ -2,11 +2,11 @@ use chrono::NaiveDate;
 use serde::Deserialize;
 use sqlx::PgConnection;
 use utoipa::{IntoParams, ToSchema};
-use uuid::Uuid;
 
-use super::labels::ExportLanguage;
 use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult};
+use crate::language::Language;
+use crate::report_scope::ReportScope;
 use crate::validation::validate_date_range;
 use crate::visibility::list_visible_user_ids;
 
@@ -31,15 +31,7 @@ pub struct ExportOptions {
     /// The language of headers and statuses.
     #[serde(default)]
     #[param(inline)]
-    pub language: ExportLanguage,
-}
-
-/// The parameters of an export's SQL, with visibility applied.
-pub struct ExportQuery {
-    pub company_id: Uuid,
-    pub user_ids: Vec<Uuid>,
-    pub from: NaiveDate,
-    pub to: NaiveDate,
+    pub language: Language,
 }
 
 impl ExportOptions {
@@ -47,14 +39,14 @@ impl ExportOptions {
         &self,
         connection: &mut PgConnection,
         actor: &Actor,
-    ) -> ApiResult<ExportQuery> {
+    ) -> ApiResult<ReportScope> {
         let (from, to) = (
             require_date("from", self.from)?,
             require_date("to", self.to)?,
         );
-        validate_date_range(from, to)?;
+        validate_date_range(("from", from), ("to", to))?;
         let user_ids = list_visible_user_ids(connection, actor).await?;
-        Ok(ExportQuery {
+        Ok(ReportScope {
             company_id: actor.company_id,
             user_ids,
             from,

@@ -6,6 +6,7 @@ use uuid::Uuid;
 
 use crate::auth::Actor;
 use crate::error::ApiResult;
+use crate::report_scope::ReportScope;
 use crate::validation::validate_date_range;
 use crate::visibility::resolve_user_ids;
 
@@ -18,16 +19,7 @@ pub struct ReportFilter {
     /// The last company date, inclusive.
     to: NaiveDate,
     /// By default, the caller and everyone they supervise.
-    pub user_id: Option<Uuid>,
-}
-
-/// Whose records a report counts, and on which dates. Visibility is already applied.
-pub struct ReportScope {
-    pub company_id: Uuid,
-    pub user_ids: Vec<Uuid>,
-    pub from: NaiveDate,
-    /// Inclusive.
-    pub to: NaiveDate,
+    user_id: Option<Uuid>,
 }
 
 impl ReportFilter {
@@ -36,23 +28,12 @@ impl ReportFilter {
         connection: &mut PgConnection,
         actor: &Actor,
     ) -> ApiResult<ReportScope> {
-        validate_date_range(self.from, self.to)?;
+        validate_date_range(("from", self.from), ("to", self.to))?;
         Ok(ReportScope {
             company_id: actor.company_id,
             user_ids: resolve_user_ids(connection, actor, self.user_id).await?,
             from: self.from,
             to: self.to,
         })
-    }
-}
-
-impl ReportScope {
-    pub fn with_dates(&self, from: NaiveDate, to: NaiveDate) -> Self {
-        Self {
-            company_id: self.company_id,
-            user_ids: self.user_ids.clone(),
-            from,
-            to,
-        }
     }
 }
