@@ -1,5 +1,3 @@
-import {AxeBuilder} from '@axe-core/playwright';
-
 const MIN_TARGET_SIZE = 44;
 
 // The rules that also apply to a phone; the others concern HTML documents.
@@ -16,16 +14,17 @@ const AXE_RULES = [
   'select-name',
 ];
 
-// What the preview draws in place of the phone's own views.
-const PREVIEW_SELECTOR = '#system, [data-testid=map], .date-picker';
+// The preview's stand-ins for native views, and the scrim of a sheet.
+const EXCLUDED_SELECTOR = '#system, [data-testid=map], .date-picker, [role=dialog] div:empty';
 
 async function listAxeViolations(page) {
-  const {violations} = await new AxeBuilder({page})
-    .setLegacyMode()
-    .options({resultTypes: ['violations']})
-    .withRules(AXE_RULES)
-    .exclude(PREVIEW_SELECTOR)
-    .analyze();
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.addScriptTag({path: require.resolve('axe-core/axe.min.js')});
+  }
+  const violations = await page.evaluate(
+    async args => (await window.axe.run(...args)).violations,
+    [{exclude: EXCLUDED_SELECTOR}, {runOnly: AXE_RULES, resultTypes: ['violations'], selectors: false}],
+  );
   return violations.flatMap(({id, nodes}) =>
     nodes.map(node => `${id}: ${node.any[0]?.message} in ${node.html}`),
   );
@@ -55,7 +54,7 @@ export async function auditAccessibility(page) {
     ...(await listAxeViolations(page)),
     ...(await page.evaluate(listTargetViolations, {
       minSize: MIN_TARGET_SIZE,
-      excludedSelector: PREVIEW_SELECTOR,
+      excludedSelector: EXCLUDED_SELECTOR,
     })),
   ];
 }

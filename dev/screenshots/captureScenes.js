@@ -7,7 +7,7 @@ import {VARIANTS} from './variants';
 
 export const OUTPUT_DIRECTORY = 'build/screenshots';
 
-const CONCURRENT_PHONE_COUNT = 3;
+const CONCURRENT_PHONE_COUNT = 4;
 const [DEFAULT_VARIANT] = VARIANTS;
 
 /** Scenes with the same user and device settings share one phone. */

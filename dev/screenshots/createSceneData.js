@@ -46,6 +46,15 @@ async function eraseData(admin, member) {
   });
 }
 
+async function closeOpenVisit(member) {
+  const {visit: visits} = await member.pullRecords();
+  await member.sendCommands(
+    visits
+      .filter(({status}) => status === 'open')
+      .map(({id}) => ({entity: 'visit', payload: {action: 'checkOut', id, checkOutAt: SCENE_INSTANT}})),
+  );
+}
+
 /** Resolves to the values of the `{placeholders}` in scenes' links. */
 async function findLinkValues({daniel, kenji, maya, priya}) {
   const records = await maya.pullRecords();
@@ -55,6 +64,8 @@ async function findLinkValues({daniel, kenji, maya, priya}) {
       Object.entries(fields).every(([key, value]) => record[key] === value),
     ).id;
   const [{clientId, items}] = records.order;
+  const createOrder = status =>
+    createRecord(maya, 'order', {type: 'adhoc', status, clientId, items, createdAt: SCENE_INSTANT});
 
   return {
     employee: maya.id,
@@ -62,7 +73,6 @@ async function findLinkValues({daniel, kenji, maya, priya}) {
     invitedUser: findId(companyRecords.user, {name: 'Rosa Vega'}),
     formerUser: findId(companyRecords.user, {name: 'Victor Hale'}),
     client: clientId,
-    unpinnedClient: findId(records.client, {lat: null}),
     archivedClient: findId(records.client, {archived: true}),
     product: records.product[0].id,
     openVisit: findId(records.visit, {status: 'open'}),
@@ -70,14 +80,8 @@ async function findLinkValues({daniel, kenji, maya, priya}) {
     openTask: findId(records.task, {status: 'todo'}),
     doneTask: findId(records.task, {status: 'done'}),
     assignedOrder: findId(records.order, {status: 'assigned'}),
-    submittedOrder: findId(records.order, {status: 'submitted'}),
-    draftOrder: await createRecord(maya, 'order', {
-      type: 'adhoc',
-      status: 'draft',
-      clientId,
-      items,
-      createdAt: SCENE_INSTANT,
-    }),
+    submittedOrder: await createOrder('submitted'),
+    draftOrder: await createOrder('draft'),
     payment: findId(records.payment, {method: 'cheque', status: 'recorded'}),
     activeDispatch: findId(records.dispatch, {status: 'inProgress'}),
     completedDispatch: findId(records.dispatch, {status: 'completed'}),
@@ -96,6 +100,7 @@ export async function createSceneData(apiUrl, {members, schedule}) {
     ...(await createDevSession(apiUrl, email)),
   });
   await eraseData(members.daniel, members.kenji);
+  await closeOpenVisit(members.luis);
 
   return {
     linkValues: await findLinkValues(members),

@@ -20,7 +20,6 @@ export const clientScreens = {
     states: {
       filled: {},
       end: {user: 'manager', steps: [scrollToEnd()]},
-      noPin: {user: 'manager', link: 'clients/{unpinnedClient}'},
       archived: {user: 'manager', link: 'clients/{archivedClient}'},
       archiveSheet: {user: 'manager', steps: [pressButton('Archive client')]},
       offline: OFFLINE,
@@ -39,7 +38,7 @@ export const clientScreens = {
   clientVisits: {
     user: 'manager',
     link: 'clients/{client}/visits',
-    states: {filled: {}, empty: {link: 'clients/{unpinnedClient}/visits'}},
+    states: {filled: {}, empty: {link: 'clients/{archivedClient}/visits'}},
   },
   visits: {
     user: 'employee',
