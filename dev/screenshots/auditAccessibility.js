@@ -15,7 +15,8 @@ const AXE_RULES = [
 ];
 
 // The preview's stand-ins for native views, and the scrim of a sheet.
-const EXCLUDED_SELECTOR = '#system, [data-testid=map], .date-picker, [role=dialog] div:empty';
+const EXCLUDED_SELECTOR =
+  '#system, [data-testid=map], .date-picker, [role=dialog] div:empty';
 
 async function listAxeViolations(page) {
   if (!(await page.evaluate(() => 'axe' in window))) {
@@ -23,7 +24,10 @@ async function listAxeViolations(page) {
   }
   const violations = await page.evaluate(
     async args => (await window.axe.run(...args)).violations,
-    [{exclude: EXCLUDED_SELECTOR}, {runOnly: AXE_RULES, resultTypes: ['violations'], selectors: false}],
+    [
+      {exclude: EXCLUDED_SELECTOR},
+      {runOnly: AXE_RULES, resultTypes: ['violations'], selectors: false},
+    ],
   );
   return violations.flatMap(({id, nodes}) =>
     nodes.map(node => `${id}: ${node.any[0]?.message} in ${node.html}`),
@@ -36,7 +40,7 @@ function listTargetViolations({minSize, excludedSelector}) {
     .filter(
       target => !target.closest(`${excludedSelector}, [aria-hidden=true]`),
     )
-    .filter(target => target.offsetHeight > 0)
+    .filter(target => target.offsetHeight > 0 && target.role !== 'presentation')
     .flatMap(target => {
       const {offsetWidth: width, offsetHeight: height} = target;
       const name = target.ariaLabel ?? target.textContent;

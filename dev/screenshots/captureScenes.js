@@ -35,29 +35,45 @@ async function preparePhone(run, {user, settings}) {
   return phone;
 }
 
-async function openScene(phone, {link, steps = []}, sceneData) {
+async function openScene(phone, {link = '', steps = []}, sceneData) {
   await phone.setAppearance(DEFAULT_VARIANT.appearance);
-  await phone.remountApp();
-  await phone.waitUntilSettled();
-  if (link) {
-    await phone.openLink(
-      link.replace(/{(\w+)}/g, (_match, key) => sceneData.linkValues[key]),
-    );
-  }
+  await phone.remountApp(
+    link.replace(/{(\w+)}/g, (_match, key) => sceneData.linkValues[key]),
+  );
   for (const step of steps) {
     await phone.waitUntilSettled();
     await step({phone, sceneData});
   }
 }
 
+/** Runs in the page, and returns whether any view moved. */
+function scrollViewsToEnd() {
+  return [...document.querySelectorAll('div')]
+    .filter(view => getComputedStyle(view).overflowY === 'auto')
+    .map(view => {
+      const previousOffset = view.scrollTop;
+      view.scrollTop = view.scrollHeight;
+      return view.scrollTop > previousOffset;
+    })
+    .includes(true);
+}
+
+/** A virtualized list grows as it is scrolled. */
+async function scrollToEnd(phone) {
+  do {
+    await phone.waitUntilSettled();
+  } while (await phone.page.evaluate(scrollViewsToEnd));
+}
+
 async function captureScene(phone, scene, {sceneData, variants, reportFault}) {
   await openScene(phone, scene, sceneData);
   for (const {name, appearance} of variants) {
     const fileName = path.join(name, `${scene.name}.png`);
-    await phone.takeScreenshot(
-      path.join(OUTPUT_DIRECTORY, fileName),
-      appearance,
-    );
+    await phone.setAppearance(appearance);
+    if (scene.isScrolledToEnd) {
+      await scrollToEnd(phone);
+    }
+    await phone.takeScreenshot(path.join(OUTPUT_DIRECTORY, fileName));
     for (const message of await auditAccessibility(phone.page)) {
       reportFault(`${fileName}: ${message}`);
     }

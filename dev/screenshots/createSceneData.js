@@ -51,7 +51,10 @@ async function closeOpenVisit(member) {
   await member.sendCommands(
     visits
       .filter(({status}) => status === 'open')
-      .map(({id}) => ({entity: 'visit', payload: {action: 'checkOut', id, checkOutAt: SCENE_INSTANT}})),
+      .map(({id}) => ({
+        entity: 'visit',
+        payload: {action: 'checkOut', id, checkOutAt: SCENE_INSTANT},
+      })),
   );
 }
 
@@ -65,7 +68,13 @@ async function findLinkValues({daniel, kenji, maya, priya}) {
     ).id;
   const [{clientId, items}] = records.order;
   const createOrder = status =>
-    createRecord(maya, 'order', {type: 'adhoc', status, clientId, items, createdAt: SCENE_INSTANT});
+    createRecord(maya, 'order', {
+      type: 'adhoc',
+      status,
+      clientId,
+      items,
+      createdAt: SCENE_INSTANT,
+    });
 
   return {
     employee: maya.id,

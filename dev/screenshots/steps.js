@@ -18,7 +18,6 @@ const createClickStep =
 // `name` is a whole accessible name or a regular expression.
 export const pressButton = createClickStep('button');
 export const openTab = createClickStep('tab');
-export const chooseOption = createClickStep('radio');
 export const toggleCheckbox = createClickStep('checkbox');
 
 export const fillField =
@@ -62,15 +61,4 @@ export const rejectSyncItems =
       const error = {code, message: code};
       const results = items.map(({id}) => ({id, status: 'rejected', error}));
       return route.fulfill({json: {results, serverTime: sentAt}});
-    });
-
-export const scrollToEnd =
-  () =>
-  ({phone}) =>
-    phone.page.evaluate(() => {
-      for (const element of document.querySelectorAll('div')) {
-        if (getComputedStyle(element).overflowY === 'auto') {
-          element.scrollTop = element.scrollHeight;
-        }
-      }
     });

@@ -21,9 +21,9 @@ export class Phone {
     this.#handle = await this.page.evaluateHandle(() => window.phonePromise);
   }
 
-  /** Discards every screen and keeps the process, as Android may do. */
-  remountApp() {
-    return this.evaluate(phone => phone.remountApp());
+  /** Discards every screen and opens `link`, without ending the process. */
+  remountApp(link) {
+    return this.evaluate((phone, path) => phone.remountApp(path), link);
   }
 
   /** Runs `pageFunction(phone, argument)` in the page; see phone/main.jsx. */

@@ -63,8 +63,9 @@ async function startPhone(parameters) {
   applyFontScale(settings.getState().fontScale);
   let root = mountApp();
 
-  function remountApp() {
+  function remountApp(link) {
     root.unmount();
+    openLink(link);
     root = mountApp();
   }
 

@@ -1,5 +1,5 @@
 import {LARGE_TEXT, OFFLINE} from '../conditions';
-import {fillField, pressButton, scrollToEnd, startSession} from '../steps';
+import {fillField, pressButton, startSession} from '../steps';
 
 const requestCode = email => [
   fillField('Email', email),
@@ -41,7 +41,7 @@ export const accountScreens = {
     isIsolated: true,
     states: {
       empty: {steps: [startSession('uninvited')]},
-      end: {steps: [startSession('uninvited'), scrollToEnd()]},
+      end: {steps: [startSession('uninvited')], isScrolledToEnd: true},
     },
   },
   profile: {
@@ -61,6 +61,6 @@ export const accountScreens = {
   privacy: {
     user: 'employee',
     link: 'profile/privacy',
-    states: {filled: {}, end: {steps: [scrollToEnd()]}},
+    states: {filled: {}, end: {isScrolledToEnd: true}},
   },
 };

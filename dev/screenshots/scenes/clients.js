@@ -1,5 +1,5 @@
 import {NO_GPS_SIGNAL, OFFLINE, PERMISSIONS_BLOCKED} from '../conditions';
-import {fillField, openTab, pressButton, scrollToEnd} from '../steps';
+import {fillField, openTab, pressButton} from '../steps';
 
 export const clientScreens = {
   clients: {
@@ -19,7 +19,7 @@ export const clientScreens = {
     link: 'clients/{client}',
     states: {
       filled: {},
-      end: {user: 'manager', steps: [scrollToEnd()]},
+      end: {user: 'manager', isScrolledToEnd: true},
       archived: {user: 'manager', link: 'clients/{archivedClient}'},
       archiveSheet: {user: 'manager', steps: [pressButton('Archive client')]},
       offline: OFFLINE,
@@ -32,7 +32,7 @@ export const clientScreens = {
     states: {
       empty: {},
       invalid: {steps: [pressButton('Save client')]},
-      end: {link: 'client-form/{client}', steps: [scrollToEnd()]},
+      end: {link: 'client-form/{client}', isScrolledToEnd: true},
     },
   },
   clientVisits: {

@@ -1,4 +1,4 @@
-import {openTab, pressButton, scrollToEnd} from '../steps';
+import {openTab, pressButton} from '../steps';
 
 export const companyScreens = {
   users: {
@@ -24,7 +24,7 @@ export const companyScreens = {
     user: 'admin',
     states: {
       empty: {user: 'newAdmin', link: 'users/edit'},
-      end: {link: 'users/edit/{employee}', steps: [scrollToEnd()]},
+      end: {link: 'users/edit/{employee}', isScrolledToEnd: true},
     },
   },
   deletionRequests: {

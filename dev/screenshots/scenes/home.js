@@ -5,14 +5,14 @@ import {
   PERMISSIONS_BLOCKED,
   REQUEST_STATES,
 } from '../conditions';
-import {pressButton, scrollToEnd} from '../steps';
+import {pressButton} from '../steps';
 
 export const homeScreens = {
   home: {
     user: 'employee',
     states: {
       inVisit: {},
-      end: {steps: [scrollToEnd()]},
+      end: {isScrolledToEnd: true},
       betweenVisits: {user: 'employeeBetweenVisits'},
       notStarted: {user: 'employeeNotStarted'},
       ended: {user: 'employeeEnded'},
@@ -28,7 +28,7 @@ export const homeScreens = {
     user: 'manager',
     states: {
       filled: {},
-      end: {steps: [scrollToEnd()]},
+      end: {isScrolledToEnd: true},
       empty: {user: 'newManager'},
       setup: {user: 'newAdmin'},
       largeText: LARGE_TEXT,

@@ -19,6 +19,7 @@ import {teamScreens} from './team';
  * @property {string} [link] A deep link; `{name}` is a key of `linkValues` there.
  * @property {object} [settings] The device's settings; see conditions.js.
  * @property {Function[]} [steps] What the user then does; see steps.js.
+ * @property {boolean} [isScrolledToEnd]
  * @property {boolean} [isIsolated] The steps change stored state, so no other scene uses the phone.
  */
 export const SCREENS = {

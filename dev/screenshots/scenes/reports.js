@@ -1,5 +1,5 @@
 import {LARGE_TEXT, OFFLINE, REQUEST_STATES} from '../conditions';
-import {chooseCsvFile, openTab, pressButton, scrollToEnd} from '../steps';
+import {chooseCsvFile, openTab, pressButton} from '../steps';
 
 const CHOOSE_CLIENT_FILE = chooseCsvFile([
   'Customer;Address;Lat;Lng',
@@ -15,7 +15,7 @@ export const reportScreens = {
     link: 'reports',
     states: {
       filled: {},
-      end: {steps: [scrollToEnd()]},
+      end: {isScrolledToEnd: true},
       month: {steps: [openTab('Month')]},
       custom: {steps: [openTab('Custom')]},
       metricSheet: {steps: [pressButton(/^Rank by/)]},

@@ -1,5 +1,5 @@
 import {LARGE_TEXT, NO_MAP, OFFLINE, REQUEST_STATES} from '../conditions';
-import {pressButton, scrollToEnd} from '../steps';
+import {pressButton} from '../steps';
 
 export const teamScreens = {
   team: {
@@ -21,7 +21,7 @@ export const teamScreens = {
     link: 'timeline/{employee}/2027-03-16',
     states: {
       filled: {},
-      end: {steps: [scrollToEnd(), scrollToEnd(), scrollToEnd()]},
+      end: {isScrolledToEnd: true},
       distanceSheet: {steps: [pressButton(/Est\. distance/)]},
       empty: {link: 'timeline/{employee}/2027-03-14'},
       erased: {user: 'admin', link: 'timeline/{erasedUser}/2027-03-16'},
