@@ -8,7 +8,7 @@ use crate::router::collect_routes;
 
 #[derive(OpenApi)]
 #[openapi(
-    info(title = "Fieldstride API", description = "See docs/sync-and-api.md for the protocol."),
+    info(title = "Fieldstride API", description = "See docs/api/ for the protocol."),
     security(("bearer" = [])),
     components(schemas(ErrorBody, SocketCredentials, ClientMessage, ServerMessage))
 )]
