@@ -6,7 +6,7 @@ export function createAuthApi(apiClient) {
     (await apiClient.post(path, body)).data;
 
   return {
-    /** @param {Schemas['MailLanguage']} [language] */
+    /** @param {Schemas['Language']} [language] */
     requestCode: (email, language) =>
       postJson('/auth/request', {email, language}),
 

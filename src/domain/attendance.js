@@ -9,7 +9,7 @@ import {isLateStart} from './workWindow';
 /** @typedef {import('../api/schema').components['schemas']['AttendanceDay']} AttendanceDay */
 
 /** Whether missing work on `date` is an absence. `joinedOn` and `leftOn` are inclusive. */
-export function isAttendanceRequiredOn(user, date) {
+function isAttendanceRequiredOn(user, date) {
   const {attendanceRequired, joinedOn, leftOn, inactivePeriods = []} = user;
   const hasJoined = Boolean(joinedOn) && joinedOn <= date;
   const hasLeft = Boolean(leftOn) && leftOn < date;
