@@ -1,0 +1,77 @@
+import {act, screen} from '@testing-library/react-native';
+import {createUser} from '../../dev/testing/companyRecords';
+import {createTestContext} from '../../dev/testing/createTestContext';
+import {createDispatchRecord} from '../../dev/testing/dispatchRecords';
+import {renderApp} from '../../dev/testing/renderApp';
+import {signedInRoutes} from './routes';
+
+// The first render loads and transforms most of React Native.
+jest.setTimeout(120_000);
+
+const PATH_PARAMETER = /:\w+\??/g;
+const INVALID_QUERY =
+  'clientId=x&userId=x&sourceId=x&date=x&from=x&to=x&period=x&metric=x&scope=x&type=x';
+
+const PARAMETERIZED_PATHS = signedInRoutes
+  .map(route => route.path)
+  .filter(path => path.includes(':'));
+
+const createProductRecord = (id, name) => ({
+  id,
+  name,
+  code: null,
+  unit: null,
+  price: 1,
+  archived: false,
+});
+
+it.each(PARAMETERIZED_PATHS)(
+  'renders %s with invalid parameters',
+  async path => {
+    const context = await createTestContext({role: 'admin'});
+    const reportError = jest.spyOn(
+      context.adapters.crashReporter,
+      'reportError',
+    );
+    const {openLink} = await renderApp(context);
+
+    await openLink(
+      `fieldstride://${path.replace(PATH_PARAMETER, 'x')}?${INVALID_QUERY}`,
+    );
+    await act(context.waitUntilIdle);
+
+    expect(reportError).not.toHaveBeenCalled();
+  },
+);
+
+it('shows "Not available" for a stop number past the last stop', async () => {
+  const user = createUser();
+  const dispatch = createDispatchRecord({assigneeId: user.id, stops: [{}]});
+  const context = await createTestContext({
+    user,
+    records: {dispatch: [dispatch]},
+  });
+  const {openLink} = await renderApp(context);
+
+  await openLink('fieldstride://dispatches/dispatch/stops/2');
+
+  expect(screen.getByText('Not available')).toBeOnTheScreen();
+});
+
+it("opens a linked record's form above the open form of another record", async () => {
+  const context = await createTestContext({
+    role: 'admin',
+    records: {
+      product: [
+        createProductRecord('tea', 'Tea'),
+        createProductRecord('rice', 'Rice'),
+      ],
+    },
+  });
+  const {openLink} = await renderApp(context);
+  await openLink('fieldstride://product-form/tea');
+
+  await openLink('fieldstride://product-form/rice');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rice');
+});
