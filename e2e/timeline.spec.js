@@ -77,7 +77,7 @@ test('My day shows the points on the phone while offline', async ({
   await phone.goOffline();
   await clock.advance({minutes: 4});
 
-  await timelinePage.pressButton('View day');
+  await timelinePage.pressButton(/View day/);
 
   await expect(timelinePage.getRow('Started the day')).toContainText('Late');
   await expect(

@@ -40,12 +40,15 @@ function listTargetViolations({minSize, excludedSelector}) {
     .filter(
       target => !target.closest(`${excludedSelector}, [aria-hidden=true]`),
     )
-    .filter(target => target.offsetHeight > 0 && target.role !== 'presentation')
+    .filter(target => target.offsetHeight > 0)
     .flatMap(target => {
       const {offsetWidth: width, offsetHeight: height} = target;
       const name = target.ariaLabel ?? target.textContent;
       return [
-        target.matches('div:not([role])') && `role: "${name}" has none`,
+        // The calendar library wraps each cell, even a blank one, in pressables.
+        target.matches('div:not([role], :has([role]))') &&
+          name &&
+          `role: "${name}" has none`,
         Math.min(width, height) < minSize &&
           `target-size: "${name}" is ${width}x${height}`,
       ].filter(Boolean);

@@ -58,6 +58,15 @@ function scrollViewsToEnd() {
     .includes(true);
 }
 
+/** Runs in the page. A form translates its errors only when it validates. */
+function revalidateForm() {
+  if (document.querySelector('[role=alert]')) {
+    [...document.querySelectorAll('input, textarea')]
+      .at(-1)
+      ?.dispatchEvent(new FocusEvent('focusout', {bubbles: true}));
+  }
+}
+
 /** A virtualized list grows as it is scrolled. */
 async function scrollToEnd(phone) {
   do {
@@ -70,6 +79,7 @@ async function captureScene(phone, scene, {sceneData, variants, reportFault}) {
   for (const {name, appearance} of variants) {
     const fileName = path.join(name, `${scene.name}.png`);
     await phone.setAppearance(appearance);
+    await phone.page.evaluate(revalidateForm);
     if (scene.isScrolledToEnd) {
       await scrollToEnd(phone);
     }

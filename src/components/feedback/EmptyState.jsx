@@ -9,12 +9,12 @@ import {AppText} from '../text/AppText';
 export function EmptyState({
   scene = 'clipboard',
   icon,
-  badgeIcon = 'plus',
-  badgeTone = 'accent',
   title,
   message,
   action,
   secondaryAction,
+  badgeIcon = action && 'plus',
+  badgeTone = 'accent',
 }) {
   return (
     <ScrollView

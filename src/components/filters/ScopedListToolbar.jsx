@@ -43,11 +43,13 @@ export function ScopedListToolbar({list, menus = []}) {
   return (
     <>
       <ScopeTabs value={list.scope} onChange={list.setScope} />
-      <FilterMenus
-        menus={[...menus, ...scopeMenus]}
-        values={list.filters}
-        onChange={list.setFilters}
-      />
+      {!list.showsEmptyState && (
+        <FilterMenus
+          menus={[...menus, ...scopeMenus]}
+          values={list.filters}
+          onChange={list.setFilters}
+        />
+      )}
     </>
   );
 }

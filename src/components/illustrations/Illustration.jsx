@@ -1,16 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {useAppTheme} from '../../hooks/useAppTheme';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {Icon} from '../text/Icon';
 import {Scene} from './Scene';
 
 const SIZE = 140;
+const NARROW_SIZE = 100;
 
 /** A scene on a tinted circle. `icon` is drawn on the `clipboard` scene's page. */
 export function Illustration({scene, icon, badgeIcon, badgeTone}) {
   const {colors, tones} = useAppTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={isNarrowScreen && styles.narrow}>
       <Svg width={SIZE} height={SIZE}>
         <Circle
           cx={SIZE / 2}
@@ -31,6 +34,10 @@ export function Illustration({scene, icon, badgeIcon, badgeTone}) {
 }
 
 const styles = StyleSheet.create({
+  narrow: {
+    margin: (NARROW_SIZE - SIZE) / 2,
+    transform: [{scale: NARROW_SIZE / SIZE}],
+  },
   icon: {position: 'absolute', top: 37, left: 48},
   badge: {
     position: 'absolute',

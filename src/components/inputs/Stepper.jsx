@@ -83,7 +83,7 @@ const createStyles = ({colors, radii, sizes, typography}) =>
       borderColor: colors.divider,
       borderRadius: radii.control,
     },
-    inputFrame: {flexDirection: 'row'},
+    inputFrame: {flexDirection: 'row', minWidth: sizes.touchTarget},
     input: {
       minHeight: sizes.touchTarget,
       padding: 0,

@@ -35,13 +35,15 @@ export function MonthCard({userId, initialMonth}) {
     <>
       {days && query.error && <OutdatedNotice query={query} />}
       <Card style={[styles.card, isNarrowScreen && styles.fullWidthCard]}>
-        <View style={styles.switcher}>
+        <View style={styles.inset}>
           <MonthSwitcher month={month} onChange={setMonth} />
         </View>
         {days ? (
           <>
             <AttendanceCalendar days={days} onPressDate={setSelectedDate} />
-            <MonthTotals days={days} />
+            <View style={styles.inset}>
+              <MonthTotals days={days} />
+            </View>
           </>
         ) : (
           <MonthPlaceholder query={query} />
@@ -62,5 +64,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: 0,
   },
-  switcher: {paddingHorizontal: spacing.sm},
+  inset: {paddingHorizontal: spacing.sm},
 });

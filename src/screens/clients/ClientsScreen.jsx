@@ -47,11 +47,13 @@ export function ClientsScreen({navigation}) {
   const toolbar = (
     <>
       <UnderlineTabs options={viewOptions} value={view} onChange={setView} />
-      <SearchField
-        value={query}
-        onChangeText={setQuery}
-        placeholder={t('search')}
-      />
+      {clients.length > 0 && (
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder={t('search')}
+        />
+      )}
     </>
   );
   const addButton = isSupervisor && view === 'list' && clients.length > 0 && (

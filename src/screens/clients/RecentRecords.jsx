@@ -11,7 +11,8 @@ import {translateError} from '../../i18n/translateError';
 
 /**
  * A section of the client page with the first few of `records`. `query` is the
- * result of the `usePagedRecords` call that loads them.
+ * result of the `usePagedRecords` call that loads them. Without `emptyMessage`, an
+ * empty section is absent.
  */
 export function RecentRecords({
   title,
@@ -23,6 +24,9 @@ export function RecentRecords({
 }) {
   const {t} = useTranslation();
   const hasMore = records.length > MAX_SECTION_ROW_COUNT;
+  if (records.length === 0 && !emptyMessage && !query.error) {
+    return null;
+  }
   return (
     <>
       <SectionHeader

@@ -39,7 +39,6 @@ export function RecentSales({clientId}) {
         renderRow={order => (
           <OrderRow key={order.id} order={order} isOnClientPage />
         )}
-        emptyMessage={t('orders:recent.empty')}
         onSeeAll={() => openList(ROUTES.orders, orders)}
       />
       <RecentRecords
@@ -49,7 +48,6 @@ export function RecentSales({clientId}) {
         renderRow={payment => (
           <PaymentRow key={payment.id} payment={payment} isOnClientPage />
         )}
-        emptyMessage={t('payments:recent.empty')}
         onSeeAll={() => openList(ROUTES.payments, payments)}
       />
     </>

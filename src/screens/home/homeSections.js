@@ -18,8 +18,7 @@ import {HomeStats} from './HomeStats';
 
 const WARNING_SECTIONS = [FailedItemsBanner, ClockSkewBanner];
 
-const OWN_WORK_SECTIONS = [
-  HomeVisitSection,
+const OTHER_WORK_SECTIONS = [
   HomeRouteSection,
   HomeDispatchSection,
   AssignedOrdersSection,
@@ -31,7 +30,17 @@ export const EMPLOYEE_SECTIONS = [
   ...WARNING_SECTIONS,
   EmployeeDutySection,
   HomeStats,
-  ...OWN_WORK_SECTIONS,
+  HomeVisitSection,
+  ...OTHER_WORK_SECTIONS,
+];
+
+/** Keeps Check in and Check out in view without scrolling. */
+export const NARROW_EMPLOYEE_SECTIONS = [
+  ...WARNING_SECTIONS,
+  EmployeeDutySection,
+  HomeVisitSection,
+  HomeStats,
+  ...OTHER_WORK_SECTIONS,
 ];
 
 export const SUPERVISOR_SECTIONS = [
@@ -39,5 +48,6 @@ export const SUPERVISOR_SECTIONS = [
   SetupChecklist,
   TeamDashboard,
   SupervisorDutySection,
-  ...OWN_WORK_SECTIONS,
+  HomeVisitSection,
+  ...OTHER_WORK_SECTIONS,
 ];

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {IconButton, Screen, UnderlineTabs} from '../../components';
+import {LinkButton, Screen, UnderlineTabs} from '../../components';
 import {ROUTES} from '../../constants/routes';
 import {selectDecidableRequests} from '../../store/selectors/leaveRequest';
 import {
@@ -36,9 +36,7 @@ export function ApprovalsScreen({navigation}) {
       title={t('approvals.title')}
       layout="fill"
       headerAction={
-        <IconButton
-          icon="calendar-month-outline"
-          color="link"
+        <LinkButton
           label={t('approvals.openAttendance')}
           onPress={() => navigation.navigate(ROUTES.attendance)}
         />

@@ -84,9 +84,8 @@ export function UsersScreen({navigation}) {
 
   const statusOptions = STATUS_FILTERS.map(value => ({
     value,
-    label: t(`list.filters.${value}`, {
-      total: filterByStatus(matches, value).length,
-    }),
+    label: t(`list.filters.${value}`),
+    count: filterByStatus(matches, value).length,
   }));
 
   return (

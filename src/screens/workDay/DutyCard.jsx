@@ -6,9 +6,8 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {DUTY_STATUS_STYLES} from './dutyStatusStyles';
 import {ShiftProgress} from './ShiftProgress';
+import {TrackingStatusLink} from './TrackingStatusLink';
 import {useNextStartText} from './useNextStartText';
-import {useTrackingText} from './useTrackingText';
-import {ViewDayLink} from './ViewDayLink';
 
 const CARDS = {
   notStarted: NotStartedCard,
@@ -56,11 +55,15 @@ function OutsideWorkHoursCard({status, workWindow}) {
 
 function OnDutyCard({status, workDay, timeMs, onEnd, onView}) {
   const {t} = useTranslation('workDay');
-  const detail = useTrackingText(workDay, timeMs);
-
   return (
     <Card variant="primary">
-      <CardHeader status={status} detail={detail} isInverse />
+      <CardHeader status={status} isInverse>
+        <TrackingStatusLink
+          workDay={workDay}
+          timeMs={timeMs}
+          onPress={onView}
+        />
+      </CardHeader>
       <Row justify="space-between" isWrapping>
         <DutyDuration workDay={workDay} timeMs={timeMs} color="onPrimary" />
         <Button
@@ -71,7 +74,6 @@ function OnDutyCard({status, workDay, timeMs, onEnd, onView}) {
         />
       </Row>
       <ShiftProgress workDay={workDay} timeMs={timeMs} isInverse />
-      <ViewDayLink onPress={onView} />
     </Card>
   );
 }
@@ -95,7 +97,7 @@ function EndedCard({status, workDay, timeMs, onView}) {
   );
 }
 
-function CardHeader({status, detail, isInverse = false}) {
+function CardHeader({status, detail, isInverse = false, children}) {
   const {t} = useTranslation('workDay');
   return (
     <Row justify="space-between" isWrapping>
@@ -104,12 +106,14 @@ function CardHeader({status, detail, isInverse = false}) {
         label={t(`status.${status}`)}
         isInverse={isInverse}
       />
-      <AppText
-        variant="detail"
-        color={isInverse ? 'onPrimary' : 'textSecondary'}
-        style={styles.wrappingText}>
-        {detail}
-      </AppText>
+      {children ?? (
+        <AppText
+          variant="detail"
+          color={isInverse ? 'onPrimary' : 'textSecondary'}
+          style={styles.wrappingText}>
+          {detail}
+        </AppText>
+      )}
     </Row>
   );
 }

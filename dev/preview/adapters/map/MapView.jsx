@@ -57,12 +57,14 @@ export function MapView({
   const containerRef = useRef(null);
   const mapRef = useRef(null);
   const [map, setMap] = useState(null);
+  const [width, setWidth] = useState(0);
 
   // A screen that is covered by another has no size, and cannot fit a map.
   function handleLayout({nativeEvent: {layout}}) {
     if (layout.height > 0 && containerRef.current) {
       mapRef.current ??= L.map(containerRef.current, MAP_OPTIONS);
       setMap(mapRef.current.invalidateSize());
+      setWidth(layout.width);
     }
   }
 
@@ -109,11 +111,12 @@ export function MapView({
     }
   }, [map, isInteractive]);
 
+  // A new `width` stands for another phone, which fits its own map.
   useEffect(() => {
     if (map && fitCoordinates.length > 0) {
       fitMap(fitCoordinates);
     }
-  }, [map, fitCoordinates]);
+  }, [map, fitCoordinates, width]);
 
   useEffect(() => {
     if (!map) {
