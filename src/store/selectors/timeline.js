@@ -34,8 +34,8 @@ function createUserRecordsSelector(entity, ownerField = 'userId') {
 const selectWorkDays = createUserRecordsSelector('workDay');
 
 const selectWorkDay = createSelector(
-  [selectWorkDays, (_state, params) => params],
-  (workDays, {date, timeMs}) => {
+  [selectWorkDays, (_state, {date}) => date, (_state, {timeMs}) => timeMs],
+  (workDays, date, timeMs) => {
     const workDay = workDays.find(day => day.date === date);
     return workDay ? applyAutoEnd(workDay, timeMs) : null;
   },
@@ -103,16 +103,14 @@ const selectSummary = (state, {userId, response}) =>
     ? response.summary
     : null;
 
+const selectIsFinal = (state, params) =>
+  Boolean(selectWorkDay(state, params)?.endAt) ||
+  params.timeMs >= toTimeMs(selectPeriod(state, params).endAt);
+
 // A visit that only this phone has counts too. Once `isFinal`, an unvisited client is missed.
 const selectPlan = createSelector(
-  [
-    selectResponse,
-    selectDayVisits,
-    selectWorkDay,
-    selectPeriod,
-    (_state, {timeMs}) => timeMs,
-  ],
-  (response, visits, workDay, period, timeMs) => {
+  [selectResponse, selectDayVisits, selectIsFinal],
+  (response, visits, isFinal) => {
     const plannedVisits = response?.plannedVisits ?? [];
     const visitedIds = new Set(visits.map(visit => visit.clientId));
     return {
@@ -122,7 +120,7 @@ const selectPlan = createSelector(
           ({clientId, isVisited}) => !isVisited && !visitedIds.has(clientId),
         )
         .map(({clientId}) => clientId),
-      isFinal: Boolean(workDay?.endAt) || timeMs >= toTimeMs(period.endAt),
+      isFinal,
     };
   },
 );
