@@ -26,7 +26,7 @@ for (const [backendName, connect] of Object.entries(SYNC_BACKENDS)) {
     test.beforeEach(async ({backend, clock, company}) => {
       client = connect({
         apiUrl: backend.apiUrl,
-        token: company.admin.token,
+        admin: company.admin,
         time: await clock.getInstant(),
       });
     });
@@ -108,8 +108,8 @@ for (const [backendName, connect] of Object.entries(SYNC_BACKENDS)) {
       });
     });
 
-    test('announces a change on the socket', async () => {
-      const {events} = client.connectSocket();
+    test("announces a change on another session's socket", async () => {
+      const {events} = client.connectSocket(await client.createToken());
       await expect.poll(() => events).toContain('ready');
       events.length = 0;
 

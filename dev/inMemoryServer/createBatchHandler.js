@@ -44,7 +44,6 @@ export function createBatchHandler({clock, feed, onChange}) {
       payload.id,
       record && {...record, companyId, updatedAt: savedAt},
     );
-    onChange();
   }
 
   function processItem(userId, item) {
@@ -76,7 +75,7 @@ export function createBatchHandler({clock, feed, onChange}) {
     );
   }
 
-  function handleBatch({userId, body: {items}}) {
+  function handleBatch({token, userId, body: {items}}) {
     if (items.length > MAX_ITEM_COUNT) {
       const message = `items.length must be <= ${MAX_ITEM_COUNT}, got ${items.length}`;
       return {
@@ -86,6 +85,9 @@ export function createBatchHandler({clock, feed, onChange}) {
     }
     receivedItems.push(...items);
     const results = items.map(item => getResult(userId, item));
+    if (items.some(item => item.entity !== 'locationPoint')) {
+      onChange(token);
+    }
     const serverTime = toTimestamp(clock.getTime());
     const requiresPull = items.some(isUntrackedPoint) || undefined;
     return {body: {results, serverTime, requiresPull}};

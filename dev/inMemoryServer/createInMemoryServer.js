@@ -24,7 +24,8 @@ export function createInMemoryServer({clock, pageSize = 500}) {
     isReachable: () => isReachable,
     isTokenValid: token => !findSession(token).errorCode,
   });
-  const announceChanges = () => socketHub.broadcast({type: 'changes'});
+  const announceChanges = excludedToken =>
+    socketHub.broadcast({type: 'changes'}, excludedToken);
   const {handleBatch, getPoints, ...batchControls} = createBatchHandler({
     clock,
     feed,

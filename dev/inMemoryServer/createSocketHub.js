@@ -4,13 +4,13 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /** The in-memory server's side of `GET /ws`. */
 export function createSocketHub({isReachable, isTokenValid}) {
-  const readyPeers = new Set();
+  const tokensByPeer = new Map();
 
   function handleMessage(peer, message) {
-    if (readyPeers.has(peer)) {
+    if (tokensByPeer.has(peer)) {
       peer.send({type: 'pong'});
     } else if (isTokenValid(message.token)) {
-      readyPeers.add(peer);
+      tokensByPeer.set(peer, message.token);
       peer.send({type: 'ready'});
     } else {
       peer.close(UNAUTHORIZED_CLOSE_CODE);
@@ -22,12 +22,19 @@ export function createSocketHub({isReachable, isTokenValid}) {
       const {socket, peer} = createFakeSocket({
         isReachable,
         onMessage: message => handleMessage(peer, message),
-        onClose: () => readyPeers.delete(peer),
+        onClose: () => tokensByPeer.delete(peer),
       });
       return socket;
     },
-    broadcast: message => readyPeers.forEach(peer => peer.send(message)),
-    closeSockets: code => readyPeers.forEach(peer => peer.close(code)),
-    getSocketCount: () => readyPeers.size,
+    broadcast(message, excludedToken) {
+      for (const [peer, token] of tokensByPeer) {
+        if (token !== excludedToken) {
+          peer.send(message);
+        }
+      }
+    },
+    closeSockets: code =>
+      [...tokensByPeer.keys()].forEach(peer => peer.close(code)),
+    getSocketCount: () => tokensByPeer.size,
   };
 }

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import WebSocket from 'ws';
+import {createDevSession} from '../../dev/api/members';
 import {createFakeClock} from '../../dev/fakes/createFakeClock';
 import {createInMemoryServer} from '../../dev/inMemoryServer/createInMemoryServer';
 import {
@@ -9,7 +10,7 @@ import {
 } from '../../dev/testing/companyRecords';
 
 /** The sync protocol as one admin uses it. No status makes a request reject. */
-function createSyncClient({token, time, openSocket, axiosConfig}) {
+function createSyncClient({token, time, createToken, openSocket, axiosConfig}) {
   const httpClient = axios.create({
     headers: {Authorization: `Bearer ${token}`},
     validateStatus: () => true,
@@ -17,6 +18,8 @@ function createSyncClient({token, time, openSocket, axiosConfig}) {
   });
 
   return {
+    /** Resolves to the token of another session of the same admin. */
+    createToken,
     postItems: items => httpClient.post('/sync', {sentAt: time, items}),
     getChanges: (since, config) =>
       httpClient.get('/changes', {params: {since}, ...config}),
@@ -34,10 +37,12 @@ function createSyncClient({token, time, openSocket, axiosConfig}) {
   };
 }
 
-function connectToRealServer({apiUrl, token, time}) {
+function connectToRealServer({apiUrl, admin, time}) {
   return createSyncClient({
-    token,
+    token: admin.token,
     time,
+    createToken: async () =>
+      (await createDevSession(apiUrl, admin.email)).token,
     openSocket: () => new WebSocket(`${apiUrl.replace('http', 'ws')}/ws`),
     axiosConfig: {baseURL: apiUrl, proxy: false},
   });
@@ -54,6 +59,7 @@ function connectToInMemoryServer({time}) {
   return createSyncClient({
     token: server.createToken(admin.id),
     time,
+    createToken: async () => server.createToken(admin.id),
     openSocket: server.openSocket,
     axiosConfig: {adapter: server.httpTransport},
   });
