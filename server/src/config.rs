@@ -24,7 +24,7 @@ pub struct Config {
     #[arg(long, env)]
     pub mail_from: String,
 
-    /// An existing directory for the photo files, shared by all instances.
+    /// Directory of the photo files, shared by all instances.
     #[arg(long, env)]
     pub photo_directory: PathBuf,
 

@@ -54,7 +54,7 @@ pub fn shut_down_on_signal(state: &AppState) -> io::Result<()> {
 /// requests and tasks in progress finish.
 pub async fn serve(state: &AppState, router: Router, listener: TcpListener) -> anyhow::Result<()> {
     let tls_config = load_tls_config(&state.config).await?;
-    photos::require_writable_directory(&state.config.photo_directory)?;
+    photos::prepare_photo_directory(state).await?;
     live::start_relay(state).await?;
     jobs::start_jobs(state);
     tracing::info!(address = %listener.local_addr()?, tls = tls_config.is_some(), "listening");

@@ -1,5 +1,5 @@
-//! Photo files under `PHOTO_DIRECTORY`. The server never creates that directory: when it is
-//! missing, its volume may be unmounted, and files written in its place would be lost.
+//! Photo files under `PHOTO_DIRECTORY`. Once it has photos, the server never creates that
+//! directory: its volume may be unmounted, and files written in its place would be lost.
 
 use std::fs::{self, File};
 use std::io::{ErrorKind, Write};
@@ -12,6 +12,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::jpeg::SanitizedPhoto;
+use crate::state::AppState;
 
 #[derive(Clone, Copy, Default, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -21,13 +22,18 @@ pub enum PhotoSize {
     Thumbnail,
 }
 
-pub fn require_writable_directory(photo_directory: &Path) -> anyhow::Result<()> {
-    NamedTempFile::new_in(photo_directory).with_context(|| {
-        format!(
-            "cannot write to PHOTO_DIRECTORY {}",
-            photo_directory.display()
-        )
-    })?;
+pub async fn prepare_photo_directory(state: &AppState) -> anyhow::Result<()> {
+    let directory = &state.config.photo_directory;
+    let describe_failure = || format!("cannot write to PHOTO_DIRECTORY {}", directory.display());
+    let has_photos = sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT FROM photos WHERE uploaded) AS "has_photos!""#
+    )
+    .fetch_one(&state.pool)
+    .await?;
+    if !has_photos {
+        fs::create_dir_all(directory).with_context(describe_failure)?;
+    }
+    NamedTempFile::new_in(directory).with_context(describe_failure)?;
     Ok(())
 }
 

@@ -6,6 +6,6 @@ mod record;
 mod routes;
 mod upload_form;
 
-pub use files::{remove_owner_files, require_writable_directory};
+pub use files::{prepare_photo_directory, remove_owner_files};
 pub use record::{PhotoKind, register_photo};
 pub use routes::create_router;

@@ -3,7 +3,9 @@
 use std::time::Duration;
 
 use axum_test::TestRequest;
+use fieldstride_server::database::MAX_CONNECTIONS;
 use futures_util::future::join_all;
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 
 use crate::support::*;
 
@@ -64,6 +66,28 @@ async fn hanging_photo_writes_do_not_delay_commands(pool: PgPool) {
 
     let command = app.post_items(&team.employee, &[create_task_item()]);
     let status = send_while_blocked(&app, uploads, command).await;
+
+    assert_eq!(status, StatusCode::OK);
+}
+
+#[sqlx::test(migrations = false)]
+async fn slow_reports_do_not_delay_commands(_: PgPoolOptions, options: PgConnectOptions) {
+    let pool = PgPoolOptions::new()
+        .max_connections(MAX_CONNECTIONS)
+        .connect_lazy_with(options);
+    let (app, employee) = start_app_with_employee(pool).await;
+    let mut table_lock = app.pool.begin().await.unwrap();
+    sqlx::query("LOCK TABLE orders")
+        .execute(&mut *table_lock)
+        .await
+        .unwrap();
+    let get_report = |_| app.get(&employee, &format!("/reports/summary?{MARCH_RANGE}"));
+    let reports = (0..BLOCKED_REQUEST_COUNT).map(get_report).collect();
+
+    let command = app.post_items(&employee, &[create_task_item()]);
+    let status = send_while_blocked(&app, reports, command).await;
+    table_lock.rollback().await.unwrap();
+    app.pool.close().await;
 
     assert_eq!(status, StatusCode::OK);
 }

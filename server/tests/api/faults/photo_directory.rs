@@ -16,8 +16,20 @@ async fn run_unmounted<T>(app: &TestApp, action: impl IntoFuture<Output = T>) ->
 }
 
 #[sqlx::test(migrations = false)]
-async fn server_refuses_to_start_without_photo_directory(pool: PgPool) {
-    let app = TestApp::start(pool).await;
+async fn first_start_creates_the_directory(pool: PgPool) {
+    let parent_directory = tempfile::TempDir::new().unwrap();
+    let directory = parent_directory.path().join("photos");
+
+    ServerProcess::start_with(&pool, &[("PHOTO_DIRECTORY", directory.to_str().unwrap())]);
+
+    assert!(directory.is_dir());
+}
+
+#[sqlx::test(migrations = false)]
+async fn server_with_photos_refuses_to_start_without_the_directory(pool: PgPool) {
+    let (app, team, receipt_id) = start_app_with_receipt(pool).await;
+    app.upload_photo(&team.employee, receipt_id, "receipt", create_jpeg(8, 8))
+        .await;
     let listener = server::bind_listener(&app.state.config).unwrap();
     let serving = server::serve(&app.state, router::create_router(&app.state), listener);
 
