@@ -16,15 +16,16 @@ function groupByPhone(scenes) {
   for (const scene of scenes) {
     const key = scene.isIsolated
       ? scene.name
-      : JSON.stringify([scene.user, scene.settings]);
+      : JSON.stringify([scene.user, scene.deviceId, scene.settings]);
     scenesByKey[key] = [...(scenesByKey[key] ?? []), scene];
   }
   return Object.values(scenesByKey).sort((a, b) => b.length - a.length);
 }
 
-async function preparePhone(run, {user, settings}) {
+async function preparePhone(run, {user, deviceId, settings}) {
   const phone = await launchPhone(run, {
     member: run.sceneData.members[user],
+    deviceId,
     ...(settings?.fontScale && {fontScale: settings.fontScale}),
   });
   if (settings) {
@@ -35,7 +36,16 @@ async function preparePhone(run, {user, settings}) {
   return phone;
 }
 
+/** Keeps ages constant, and a loading screen's request from timing out. */
+function resetClock(phone, {frozenTimeMs}) {
+  return phone.evaluate(
+    ({adapters}, timeMs) => adapters.clock.jumpToOffset(timeMs - Date.now()),
+    frozenTimeMs,
+  );
+}
+
 async function openScene(phone, {link = '', steps = []}, sceneData) {
+  await resetClock(phone, sceneData);
   await phone.setAppearance(DEFAULT_VARIANT.appearance);
   await phone.remountApp(
     link.replace(/{(\w+)}/g, (_match, key) => sceneData.linkValues[key]),
@@ -78,6 +88,7 @@ async function captureScene(phone, scene, {sceneData, variants, reportFault}) {
   await openScene(phone, scene, sceneData);
   for (const {name, appearance} of variants) {
     const fileName = path.join(name, `${scene.name}.png`);
+    await resetClock(phone, sceneData);
     await phone.setAppearance(appearance);
     await phone.page.evaluate(revalidateForm);
     if (scene.isScrolledToEnd) {

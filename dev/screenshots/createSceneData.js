@@ -3,6 +3,9 @@ import {
   createEmail,
   createTestCompany,
 } from '../../e2e/support/createTestCompany';
+import {toTimeMs} from '../../src/domain/time';
+import {getNextDeadlineMs} from '../../src/domain/tracking';
+import {createServerClock} from '../api/createServerClock';
 import {createCompanyAdmin, createDevSession} from '../api/members';
 
 // The scenes' dates are relative to this Wednesday morning.
@@ -56,6 +59,15 @@ async function closeOpenVisit(member) {
         payload: {action: 'checkOut', id, checkOutAt: SCENE_INSTANT},
       })),
   );
+}
+
+/** Stops the clock when a point of `employee` is due, so that their phone saves one. */
+async function freezeClock(apiUrl, employee) {
+  const {workDay: workDays} = await employee.pullRecords();
+  const {startAt} = workDays.find(({status}) => status === 'onDuty');
+  const timeMs = getNextDeadlineMs(startAt, toTimeMs(SCENE_INSTANT));
+  await createServerClock(apiUrl).freezeAt(timeMs);
+  return timeMs;
 }
 
 /** Resolves to the values of the `{placeholders}` in scenes' links. */
@@ -146,5 +158,6 @@ export async function createSceneData(apiUrl, {members, schedule}) {
         await inviteToEach([members.daniel, emptyCompany.admin]),
       ),
     },
+    frozenTimeMs: await freezeClock(apiUrl, members.maya),
   };
 }

@@ -11,7 +11,7 @@ import {createSceneData, SCENE_INSTANT} from './createSceneData';
 import {SCENES} from './scenes';
 import {VARIANTS} from './variants';
 
-const HISTORY_DAY_COUNT = 7;
+const HISTORY_DAY_COUNT = 14;
 
 function filterByName(items, pattern) {
   const matches = items.filter(({name}) => new RegExp(pattern).test(name));

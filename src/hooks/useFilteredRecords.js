@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {useSelector} from 'react-redux';
 import {filterListRecords} from '../domain/pagedLists';
 import {usePagedRecords} from './usePagedRecords';
 
@@ -7,7 +6,7 @@ import {usePagedRecords} from './usePagedRecords';
  * Loads the pages of `entity` whose fields equal `filters`, and returns the
  * matching records.
  *
- * @param {(state: object) => object[]} selectRecords In the server's order.
+ * @param {object[]} allRecords Those on this phone, in the server's order.
  * @param {object} filters Must be memoized.
  * @param {object} [options]
  * @param {Function} [options.matchesFilter] See `filterListRecords`.
@@ -15,11 +14,10 @@ import {usePagedRecords} from './usePagedRecords';
  */
 export function useFilteredRecords(
   entity,
-  selectRecords,
+  allRecords,
   filters,
   {isReplicated = false, matchesFilter} = {},
 ) {
-  const allRecords = useSelector(selectRecords);
   const paging = usePagedRecords(entity, filters);
   const {loadedIds} = paging;
   const endsAtLastPage = paging.hasMore && !isReplicated;

@@ -10,12 +10,12 @@ import {useScope} from './useScope';
  * The state of a paged list with Mine and Team tabs. The scope and the filters
  * are the route's params, so that another screen or a link can set them.
  *
- * @param {(state: object) => object[]} selectRecords In the server's order.
+ * @param {object[]} allRecords Those on this phone, in the server's order.
  * @param {string[]} filterNames The record fields to filter by; a constant.
  */
 export function useScopedRecords(
   entity,
-  selectRecords,
+  allRecords,
   filterNames,
   {matchesFilter = hasFieldValue} = {},
 ) {
@@ -34,7 +34,7 @@ export function useScopedRecords(
     );
   }, [params, filterNames, isTeam, userId]);
 
-  const {records, paging} = useFilteredRecords(entity, selectRecords, filters, {
+  const {records, paging} = useFilteredRecords(entity, allRecords, filters, {
     isReplicated: !isTeam,
     matchesFilter,
   });

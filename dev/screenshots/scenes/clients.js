@@ -43,7 +43,12 @@ export const clientScreens = {
   visits: {
     user: 'employee',
     link: 'visits',
-    states: {filled: {}, team: {user: 'manager'}, empty: {user: 'newEmployee'}},
+    states: {
+      filled: {},
+      team: {user: 'manager'},
+      filtered: {user: 'manager', link: 'visits?userId={employee}'},
+      empty: {user: 'newEmployee'},
+    },
   },
   visitDetail: {
     user: 'employee',

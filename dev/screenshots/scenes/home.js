@@ -18,6 +18,7 @@ export const homeScreens = {
       ended: {user: 'employeeEnded'},
       autoEnded: {user: 'employeeAutoEnded'},
       empty: {user: 'newEmployee'},
+      otherPhone: {deviceId: 'second'},
       offline: OFFLINE,
       denied: PERMISSIONS_BLOCKED,
       largeText: LARGE_TEXT,
@@ -72,6 +73,7 @@ export const homeScreens = {
   },
   transferTracking: {
     user: 'employee',
+    deviceId: 'second',
     link: 'transfer-tracking',
     states: {filled: {}},
   },

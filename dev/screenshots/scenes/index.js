@@ -16,6 +16,7 @@ import {teamScreens} from './team';
  *
  * @typedef {object} Scene
  * @property {string} [user] A key of `members` in createSceneData.js; absent when signed out.
+ * @property {string} [deviceId] Set for a phone other than the one that tracks the user's day.
  * @property {string} [link] A deep link; `{name}` is a key of `linkValues` there.
  * @property {object} [settings] The device's settings; see conditions.js.
  * @property {Function[]} [steps] What the user then does; see steps.js.

@@ -1,14 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {translateError} from '../../i18n/translateError';
-import {radii} from '../../theme/metrics';
+import {ListSkeleton} from './ListSkeleton';
 import {OutdatedNotice} from './OutdatedNotice';
-import {Skeleton} from './Skeleton';
 
-/** Replaces a card of `height` dp while its `useOnlineQuery` has no data. */
-export function QueryFallback({query, height}) {
+/** Replaces a card of `rowCount` rows while its `useOnlineQuery` has no data. */
+export function QueryFallback({query, rowCount}) {
   const {t} = useTranslation();
   if (!query.error) {
-    return <Skeleton height={height} radius={radii.card} />;
+    return <ListSkeleton rowCount={rowCount} />;
   }
   const message = query.isOffline
     ? t('states.offline.message')

@@ -13,12 +13,20 @@ const searchOptions = createSearch(option => [
   option.description,
 ]);
 
+/** In a long list the selected option would otherwise be out of view. */
+function moveSelectedFirst(options, value) {
+  return [
+    ...options.filter(option => option.value === value),
+    ...options.filter(option => option.value !== value),
+  ];
+}
+
 function OptionList({options, value, onSelect, isSearchable, emptyState}) {
   const [query, setQuery] = useState('');
-  const matches = useMemo(
-    () => searchOptions(options, query),
-    [options, query],
-  );
+  const matches = useMemo(() => {
+    const results = searchOptions(options, query);
+    return isSearchable && !query ? moveSelectedFirst(results, value) : results;
+  }, [options, value, isSearchable, query]);
 
   function renderOption({item: option, index}) {
     const isSelected = option.value === value;

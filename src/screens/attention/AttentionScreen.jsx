@@ -63,6 +63,7 @@ export function AttentionScreen() {
         getGroupDetail={getGroupDetail}
         emptyState={
           <EmptyState
+            icon="flag-outline"
             badgeIcon="check"
             badgeTone="success"
             title={t('empty.title')}

@@ -37,7 +37,7 @@ export function AttentionSection() {
           )}
         </ListCard>
       ) : (
-        <QueryFallback query={query} height={192} />
+        <QueryFallback query={query} rowCount={3} />
       )}
     </>
   );

@@ -32,7 +32,7 @@ export function TeamDashboard() {
     return (
       <>
         {query.error && <SectionHeader title={t('team.title')} />}
-        <QueryFallback query={query} height={244} />
+        <QueryFallback query={query} rowCount={4} />
       </>
     );
   }

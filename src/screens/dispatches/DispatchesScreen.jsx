@@ -19,7 +19,8 @@ const renderRow = dispatch => <DispatchRow dispatch={dispatch} />;
 
 export function DispatchesScreen({navigation}) {
   const {t} = useTranslation('dispatches');
-  const list = useScopedRecords('dispatch', selectDispatches, FILTER_NAMES, {
+  const dispatches = useSelector(selectDispatches);
+  const list = useScopedRecords('dispatch', dispatches, FILTER_NAMES, {
     matchesFilter: matchesDispatchFilter,
   });
   const addAction = useIsSupervisor() && {

@@ -27,7 +27,8 @@ const getDate = order => order.date;
 export function OrderReviewScreen({navigation}) {
   const {t} = useTranslation('orders');
   const user = useSelector(selectCurrentUser);
-  const {records, paging} = useFilteredRecords('order', selectOrders, FILTERS);
+  const allOrders = useSelector(selectOrders);
+  const {records, paging} = useFilteredRecords('order', allOrders, FILTERS);
   const orders = useMemo(
     () => records.filter(order => canAcknowledgeOrder(order, user)),
     [records, user],

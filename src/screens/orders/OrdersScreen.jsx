@@ -25,7 +25,8 @@ const renderOrder = order => <OrderRow order={order} />;
 
 export function OrdersScreen({navigation}) {
   const {t} = useTranslation('orders');
-  const list = useScopedRecords('order', selectOrders, FILTER_NAMES);
+  const orders = useSelector(selectOrders);
+  const list = useScopedRecords('order', orders, FILTER_NAMES);
   const hasOrdersToAcknowledge = useSelector(selectHasOrdersToAcknowledge);
   const isTeam = list.scope === 'team';
 

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import {AddButton, EmptyState, PagedRecordList, Screen} from '../../components';
 import {ScopedListToolbar} from '../../components/filters/ScopedListToolbar';
 import {PaymentRow} from '../../components/payments/PaymentRow';
@@ -23,7 +24,8 @@ function insertTotalsRows(payments) {
 
 export function PaymentsScreen({navigation}) {
   const {t} = useTranslation('payments');
-  const list = useScopedRecords('payment', selectPayments, FILTER_NAMES);
+  const payments = useSelector(selectPayments);
+  const list = useScopedRecords('payment', payments, FILTER_NAMES);
   const {records, paging, filters, scope} = list;
   const rows = useMemo(() => insertTotalsRows(records), [records]);
 

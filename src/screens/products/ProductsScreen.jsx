@@ -51,11 +51,13 @@ export function ProductsScreen({navigation}) {
         value={view}
         onChange={setView}
       />
-      <SearchField
-        value={query}
-        onChangeText={setQuery}
-        placeholder={t('search')}
-      />
+      {products.length > 0 && (
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder={t('search')}
+        />
+      )}
     </>
   );
   return (

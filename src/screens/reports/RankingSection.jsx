@@ -15,7 +15,7 @@ export function RankingSection({name, query, linkParams}) {
   return (
     <>
       <SectionHeader title={t(`${name}.title`)} />
-      {!ranking && <QueryFallback query={query} height={300} />}
+      {!ranking && <QueryFallback query={query} rowCount={5} />}
       {ranking?.totalCount === 0 && (
         <Card>
           <AppText color="textSecondary">{t(`${name}.empty`)}</AppText>

@@ -57,11 +57,13 @@ function useSyncTiming() {
   const {formatRecentTime} = useFormatters();
   const timeMs = useCurrentTime(SECOND_MS);
   const {lastSyncedAtMs, nextAttemptAtMs} = useSelector(selectSyncStatus);
+  const problem = useSelector(selectSyncProblem);
 
   const lastSync = t('status.lastSynced', {
     time: formatRecentTime(lastSyncedAtMs),
   });
-  if (nextAttemptAtMs === null) {
+  // Reconnecting syncs at once, whatever the scheduled attempt.
+  if (nextAttemptAtMs === null || problem === 'offline') {
     return lastSync;
   }
   const delayMs = Math.max(nextAttemptAtMs - timeMs, SECOND_MS);

@@ -25,7 +25,7 @@ export function NewTasksSection() {
       />
       <ListCard>
         {tasks.slice(0, MAX_SECTION_ROW_COUNT).map(task => (
-          <TaskRow key={task.id} task={task} />
+          <TaskRow key={task.id} task={task} showsNewChip={false} />
         ))}
       </ListCard>
     </>

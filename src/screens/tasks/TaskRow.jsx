@@ -43,7 +43,7 @@ function useStatusSummary(task) {
 }
 
 /** `task.assigneeName` is set on the tasks of the team. */
-export function TaskRow({task}) {
+export function TaskRow({task, showsNewChip = true}) {
   const {t} = useTranslation('tasks');
   const navigation = useNavigation();
   const userId = useSelector(selectUserId);
@@ -68,7 +68,7 @@ export function TaskRow({task}) {
       title={task.title}
       subtitle={assigneeName ? `${assigneeName} · ${summary}` : summary}
       chips={[
-        isNew && {tone: 'accent', label: t('flags.new')},
+        isNew && showsNewChip && {tone: 'accent', label: t('flags.new')},
         isOverdue && {...OVERDUE_STYLE, label: t('flags.overdue')},
         task.workedAfterCancellation && {
           tone: 'warning',

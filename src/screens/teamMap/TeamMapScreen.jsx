@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components';
+import {Notice, Screen} from '../../components';
 import {ROUTES} from '../../constants/routes';
 import {createSearch} from '../../domain/search';
 import {filterMembers} from '../../domain/teamMap';
@@ -56,10 +56,20 @@ export function TeamMapScreen({navigation}) {
   );
 
   if (!hasMap) {
+    const mapNotice = MapView && members.length > 0 && (
+      <Notice icon="map-outline" message={t('mapNeedsDuty')} />
+    );
     return (
       <Screen
         title={t('title')}
-        toolbar={searchField}
+        toolbar={
+          searchField && (
+            <>
+              {searchField}
+              {mapNotice}
+            </>
+          )
+        }
         background="card"
         layout="fill">
         {summary}

@@ -1,34 +1,27 @@
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
-import {EmptyState, PagedRecordList, ScopeTabs, Screen} from '../../components';
+import {EmptyState, PagedRecordList, Screen} from '../../components';
+import {ScopedListToolbar} from '../../components/filters/ScopedListToolbar';
 import {VisitRow} from '../../components/visits/VisitRow';
 import {ROUTES} from '../../constants/routes';
 import {getVisitDate} from '../../domain/visit';
 import {useFormatters} from '../../hooks/useFormatters';
-import {usePagedRecords} from '../../hooks/usePagedRecords';
 import {useRecord} from '../../hooks/useRecord';
-import {useScope} from '../../hooks/useScope';
+import {useScopedRecords} from '../../hooks/useScopedRecords';
 import {useVisits} from '../../hooks/useVisits';
-import {selectUserId} from '../../store/selectors/session';
+
+const FILTER_NAMES = ['clientId', 'userId'];
 
 export function VisitsScreen({navigation}) {
   const {t} = useTranslation('visits');
-  const userId = useSelector(selectUserId);
-  const {scope, setScope} = useScope();
-  const isOwnScope = scope === 'mine';
-  const paging = usePagedRecords('visit', isOwnScope ? {userId} : {});
-  const allVisits = useVisits();
-  const visits = useMemo(
-    () => allVisits.filter(visit => (visit.userId === userId) === isOwnScope),
-    [allVisits, userId, isOwnScope],
-  );
+  const visits = useVisits();
+  const list = useScopedRecords('visit', visits, FILTER_NAMES);
+  const isOwnScope = list.scope === 'mine';
 
   const emptyState = (
     <EmptyState
       icon="store-marker-outline"
-      title={t(`empty.${scope}.title`)}
-      message={t(`empty.${scope}.message`)}
+      title={t(`empty.${list.scope}.title`)}
+      message={t(`empty.${list.scope}.message`)}
       action={
         isOwnScope && {
           label: t('checkIn.title'),
@@ -42,11 +35,12 @@ export function VisitsScreen({navigation}) {
     <Screen
       title={t('title')}
       layout="fill"
-      toolbar={<ScopeTabs value={scope} onChange={setScope} />}>
+      toolbar={<ScopedListToolbar list={list} />}>
       <PagedRecordList
-        key={scope}
-        paging={paging}
-        records={visits}
+        key={JSON.stringify(list.filters)}
+        paging={list.paging}
+        records={list.records}
+        isFiltered={list.isFiltered}
         getDate={getVisitDate}
         renderRow={visit => (
           <ScopedVisitRow visit={visit} showsUser={!isOwnScope} />
