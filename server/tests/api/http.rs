@@ -1,13 +1,6 @@
 use axum::http::Method;
-use axum_test::TestResponse;
 
 use crate::support::*;
-
-#[track_caller]
-fn assert_error(response: &TestResponse, status: StatusCode, code: &str) {
-    response.assert_status(status);
-    assert_eq!(response.json::<Value>()["code"], code);
-}
 
 #[sqlx::test(migrations = false)]
 async fn health_answers_get_and_head(pool: PgPool) {
@@ -25,7 +18,7 @@ async fn health_answers_503_without_database(pool: PgPool) {
 
     let response = app.server.get("/health").await;
 
-    assert_error(&response, StatusCode::SERVICE_UNAVAILABLE, "unavailable");
+    assert_error(&response, 503, "unavailable");
 }
 
 #[sqlx::test(migrations = false)]
@@ -34,7 +27,7 @@ async fn missing_token_answers_401(pool: PgPool) {
 
     let response = app.server.get("/changes").await;
 
-    assert_error(&response, StatusCode::UNAUTHORIZED, "unauthorized");
+    assert_error(&response, 401, "unauthorized");
 }
 
 #[sqlx::test(migrations = false)]
@@ -43,7 +36,7 @@ async fn unknown_path_answers_json_error(pool: PgPool) {
 
     let response = app.server.get("/invoices").await;
 
-    assert_error(&response, StatusCode::NOT_FOUND, "notFound");
+    assert_error(&response, 404, "notFound");
 }
 
 #[sqlx::test(migrations = false)]
@@ -52,7 +45,7 @@ async fn wrong_method_answers_json_error(pool: PgPool) {
 
     let response = app.server.get("/sync").await;
 
-    assert_error(&response, StatusCode::METHOD_NOT_ALLOWED, "malformed");
+    assert_error(&response, 405, "malformed");
 }
 
 #[sqlx::test(migrations = false)]
@@ -61,7 +54,7 @@ async fn socket_route_without_upgrade_answers_json_error(pool: PgPool) {
 
     let response = app.server.get("/ws").await;
 
-    assert_error(&response, StatusCode::BAD_REQUEST, "malformed");
+    assert_error(&response, 400, "malformed");
 }
 
 #[sqlx::test(migrations = false)]
@@ -73,7 +66,7 @@ async fn body_of_wrong_shape_answers_json_error(pool: PgPool) {
         .json(&json!({"items": 1}))
         .await;
 
-    assert_error(&response, StatusCode::BAD_REQUEST, "malformed");
+    assert_error(&response, 400, "malformed");
 }
 
 #[sqlx::test(migrations = false)]
@@ -82,7 +75,7 @@ async fn repeated_query_parameter_answers_json_error(pool: PgPool) {
 
     let response = app.get(&employee, "/changes?since=1&since=2").await;
 
-    assert_error(&response, StatusCode::BAD_REQUEST, "malformed");
+    assert_error(&response, 400, "malformed");
 }
 
 #[sqlx::test(migrations = false)]

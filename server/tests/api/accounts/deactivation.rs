@@ -3,17 +3,12 @@ use chrono::{DateTime, Utc};
 use super::helpers::*;
 use crate::support::*;
 
-async fn deactivate_employee(app: &TestApp, team: &Team) {
-    app.apply_user_action(&team.admin, "deactivate", team.employee.id)
-        .await;
-}
-
 #[sqlx::test(migrations = false)]
 async fn deactivation_records_last_day(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let team = app.create_team().await;
 
-    deactivate_employee(&app, &team).await;
+    app.deactivate_employee(&team).await;
 
     assert_fields(
         &app.get_record(&team.admin, "user", team.employee.id).await,
@@ -32,7 +27,7 @@ async fn deactivation_keeps_earlier_last_day(pool: PgPool) {
     )
     .await;
 
-    deactivate_employee(&app, &team).await;
+    app.deactivate_employee(&team).await;
 
     assert_eq!(
         app.get_record(&team.admin, "user", team.employee.id).await["leftOn"],
@@ -45,7 +40,7 @@ async fn token_of_deactivated_user_is_refused(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let team = app.create_team().await;
 
-    deactivate_employee(&app, &team).await;
+    app.deactivate_employee(&team).await;
 
     assert_error(
         &app.get(&team.employee, "/changes").await,
@@ -60,7 +55,7 @@ async fn deactivation_closes_socket(pool: PgPool) {
     let team = app.create_team().await;
     let mut socket = app.open_socket(&team.employee).await;
 
-    deactivate_employee(&app, &team).await;
+    app.deactivate_employee(&team).await;
 
     assert_eq!(socket.receive_close_code().await, Some(4401));
 }
@@ -72,7 +67,7 @@ async fn deactivation_ends_open_day_at_server_time(pool: PgPool) {
     let work_day_id = app.start_work_day(&team.employee, "03-10 09:00").await;
 
     app.set_time("03-10 12:00");
-    deactivate_employee(&app, &team).await;
+    app.deactivate_employee(&team).await;
 
     let end_at: DateTime<Utc> = sqlx::query_scalar("SELECT end_at FROM work_days WHERE id = $1")
         .bind(work_day_id)
@@ -86,7 +81,7 @@ async fn deactivation_ends_open_day_at_server_time(pool: PgPool) {
 async fn sign_in_reports_deactivation(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let team = app.create_team().await;
-    deactivate_employee(&app, &team).await;
+    app.deactivate_employee(&team).await;
 
     let code = app.receive_code(&team.employee.email).await;
 
@@ -157,7 +152,7 @@ async fn admins_deactivating_each_other_leave_one_admin(pool: PgPool) {
 async fn reactivated_user_signs_in_again(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let team = app.create_team().await;
-    deactivate_employee(&app, &team).await;
+    app.deactivate_employee(&team).await;
 
     app.apply_user_action(&team.admin, "reactivate", team.employee.id)
         .await;
@@ -172,7 +167,7 @@ async fn reactivated_user_signs_in_again(pool: PgPool) {
 async fn reactivation_leaves_old_sessions_revoked(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let team = app.create_team().await;
-    deactivate_employee(&app, &team).await;
+    app.deactivate_employee(&team).await;
 
     app.apply_user_action(&team.admin, "reactivate", team.employee.id)
         .await;
@@ -189,7 +184,7 @@ async fn reactivation_rejects_user_who_joined_another_company(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let team = app.create_team().await;
     let foreign = app.create_team().await;
-    deactivate_employee(&app, &team).await;
+    app.deactivate_employee(&team).await;
     app.invite_user(&foreign.admin, json!({"email": team.employee.email}))
         .await;
     app.sign_in(&team.employee.email).await;

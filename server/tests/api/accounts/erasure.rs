@@ -3,7 +3,6 @@ use std::path::Path;
 use tempfile::NamedTempFile;
 
 use super::erasure_fixture::{ErasureFixture, POSITION};
-use super::helpers::assert_error;
 use crate::support::*;
 
 const NONE: [&str; 0] = [];

@@ -113,15 +113,6 @@ pub fn count_status(responses: &[TestResponse], status: StatusCode) -> usize {
         .count()
 }
 
-#[track_caller]
-pub fn assert_error(response: &TestResponse, status: u16, code: &str) {
-    let body: Value = response.json();
-    assert_eq!(
-        (response.status_code().as_u16(), body["code"].as_str()),
-        (status, Some(code))
-    );
-}
-
 pub fn create_completion_payload(request_id: Uuid) -> Value {
     json!({"action": "complete", "id": request_id, "completedAt": parse_time("03-10 12:00")})
 }

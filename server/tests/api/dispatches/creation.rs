@@ -141,11 +141,7 @@ async fn create_rejects_another_teams_assignee(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn create_rejects_a_deactivated_assignee(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
-    let deactivation = json!({"action": "deactivate", "id": fixture.team.employee.id});
-    fixture
-        .app
-        .apply(&fixture.team.admin, "user", deactivation)
-        .await;
+    fixture.app.deactivate_employee(&fixture.team).await;
 
     let error = reject_creation(&fixture, json!({})).await;
 

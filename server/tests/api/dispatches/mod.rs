@@ -55,11 +55,9 @@ impl DispatchFixture {
 
     async fn add_dispatch(&self, overrides: Value) -> Uuid {
         let payload = self.create_dispatch_payload(overrides);
-        let id = parse_id(&payload["id"]);
         self.app
-            .apply(&self.team.manager, "dispatch", payload)
-            .await;
-        id
+            .create_record(&self.team.manager, "dispatch", payload)
+            .await
     }
 
     /// Sends a command for the fixture's dispatch as its assignee.

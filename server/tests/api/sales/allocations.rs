@@ -34,12 +34,7 @@ async fn assign_requires_supervisor_of_assignee(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn assign_rejects_deactivated_assignee(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
-    app.apply(
-        &team.admin,
-        "user",
-        json!({"action": "deactivate", "id": team.employee.id}),
-    )
-    .await;
+    app.deactivate_employee(&team).await;
 
     let error = app
         .reject(

@@ -103,19 +103,27 @@ async fn create_rejects_negative_price(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn archive_and_restore_set_archived(pool: PgPool) {
+async fn archived_product_stays_in_feed(pool: PgPool) {
     let (app, team, _) = start_app_with_client(pool).await;
     let id = app.create_product(&team.manager, json!({})).await;
+    let archival = json!({"action": "archive", "id": id});
 
-    for (action, expected) in [("archive", true), ("restore", false)] {
-        app.apply(
-            &team.manager,
-            "product",
-            json!({"action": action, "id": id}),
-        )
-        .await;
+    app.apply(&team.manager, "product", archival).await;
 
-        let product = app.get_record(&team.employee, "product", id).await;
-        assert_eq!(product["archived"], expected, "{action}");
-    }
+    let product = app.get_record(&team.employee, "product", id).await;
+    assert_eq!(product["archived"], true);
+}
+
+#[sqlx::test(migrations = false)]
+async fn restore_reverts_archive(pool: PgPool) {
+    let (app, team, _) = start_app_with_client(pool).await;
+    let id = app.create_product(&team.manager, json!({})).await;
+    let archival = json!({"action": "archive", "id": id});
+    let restoration = json!({"action": "restore", "id": id});
+    app.apply(&team.manager, "product", archival).await;
+
+    app.apply(&team.manager, "product", restoration).await;
+
+    let product = app.get_record(&team.employee, "product", id).await;
+    assert_eq!(product["archived"], false);
 }

@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestApp, TestUser, parse_json, parse_time};
+use super::{TestApp, TestUser, parse_time};
 
 /// `from_date` and `to_date` are `YYYY-MM-DD`.
 pub fn create_leave_payload(from_date: &str, to_date: &str) -> Value {
@@ -27,9 +27,7 @@ pub fn create_holiday_payload(date: &str) -> Value {
 impl TestApp {
     pub async fn request_leave(&self, user: &TestUser, from_date: &str, to_date: &str) -> Uuid {
         let payload = create_leave_payload(from_date, to_date);
-        let id = parse_json(&payload["id"]);
-        self.apply(user, "leaveRequest", payload).await;
-        id
+        self.create_record(user, "leaveRequest", payload).await
     }
 
     pub async fn approve_leave(&self, supervisor: &TestUser, id: Uuid) {
@@ -39,8 +37,6 @@ impl TestApp {
 
     pub async fn add_holiday(&self, admin: &TestUser, date: &str) -> Uuid {
         let payload = create_holiday_payload(date);
-        let id = parse_json(&payload["id"]);
-        self.apply(admin, "holiday", payload).await;
-        id
+        self.create_record(admin, "holiday", payload).await
     }
 }

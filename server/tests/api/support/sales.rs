@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestApp, TestUser, merge_json, parse_json, parse_time};
+use super::{TestApp, TestUser, merge_json, parse_time};
 
 pub fn create_order_item(product: &str, qty: i64, unit_price: f64) -> Value {
     json!({"product": product, "qty": qty, "unitPrice": unit_price})
@@ -66,11 +66,5 @@ impl TestApp {
     pub async fn create_product(&self, manager: &TestUser, overrides: Value) -> Uuid {
         self.create_record(manager, "product", create_product_payload(overrides))
             .await
-    }
-
-    async fn create_record(&self, user: &TestUser, entity: &str, payload: Value) -> Uuid {
-        let id = parse_json(&payload["id"]);
-        self.apply(user, entity, payload).await;
-        id
     }
 }

@@ -2,7 +2,7 @@ use axum_test::TestRequest;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestApp, TestUser};
+use super::{TestApp, TestUser, parse_json};
 
 pub fn create_item(entity: &str, payload: Value) -> Value {
     json!({"id": Uuid::now_v7(), "entity": entity, "payload": payload})
@@ -25,6 +25,13 @@ impl TestApp {
     pub async fn apply(&self, user: &TestUser, entity: &str, payload: Value) {
         let result = &self.sync(user, &[create_item(entity, payload)]).await[0];
         assert_eq!(result["status"], "applied", "{result}");
+    }
+
+    /// Applies a command that creates a record, and returns the record's id.
+    pub async fn create_record(&self, user: &TestUser, entity: &str, payload: Value) -> Uuid {
+        let id = parse_json(&payload["id"]);
+        self.apply(user, entity, payload).await;
+        id
     }
 
     /// Sends one command, asserts that it is rejected, and returns the error.

@@ -95,6 +95,11 @@ impl TestApp {
             .unwrap()
     }
 
+    pub async fn deactivate_employee(&self, team: &Team) {
+        let payload = json!({"action": "deactivate", "id": team.employee.id});
+        self.apply(&team.admin, "user", payload).await;
+    }
+
     /// Deactivates `team.employee` at `start_time` and reactivates them at `end_time`.
     pub async fn deactivate_employee_between(&self, team: &Team, start_time: &str, end_time: &str) {
         for (time, action) in [(start_time, "deactivate"), (end_time, "reactivate")] {

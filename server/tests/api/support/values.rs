@@ -1,3 +1,4 @@
+use axum_test::TestResponse;
 use chrono::{DateTime, NaiveDateTime, Utc};
 use fieldstride_server::geo::Coordinate;
 use serde::de::DeserializeOwned;
@@ -40,6 +41,15 @@ pub fn assert_fields(actual: &Value, expected: Value) {
     let keys = expected.as_object().unwrap().keys();
     let actual_fields: Value = keys.map(|key| (key, actual[key].clone())).collect();
     assert_eq!(actual_fields, expected);
+}
+
+#[track_caller]
+pub fn assert_error(response: &TestResponse, status: u16, code: &str) {
+    let body: Value = response.json();
+    assert_eq!(
+        (response.status_code().as_u16(), body["code"].as_str()),
+        (status, Some(code))
+    );
 }
 
 /// Returns the array of each record's `key`.

@@ -41,8 +41,7 @@ pub fn parse_id(value: &Value) -> Uuid {
 impl TestApp {
     pub async fn create_client(&self, manager: &TestUser, overrides: Value) -> Uuid {
         let payload = create_client_payload(overrides);
-        self.apply(manager, "client", payload.clone()).await;
-        parse_id(&payload["id"])
+        self.create_record(manager, "client", payload).await
     }
 
     pub async fn check_in(
@@ -53,8 +52,7 @@ impl TestApp {
         check_in_at: &str,
     ) -> Uuid {
         let payload = create_check_in_payload(work_day_id, client_id, check_in_at);
-        self.apply(user, "visit", payload.clone()).await;
-        parse_id(&payload["id"])
+        self.create_record(user, "visit", payload).await
     }
 
     pub async fn check_out(&self, user: &TestUser, visit_id: Uuid, check_out_at: &str) {

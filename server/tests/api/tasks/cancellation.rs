@@ -6,7 +6,7 @@ async fn supervisor_cancels_with_a_reason(pool: PgPool) {
     let team = app.create_team().await;
     let id = add_task(&app, &team.manager, &team.employee).await;
 
-    app.apply(&team.manager, "task", create_cancel_command(id))
+    app.apply(&team.manager, "task", create_task_cancel_payload(id))
         .await;
 
     let task = app.get_record(&team.employee, "task", id).await;
@@ -26,7 +26,7 @@ async fn assignee_cancels_a_self_created_task(pool: PgPool) {
     let team = app.create_team().await;
     let id = add_task(&app, &team.employee, &team.employee).await;
 
-    app.apply(&team.employee, "task", create_cancel_command(id))
+    app.apply(&team.employee, "task", create_task_cancel_payload(id))
         .await;
 
     let task = app.get_record(&team.employee, "task", id).await;
@@ -40,7 +40,7 @@ async fn assignee_cannot_cancel_an_assigned_task(pool: PgPool) {
     let id = add_task(&app, &team.manager, &team.employee).await;
 
     let error = app
-        .reject(&team.employee, "task", create_cancel_command(id))
+        .reject(&team.employee, "task", create_task_cancel_payload(id))
         .await;
 
     assert_eq!(error["code"], "forbidden");
@@ -54,7 +54,7 @@ async fn cancel_rejects_a_done_task(pool: PgPool) {
     finish_task(&app, &team.employee, id, "03-10 10:30").await;
 
     let error = app
-        .reject(&team.manager, "task", create_cancel_command(id))
+        .reject(&team.manager, "task", create_task_cancel_payload(id))
         .await;
 
     assert_eq!(error["code"], "taskAlreadyDone");
@@ -65,10 +65,10 @@ async fn first_cancellation_stands(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let team = app.create_team().await;
     let id = add_task(&app, &team.manager, &team.employee).await;
-    app.apply(&team.manager, "task", create_cancel_command(id))
+    app.apply(&team.manager, "task", create_task_cancel_payload(id))
         .await;
 
-    app.apply(&team.admin, "task", create_cancel_command(id))
+    app.apply(&team.admin, "task", create_task_cancel_payload(id))
         .await;
 
     let task = app.get_record(&team.employee, "task", id).await;
@@ -80,10 +80,10 @@ async fn late_start_clears_the_cancellation_and_flags_the_task(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let team = app.create_team().await;
     let id = add_task(&app, &team.manager, &team.employee).await;
-    app.apply(&team.manager, "task", create_cancel_command(id))
+    app.apply(&team.manager, "task", create_task_cancel_payload(id))
         .await;
 
-    app.apply(&team.employee, "task", create_start_command(id))
+    app.apply(&team.employee, "task", create_task_start_payload(id))
         .await;
 
     let task = app.get_record(&team.employee, "task", id).await;
@@ -103,15 +103,15 @@ async fn late_end_clears_the_cancellation_and_flags_the_task(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let team = app.create_team().await;
     let id = add_task(&app, &team.manager, &team.employee).await;
-    app.apply(&team.employee, "task", create_start_command(id))
+    app.apply(&team.employee, "task", create_task_start_payload(id))
         .await;
-    app.apply(&team.manager, "task", create_cancel_command(id))
+    app.apply(&team.manager, "task", create_task_cancel_payload(id))
         .await;
 
     app.apply(
         &team.employee,
         "task",
-        create_end_command(id, "03-10 10:30"),
+        create_task_end_payload(id, "03-10 10:30"),
     )
     .await;
 

@@ -72,8 +72,7 @@ async fn admin_cannot_assign_a_user_of_another_company(pool: PgPool) {
 async fn create_rejects_a_deactivated_assignee(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let team = app.create_team().await;
-    let deactivation = json!({"action": "deactivate", "id": team.employee.id});
-    app.apply(&team.admin, "user", deactivation).await;
+    app.deactivate_employee(&team).await;
     let payload = create_task_payload(json!({"assigneeId": team.employee.id}));
 
     let error = app.reject(&team.manager, "task", payload).await;

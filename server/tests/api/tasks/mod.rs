@@ -16,28 +16,27 @@ fn create_task_payload(overrides: Value) -> Value {
     merge_json(defaults, overrides)
 }
 
-fn create_start_command(id: Uuid) -> Value {
+fn create_task_start_payload(id: Uuid) -> Value {
     json!({"action": "start", "id": id, "startedAt": parse_time("03-10 10:00")})
 }
 
-fn create_end_command(id: Uuid, time: &str) -> Value {
+fn create_task_end_payload(id: Uuid, time: &str) -> Value {
     json!({"action": "end", "id": id, "endedAt": parse_time(time), "note": "By the door"})
 }
 
-fn create_cancel_command(id: Uuid) -> Value {
+fn create_task_cancel_payload(id: Uuid) -> Value {
     let cancelled_at = parse_time("03-10 10:10");
     json!({"action": "cancel", "id": id, "cancelledAt": cancelled_at, "reason": "Shop closed"})
 }
 
 async fn add_task(app: &TestApp, creator: &TestUser, assignee: &TestUser) -> Uuid {
-    let id = Uuid::now_v7();
-    let payload = create_task_payload(json!({"id": id, "assigneeId": assignee.id}));
-    app.apply(creator, "task", payload).await;
-    id
+    let payload = create_task_payload(json!({"assigneeId": assignee.id}));
+    app.create_record(creator, "task", payload).await
 }
 
 async fn finish_task(app: &TestApp, assignee: &TestUser, id: Uuid, end_time: &str) {
-    app.apply(assignee, "task", create_start_command(id)).await;
-    app.apply(assignee, "task", create_end_command(id, end_time))
+    app.apply(assignee, "task", create_task_start_payload(id))
+        .await;
+    app.apply(assignee, "task", create_task_end_payload(id, end_time))
         .await;
 }

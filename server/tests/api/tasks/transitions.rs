@@ -6,7 +6,7 @@ async fn start_sets_the_task_in_progress(pool: PgPool) {
     let team = app.create_team().await;
     let id = add_task(&app, &team.manager, &team.employee).await;
 
-    app.apply(&team.employee, "task", create_start_command(id))
+    app.apply(&team.employee, "task", create_task_start_payload(id))
         .await;
 
     let task = app.get_record(&team.employee, "task", id).await;
@@ -57,7 +57,7 @@ async fn end_rejects_a_task_that_has_not_started(pool: PgPool) {
         .reject(
             &team.employee,
             "task",
-            create_end_command(id, "03-10 10:30"),
+            create_task_end_payload(id, "03-10 10:30"),
         )
         .await;
 
@@ -75,7 +75,7 @@ async fn end_rejects_a_done_task(pool: PgPool) {
         .reject(
             &team.employee,
             "task",
-            create_end_command(id, "03-10 10:30"),
+            create_task_end_payload(id, "03-10 10:30"),
         )
         .await;
 
@@ -87,11 +87,11 @@ async fn start_rejects_a_task_in_progress(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let team = app.create_team().await;
     let id = add_task(&app, &team.manager, &team.employee).await;
-    app.apply(&team.employee, "task", create_start_command(id))
+    app.apply(&team.employee, "task", create_task_start_payload(id))
         .await;
 
     let error = app
-        .reject(&team.employee, "task", create_start_command(id))
+        .reject(&team.employee, "task", create_task_start_payload(id))
         .await;
 
     assert_eq!(error["code"], "taskAlreadyStarted");
@@ -104,7 +104,7 @@ async fn supervisor_cannot_start_a_reports_task(pool: PgPool) {
     let id = add_task(&app, &team.manager, &team.employee).await;
 
     let error = app
-        .reject(&team.manager, "task", create_start_command(id))
+        .reject(&team.manager, "task", create_task_start_payload(id))
         .await;
 
     assert_eq!(error["code"], "forbidden");
@@ -115,11 +115,15 @@ async fn supervisor_cannot_end_a_reports_task(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let team = app.create_team().await;
     let id = add_task(&app, &team.manager, &team.employee).await;
-    app.apply(&team.employee, "task", create_start_command(id))
+    app.apply(&team.employee, "task", create_task_start_payload(id))
         .await;
 
     let error = app
-        .reject(&team.manager, "task", create_end_command(id, "03-10 10:30"))
+        .reject(
+            &team.manager,
+            "task",
+            create_task_end_payload(id, "03-10 10:30"),
+        )
         .await;
 
     assert_eq!(error["code"], "forbidden");
@@ -132,7 +136,7 @@ async fn peer_cannot_start_the_task(pool: PgPool) {
     let id = add_task(&app, &team.manager, &team.employee).await;
 
     let error = app
-        .reject(&team.peer, "task", create_start_command(id))
+        .reject(&team.peer, "task", create_task_start_payload(id))
         .await;
 
     assert_eq!(error["code"], "notFound");

@@ -99,12 +99,8 @@ async fn nothing_is_planned_during_approved_leave(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn nothing_is_planned_after_the_user_left(pool: PgPool) {
     let fixture = create_planned_fixture(pool).await;
-    let deactivation = json!({"action": "deactivate", "id": fixture.team.employee.id});
 
-    fixture
-        .app
-        .apply(&fixture.team.admin, "user", deactivation)
-        .await;
+    fixture.app.deactivate_employee(&fixture.team).await;
 
     assert_eq!(fixture.list_planned_ids("03-17").await, json!([]));
 }

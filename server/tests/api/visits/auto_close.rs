@@ -58,8 +58,7 @@ async fn deactivation_closes_open_visit(pool: PgPool) {
     let test = VisitTest::start(pool).await;
     let visit_id = test.check_in("03-10 10:00").await;
 
-    let payload = json!({"action": "deactivate", "id": test.team.employee.id});
-    test.app.apply(&test.team.admin, "user", payload).await;
+    test.app.deactivate_employee(&test.team).await;
 
     test.assert_auto_closed(visit_id, "03-10 12:00").await;
 }
