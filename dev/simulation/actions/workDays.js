@@ -1,5 +1,5 @@
 import {v7 as uuidv7} from 'uuid';
-import {applyAutoEnd, getDutyState} from '../../../src/domain/workDay';
+import {applyAutoEnd} from '../../../src/domain/workDay';
 import {explainRecord} from '../../../src/store/commands/explanation';
 import {checkIn, checkOut} from '../../../src/store/commands/visit';
 import {
@@ -8,12 +8,11 @@ import {
   startWorkDay,
   transferTracking,
 } from '../../../src/store/commands/workDay';
-import {selectScheduleAt} from '../../../src/store/selectors/session';
 import {selectOpenVisit} from '../../../src/store/selectors/visit';
 import {
   selectActiveWorkDay,
+  selectDutyState,
   selectEarliestEndMs,
-  selectOwnWorkDays,
   selectTrackedWorkDay,
 } from '../../../src/store/selectors/workDay';
 import {isOwn, requireRecord} from './conditions';
@@ -21,11 +20,8 @@ import {isOwn, requireRecord} from './conditions';
 const isOnDuty = ({state, timeMs}) =>
   selectActiveWorkDay(state, timeMs) !== null;
 
-function canStartDay({state, timeMs}) {
-  const workDays = selectOwnWorkDays(state);
-  const schedule = selectScheduleAt(state, timeMs);
-  return getDutyState(workDays, schedule, timeMs).status === 'notStarted';
-}
+const canStartDay = ({state, timeMs}) =>
+  selectDutyState(state, timeMs).status === 'notStarted';
 
 export const WORK_DAY_ACTIONS = {
   startWorkDay: context =>

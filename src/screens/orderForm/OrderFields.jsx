@@ -7,10 +7,8 @@ import {UserField} from '../../components/users/UserField';
 import {ORDER_TYPES} from '../../domain/orders';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';
 import {usePagedRecords} from '../../hooks/usePagedRecords';
-import {
-  selectAllocationAssignees,
-  selectCountedClientOrders,
-} from '../../store/selectors/order';
+import {selectCountedClientOrders} from '../../store/selectors/order';
+import {selectSupervisedUsers} from '../../store/selectors/user';
 import {AddItemButton} from './AddItemButton';
 import {ItemsHeader} from './ItemsHeader';
 import {LinesField} from './LinesField';
@@ -25,7 +23,7 @@ function usePreviousOrders(clientId) {
 export function OrderFields({isDraft}) {
   const {t} = useTranslation('orders');
   const {clientId, type} = useFormikContext().values;
-  const assignees = useSelector(selectAllocationAssignees);
+  const assignees = useSelector(selectSupervisedUsers);
   const previousOrders = usePreviousOrders(clientId);
   const canAssign = useIsSupervisor() && !isDraft;
   const typeOptions = ORDER_TYPES.filter(

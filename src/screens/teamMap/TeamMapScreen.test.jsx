@@ -1,23 +1,14 @@
-import {NavigationContext} from '@react-navigation/native';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {I18nextProvider} from 'react-i18next';
-import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createUser} from '../../../dev/testing/companyRecords';
 import {createTestContext} from '../../../dev/testing/createTestContext';
+import {renderApp} from '../../../dev/testing/renderApp';
 import {ListRow} from '../../components';
-import {i18n} from '../../i18n';
-import {ApplicationProvider} from '../../providers/ApplicationProvider';
-import {FormattersProvider} from '../../providers/FormattersProvider';
-import {SessionProvider} from '../../providers/SessionProvider';
-import {ThemeProvider} from '../../providers/ThemeProvider';
-import {TeamMapScreen} from './TeamMapScreen';
 
 const LUIS = createUser({name: 'Luis Soto'});
 const NOAH = createUser({name: 'Noah Weber'});
 const PRIYA = createUser({name: 'Priya Nair'});
 
 let context;
-let navigation;
 
 function createPosition(user, time) {
   return {
@@ -39,6 +30,15 @@ function getRowProps(user) {
     .find(row => row.props.title === user.name).props;
 }
 
+/** Resolves to the date for which the pressed member's timeline is requested. */
+async function openTimeline(user) {
+  fireEvent.press(screen.getByText(user.name));
+  await act(context.waitUntilIdle);
+  const path = `/users/${user.id}/timeline`;
+  return context.server.requests.find(request => request.path === path).params
+    .date;
+}
+
 // An overnight shift at 02:00, in a build without a map.
 beforeEach(async () => {
   context = await createTestContext({
@@ -52,31 +52,8 @@ beforeEach(async () => {
     createPosition(PRIYA, '01:58'),
   ];
   context.server.setRoute('GET /team/positions', () => ({body: {positions}}));
-  navigation = {
-    addListener: () => () => {},
-    getState: () => ({type: 'tab', routes: [{key: 'team'}]}),
-    isFocused: () => true,
-    navigate: jest.fn(),
-  };
-  render(
-    <ApplicationProvider
-      adapters={context.adapters}
-      application={context.application}>
-      <SafeAreaInsetsContext value={{top: 0, right: 0, bottom: 0, left: 0}}>
-        <I18nextProvider i18n={i18n}>
-          <ThemeProvider>
-            <SessionProvider session={context.session}>
-              <FormattersProvider>
-                <NavigationContext value={navigation}>
-                  <TeamMapScreen navigation={navigation} />
-                </NavigationContext>
-              </FormattersProvider>
-            </SessionProvider>
-          </ThemeProvider>
-        </I18nextProvider>
-      </SafeAreaInsetsContext>
-    </ApplicationProvider>,
-  );
+  const {openLink} = await renderApp(context);
+  await openLink('fieldstride://team');
   await screen.findByText('2 on duty');
 });
 
@@ -107,20 +84,10 @@ it('renders no row at a clock tick that changes no age', async () => {
   expect(getRowProps(LUIS)).toBe(luisRowProps);
 });
 
-it("opens an on-duty member's timeline on the date of their shift", () => {
-  fireEvent.press(screen.getByText('Luis Soto'));
-
-  expect(navigation.navigate).toHaveBeenCalledWith('DayTimeline', {
-    userId: LUIS.id,
-    date: '2027-03-09',
-  });
+it("opens an on-duty member's timeline on the date of their shift", async () => {
+  expect(await openTimeline(LUIS)).toBe('2027-03-09');
 });
 
-it("opens an off-duty member's timeline on today's date", () => {
-  fireEvent.press(screen.getByText('Noah Weber'));
-
-  expect(navigation.navigate).toHaveBeenCalledWith('DayTimeline', {
-    userId: NOAH.id,
-    date: '2027-03-10',
-  });
+it("opens an off-duty member's timeline on today's date", async () => {
+  expect(await openTimeline(NOAH)).toBe('2027-03-10');
 });

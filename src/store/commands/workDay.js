@@ -1,6 +1,6 @@
 import {CodedError} from '../../domain/codedError';
 import {toTimeMs, toTimestamp} from '../../domain/time';
-import {createWorkDayId, getDutyState} from '../../domain/workDay';
+import {createWorkDayId} from '../../domain/workDay';
 import {
   selectDeviceId,
   selectScheduleAt,
@@ -8,8 +8,8 @@ import {
 } from '../selectors/session';
 import {
   selectActiveWorkDay,
+  selectDutyState,
   selectEarliestEndMs,
-  selectOwnWorkDays,
   selectWorkDayPoints,
 } from '../selectors/workDay';
 import {getDutyPosition} from './dutyPosition';
@@ -25,8 +25,7 @@ export const startWorkDay =
     const state = getState();
     const timeMs = adapters.clock.getTime();
     const schedule = selectScheduleAt(state, timeMs);
-    const workDays = selectOwnWorkDays(state);
-    const {status, workWindow} = getDutyState(workDays, schedule, timeMs);
+    const {status, workWindow} = selectDutyState(state, timeMs);
     if (status !== 'notStarted') {
       throw new CodedError(
         status === 'outsideWorkHours' ? status : 'workDayExists',

@@ -5,11 +5,9 @@ import {
   isOrderCounted,
 } from '../../domain/orders';
 import {sortLatestFirst} from '../../domain/sorting';
-import {isSupervisorOf} from '../../domain/supervision';
 import {createListSelector} from './createListSelector';
 import {selectRecordList} from './records';
 import {selectCurrentUser, selectUserId} from './session';
-import {selectAssignableUsers} from './user';
 
 const selectUnsortedOrders = state => selectRecordList(state, 'order');
 
@@ -50,11 +48,4 @@ export const selectOwnOrderCount = createSelector(
 export const selectHasOrdersToAcknowledge = createSelector(
   [selectUnsortedOrders, selectCurrentUser],
   (orders, user) => orders.some(order => canAcknowledgeOrder(order, user)),
-);
-
-/** A manager can't assign an allocation to themselves; an admin can. */
-export const selectAllocationAssignees = createSelector(
-  [selectAssignableUsers, selectCurrentUser],
-  (users, currentUser) =>
-    users.filter(({id}) => isSupervisorOf({userId: id}, currentUser)),
 );
