@@ -29,8 +29,8 @@ test('assigns a dispatch in the shortest order', async ({
   await manager.pressButton('New dispatch');
   await manager.chooseAssignee('Maya Okafor');
   await manager.addStops([near.name, far.name, middle.name]);
-  await manager.pressButton('Shortest order');
-  await expect(manager.getText('This order saves 1.1 km')).toBeVisible();
+  await manager.pressButton('Shortest route');
+  await expect(manager.getText('This route saves 1.1 km')).toBeVisible();
   await manager.pressButton('Assign dispatch');
 
   await expect

@@ -61,9 +61,9 @@ test("shortens today's route offline", async ({company, openPhone}) => {
   await phone.goOffline();
   await expect(employee.getRow('Near Deli')).toContainText('1.1 km');
 
-  await employee.pressButton('Shortest order');
+  await employee.pressButton('Shortest route');
 
-  await expect(employee.getText('This order saves 3.3 km')).toBeVisible();
+  await expect(employee.getText('This route saves 3.3 km')).toBeVisible();
   await expect(employee.getRow('Near Deli')).toHaveText(/^1/);
 });
 

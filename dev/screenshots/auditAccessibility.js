@@ -14,9 +14,14 @@ const AXE_RULES = [
   'select-name',
 ];
 
-// The preview's stand-ins for native views, and the scrim of a sheet.
-const EXCLUDED_SELECTOR =
-  '#system, [data-testid=map], .date-picker, [role=dialog] div:empty';
+const EXCLUDED_SELECTOR = [
+  // The preview's stand-ins for native views.
+  '#system, [data-testid=map], .date-picker',
+  // The scrim of a sheet.
+  '[role=dialog] div:empty',
+  // The transparent input over the sign-in code's cells.
+  '[autocomplete=one-time-code]',
+].join(', ');
 
 async function listAxeViolations(page) {
   if (!(await page.evaluate(() => 'axe' in window))) {

@@ -35,8 +35,9 @@ body > [style*='safe-area-inset'] {
   padding-bottom: var(--bottom-inset) !important;
 }
 
-/* The system font scale leaves the status bar and icons unchanged. */
+/* The system font scale leaves the status bar, maps and icons unchanged. */
 #system,
+.map,
 [style*='MaterialDesignIcons'] {
   text-size-adjust: 100%;
 }

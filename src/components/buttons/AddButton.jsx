@@ -1,24 +1,43 @@
 import {StyleSheet, View} from 'react-native';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useStyles} from '../../hooks/useStyles';
+import {Icon} from '../text/Icon';
 import {Button} from './Button';
+import {Touchable} from './Touchable';
 
 /** A list's main action, for the `floatingAction` of a Screen. */
 export function AddButton({label, onPress, icon = 'plus'}) {
   const styles = useStyles(createStyles);
+  // With large text, the label would cover most of a row.
+  const isIconOnly = useHasLargeText();
   return (
     <View style={styles.shadow}>
-      <Button
-        label={label}
-        icon={icon}
-        onPress={onPress}
-        style={styles.button}
-      />
+      {isIconOnly ? (
+        <Touchable
+          accessibilityLabel={label}
+          onPress={onPress}
+          style={styles.iconButton}>
+          <Icon name={icon} size={28} color="onPrimary" />
+        </Touchable>
+      ) : (
+        <Button
+          label={label}
+          icon={icon}
+          onPress={onPress}
+          style={styles.button}
+        />
+      )}
     </View>
   );
 }
 
-const createStyles = ({radii, shadows, spacing}) =>
+const createStyles = ({colors, radii, shadows, spacing}) =>
   StyleSheet.create({
     shadow: {borderRadius: radii.card, boxShadow: shadows.floating},
+    iconButton: {
+      padding: spacing.lg,
+      borderRadius: radii.card,
+      backgroundColor: colors.primary,
+    },
     button: {paddingRight: spacing.xl, borderRadius: radii.card},
   });

@@ -1,4 +1,5 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {spacing} from '../../theme/metrics';
 import {IconDisc} from '../badges/IconDisc';
@@ -11,13 +12,18 @@ const MIN_CARD_WIDTH = 88;
 export function StatCard({icon, tone, value, label, onPress}) {
   const {fontScale} = useWindowDimensions();
   const isNarrowScreen = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
   return (
     <Card
       onPress={onPress}
       accessibilityLabel={`${label}: ${value}`}
-      style={[styles.card, {flexBasis: MIN_CARD_WIDTH * fontScale}]}>
+      style={[
+        styles.card,
+        {flexBasis: MIN_CARD_WIDTH * fontScale},
+        hasLargeText && styles.rowCard,
+      ]}>
       <IconDisc icon={icon} tone={tone} />
-      <View>
+      <View style={hasLargeText && styles.rowText}>
         <AppText
           variant={isNarrowScreen ? 'header' : 'title'}
           numberOfLines={1}
@@ -43,4 +49,11 @@ export function StatRow({children}) {
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, gap: spacing.sm, padding: spacing.md},
+  rowCard: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  rowText: {flex: 1},
 });

@@ -28,7 +28,7 @@ export function ClientDistanceMap({
   accuracyM,
   positionLabel,
 }) {
-  const {colors} = useAppTheme();
+  const {colors, tones} = useAppTheme();
   const pin = useMemo(
     () =>
       client && hasPin(client)
@@ -42,7 +42,8 @@ export function ClientDistanceMap({
     [pin, fitPosition],
   );
   const positionMarker =
-    position && createPositionMarker(position, colors.primary, positionLabel);
+    position &&
+    createPositionMarker(position, tones.accent.fill, positionLabel);
   const markers = [pin, positionMarker].filter(Boolean);
   const circles = [
     pin && {...pin, radiusM: CLIENT_RADIUS_M},

@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native';
 import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useIsTabScreen} from '../../hooks/useIsTabScreen';
 import {useStyles} from '../../hooks/useStyles';
 import {IconButton} from '../buttons/IconButton';
@@ -42,7 +42,7 @@ export function ScreenHeader({title, action}) {
         style={styles.title}>
         {title}
       </AppText>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </Row>
   );
 }
@@ -56,4 +56,5 @@ const createStyles = ({sizes, spacing}) =>
     },
     back: {marginHorizontal: -spacing.md},
     title: {flex: 1},
+    action: {maxWidth: '45%'},
   });

@@ -1,12 +1,18 @@
 import {StyleSheet} from 'react-native';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {LinkButton} from '../buttons/LinkButton';
 import {Row} from '../layout/Row';
 import {AppText} from '../text/AppText';
 
 export function SectionHeader({title, detail, action, style}) {
+  const hasLargeText = useHasLargeText();
+  const detailStyle = hasLargeText ? styles.wrappedDetail : styles.detail;
   return (
-    <Row gap="md" style={style}>
-      <AppText role="heading" variant="section" style={styles.title}>
+    <Row gap="md" rowGap="xs" isWrapping={hasLargeText} style={style}>
+      <AppText
+        role="heading"
+        variant="section"
+        style={hasLargeText ? styles.wrappedTitle : styles.title}>
         {title}
       </AppText>
       {Boolean(detail) && (
@@ -14,11 +20,11 @@ export function SectionHeader({title, detail, action, style}) {
           variant="link"
           color="textSecondary"
           align="right"
-          style={styles.detail}>
+          style={detailStyle}>
           {detail}
         </AppText>
       )}
-      {action && <LinkButton {...action} style={styles.detail} />}
+      {action && <LinkButton {...action} style={detailStyle} />}
     </Row>
   );
 }
@@ -26,4 +32,6 @@ export function SectionHeader({title, detail, action, style}) {
 const styles = StyleSheet.create({
   title: {flex: 1},
   detail: {maxWidth: '60%'},
+  wrappedTitle: {flexGrow: 1, flexShrink: 1},
+  wrappedDetail: {flexShrink: 1},
 });

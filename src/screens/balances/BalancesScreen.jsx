@@ -54,11 +54,13 @@ export function BalancesScreen({navigation}) {
       title={t('title')}
       layout="fill"
       toolbar={
-        <SearchField
-          value={query}
-          onChangeText={setQuery}
-          placeholder={t('clients:search')}
-        />
+        clients.length > 0 && (
+          <SearchField
+            value={query}
+            onChangeText={setQuery}
+            placeholder={t('clients:search')}
+          />
+        )
       }>
       <RecordList
         records={matches}

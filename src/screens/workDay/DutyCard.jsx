@@ -9,6 +9,8 @@ import {ShiftProgress} from './ShiftProgress';
 import {TrackingStatusLink} from './TrackingStatusLink';
 import {useNextStartText} from './useNextStartText';
 
+const MAX_DURATION_FONT_SCALE = 1.5;
+
 const CARDS = {
   notStarted: NotStartedCard,
   outsideWorkHours: OutsideWorkHoursCard,
@@ -122,7 +124,11 @@ function DutyDuration({workDay, timeMs, color}) {
   const {formatDuration} = useFormatters();
   const variant = useIsNarrowScreen() ? 'headline' : 'display';
   return (
-    <AppText variant={variant} color={color} style={styles.wrappingText}>
+    <AppText
+      maxFontSizeMultiplier={MAX_DURATION_FONT_SCALE}
+      variant={variant}
+      color={color}
+      style={styles.wrappingText}>
       {formatDuration(getDutyDurationMs(workDay, timeMs))}
     </AppText>
   );
