@@ -58,7 +58,8 @@ async fn get_request_cell(
     outcome.status.as_str().to_owned()
 }
 
-/// Listens while the owner moves and adds a task.
+/// Listens while the owner moves and adds a task in another session, since a session gets no
+/// `changes` message for its own commands.
 async fn get_socket_cell(company: &SampleCompany<'_>, caller: &str, message_type: &str) -> String {
     let credentials = json!({"token": company.get_token(caller).await});
     let mut socket = company.app.connect_socket(credentials).await;
@@ -66,9 +67,12 @@ async fn get_socket_cell(company: &SampleCompany<'_>, caller: &str, message_type
         Ok(message) => vec![message],
         Err(close_code) => return close_code.unwrap().to_string(),
     };
+    let sender_token = company.app.create_token(&company.team.employee).await;
     for operation in ["locationPoint.create", "task.create"].map(Operation) {
         let input = create_example(company, operation);
-        company.send_input("owner", operation, &input).await;
+        operation
+            .send_input(company.app, Some(&sender_token), &input)
+            .await;
     }
     messages.extend(socket.take_messages_with_pong().await);
 
