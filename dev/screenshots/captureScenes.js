@@ -23,9 +23,11 @@ function groupByPhone(scenes) {
 }
 
 async function preparePhone(run, {user, deviceId, settings}) {
+  const member = run.sceneData.members[user];
   const phone = await launchPhone(run, {
-    member: run.sceneData.members[user],
+    member,
     deviceId,
+    position: member?.position,
     ...(settings?.fontScale && {fontScale: settings.fontScale}),
   });
   if (settings) {

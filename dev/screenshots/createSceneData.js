@@ -61,6 +61,13 @@ async function closeOpenVisit(member) {
   );
 }
 
+/** A phone elsewhere would add a jump to the member's track. */
+async function addLastPosition(member) {
+  const {visit: visits} = await member.pullRecords();
+  const {checkInLat: lat, checkInLng: lng} = visits.at(-1);
+  return {...member, position: {lat, lng}};
+}
+
 /** Stops the clock when a point of `employee` is due, so that their phone saves one. */
 async function freezeClock(apiUrl, employee) {
   const {workDay: workDays} = await employee.pullRecords();
@@ -128,8 +135,8 @@ export async function createSceneData(apiUrl, {members, schedule}) {
     members: {
       admin: members.daniel,
       manager: members.grace,
-      employee: members.maya,
-      employeeBetweenVisits: members.luis,
+      employee: await addLastPosition(members.maya),
+      employeeBetweenVisits: await addLastPosition(members.luis),
       employeeNotStarted: members.noah,
       newManager: emptyCompany.manager,
       newEmployee: emptyCompany.employee,

@@ -24,6 +24,7 @@ export const salesScreens = {
       filled: {steps: [REPEAT_ORDER]},
       invalid: {link: 'new-order', steps: [pressButton('Submit order')]},
       allocation: {user: 'manager', link: 'new-order?type=allocation'},
+      editItemSheet: {steps: [REPEAT_ORDER, pressButton(/ · \$/)]},
       productSheet: {steps: [pressButton('Add item')]},
       itemSheet: {
         user: 'newEmployee',

@@ -1,11 +1,11 @@
 import {LOADING, OFFLINE, SERVER_ERROR} from '../conditions';
 import {fillField, pressButton, rejectSyncItems, startSession} from '../steps';
 
-const ADD_TASK = [
+const SAVE_TASK = [
   fillField('Title', 'Pick up the new price lists'),
   pressButton('Save task'),
-  pressButton(/^Sync status/),
 ];
+const ADD_TASK = [...SAVE_TASK, pressButton(/^Sync status/)];
 const ADD_REJECTED_TASK = [rejectSyncItems('assigneeInactive'), ...ADD_TASK];
 const TASK_FORM = {link: 'tasks/new', isIsolated: true};
 
@@ -18,7 +18,7 @@ export const systemScreens = {
   },
   crashRecovery: {
     user: 'newManager',
-    link: 'team',
+    link: 'client-form',
     states: {error: {settings: {deviceFault: 'mapCrash'}}},
   },
   initialDownload: {
@@ -33,6 +33,7 @@ export const systemScreens = {
       empty: {},
       error: SERVER_ERROR,
       offline: {...TASK_FORM, ...OFFLINE, steps: ADD_TASK},
+      signOutSheet: {...TASK_FORM, ...OFFLINE, steps: [...SAVE_TASK, pressButton('Open profile'), pressButton('Sign out')]},
       rejected: {...TASK_FORM, steps: ADD_REJECTED_TASK},
       discardSheet: {
         ...TASK_FORM,

@@ -10,6 +10,7 @@ export const teamScreens = {
       expanded: {steps: [pressButton('Expand the list')]},
       filterSheet: {steps: [pressButton(/^Filter by status/)]},
       empty: {user: 'newAdmin'},
+      nobodyOnDuty: {user: 'newManager'},
       noMap: NO_MAP,
       denied: {user: 'employee'},
       largeText: LARGE_TEXT,
@@ -21,7 +22,7 @@ export const teamScreens = {
     link: 'timeline/{employee}/2027-03-16',
     states: {
       filled: {},
-      end: {isScrolledToEnd: true},
+      missedVisits: {user: 'admin', link: 'timeline/{erasedUser}/2027-03-16', isScrolledToEnd: true},
       distanceSheet: {steps: [pressButton(/Est\. distance/)]},
       empty: {link: 'timeline/{employee}/2027-03-14'},
       erased: {user: 'admin', link: 'timeline/{erasedUser}/2027-03-16'},
@@ -33,7 +34,7 @@ export const teamScreens = {
   myDay: {
     user: 'employee',
     link: 'my-day',
-    states: {filled: {}, empty: {user: 'newEmployee'}, offline: OFFLINE},
+    states: {filled: {}, explanationSheet: {steps: [pressButton('Explain this day')]}, empty: {user: 'newEmployee'}, offline: OFFLINE},
   },
   timelineViews: {
     user: 'employee',
