@@ -49,7 +49,7 @@ it.each([
   ['formatMoney', [12345.5], '12.345,50\u00a0€'],
   ['formatCompactMoney', [6240], '6,2k\u00a0€'],
   ['formatLongDate', ['2027-03-17'], 'Miércoles, 17 de marzo'],
-  ['formatAge', ['2027-03-17T13:16:00Z'], 'hace 26 min'],
+  ['formatAge', ['2027-03-17T13:16:00Z'], 'hace\u00a026\u00a0min'],
 ])('%s(%j) gives "%s" in Spain', (name, values, expected) => {
   const format = createTestFormatters({
     language: 'es',

@@ -33,7 +33,15 @@ export const systemScreens = {
       empty: {},
       error: SERVER_ERROR,
       offline: {...TASK_FORM, ...OFFLINE, steps: ADD_TASK},
-      signOutSheet: {...TASK_FORM, ...OFFLINE, steps: [...SAVE_TASK, pressButton('Open profile'), pressButton('Sign out')]},
+      signOutSheet: {
+        ...TASK_FORM,
+        ...OFFLINE,
+        steps: [
+          ...SAVE_TASK,
+          pressButton('Open profile'),
+          pressButton('Sign out'),
+        ],
+      },
       rejected: {...TASK_FORM, steps: ADD_REJECTED_TASK},
       discardSheet: {
         ...TASK_FORM,

@@ -22,7 +22,11 @@ export const teamScreens = {
     link: 'timeline/{employee}/2027-03-16',
     states: {
       filled: {},
-      missedVisits: {user: 'admin', link: 'timeline/{erasedUser}/2027-03-16', isScrolledToEnd: true},
+      missedVisits: {
+        user: 'admin',
+        link: 'timeline/{erasedUser}/2027-03-16',
+        isScrolledToEnd: true,
+      },
       distanceSheet: {steps: [pressButton(/Est\. distance/)]},
       empty: {link: 'timeline/{employee}/2027-03-14'},
       erased: {user: 'admin', link: 'timeline/{erasedUser}/2027-03-16'},
@@ -34,7 +38,12 @@ export const teamScreens = {
   myDay: {
     user: 'employee',
     link: 'my-day',
-    states: {filled: {}, explanationSheet: {steps: [pressButton('Explain this day')]}, empty: {user: 'newEmployee'}, offline: OFFLINE},
+    states: {
+      filled: {},
+      explanationSheet: {steps: [pressButton('Explain this day')]},
+      empty: {user: 'newEmployee'},
+      offline: OFFLINE,
+    },
   },
   timelineViews: {
     user: 'employee',
