@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {COMMAND_FUNCTIONS} from '../../../src/domain/commands';
 import {listPhotoIds} from '../../../src/domain/syncItems';
-import {getCommandName, indexById} from '../createItemLog';
+import {indexById} from '../createItemLog';
 
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT/;
 
@@ -41,21 +41,39 @@ function isMatch(actual, expected) {
     : actual === expected;
 }
 
-function listUnpredictedFields({appliedItems}, entity, record) {
-  // The server removes an archived client from every visit plan.
-  const hasArchivedClient = appliedItems.some(
-    item => getCommandName(item) === 'client.archive',
-  );
+function listUnpredictedFields(entity, record) {
   return [
     ...SERVER_FIELDS,
     ...(SERVER_FIELDS_BY_ENTITY[entity] ?? []),
     ...(record.autoClosed ? AUTO_CLOSE_FIELDS : []),
-    ...(hasArchivedClient ? ['clientIds'] : []),
   ];
 }
 
-function checkFields(itemLog, entity, record, expectedRecord) {
-  const ignoredFields = listUnpredictedFields(itemLog, entity, record);
+/** A plan loses each client that is archived when the plan is set, or afterwards. */
+function removeArchivedClients({appliedItems}, plan) {
+  const setIndex = appliedItems.findLastIndex(
+    item => item.payload.id === plan.id,
+  );
+  const listArchiveActions = (items, clientId) =>
+    items
+      .filter(({payload}) => payload.id === clientId)
+      .map(({payload}) => payload.action)
+      .filter(action => action === 'archive' || action === 'restore');
+  const isRemoved = clientId =>
+    listArchiveActions(appliedItems.slice(0, setIndex), clientId).at(-1) ===
+      'archive' ||
+    listArchiveActions(appliedItems.slice(setIndex), clientId).includes(
+      'archive',
+    );
+  return {...plan, clientIds: plan.clientIds.filter(id => !isRemoved(id))};
+}
+
+function checkFields(itemLog, entity, record, predictedRecord) {
+  const ignoredFields = listUnpredictedFields(entity, record);
+  const expectedRecord =
+    entity === 'visitPlan'
+      ? removeArchivedClients(itemLog, predictedRecord)
+      : predictedRecord;
   for (const [field, expected] of Object.entries(expectedRecord)) {
     assert(
       ignoredFields.includes(field) || isMatch(record, {[field]: expected}),

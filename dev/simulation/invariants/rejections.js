@@ -1,33 +1,66 @@
 import assert from 'node:assert/strict';
-import {describeItem} from '../createItemLog';
+import {DAY_MS, toTimeMs} from '../../../src/domain/time';
+import {describeItem, getCommandName} from '../createItemLog';
+import {getOwnerId} from './records';
 
-// The errors that a conflict can cause, each with the entities whose commands on
-// another phone cause it. Any other error is a defect.
-const CONFLICTING_ENTITIES = {
-  assigneeInactive: ['user', 'deletionRequest'],
-  checkInOffDuty: ['workDay', 'user'],
-  deletionAlreadyRequested: ['deletionRequest'],
-  dispatchCompleted: ['dispatch'],
-  forbidden: ['user'],
-  leaveAlreadyApproved: ['leaveRequest'],
-  leaveAlreadyBegun: ['leaveRequest'],
-  leaveAlreadyCancelled: ['leaveRequest'],
-  leaveAlreadyRejected: ['leaveRequest'],
-  notFound: ['user'],
-  orderAcknowledged: ['order'],
-  orderAlreadySubmitted: ['order'],
-  orderCancelled: ['order'],
-  overlapsApprovedLeave: ['leaveRequest'],
-  overlapsPendingLeave: ['leaveRequest'],
-  paymentAlreadyVoided: ['payment'],
-  scheduleOutdated: ['workSchedule'],
-  stopAlreadyDelivered: ['dispatch'],
-  stopSkipped: ['dispatch'],
-  taskAlreadyDone: ['task'],
-  taskAlreadyStarted: ['task'],
-  visitAlreadyClosed: ['visit'],
-  visitAlreadyOpen: ['visit'],
-  workDayEnded: ['workDay', 'user'],
+const REPLACED_SCHEDULE_GRACE_MS = 7 * DAY_MS;
+
+const changesSameRecord = (cause, item) => cause.payload.id === item.payload.id;
+
+const changesSameEntity = (cause, item) => cause.entity === item.entity;
+
+const isSameUsersCommand = (cause, item) =>
+  getCommandName(cause) === getCommandName(item) &&
+  cause.context.userId === item.context.userId;
+
+const changesHierarchy = cause => getCommandName(cause) === 'user.update';
+
+const deactivatesUser = (cause, userId) =>
+  getCommandName(cause) === 'user.deactivate'
+    ? cause.payload.id === userId
+    : cause.context.erasedUserId === userId;
+
+const deactivatesAssignee = (cause, item) =>
+  deactivatesUser(cause, getOwnerId(item.payload));
+
+function endsWorkDay(cause, {payload, context}) {
+  return getCommandName(cause) === 'workDay.end'
+    ? cause.payload.id === (payload.workDayId ?? payload.id)
+    : deactivatesUser(cause, context.userId);
+}
+
+const expiresSchedule = (cause, item) =>
+  cause.entity === 'workSchedule' &&
+  cause.receivedAtMs + REPLACED_SCHEDULE_GRACE_MS <
+    toTimeMs(item.payload.startAt);
+
+// The errors that a conflict can cause, each with the test of whether the applied
+// item `cause` explains the rejection of `item`. Any other error is a defect.
+const CONFLICT_PREDICATES = {
+  assigneeInactive: deactivatesAssignee,
+  checkInOffDuty: endsWorkDay,
+  deletionAlreadyRequested: isSameUsersCommand,
+  dispatchCompleted: changesSameRecord,
+  forbidden: changesHierarchy,
+  leaveAlreadyApproved: changesSameRecord,
+  leaveAlreadyBegun: changesSameRecord,
+  leaveAlreadyCancelled: changesSameRecord,
+  leaveAlreadyRejected: changesSameRecord,
+  notFound: changesHierarchy,
+  orderAcknowledged: changesSameRecord,
+  orderAlreadySubmitted: changesSameRecord,
+  orderCancelled: changesSameRecord,
+  overlapsApprovedLeave: changesSameEntity,
+  overlapsPendingLeave: isSameUsersCommand,
+  paymentAlreadyVoided: changesSameRecord,
+  scheduleOutdated: expiresSchedule,
+  stopAlreadyDelivered: changesSameRecord,
+  stopSkipped: changesSameRecord,
+  taskAlreadyDone: changesSameRecord,
+  taskAlreadyStarted: changesSameRecord,
+  visitAlreadyClosed: changesSameRecord,
+  visitAlreadyOpen: isSameUsersCommand,
+  workDayEnded: endsWorkDay,
 };
 
 const isSameQueue = (left, right) =>
@@ -37,7 +70,7 @@ const isSameQueue = (left, right) =>
 function isConflict(item, appliedItem) {
   return (
     !isSameQueue(item, appliedItem) &&
-    CONFLICTING_ENTITIES[item.result.error.code]?.includes(appliedItem.entity)
+    CONFLICT_PREDICATES[item.result.error.code]?.(appliedItem, item)
   );
 }
 
