@@ -70,15 +70,6 @@ function scrollViewsToEnd() {
     .includes(true);
 }
 
-/** Runs in the page. A form translates its errors only when it validates. */
-function revalidateForm() {
-  if (document.querySelector('[role=alert]')) {
-    [...document.querySelectorAll('input, textarea')]
-      .at(-1)
-      ?.dispatchEvent(new FocusEvent('focusout', {bubbles: true}));
-  }
-}
-
 /** A virtualized list grows as it is scrolled. */
 async function scrollToEnd(phone) {
   do {
@@ -92,7 +83,9 @@ async function captureScene(phone, scene, {sceneData, variants, reportFault}) {
     const fileName = path.join(name, `${scene.name}.png`);
     await resetClock(phone, sceneData);
     await phone.setAppearance(appearance);
-    await phone.page.evaluate(revalidateForm);
+    if (scene.isSubmitted) {
+      await phone.page.getByRole('button').last().click();
+    }
     if (scene.isScrolledToEnd) {
       await scrollToEnd(phone);
     }

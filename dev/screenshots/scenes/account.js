@@ -12,8 +12,12 @@ export const accountScreens = {
     link: 'sign-in',
     states: {
       empty: {},
-      invalid: {steps: requestCode('maya@')},
-      offline: {...OFFLINE, steps: requestCode('maya@example.com')},
+      invalid: {steps: [fillField('Email', 'maya@')], isSubmitted: true},
+      offline: {
+        ...OFFLINE,
+        steps: [fillField('Email', 'maya@example.com')],
+        isSubmitted: true,
+      },
     },
   },
   verifyCode: {

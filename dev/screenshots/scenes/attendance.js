@@ -26,7 +26,7 @@ export const attendanceScreens = {
       empty: {},
       invalid: {
         link: 'leave/new?date=2027-03-12',
-        steps: [pressButton('Send request')],
+        isSubmitted: true,
       },
     },
   },

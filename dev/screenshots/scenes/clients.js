@@ -31,7 +31,7 @@ export const clientScreens = {
     link: 'client-form',
     states: {
       empty: {},
-      invalid: {steps: [pressButton('Save client')]},
+      invalid: {isSubmitted: true},
       end: {link: 'client-form/{client}', isScrolledToEnd: true},
     },
   },

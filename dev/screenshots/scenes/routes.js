@@ -41,7 +41,7 @@ export const routeScreens = {
     link: 'dispatches/new',
     states: {
       empty: {},
-      invalid: {steps: [pressButton('Assign dispatch')]},
+      invalid: {isSubmitted: true},
       stopSheet: {steps: [pressButton('Add stops'), toggleCheckbox(/./)]},
     },
   },

@@ -22,7 +22,7 @@ export const salesScreens = {
     link: 'new-order?clientId={client}',
     states: {
       filled: {steps: [REPEAT_ORDER]},
-      invalid: {link: 'new-order', steps: [pressButton('Submit order')]},
+      invalid: {link: 'new-order', isSubmitted: true},
       allocation: {user: 'manager', link: 'new-order?type=allocation'},
       editItemSheet: {steps: [REPEAT_ORDER, pressButton(/ · \$/)]},
       productSheet: {steps: [pressButton('Add item')]},
@@ -75,7 +75,7 @@ export const salesScreens = {
     link: 'new-payment?clientId={client}',
     states: {
       empty: {},
-      invalid: {link: 'new-payment', steps: [pressButton('Record payment')]},
+      invalid: {link: 'new-payment', isSubmitted: true},
       confirmSheet: {
         steps: [fillField('Amount', '125'), pressButton('Record payment')],
       },

@@ -32,7 +32,7 @@ export const taskScreens = {
     link: 'tasks/new?scope=team',
     states: {
       empty: {user: 'employee'},
-      invalid: {steps: [pressButton(/^(Assign|Save) task/)]},
+      invalid: {isSubmitted: true},
       assigneeSheet: {steps: [pressButton('Assigned to')]},
       dateSheet: {steps: [pressButton('Due date')]},
       discardSheet: {

@@ -104,7 +104,7 @@ export function RecordList({
       removeClippedSubviews={false}
       contentContainerStyle={[
         styles.content,
-        hasRecords && styles.filledContent,
+        (hasRecords || stateProps.error) && styles.floatingActionClearance,
       ]}
     />
   );
@@ -117,7 +117,7 @@ const createStyles = ({colors, radii, spacing}) =>
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.xs,
     },
-    filledContent: {paddingBottom: FLOATING_ACTION_CLEARANCE},
+    floatingActionClearance: {paddingBottom: FLOATING_ACTION_CLEARANCE},
     header: {gap: spacing.md, marginBottom: spacing.md},
     groupHeader: {paddingBottom: spacing.sm},
     laterGroupHeader: {paddingTop: spacing.lg},
