@@ -11,6 +11,7 @@ const TASK_FORM = {link: 'tasks/new', isIsolated: true};
 
 export const systemScreens = {
   launch: {
+    user: 'newEmployee',
     states: {
       loading: {settings: {deviceFault: 'keychainTimeout'}},
       error: {settings: {deviceFault: 'keychainError'}},
