@@ -15,7 +15,7 @@ function collectIntervalPointIds({page}) {
       const {results} = await response.json();
       items
         .filter((_item, index) => results[index].status === 'applied')
-        .filter(({payload}) => payload.source === 'interval')
+        .filter(({entity}) => entity === 'locationPoint')
         .forEach(({payload}) => pointIds.add(payload.id));
     }
   });
