@@ -6,6 +6,13 @@ async function listWorkDays(member) {
   return (await member.pullRecords()).workDay ?? [];
 }
 
+async function countStoredIntervalPoints(member) {
+  const {points} = await member.get(`/users/${member.id}/timeline`, {
+    date: '2027-03-17',
+  });
+  return points.filter(point => point.source === 'interval').length;
+}
+
 /** Returns a set that gains the id of each interval point the server accepts. */
 function collectIntervalPointIds({page}) {
   const pointIds = new Set();
@@ -91,19 +98,18 @@ test('starts no day when location is denied, and links to the settings', async (
   expect(await listWorkDays(employee)).toEqual([]);
 });
 
-test('records 5 points in 10 minutes in the background', async ({
+test('stores 5 points in 10 minutes in the background', async ({
   clock,
   company: {employee},
   openPhone,
 }) => {
   const phone = await openPhone({member: employee});
-  const pointIds = collectIntervalPointIds(phone);
   await new WorkDayPage(phone).startDay();
 
   await phone.moveToBackground();
   await clock.advance({minutes: 10});
 
-  await expect.poll(() => pointIds.size).toBe(5);
+  await expect.poll(() => countStoredIntervalPoints(employee)).toBe(5);
 });
 
 test('stops tracking when the day is ended', async ({
