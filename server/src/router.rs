@@ -4,14 +4,16 @@ use axum::extract::DefaultBodyLimit;
 use axum::http::{StatusCode, header};
 use axum::response::IntoResponse;
 use axum::{Router, middleware};
+use tower_http::CompressionLevel;
 use tower_http::catch_panic::CatchPanicLayer;
-use tower_http::compression::predicate::SizeAbove;
+use tower_http::compression::predicate::{NotForContentType, SizeAbove};
 use tower_http::compression::{CompressionLayer, DefaultPredicate, Predicate};
 use tower_http::timeout::{RequestBodyDeadlineLayer, RequestBodyTimeoutLayer};
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::capacity::limit_body_memory;
 use crate::error::ApiError;
+use crate::exports::XLSX_MEDIA_TYPE;
 use crate::extract::MAX_JSON_BODY_MB;
 use crate::logging::log_request;
 use crate::multipart::BYTES_PER_MB;
@@ -21,6 +23,8 @@ const BODY_IDLE_TIMEOUT: Duration = Duration::from_secs(30);
 const BODY_TOTAL_TIMEOUT: Duration = Duration::from_mins(10);
 /// Below this size, gzip saves less than its framing and headers cost.
 const MIN_COMPRESSED_BYTES: u64 = 512;
+/// For JSON, this takes about half the time of the default level and is about 5% larger.
+const GZIP_LEVEL: CompressionLevel = CompressionLevel::Precise(2);
 
 pub(crate) fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -51,7 +55,9 @@ pub(crate) fn collect_routes() -> OpenApiRouter<AppState> {
 }
 
 pub fn create_router(state: &AppState) -> Router {
-    let should_compress = DefaultPredicate::new().and(SizeAbove::new(MIN_COMPRESSED_BYTES));
+    let should_compress = DefaultPredicate::new()
+        .and(SizeAbove::new(MIN_COMPRESSED_BYTES))
+        .and(NotForContentType::const_new(XLSX_MEDIA_TYPE));
     let handle_panic = |_| ApiError::Internal(anyhow::anyhow!("handler panicked")).into_response();
 
     Router::from(collect_routes())
@@ -60,7 +66,9 @@ pub fn create_router(state: &AppState) -> Router {
         .layer((
             middleware::from_fn(log_request),
             middleware::map_response(forbid_caching),
-            CompressionLayer::new().compress_when(should_compress),
+            CompressionLayer::new()
+                .quality(GZIP_LEVEL)
+                .compress_when(should_compress),
             CatchPanicLayer::custom(handle_panic),
             middleware::from_fn_with_state(state.capacity.clone(), limit_body_memory),
             RequestBodyDeadlineLayer::new(BODY_TOTAL_TIMEOUT),

@@ -12,4 +12,4 @@ mod writer;
 mod xlsx_writer;
 
 pub use formula_escape::unescape_formula;
-pub use routes::create_router;
+pub use routes::{XLSX_MEDIA_TYPE, create_router};

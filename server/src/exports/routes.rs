@@ -29,7 +29,8 @@ use crate::error::ApiResult;
 use crate::extract::{Path, Query};
 use crate::state::AppState;
 
-const XLSX_MEDIA_TYPE: &str = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
+pub const XLSX_MEDIA_TYPE: &str =
+    "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 const CHUNK_BYTES: usize = 64 * 1024;
 
 /// Each export in progress occupies a core and a database connection.

@@ -10,6 +10,8 @@ use crate::error::{ApiError, ApiResult};
 
 const DATE_FORMAT: &str = "yyyy-mm-dd";
 const HEADER_COLOR: &str = "#E0EFFB";
+/// At the default level of 6, compression takes 40% of a large export's CPU time.
+const ZIP_COMPRESSION_LEVEL: u8 = 2;
 
 pub struct XlsxWriter {
     workbook: Workbook,
@@ -29,6 +31,7 @@ struct CellFormats {
 impl XlsxWriter {
     pub fn new(file: File, locale: ExportLocale) -> ApiResult<Self> {
         let mut workbook = Workbook::new();
+        workbook.set_zip_compression_level(ZIP_COMPRESSION_LEVEL);
         workbook.save_to_writer_start(BufWriter::new(file))?;
         // Dates are left-aligned, so that they do not touch the text in the next column.
         let date = Format::new()

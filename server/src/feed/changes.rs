@@ -34,9 +34,8 @@ pub async fn list_changes(
 ) -> ApiResult<Vec<SerializedChange>> {
     let mut changes = list_deletions(snapshot, query).await?;
     for &entity in ENTITIES {
-        changes.extend(list_in_chunks(snapshot, entity, query, page_bytes).await?);
+        merge_entity_changes(snapshot, entity, query, page_bytes, &mut changes).await?;
     }
-    changes.sort_by_key(|change| change.version);
     Ok(changes)
 }
 
@@ -51,27 +50,32 @@ pub fn calculate_page_length(changes: &[SerializedChange], page_bytes: usize) ->
     length.min(MAX_PAGE_LENGTH)
 }
 
-async fn list_in_chunks(
+/// Adds the changes of `entity` to `changes`, sorted, until they end or pass the end of the page.
+async fn merge_entity_changes(
     snapshot: &mut PgConnection,
     entity: Entity,
     query: &FeedQuery,
     page_bytes: usize,
-) -> ApiResult<Vec<SerializedChange>> {
+    changes: &mut Vec<SerializedChange>,
+) -> ApiResult<()> {
     let mut chunk_query = FeedQuery {
         limit: CHUNK_LENGTH as i64,
         ..query.clone()
     };
-    let mut changes = Vec::new();
     loop {
         let chunk = list_entity_changes(snapshot, entity, &chunk_query).await?;
         let is_last_chunk = chunk.len() < CHUNK_LENGTH;
+        if let Some(last) = chunk.last() {
+            chunk_query.after_version = last.version;
+        }
         changes.extend(chunk);
-        let exceeds_page = calculate_page_length(&changes, page_bytes) < changes.len();
-        match changes.last() {
-            Some(last) if !is_last_chunk && !exceeds_page => {
-                chunk_query.after_version = last.version
-            }
-            _ => return Ok(changes),
+        changes.sort_by_key(|change| change.version);
+
+        let is_past_page = changes
+            .get(calculate_page_length(changes, page_bytes))
+            .is_some_and(|first_excluded| first_excluded.version <= chunk_query.after_version);
+        if is_last_chunk || is_past_page {
+            return Ok(());
         }
     }
 }

@@ -80,9 +80,12 @@ impl PointBatch {
                    INSERT INTO location_points (work_day_id, received_at, id, lat, lng, accuracy_m,
                                                 mocked, recorded_at, source, device_id)
                    SELECT $1, $3, point.*
-                   FROM day, unnest($4::uuid[], $5::float8[], $6::float8[], $7::float8[], $8::bool[],
-                                    $9::timestamptz[], $10::point_source[], $11::text[])
-                        AS point (id, lat, lng, accuracy_m, mocked, recorded_at, source, device_id)
+                   FROM day, (
+                       -- In FROM, unnest would first copy each array into a tuple store.
+                       SELECT unnest($4::uuid[]), unnest($5::float8[]), unnest($6::float8[]),
+                              unnest($7::float8[]), unnest($8::bool[]), unnest($9::timestamptz[]),
+                              unnest($10::point_source[]), unnest($11::text[])
+                   ) AS point (id, lat, lng, accuracy_m, mocked, recorded_at, source, device_id)
                    WHERE day.active
                      AND point.recorded_at BETWEEN day.start_at AND day.end_bound
                      AND (point.device_id = day.tracking_device_id
