@@ -14,7 +14,7 @@
 const MAX_BATCH_ITEM_COUNT = 500;
 // The server applies a company's commands one at a time, so a request with more
 // can time out when hundreds of its phones reconnect together.
-const MAX_BATCH_COMMAND_COUNT = 20;
+const MAX_BATCH_COMMAND_COUNT = 10;
 // At most 600 KB in UTF-8: within the server's 2 MB, and short enough to upload
 // on a slow link before the request times out.
 const MAX_BATCH_JSON_LENGTH = 200_000;

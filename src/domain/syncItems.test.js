@@ -17,8 +17,8 @@ describe('splitIntoBatches', () => {
     expect(getBatchSizes(points)).toEqual([500, 500, 1]);
   });
 
-  it('puts at most 20 commands in a batch', () => {
-    expect(getBatchSizes(createItems(41))).toEqual([20, 20, 1]);
+  it('puts at most 10 commands in a batch', () => {
+    expect(getBatchSizes(createItems(21))).toEqual([10, 10, 1]);
   });
 
   it('limits the size of a batch', () => {
