@@ -63,7 +63,7 @@ function replaceStop(dispatch, changedStop, workedAt) {
     ...clearCancellation(dispatch),
     stops,
     status: completedAt ? 'completed' : 'inProgress',
-    startedAt: dispatch.startedAt ?? workedAt,
+    startedAt: sortBy([dispatch.startedAt ?? workedAt, workedAt], toTimeMs)[0],
     completedAt,
   };
 }

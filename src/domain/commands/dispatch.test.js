@@ -64,6 +64,10 @@ it('ignores a skip of a delivered stop', () => {
   expect(stops[0].state).toBe('delivered');
 });
 
+it('starts at the earliest mark, whatever their order', () => {
+  expect(applyCommands([SKIP, ARRIVE]).startedAt).toBe(toInstant('10:00'));
+});
+
 it('resumes a completed dispatch when a stop is reopened', () => {
   expect(applyCommands([DELIVER, SKIP, REOPEN])).toMatchObject({
     status: 'inProgress',

@@ -1,10 +1,10 @@
 async function openPicker({pick, types, errorCodes}) {
   try {
     // Android's providers also label CSV files as plain text or as XLS.
-    const [document] = await pick({
+    const [pickedFile] = await pick({
       type: [types.csv, types.xlsx, types.plainText, types.xls],
     });
-    return document;
+    return pickedFile;
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) {
       return null;
@@ -14,15 +14,15 @@ async function openPicker({pick, types, errorCodes}) {
 }
 
 export async function pickDocument(DocumentPicker) {
-  const document = await openPicker(DocumentPicker);
-  if (!document) {
+  const pickedFile = await openPicker(DocumentPicker);
+  if (!pickedFile) {
     return null;
   }
-  const name = document.name ?? 'import';
+  const name = pickedFile.name ?? 'import';
 
   // An import uploads the file several times, and the picked URI can expire.
   const [copy] = await DocumentPicker.keepLocalCopy({
-    files: [{uri: document.uri, fileName: name}],
+    files: [{uri: pickedFile.uri, fileName: name}],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
@@ -32,7 +32,7 @@ export async function pickDocument(DocumentPicker) {
     uri: copy.localUri,
     name,
     // Android refuses a multipart part without a type.
-    type: document.type ?? 'application/octet-stream',
-    sizeBytes: document.size,
+    type: pickedFile.type ?? 'application/octet-stream',
+    sizeBytes: pickedFile.size,
   };
 }

@@ -45,10 +45,10 @@ export const deliverStop = (id, stop) =>
 export const skipStop = (id, stop, reason) =>
   markStop(stop, 'skippedAt', {action: 'skip', id, reason});
 
-export const reopenStop = (id, {seq, clientId}) =>
+export const reopenStop = (id, {seq, clientId, skippedAt}) =>
   enqueueTimedCommand(
     'dispatch',
     'reopenedAt',
     {action: 'reopenStop', id, seq},
-    {context: {clientId}},
+    {earliestInstant: skippedAt, context: {clientId}},
   );

@@ -93,6 +93,17 @@ it('clamps the delivery to the arrival when the clock has moved back', async () 
   expect(getFirstStop(context).deliveredAt).toBe('2027-03-10T11:00:00.000Z');
 });
 
+it('clamps the reopening to the skip when the clock has moved back', async () => {
+  const context = await createTestContext({user, records});
+  const skippedStop = {...STOP, skippedAt: '2027-03-10T11:00:00Z'};
+
+  await context.dispatch(reopenStop(DISPATCH.id, skippedStop));
+
+  expect(context.server.receivedItems[0].payload.reopenedAt).toBe(
+    '2027-03-10T11:00:00.000Z',
+  );
+});
+
 it('reports only the marked stop as not synced', async () => {
   const context = await createTestContext({user, records});
   await context.setOnline(false);
