@@ -2,7 +2,7 @@ import {expect, test} from './fixtures';
 import {BasePage} from './pages/BasePage';
 import {CheckInPage} from './pages/CheckInPage';
 import {ClientsPage} from './pages/ClientsPage';
-import {checkIn, createClient} from './support/visits';
+import {checkIn, createClient, importUnpinnedClient} from './support/visits';
 
 const LAT_500_M_NORTH = 48.004497;
 
@@ -84,6 +84,30 @@ test('checking out leads to the visit with its outcome and duration', async ({
 
   await expect(app.getText('Restocked the cooler')).toBeVisible();
   await expect(app.getText('20 min')).toBeVisible();
+});
+
+test("a manager sets an imported client's pin from a visit", async ({
+  company,
+  clock,
+  openPhone,
+}) => {
+  const client = await importUnpinnedClient(company.manager);
+  const visit = await checkIn(company.employee, {
+    workDayId: await company.startWorkDay(company.employee),
+    clientId: client.id,
+    checkInAt: await clock.getInstant(),
+    checkInLat: 48.001,
+    checkInLng: 11.002,
+  });
+  const app = new BasePage(
+    await openPhone({member: company.manager, link: `visits/${visit.id}`}),
+  );
+
+  await app.pressButton('Set pin from this visit');
+
+  await expect
+    .poll(company.employee.pullRecords)
+    .toMatchObject({client: [{lat: 48.001, lng: 11.002}]});
 });
 
 test('a selfie shows as waiting until it is uploaded', async ({

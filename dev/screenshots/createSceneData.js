@@ -3,6 +3,7 @@ import {
   createEmail,
   createTestCompany,
 } from '../../e2e/support/createTestCompany';
+import {checkIn, importUnpinnedClient} from '../../e2e/support/visits';
 import {toTimeMs} from '../../src/domain/time';
 import {getNextDeadlineMs} from '../../src/domain/tracking';
 import {createServerClock} from '../api/createServerClock';
@@ -27,6 +28,14 @@ async function addEmployeeWithWorkDay(company, name, {startAt, endAt}) {
     await employee.sendCommand('workDay', {action: 'end', id, endAt});
   }
   return employee;
+}
+
+async function createEveningShiftEmployee(apiUrl) {
+  const company = await createTestCompany(apiUrl, {
+    workStart: '14:00',
+    workEnd: '22:00',
+  });
+  return company.employee;
 }
 
 async function inviteToEach(admins) {
@@ -59,6 +68,22 @@ async function closeOpenVisit(member) {
         payload: {action: 'checkOut', id, checkOutAt: SCENE_INSTANT},
       })),
   );
+}
+
+/** Resolves to the link values of the client and of the visit. */
+async function visitUnpinnedClient(admin, employee) {
+  const client = await importUnpinnedClient(admin);
+  const {visit: visits} = await employee.pullRecords();
+  const {workDayId, checkInLat, checkInLng} = visits.at(-1);
+  await closeOpenVisit(employee);
+  const visit = await checkIn(employee, {
+    workDayId,
+    clientId: client.id,
+    checkInAt: SCENE_INSTANT,
+    checkInLat,
+    checkInLng,
+  });
+  return {unpinnedClient: client.id, unpinnedClientVisit: visit.id};
 }
 
 /** A phone elsewhere would add a jump to the member's track. */
@@ -131,13 +156,17 @@ export async function createSceneData(apiUrl, {members, schedule}) {
   await closeOpenVisit(members.luis);
 
   return {
-    linkValues: await findLinkValues(members),
+    linkValues: {
+      ...(await findLinkValues(members)),
+      ...(await visitUnpinnedClient(members.daniel, members.zara)),
+    },
     members: {
       admin: members.daniel,
       manager: members.grace,
       employee: await addLastPosition(members.maya),
       employeeBetweenVisits: await addLastPosition(members.luis),
       employeeNotStarted: members.noah,
+      employeeBeforeShift: await createEveningShiftEmployee(apiUrl),
       newManager: emptyCompany.manager,
       newEmployee: emptyCompany.employee,
       newAdmin: await createCompanyAdmin(apiUrl, {

@@ -52,6 +52,21 @@ export const startSession =
       sceneData.sessions[user],
     );
 
+export const setServerFault =
+  serverFault =>
+  ({phone}) =>
+    phone.setServerFault(serverFault);
+
+/** The app compares the clocks at launch, so this also restarts it. */
+export const overrideServerTime =
+  serverTime =>
+  async ({phone}) => {
+    await phone.page.route('**/api/sync', route =>
+      route.fulfill({json: {results: [], serverTime}}),
+    );
+    await phone.restart();
+  };
+
 /** The server rejects every later sync item with the error `code`. */
 export const rejectSyncItems =
   code =>

@@ -13,7 +13,8 @@ export function createEmail(name) {
   return `${localPart}.${randomUUID().slice(0, 6)}@example.com`;
 }
 
-export async function createTestCompany(apiUrl) {
+/** `companyOverrides` are fields of `POST /companies`. */
+export async function createTestCompany(apiUrl, companyOverrides) {
   const admin = await createCompanyAdmin(apiUrl, {
     name: 'Bluewater Beverages',
     adminName: 'Daniel Reyes',
@@ -23,6 +24,7 @@ export async function createTestCompany(apiUrl) {
     timeZone: TIME_ZONE,
     workingDays: [1, 2, 3, 4, 5],
     currency: 'USD',
+    ...companyOverrides,
   });
   const [{id: workScheduleId}] = (await admin.pullRecords()).workSchedule;
 

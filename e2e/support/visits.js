@@ -14,6 +14,17 @@ export async function createClient(company, overrides) {
   return client;
 }
 
+/** Resolves to the client's record. Only an import creates one without a pin. */
+export async function importUnpinnedClient(supervisor) {
+  const csv = 'Name,Address\nLakeside Kiosk,5 Shore Road';
+  const formData = new FormData();
+  formData.append('file', new Blob([csv]), 'clients.csv');
+  formData.append('dryRun', 'false');
+  await supervisor.post('/imports/clients', formData);
+  const {client: clients} = await supervisor.pullRecords();
+  return clients.find(({name}) => name === 'Lakeside Kiosk');
+}
+
 /**
  * Opens a visit through the API, without uploading its selfie.
  *

@@ -1,5 +1,14 @@
+import {useEffect} from 'react';
+
 function FailingMapView() {
   throw new Error('MapView failed to render: deviceFault is "mapCrash"');
+}
+
+function UnavailableCameraView({onUnavailable}) {
+  useEffect(() => {
+    onUnavailable();
+  }, [onUnavailable]);
+  return null;
 }
 
 const createKeychain = operation => ({
@@ -10,6 +19,7 @@ const createKeychain = operation => ({
 
 /** The adapters that each value of the `deviceFault` setting replaces. */
 export const ADAPTERS_BY_DEVICE_FAULT = {
+  noCamera: {CameraView: UnavailableCameraView},
   noMap: {MapView: null},
   mapCrash: {MapView: FailingMapView},
   keychainError: {

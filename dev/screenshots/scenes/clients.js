@@ -21,6 +21,7 @@ export const clientScreens = {
       filled: {},
       end: {user: 'manager', isScrolledToEnd: true},
       archived: {user: 'manager', link: 'clients/{archivedClient}'},
+      noPin: {user: 'manager', link: 'clients/{unpinnedClient}'},
       archiveSheet: {user: 'manager', steps: [pressButton('Archive client')]},
       offline: OFFLINE,
       notFound: {user: 'newEmployee'},
@@ -56,6 +57,7 @@ export const clientScreens = {
     states: {
       open: {link: 'visits/{openVisit}'},
       closed: {user: 'manager'},
+      noPin: {user: 'admin', link: 'visits/{unpinnedClientVisit}'},
       photoViewer: {steps: [pressButton('Open selfie')]},
       offline: OFFLINE,
     },
@@ -67,6 +69,7 @@ export const clientScreens = {
       clientList: {link: 'check-in'},
       filled: {steps: [pressButton('Take selfie'), pressButton('Take photo')]},
       clientSheet: {steps: [pressButton(/^Change/)]},
+      noPin: {link: 'check-in/{unpinnedClient}'},
       loading: NO_GPS_SIGNAL,
       denied: PERMISSIONS_BLOCKED,
       visitOpen: {user: 'employee'},

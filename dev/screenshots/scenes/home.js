@@ -5,7 +5,7 @@ import {
   PERMISSIONS_BLOCKED,
   REQUEST_STATES,
 } from '../conditions';
-import {pressButton} from '../steps';
+import {overrideServerTime, pressButton} from '../steps';
 
 export const homeScreens = {
   home: {
@@ -15,10 +15,16 @@ export const homeScreens = {
       end: {isScrolledToEnd: true},
       betweenVisits: {user: 'employeeBetweenVisits'},
       notStarted: {user: 'employeeNotStarted'},
+      outsideWorkHours: {user: 'employeeBeforeShift'},
       ended: {user: 'employeeEnded'},
       autoEnded: {user: 'employeeAutoEnded'},
       empty: {user: 'newEmployee'},
       otherPhone: {deviceId: 'second'},
+      clockSkew: {
+        user: 'employeeNotStarted',
+        isIsolated: true,
+        steps: [overrideServerTime('2027-03-17T09:35:00Z')],
+      },
       offline: OFFLINE,
       denied: PERMISSIONS_BLOCKED,
       largeText: LARGE_TEXT,
@@ -55,6 +61,7 @@ export const homeScreens = {
       disclosure: {settings: {permissions: {location: 'denied'}}},
       denied: PERMISSIONS_BLOCKED,
       dayEnded: {user: 'employeeEnded'},
+      outsideWorkHours: {user: 'employeeBeforeShift'},
     },
   },
   camera: {
@@ -62,6 +69,10 @@ export const homeScreens = {
     link: 'new-payment',
     states: {
       selfie: {link: 'start-day', steps: [pressButton('Take selfie')]},
+      unavailable: {
+        settings: {deviceFault: 'noCamera'},
+        steps: [pressButton('Photograph receipt')],
+      },
       receiptReview: {
         steps: [pressButton('Photograph receipt'), pressButton('Take photo')],
       },

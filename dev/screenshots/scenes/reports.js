@@ -1,5 +1,5 @@
 import {LARGE_TEXT, OFFLINE, REQUEST_STATES} from '../conditions';
-import {chooseCsvFile, openTab, pressButton} from '../steps';
+import {chooseCsvFile, openTab, pressButton, setServerFault} from '../steps';
 
 const CHOOSE_CLIENT_FILE = chooseCsvFile([
   'Customer;Address;Lat;Lng',
@@ -8,6 +8,7 @@ const CHOOSE_CLIENT_FILE = chooseCsvFile([
   'Parkside Deli;14 Park Road;north;11',
 ]);
 const OPEN_PREVIEW = pressButton('See preview');
+const START_IMPORT = pressButton(/^Import \d/);
 
 export const reportScreens = {
   reports: {
@@ -53,9 +54,17 @@ export const reportScreens = {
       columns: {steps: [CHOOSE_CLIENT_FILE]},
       columnSheet: {steps: [CHOOSE_CLIENT_FILE, pressButton('Name')]},
       preview: {steps: [CHOOSE_CLIENT_FILE, OPEN_PREVIEW]},
-      result: {
-        steps: [CHOOSE_CLIENT_FILE, OPEN_PREVIEW, pressButton(/^Import \d/)],
+      progress: {
+        user: 'newAdmin',
+        isIsolated: true,
+        steps: [
+          CHOOSE_CLIENT_FILE,
+          OPEN_PREVIEW,
+          setServerFault('timeout'),
+          START_IMPORT,
+        ],
       },
+      result: {steps: [CHOOSE_CLIENT_FILE, OPEN_PREVIEW, START_IMPORT]},
       offline: {...OFFLINE, user: 'manager'},
     },
   },
