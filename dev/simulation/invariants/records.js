@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {COMMAND_FUNCTIONS} from '../../../src/domain/commands';
 import {listPhotoIds} from '../../../src/domain/syncItems';
 import {indexById} from '../createItemLog';
+import {isWithinDay} from './tracks';
 
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT/;
 
@@ -23,6 +24,14 @@ const AUTO_CLOSE_FIELDS = [
   'checkOutLat',
   'checkOutLng',
 ];
+
+const NO_STOP_POSITION = {
+  lat: null,
+  lng: null,
+  locatedAt: null,
+  mocked: false,
+  distanceM: null,
+};
 
 export const getOwnerId = record => record.userId ?? record.assigneeId;
 
@@ -68,12 +77,36 @@ function removeArchivedClients({appliedItems}, plan) {
   return {...plan, clientIds: plan.clientIds.filter(id => !isRemoved(id))};
 }
 
-function checkFields(itemLog, entity, record, predictedRecord) {
+/** A stop loses its position when a late end puts that time off duty. */
+function removeOffDutyPositions(workDays, dispatch) {
+  const isLocatedOnDuty = stop =>
+    workDays.some(
+      workDay =>
+        workDay.userId === dispatch.assigneeId &&
+        isWithinDay({recordedAt: stop.locatedAt}, workDay),
+    );
+  const stops = dispatch.stops.map(stop =>
+    stop.locatedAt && !isLocatedOnDuty(stop)
+      ? {...stop, ...NO_STOP_POSITION}
+      : stop,
+  );
+  return {...dispatch, stops};
+}
+
+/** Applies the changes that only the server derives from other entities. */
+function applyCascades(itemLog, recordsByEntity, entity, record) {
+  switch (entity) {
+    case 'dispatch':
+      return removeOffDutyPositions(recordsByEntity.workDay ?? [], record);
+    case 'visitPlan':
+      return removeArchivedClients(itemLog, record);
+    default:
+      return record;
+  }
+}
+
+function checkFields(entity, record, expectedRecord) {
   const ignoredFields = listUnpredictedFields(entity, record);
-  const expectedRecord =
-    entity === 'visitPlan'
-      ? removeArchivedClients(itemLog, predictedRecord)
-      : predictedRecord;
   for (const [field, expected] of Object.entries(expectedRecord)) {
     assert(
       ignoredFields.includes(field) || isMatch(record, {[field]: expected}),
@@ -91,7 +124,11 @@ export function checkRecords(itemLog, recordsByEntity) {
       assert(records[id], `the server has lost ${entity} ${id}`);
       assert(expectedRecords[id], `no applied item created ${entity} ${id}`);
       if (!itemLog.isErased(getOwnerId(records[id]) ?? id)) {
-        checkFields(itemLog, entity, records[id], expectedRecords[id]);
+        checkFields(
+          entity,
+          records[id],
+          applyCascades(itemLog, recordsByEntity, entity, expectedRecords[id]),
+        );
       }
     }
   }

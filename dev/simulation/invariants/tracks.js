@@ -6,7 +6,7 @@ import {indexById} from '../createItemLog';
 
 const getEndMs = workDay => toTimeMs(workDay.endAt ?? workDay.autoEndAt);
 
-const isWithinDay = ({recordedAt}, workDay) =>
+export const isWithinDay = ({recordedAt}, workDay) =>
   toTimeMs(recordedAt) >= toTimeMs(workDay.startAt) &&
   toTimeMs(recordedAt) <= getEndMs(workDay);
 
