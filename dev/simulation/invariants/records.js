@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {COMMAND_FUNCTIONS} from '../../../src/domain/commands';
 import {listPhotoIds} from '../../../src/domain/syncItems';
 import {indexById} from '../createItemLog';
-import {isWithinDay} from './tracks';
+import {applyServerRules} from './serverRules';
 
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT/;
 
@@ -24,14 +24,6 @@ const AUTO_CLOSE_FIELDS = [
   'checkOutLat',
   'checkOutLng',
 ];
-
-const NO_STOP_POSITION = {
-  lat: null,
-  lng: null,
-  locatedAt: null,
-  mocked: false,
-  distanceM: null,
-};
 
 export const getOwnerId = record => record.userId ?? record.assigneeId;
 
@@ -58,53 +50,6 @@ function listUnpredictedFields(entity, record) {
   ];
 }
 
-/** A plan loses each client that is archived when the plan is set, or afterwards. */
-function removeArchivedClients({appliedItems}, plan) {
-  const setIndex = appliedItems.findLastIndex(
-    item => item.payload.id === plan.id,
-  );
-  const listArchiveActions = (items, clientId) =>
-    items
-      .filter(({payload}) => payload.id === clientId)
-      .map(({payload}) => payload.action)
-      .filter(action => action === 'archive' || action === 'restore');
-  const isRemoved = clientId =>
-    listArchiveActions(appliedItems.slice(0, setIndex), clientId).at(-1) ===
-      'archive' ||
-    listArchiveActions(appliedItems.slice(setIndex), clientId).includes(
-      'archive',
-    );
-  return {...plan, clientIds: plan.clientIds.filter(id => !isRemoved(id))};
-}
-
-/** A stop loses its position when a late end puts that time off duty. */
-function removeOffDutyPositions(workDays, dispatch) {
-  const isLocatedOnDuty = stop =>
-    workDays.some(
-      workDay =>
-        workDay.userId === dispatch.assigneeId &&
-        isWithinDay({recordedAt: stop.locatedAt}, workDay),
-    );
-  const stops = dispatch.stops.map(stop =>
-    stop.locatedAt && !isLocatedOnDuty(stop)
-      ? {...stop, ...NO_STOP_POSITION}
-      : stop,
-  );
-  return {...dispatch, stops};
-}
-
-/** Applies the changes that only the server derives from other entities. */
-function applyCascades(itemLog, recordsByEntity, entity, record) {
-  switch (entity) {
-    case 'dispatch':
-      return removeOffDutyPositions(recordsByEntity.workDay ?? [], record);
-    case 'visitPlan':
-      return removeArchivedClients(itemLog, record);
-    default:
-      return record;
-  }
-}
-
 function checkFields(entity, record, expectedRecord) {
   const ignoredFields = listUnpredictedFields(entity, record);
   for (const [field, expected] of Object.entries(expectedRecord)) {
@@ -127,7 +72,12 @@ export function checkRecords(itemLog, recordsByEntity) {
         checkFields(
           entity,
           records[id],
-          applyCascades(itemLog, recordsByEntity, entity, expectedRecords[id]),
+          applyServerRules(
+            itemLog,
+            recordsByEntity,
+            entity,
+            expectedRecords[id],
+          ),
         );
       }
     }

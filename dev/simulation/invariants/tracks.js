@@ -15,6 +15,15 @@ const listDayItems = ({appliedItems}, workDay, action) =>
     ({payload}) => payload.id === workDay.id && payload.action === action,
   );
 
+/** The server dates a transfer no later than its arrival. */
+export const listTransfers = (itemLog, workDay) =>
+  listDayItems(itemLog, workDay, 'transferTracking').map(
+    ({payload, receivedAtMs}) => ({
+      trackingDeviceId: payload.trackingDeviceId,
+      timeMs: Math.min(toTimeMs(payload.transferredAt), receivedAtMs),
+    }),
+  );
+
 /** Only a visit from another phone extends a day beyond a requested end. */
 function checkDayEnd(itemLog, workDay, visits) {
   for (const {payload} of listDayItems(itemLog, workDay, 'end')) {
@@ -32,13 +41,12 @@ function checkDayEnd(itemLog, workDay, visits) {
 /** A point within the day is stored, unless another phone had taken over. */
 function checkSavedPoints(itemLog, {workDay, points}) {
   const storedPoints = indexById(points);
-  const transfers = listDayItems(itemLog, workDay, 'transferTracking');
+  const transfers = listTransfers(itemLog, workDay);
   const isAfterTransfer = point =>
     transfers.some(
-      ({payload, receivedAtMs}) =>
-        payload.trackingDeviceId !== point.deviceId &&
-        toTimeMs(point.recordedAt) >
-          Math.min(toTimeMs(payload.transferredAt), receivedAtMs),
+      ({trackingDeviceId, timeMs}) =>
+        trackingDeviceId !== point.deviceId &&
+        toTimeMs(point.recordedAt) > timeMs,
     );
 
   const lostPoint = itemLog.appliedItems
