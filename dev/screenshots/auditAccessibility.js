@@ -23,7 +23,8 @@ const EXCLUDED_SELECTOR = [
   '[autocomplete=one-time-code]',
 ].join(', ');
 
-async function listAxeViolations(page) {
+/** Resolves to a message for each contrast or label fault. */
+export async function auditContrastAndLabels(page) {
   if (!(await page.evaluate(() => 'axe' in window))) {
     await page.addScriptTag({path: require.resolve('axe-core/axe.min.js')});
   }
@@ -60,13 +61,10 @@ function listTargetViolations({minSize, excludedSelector}) {
     });
 }
 
-/** Resolves to a message for each contrast, label, role or target size fault. */
-export async function auditAccessibility(page) {
-  return [
-    ...(await listAxeViolations(page)),
-    ...(await page.evaluate(listTargetViolations, {
-      minSize: MIN_TARGET_SIZE,
-      excludedSelector: EXCLUDED_SELECTOR,
-    })),
-  ];
+/** Resolves to a message for each touch target that is small or has no role. */
+export function auditTouchTargets(page) {
+  return page.evaluate(listTargetViolations, {
+    minSize: MIN_TARGET_SIZE,
+    excludedSelector: EXCLUDED_SELECTOR,
+  });
 }

@@ -2,7 +2,7 @@ import path from 'node:path';
 import {chromium} from '@playwright/test';
 import {launchPhone} from '../../e2e/support/launchPhone';
 import playwrightConfig from '../../playwright.config';
-import {auditAccessibility} from './auditAccessibility';
+import {auditContrastAndLabels, auditTouchTargets} from './auditAccessibility';
 import {VARIANTS} from './variants';
 
 export const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -30,6 +30,8 @@ async function preparePhone(run, {user, deviceId, settings}) {
     position: member?.position,
     ...(settings?.fontScale && {fontScale: settings.fontScale}),
   });
+  // A skeleton would otherwise repaint the page at every frame.
+  await phone.page.emulateMedia({reducedMotion: 'reduce'});
   if (settings) {
     // Signing in needs the server, and a restart empties the query cache.
     await phone.waitUntilIdle();
@@ -79,6 +81,8 @@ async function scrollToEnd(phone) {
 
 async function captureScene(phone, scene, {sceneData, variants, reportFault}) {
   await openScene(phone, scene, sceneData);
+  // Contrast and labels are slow to audit, and vary with neither size nor language.
+  const auditedThemes = new Set();
   for (const {name, appearance} of variants) {
     const fileName = path.join(name, `${scene.name}.png`);
     await resetClock(phone, sceneData);
@@ -90,9 +94,12 @@ async function captureScene(phone, scene, {sceneData, variants, reportFault}) {
       await scrollToEnd(phone);
     }
     await phone.takeScreenshot(path.join(OUTPUT_DIRECTORY, fileName));
-    for (const message of await auditAccessibility(phone.page)) {
-      reportFault(`${fileName}: ${message}`);
+    const messages = await auditTouchTargets(phone.page);
+    if (!auditedThemes.has(appearance.theme)) {
+      auditedThemes.add(appearance.theme);
+      messages.push(...(await auditContrastAndLabels(phone.page)));
     }
+    messages.forEach(message => reportFault(`${fileName}: ${message}`));
   }
 }
 
