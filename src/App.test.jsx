@@ -1,6 +1,7 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 import {createTestContext} from '../dev/testing/createTestContext';
 import {renderApp} from '../dev/testing/renderApp';
+import {i18n} from './i18n';
 import {signedInRoutes} from './navigation/routes';
 
 const getTabLabels = () =>
@@ -62,6 +63,40 @@ it('shows a failed save above the form that keeps its text', async () => {
     await screen.findByText(/Couldn't save on this phone/),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Count stock');
+});
+
+describe('when the language changes', () => {
+  let context;
+
+  const pressSave = () =>
+    userEvent.press(screen.getByRole('button', {name: 'Save task'}));
+  const selectSpanish = () => act(() => i18n.changeLanguage('es'));
+
+  beforeEach(async () => {
+    context = await createTestContext();
+    const {openLink} = await renderApp(context);
+    await openLink('fieldstride://tasks/new');
+  });
+
+  it("translates a field's error", async () => {
+    await pressSave();
+    await screen.findByText('Give the task a title.');
+
+    await selectSpanish();
+
+    expect(screen.getByText('Ponle un título a la tarea.')).toBeOnTheScreen();
+  });
+
+  it('translates a failed save', async () => {
+    await userEvent.paste(screen.getByLabelText('Title'), 'Count stock');
+    context.adapters.storage.failWrites();
+    await pressSave();
+    await screen.findByText(/Couldn't save on this phone/);
+
+    await selectSpanish();
+
+    expect(screen.getByText(/No se pudo guardar/)).toBeOnTheScreen();
+  });
 });
 
 describe('after a screen fails to render', () => {

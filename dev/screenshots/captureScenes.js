@@ -48,7 +48,8 @@ function resetClock(phone, {frozenTimeMs}) {
   );
 }
 
-async function openScene(phone, {link = '', steps = []}, sceneData) {
+async function openScene(phone, scene, sceneData) {
+  const {link = '', steps = [], isSubmitted} = scene;
   await resetClock(phone, sceneData);
   await phone.setAppearance(DEFAULT_VARIANT.appearance);
   await phone.remountApp(
@@ -57,6 +58,10 @@ async function openScene(phone, {link = '', steps = []}, sceneData) {
   for (const step of steps) {
     await phone.waitUntilSettled();
     await step({phone, sceneData});
+  }
+  if (isSubmitted) {
+    await phone.waitUntilSettled();
+    await phone.page.getByRole('button').last().click();
   }
 }
 
@@ -87,9 +92,6 @@ async function captureScene(phone, scene, {sceneData, variants, reportFault}) {
     const fileName = path.join(name, `${scene.name}.png`);
     await resetClock(phone, sceneData);
     await phone.setAppearance(appearance);
-    if (scene.isSubmitted) {
-      await phone.page.getByRole('button').last().click();
-    }
     if (scene.isScrolledToEnd) {
       await scrollToEnd(phone);
     }

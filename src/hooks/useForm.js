@@ -9,7 +9,7 @@ import {useAsyncAction} from './useAsyncAction';
 function addFieldError(errors, error) {
   return getIn(errors, error.path)
     ? errors
-    : setIn(errors, error.path, translateValidationError(error));
+    : setIn(errors, error.path, () => translateValidationError(error));
 }
 
 async function getFieldErrors(validationSchema, values) {
@@ -25,12 +25,13 @@ async function getFieldErrors(validationSchema, values) {
 }
 
 /**
- * Formik with translated errors and a `submitForm` that ignores a double tap. An
- * error thrown by `onSubmit` goes to the field that `error.field` names, or
- * else becomes `failureMessage`.
+ * Formik with a `submitForm` that ignores a double tap. An error thrown by
+ * `onSubmit` goes to the field that `error.field` names, or else becomes
+ * `failureMessage`. Each of `formik.errors` is a function that returns its
+ * message in the current language.
  */
 export function useForm({validationSchema, ...formikOptions}) {
-  const [failureMessage, setFailureMessage] = useState(null);
+  const [failure, setFailure] = useState(null);
   const formik = useFormik({
     ...formikOptions,
     validate: values =>
@@ -39,15 +40,15 @@ export function useForm({validationSchema, ...formikOptions}) {
 
   function showFailure(error) {
     if (error.field && getIn(formik.values, error.field) !== undefined) {
-      formik.setFieldError(error.field, translateError(error));
+      formik.setFieldError(error.field, () => translateError(error));
     } else {
-      setFailureMessage(translateError(error));
+      setFailure(error);
     }
   }
 
   function submitForm() {
     Keyboard.dismiss();
-    setFailureMessage(null);
+    setFailure(null);
     return formik.submitForm();
   }
 
@@ -55,6 +56,6 @@ export function useForm({validationSchema, ...formikOptions}) {
 
   return {
     formik: {...formik, submitForm: run, handleSubmit: run},
-    failureMessage,
+    failureMessage: failure && translateError(failure),
   };
 }

@@ -5,7 +5,7 @@ export function useFormField(name) {
   const [{value}, {error, touched}, {setValue, setTouched}] = useField(name);
   return {
     value,
-    error: touched && typeof error === 'string' ? error : undefined,
+    error: touched && typeof error === 'function' ? error() : undefined,
     setValue,
     // Every change already validates; validating here would use stale values.
     markTouched: () => setTouched(true, false),

@@ -20,7 +20,7 @@ import {teamScreens} from './team';
  * @property {string} [link] A deep link; `{name}` is a key of `linkValues` there.
  * @property {object} [settings] The device's settings; see conditions.js.
  * @property {Function[]} [steps] What the user then does; see steps.js.
- * @property {boolean} [isSubmitted] Submits the failing form in each variant, which translates its errors.
+ * @property {boolean} [isSubmitted] Submits the form after the steps.
  * @property {boolean} [isScrolledToEnd]
  * @property {boolean} [isIsolated] The steps change stored state, so no other scene uses the phone.
  */

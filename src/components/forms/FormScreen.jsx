@@ -16,7 +16,7 @@ import {DiscardGuard} from './DiscardGuard';
  * tap, keeps the input when a save fails, and asks before discarding changes.
  *
  * @param {object} props Also accepts the props of Screen.
- * @param {(values: object, formikHelpers: object) => Promise<any>} props.onSubmit Saves the values as typed.
+ * @param {(values: object) => Promise<any>} props.onSubmit Saves the values as typed.
  * @param {(result: any) => void} [props.onSuccess] Receives the result of `onSubmit`. Goes back by default.
  * @param {(values: object) => string} [props.getSubmitLabel] Replaces `submitLabel`.
  * @param {React.ReactNode} [props.footerSummary] Shown beside the button.
@@ -40,8 +40,8 @@ export function FormScreen({
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
 
-  async function saveValues(values, formikHelpers) {
-    const result = await onSubmit(values, formikHelpers);
+  async function saveValues(values) {
+    const result = await onSubmit(values);
     if (successMessage) {
       showSnackbar(successMessage);
     }
