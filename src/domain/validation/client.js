@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 import {parseAmount} from '../amountText';
+import {hasPin} from '../client';
 import {formatCoordinate, parseCoordinate} from '../coordinateText';
 import {createAmountSchema} from './amount';
 import {shortTextSchema} from './text';
@@ -13,23 +14,28 @@ const pinSchema = yup
     text => !text || parseCoordinate(text) !== null,
   );
 
+/** Only a client that was imported without a pin can be saved without one. */
+export function isPinOptional(client) {
+  return Boolean(client) && !hasPin(client);
+}
+
 /**
- * @param {object} options
- * @param {object[]} options.otherClients Whose codes are taken, archived or not.
- * @param {boolean} options.isPinOptional True for an imported client without one.
+ * @param {object[]} otherClients Whose codes are taken, archived or not.
+ * @param {object} [client] Absent for a new one.
  */
-export function createClientSchema({otherClients, isPinOptional}) {
+export function createClientSchema(otherClients, client) {
+  const usedCodes = new Set(otherClients.map(({code}) => code));
   return yup.object({
     name: shortTextSchema.required(),
     contact: shortTextSchema,
     addressLine: shortTextSchema,
-    pin: isPinOptional
+    pin: isPinOptional(client)
       ? pinSchema
       : pinSchema.required('clients:validation.pinRequired'),
     code: shortTextSchema.test(
       'unique',
       'clients:errors.clientCodeInUse',
-      code => !code || otherClients.every(client => client.code !== code),
+      code => !usedCodes.has(code),
     ),
     openingBalance: createAmountSchema(),
     openingBalanceDate: yup

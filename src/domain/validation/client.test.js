@@ -7,11 +7,8 @@ const createValues = overrides => ({
   ...overrides,
 });
 
-function validateValues(overrides, {isPinOptional = false} = {}) {
-  const schema = createClientSchema({
-    otherClients: [{code: '0042'}],
-    isPinOptional,
-  });
+function validateValues(overrides, client) {
+  const schema = createClientSchema([{code: '0042'}], client);
   return schema.validate(createValues(overrides));
 }
 
@@ -42,7 +39,7 @@ describe('createClientSchema', () => {
 
   it('lets an imported client stay without a pin', async () => {
     await expect(
-      validateValues({pin: ''}, {isPinOptional: true}),
+      validateValues({pin: ''}, {lat: null, lng: null}),
     ).resolves.toMatchObject({pin: ''});
   });
 });

@@ -1,9 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Button, LinkButton, NotFoundScreen, Screen} from '../../components';
-import {
-  ArchiveButton,
-  ArchivedNotice,
-} from '../../components/archive/archiveControls';
+import {ArchiveButton} from '../../components/archive/ArchiveButton';
+import {ArchivedNotice} from '../../components/archive/ArchivedNotice';
 import {OpenVisitCard} from '../../components/visits/OpenVisitCard';
 import {ROUTES} from '../../constants/routes';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';

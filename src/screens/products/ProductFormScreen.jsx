@@ -1,23 +1,14 @@
-import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
-import {
-  AmountField,
-  FormScreen,
-  NotFoundScreen,
-  TextField,
-} from '../../components';
-import {
-  ArchiveButton,
-  ArchivedNotice,
-} from '../../components/archive/archiveControls';
+import {AmountField, TextField} from '../../components';
+import {ArchiveButton} from '../../components/archive/ArchiveButton';
+import {ArchivedNotice} from '../../components/archive/ArchivedNotice';
+import {RecordFormScreen} from '../../components/forms/RecordFormScreen';
 import {
   createProductSchema,
   toProductFields,
   toProductFormValues,
 } from '../../domain/validation/product';
 import {useRecord} from '../../hooks/useRecord';
-import {useRecordList} from '../../hooks/useRecordList';
 import {
   createProduct,
   updateProduct,
@@ -29,35 +20,18 @@ import {
 export function ProductFormScreen({route}) {
   const productId = route.params?.productId;
   const {t} = useTranslation('products');
-  const dispatch = useDispatch();
-  const products = useRecordList('product');
   const product = useRecord('product', productId);
-  // Read once, so that saving doesn't undo what someone else changes meanwhile.
-  const [initialValues] = useState(toProductFormValues(product));
-  const schema = useMemo(
-    () => createProductSchema(products.filter(({id}) => id !== productId)),
-    [products, productId],
-  );
 
-  function saveProduct(values) {
-    const fields = toProductFields(values);
-    const initialFields = {id: productId, ...toProductFields(initialValues)};
-    return dispatch(
-      product ? updateProduct(initialFields, fields) : createProduct(fields),
-    );
-  }
-
-  if (productId && !product) {
-    return <NotFoundScreen title={t('form.editTitle')} />;
-  }
   return (
-    <FormScreen
-      title={t(product ? 'form.editTitle' : 'form.createTitle')}
-      initialValues={initialValues}
-      validationSchema={schema}
-      onSubmit={saveProduct}
-      submitLabel={t('form.save')}
-      successMessage={t('form.success')}>
+    <RecordFormScreen
+      entity="product"
+      recordId={productId}
+      namespace="products"
+      createSchema={createProductSchema}
+      toFormValues={toProductFormValues}
+      toFields={toProductFields}
+      createRecord={createProduct}
+      updateRecord={updateProduct}>
       {product?.archived && (
         <ArchivedNotice
           namespace="products"
@@ -93,6 +67,6 @@ export function ProductFormScreen({route}) {
           archiveRecord={archiveProduct}
         />
       )}
-    </FormScreen>
+    </RecordFormScreen>
   );
 }
