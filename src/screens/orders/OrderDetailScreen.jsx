@@ -17,6 +17,7 @@ import {useRecordQuery} from '../../hooks/useRecordQuery';
 import {selectCurrentUser} from '../../store/selectors/session';
 import {AcknowledgeButton} from './AcknowledgeButton';
 import {CancelOrderButton} from './CancelOrderButton';
+import {DiscardDraftButton} from './DiscardDraftButton';
 import {OrderHistory} from './OrderHistory';
 import {OrderItemRow} from './OrderItemRow';
 import {OrderSummary} from './OrderSummary';
@@ -39,6 +40,7 @@ function OrderDetail({order}) {
   const navigation = useNavigation();
   const user = useSelector(selectCurrentUser);
   const lines = useMemo(() => toLines(listItemsWithAssignment(order)), [order]);
+  const isOwnDraft = order.status === 'draft' && order.userId === user.id;
 
   const editButton = canSubmitOrder(order, user) && (
     <Button
@@ -63,13 +65,9 @@ function OrderDetail({order}) {
         footer={
           <>
             <OrderHistory order={order} />
-            {canCancelOrder(order, user) && (
-              <CancelOrderButton
-                order={order}
-                isOwnDraft={
-                  order.status === 'draft' && order.userId === user.id
-                }
-              />
+            {isOwnDraft && <DiscardDraftButton order={order} />}
+            {!isOwnDraft && canCancelOrder(order, user) && (
+              <CancelOrderButton order={order} />
             )}
           </>
         }
