@@ -26,7 +26,7 @@ function PositionRow({stop}) {
       title={t('stop.position', {time: formatTime(stop.locatedAt)})}
       subtitle={
         stop.distanceM === null
-          ? t('visits:flags.noPin')
+          ? t('visits:detail.noPin')
           : t('stop.distance', {distance: formatDistance(stop.distanceM)})
       }
       chips={flagChips}

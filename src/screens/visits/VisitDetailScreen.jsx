@@ -104,12 +104,12 @@ function PositionDetails({visit: {distanceM, accuracyM}}) {
   const {formatDistance} = useFormatters();
   return (
     <ListCard>
-      {distanceM !== null && (
-        <DetailRow
-          label={t('detail.distance')}
-          value={formatDistance(distanceM)}
-        />
-      )}
+      <DetailRow
+        label={t('detail.distance')}
+        value={
+          distanceM === null ? t('detail.noPin') : formatDistance(distanceM)
+        }
+      />
       <DetailRow
         label={t('detail.accuracy')}
         value={`±${formatDistance(accuracyM)}`}
