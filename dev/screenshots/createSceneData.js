@@ -126,6 +126,8 @@ async function findLinkValues({daniel, kenji, maya, priya}) {
     invitedUser: findId(companyRecords.user, {name: 'Rosa Vega'}),
     formerUser: findId(companyRecords.user, {name: 'Victor Hale'}),
     client: clientId,
+    openVisitClient: records.visit.find(({status}) => status === 'open')
+      .clientId,
     archivedClient: findId(records.client, {archived: true}),
     product: records.product[0].id,
     openVisit: findId(records.visit, {status: 'open'}),
@@ -167,6 +169,7 @@ export async function createSceneData(apiUrl, {members, schedule}) {
       employeeBetweenVisits: await addLastPosition(members.luis),
       employeeNotStarted: members.noah,
       employeeBeforeShift: await createEveningShiftEmployee(apiUrl),
+      employeeInOtherCompany: (await createTestCompany(apiUrl)).employee,
       newManager: emptyCompany.manager,
       newEmployee: emptyCompany.employee,
       newAdmin: await createCompanyAdmin(apiUrl, {

@@ -57,6 +57,30 @@ export const setServerFault =
   ({phone}) =>
     phone.setServerFault(serverFault);
 
+export const goOffline =
+  () =>
+  ({phone}) =>
+    phone.goOffline();
+
+/** Truncates the selfie that is saved next, so that the server rejects it. */
+export const corruptSelfie =
+  () =>
+  ({phone}) =>
+    phone.page.route('**/selfie*.jpg', async route => {
+      const bytes = await (await route.fetch()).body();
+      await route.fulfill({body: bytes.subarray(0, 100)});
+    });
+
+/** Restarts the app, whose first request gets a 401 with the error `code`. */
+export const revokeSession =
+  code =>
+  async ({phone}) => {
+    await phone.page.route('**/api/**', route =>
+      route.fulfill({status: 401, json: {code, message: code}}),
+    );
+    await phone.restart();
+  };
+
 /** The app compares the clocks at launch, so this also restarts it. */
 export const overrideServerTime =
   serverTime =>

@@ -11,6 +11,13 @@ function UnavailableCameraView({onUnavailable}) {
   return null;
 }
 
+function FailingCameraView({onError}) {
+  useEffect(() => {
+    onError(new Error('The camera is in use: deviceFault is "cameraError"'));
+  }, [onError]);
+  return null;
+}
+
 const createKeychain = operation => ({
   getToken: operation,
   setToken: operation,
@@ -20,6 +27,7 @@ const createKeychain = operation => ({
 /** The adapters that each value of the `deviceFault` setting replaces. */
 export const ADAPTERS_BY_DEVICE_FAULT = {
   noCamera: {CameraView: UnavailableCameraView},
+  cameraError: {CameraView: FailingCameraView},
   noMap: {MapView: null},
   mapCrash: {MapView: FailingMapView},
   keychainError: {

@@ -1,5 +1,11 @@
 import {LARGE_TEXT, OFFLINE} from '../conditions';
-import {fillField, pressButton, startSession} from '../steps';
+import {
+  fillField,
+  goOffline,
+  pressButton,
+  revokeSession,
+  startSession,
+} from '../steps';
 
 const requestCode = email => [
   fillField('Email', email),
@@ -18,6 +24,13 @@ export const accountScreens = {
         steps: [fillField('Email', 'maya@example.com')],
         isSubmitted: true,
       },
+      deactivated: {
+        user: 'newEmployee',
+        link: '',
+        isIsolated: true,
+        steps: [revokeSession('accountDeactivated')],
+      },
+      largeText: LARGE_TEXT,
     },
   },
   verifyCode: {
@@ -35,6 +48,15 @@ export const accountScreens = {
           fillField('Sign-in code', '000000'),
         ],
       },
+      offline: {
+        isIsolated: true,
+        steps: [
+          ...requestCode('ana@example.com'),
+          goOffline(),
+          fillField('Sign-in code', '481516'),
+        ],
+      },
+      largeText: {...LARGE_TEXT, steps: requestCode('priya@example.com')},
     },
   },
   companySetup: {
@@ -46,6 +68,7 @@ export const accountScreens = {
     states: {
       empty: {steps: [startSession('uninvited')]},
       end: {steps: [startSession('uninvited')], isScrolledToEnd: true},
+      invalid: {steps: [startSession('uninvited')], isSubmitted: true},
     },
   },
   profile: {
@@ -53,11 +76,20 @@ export const accountScreens = {
     link: 'profile',
     states: {
       filled: {},
+      end: {isScrolledToEnd: true},
       longName: {user: 'employeeEnded'},
+      largeText: LARGE_TEXT,
       languageSheet: {steps: [pressButton(/Language/)]},
       themeSheet: {steps: [pressButton(/Theme/)]},
       otherPhonesSheet: {steps: [pressButton(/Sign out other phones/)]},
       deletionSheet: {steps: [pressButton(/Request data deletion/)]},
+      deletionRequested: {
+        ...OFFLINE,
+        isIsolated: true,
+        steps: [pressButton(/Request data deletion/)],
+        isSubmitted: true,
+        isScrolledToEnd: true,
+      },
       signOutBlockedSheet: {steps: [pressButton('Sign out')]},
       signOutSheet: {user: 'manager', steps: [pressButton('Sign out')]},
     },
@@ -65,6 +97,11 @@ export const accountScreens = {
   privacy: {
     user: 'employee',
     link: 'profile/privacy',
-    states: {filled: {}, end: {isScrolledToEnd: true}},
+    states: {
+      filled: {},
+      end: {isScrolledToEnd: true},
+      offDuty: {user: 'newEmployee'},
+      largeText: LARGE_TEXT,
+    },
   },
 };

@@ -27,8 +27,17 @@ export const homeScreens = {
       },
       offline: OFFLINE,
       denied: PERMISSIONS_BLOCKED,
+      trackingAtRisk: {
+        settings: {
+          permissions: {
+            backgroundLocation: 'blocked',
+            unrestrictedBattery: 'blocked',
+          },
+        },
+      },
       largeText: LARGE_TEXT,
       endDaySheet: {steps: [pressButton('End day')]},
+      endDaySheetLargeText: {...LARGE_TEXT, steps: [pressButton('End day')]},
     },
   },
   dashboard: {
@@ -60,6 +69,8 @@ export const homeScreens = {
       loading: NO_GPS_SIGNAL,
       disclosure: {settings: {permissions: {location: 'denied'}}},
       denied: PERMISSIONS_BLOCKED,
+      locationOff: {settings: {permissions: {locationServices: 'blocked'}}},
+      largeText: LARGE_TEXT,
       dayEnded: {user: 'employeeEnded'},
       outsideWorkHours: {user: 'employeeBeforeShift'},
     },
@@ -72,6 +83,14 @@ export const homeScreens = {
       unavailable: {
         settings: {deviceFault: 'noCamera'},
         steps: [pressButton('Photograph receipt')],
+      },
+      error: {
+        settings: {deviceFault: 'cameraError'},
+        steps: [pressButton('Photograph receipt')],
+      },
+      largeText: {
+        ...LARGE_TEXT,
+        steps: [pressButton('Photograph receipt'), pressButton('Take photo')],
       },
       receiptReview: {
         steps: [pressButton('Photograph receipt'), pressButton('Take photo')],
@@ -91,6 +110,10 @@ export const homeScreens = {
   correctDayEnd: {
     user: 'employeeAutoEnded',
     link: 'end-time/2027-03-16',
-    states: {filled: {}, timeSheet: {steps: [pressButton(/I finished at/)]}},
+    states: {
+      filled: {},
+      timeSheet: {steps: [pressButton(/I finished at/)]},
+      largeText: LARGE_TEXT,
+    },
   },
 };

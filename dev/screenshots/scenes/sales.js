@@ -1,5 +1,11 @@
-import {LARGE_TEXT, OFFLINE, REQUEST_STATES} from '../conditions';
-import {fillField, pressButton} from '../steps';
+import {
+  LARGE_TEXT,
+  LOADING,
+  OFFLINE,
+  REQUEST_STATES,
+  SERVER_ERROR,
+} from '../conditions';
+import {fillField, goOffline, openTab, pressButton} from '../steps';
 
 const REPEAT_ORDER = pressButton('Repeat last order');
 
@@ -13,6 +19,9 @@ export const salesScreens = {
       filterSheet: {steps: [pressButton(/^Status/)]},
       empty: {user: 'newEmployee'},
       emptyTeam: {user: 'newManager'},
+      noResults: {link: 'orders?clientId={archivedClient}'},
+      loading: {...LOADING, user: 'manager'},
+      error: {...SERVER_ERROR, user: 'manager'},
       offline: OFFLINE,
       largeText: {...LARGE_TEXT, user: 'manager'},
     },
@@ -26,6 +35,13 @@ export const salesScreens = {
       allocation: {user: 'manager', link: 'new-order?type=allocation'},
       editItemSheet: {steps: [REPEAT_ORDER, pressButton(/ · \$/)]},
       productSheet: {steps: [pressButton('Add item')]},
+      productSheetNoResults: {
+        steps: [
+          pressButton('Add item'),
+          fillField('Search by name or code', 'Ice cubes'),
+        ],
+      },
+      productSheetLargeText: {...LARGE_TEXT, steps: [pressButton('Add item')]},
       itemSheet: {
         user: 'newEmployee',
         link: 'new-order',
@@ -47,6 +63,19 @@ export const salesScreens = {
     states: {
       submitted: {},
       assigned: {user: 'employee', link: 'orders/{assignedOrder}'},
+      draft: {user: 'employee', link: 'orders/{draftOrder}'},
+      cancelled: {
+        isIsolated: true,
+        steps: [
+          goOffline(),
+          pressButton('Cancel order'),
+          fillField('Reason', 'The client called to cancel'),
+        ],
+        isSubmitted: true,
+      },
+      end: {isScrolledToEnd: true},
+      loading: LOADING,
+      largeText: LARGE_TEXT,
       cancelSheet: {steps: [pressButton('Cancel order')]},
       discardSheet: {
         user: 'employee',
@@ -58,7 +87,13 @@ export const salesScreens = {
   orderReview: {
     user: 'manager',
     link: 'order-review',
-    states: {filled: {}, empty: {user: 'newManager'}},
+    states: {
+      filled: {},
+      selected: {steps: [pressButton('Select all')]},
+      empty: {user: 'newManager'},
+      offline: OFFLINE,
+      largeText: LARGE_TEXT,
+    },
   },
   payments: {
     user: 'employee',
@@ -67,7 +102,9 @@ export const salesScreens = {
       filled: {},
       team: {user: 'manager'},
       empty: {user: 'newEmployee'},
+      loading: {...LOADING, user: 'manager'},
       offline: {...OFFLINE, user: 'manager'},
+      largeText: LARGE_TEXT,
     },
   },
   paymentForm: {
@@ -76,6 +113,15 @@ export const salesScreens = {
     states: {
       empty: {},
       invalid: {link: 'new-payment', isSubmitted: true},
+      receipt: {
+        steps: [
+          pressButton('Photograph receipt'),
+          pressButton('Take photo'),
+          pressButton('Use photo'),
+        ],
+        isScrolledToEnd: true,
+      },
+      largeText: LARGE_TEXT,
       confirmSheet: {
         steps: [fillField('Amount', '125'), pressButton('Record payment')],
       },
@@ -84,7 +130,20 @@ export const salesScreens = {
   paymentDetail: {
     user: 'manager',
     link: 'payments/{payment}',
-    states: {filled: {}, voidSheet: {steps: [pressButton('Void payment')]}},
+    states: {
+      filled: {},
+      voidSheet: {steps: [pressButton('Void payment')]},
+      voided: {
+        isIsolated: true,
+        steps: [
+          goOffline(),
+          pressButton('Void payment'),
+          fillField('Reason', 'The cheque bounced'),
+        ],
+        isSubmitted: true,
+      },
+      largeText: LARGE_TEXT,
+    },
   },
   paymentCorrection: {
     user: 'manager',
@@ -94,24 +153,47 @@ export const salesScreens = {
   products: {
     user: 'manager',
     link: 'products',
-    states: {filled: {}, empty: {user: 'newAdmin'}},
+    states: {
+      filled: {},
+      noResults: {steps: [fillField('Search by name or code', 'zzz')]},
+      empty: {user: 'newAdmin'},
+      emptyArchive: {steps: [openTab('Archived')]},
+      largeText: LARGE_TEXT,
+    },
   },
   productForm: {
     user: 'manager',
     link: 'product-form/{product}',
     states: {
       filled: {},
+      invalid: {link: 'product-form', isSubmitted: true},
       archiveSheet: {steps: [pressButton('Archive product')]},
+      archived: {
+        ...OFFLINE,
+        isIsolated: true,
+        steps: [pressButton('Archive product'), pressButton('Archive')],
+      },
     },
   },
   balances: {
     user: 'manager',
     link: 'balances',
-    states: {filled: {}, empty: {user: 'newManager'}, offline: OFFLINE},
+    states: {
+      filled: {},
+      noResults: {steps: [fillField('Search clients', 'zzz')]},
+      empty: {user: 'newManager'},
+      offline: OFFLINE,
+      largeText: LARGE_TEXT,
+    },
   },
   statement: {
     user: 'manager',
     link: 'clients/{client}/statement',
-    states: {filled: {}, ...REQUEST_STATES},
+    states: {
+      filled: {},
+      empty: {link: 'clients/{unpinnedClient}/statement'},
+      largeText: LARGE_TEXT,
+      ...REQUEST_STATES,
+    },
   },
 };

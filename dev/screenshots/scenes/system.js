@@ -1,5 +1,11 @@
-import {LOADING, OFFLINE, SERVER_ERROR} from '../conditions';
-import {fillField, pressButton, rejectSyncItems, startSession} from '../steps';
+import {LARGE_TEXT, LOADING, OFFLINE, SERVER_ERROR} from '../conditions';
+import {
+  corruptSelfie,
+  fillField,
+  pressButton,
+  rejectSyncItems,
+  startSession,
+} from '../steps';
 
 const SAVE_TASK = [
   fillField('Title', 'Pick up the new price lists'),
@@ -44,6 +50,22 @@ export const systemScreens = {
         ],
       },
       rejected: {...TASK_FORM, steps: ADD_REJECTED_TASK},
+      rejectedOnHome: {
+        ...TASK_FORM,
+        steps: [rejectSyncItems('assigneeInactive'), ...SAVE_TASK],
+      },
+      corruptPhoto: {
+        user: 'employeeInOtherCompany',
+        link: 'start-day',
+        steps: [
+          pressButton('Take selfie'),
+          pressButton('Take photo'),
+          corruptSelfie(),
+          pressButton('Confirm and start'),
+          pressButton(/wasn't accepted/),
+        ],
+      },
+      largeText: {...TASK_FORM, ...LARGE_TEXT, steps: ADD_REJECTED_TASK},
       discardSheet: {
         ...TASK_FORM,
         steps: [...ADD_REJECTED_TASK, pressButton(/^Discard/)],

@@ -9,7 +9,9 @@ export const taskScreens = {
       filled: {},
       done: {steps: [openTab(/^Done/)]},
       team: {user: 'manager'},
+      inProgress: {steps: [openTab(/^In progress/)]},
       empty: {user: 'newEmployee'},
+      offline: OFFLINE,
       largeText: LARGE_TEXT,
     },
   },
@@ -25,6 +27,7 @@ export const taskScreens = {
         steps: [pressButton('Start task'), pressButton('End task')],
       },
       cancelSheet: {user: 'manager', steps: [pressButton('Cancel task')]},
+      largeText: LARGE_TEXT,
     },
   },
   taskForm: {
@@ -34,6 +37,7 @@ export const taskScreens = {
       empty: {user: 'employee'},
       invalid: {isSubmitted: true},
       assigneeSheet: {steps: [pressButton('Assigned to')]},
+      largeText: LARGE_TEXT,
       dateSheet: {steps: [pressButton('Due date')]},
       discardSheet: {
         steps: [fillField('Title', 'Count stock'), pressButton('Back')],
