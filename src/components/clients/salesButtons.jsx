@@ -4,7 +4,7 @@ import {ROUTES} from '../../constants/routes';
 import {Button} from '../buttons/Button';
 
 /** Opens a form with the client filled in. */
-function ClientFormButton({labelKey, routeName, clientId, isCompact}) {
+function SalesButton({labelKey, routeName, clientId, isCompact}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
@@ -18,7 +18,7 @@ function ClientFormButton({labelKey, routeName, clientId, isCompact}) {
 }
 
 export const NewOrderButton = props => (
-  <ClientFormButton
+  <SalesButton
     labelKey="orders:order"
     routeName={ROUTES.orderForm}
     {...props}
@@ -26,7 +26,7 @@ export const NewOrderButton = props => (
 );
 
 export const NewPaymentButton = props => (
-  <ClientFormButton
+  <SalesButton
     labelKey="payments:payment"
     routeName={ROUTES.paymentForm}
     {...props}

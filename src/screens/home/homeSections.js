@@ -1,5 +1,5 @@
-import {ClockSkewBanner} from '../../components/sync/ClockSkewBanner';
-import {FailedItemsBanner} from '../../components/sync/FailedItemsBanner';
+import {ClockSkewNotice} from '../../components/sync/ClockSkewNotice';
+import {FailedItemsNotice} from '../../components/sync/FailedItemsNotice';
 import {SetupChecklist} from '../dashboard/SetupChecklist';
 import {TeamDashboard} from '../dashboard/TeamDashboard';
 import {HomeDispatchSection} from '../dispatches/HomeDispatchSection';
@@ -16,7 +16,7 @@ import {HomeStats} from './HomeStats';
 
 // Home's content, in order. A section renders nothing when it doesn't apply.
 
-const WARNING_SECTIONS = [FailedItemsBanner, ClockSkewBanner];
+const WARNING_SECTIONS = [FailedItemsNotice, ClockSkewNotice];
 
 const OTHER_WORK_SECTIONS = [
   HomeRouteSection,

@@ -7,7 +7,7 @@ import {
 } from '../../store/selectors/syncStatus';
 import {Notice} from '../feedback/Notice';
 
-export function ClockSkewBanner() {
+export function ClockSkewNotice() {
   const {t} = useTranslation('sync');
   const {formatDuration} = useFormatters();
   const hasClockSkew = useSelector(selectHasClockSkew);

@@ -5,7 +5,7 @@ import {ROUTES} from '../../constants/routes';
 import {selectFailedCount} from '../../store/selectors/queue';
 import {Notice} from '../feedback/Notice';
 
-export function FailedItemsBanner() {
+export function FailedItemsNotice() {
   const {t} = useTranslation('sync');
   const navigation = useNavigation();
   const failedCount = useSelector(selectFailedCount);
@@ -17,8 +17,8 @@ export function FailedItemsBanner() {
     <Notice
       tone="error"
       icon="alert-circle-outline"
-      title={t('failedBanner.title', {count: failedCount})}
-      message={t('failedBanner.message')}
+      title={t('failedNotice.title', {count: failedCount})}
+      message={t('failedNotice.message')}
       onPress={() => navigation.navigate(ROUTES.sync)}
     />
   );
