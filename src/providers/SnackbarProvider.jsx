@@ -1,45 +1,34 @@
-import {createContext, useCallback, useState} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
-import {Snackbar} from 'react-native-paper';
-import {radii, sizes, spacing} from '../theme/metrics';
+import {createContext, useCallback, useEffect, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {useAdapters} from './ApplicationProvider';
 
 const DURATION_MS = 4000;
 
 export const ShowSnackbarContext = createContext(null);
-export const IsSnackbarVisibleContext = createContext(false);
+
+/** The current `{message, action, dismiss}`, or null. The focused Screen draws it. */
+export const SnackbarContext = createContext(null);
 
 export function SnackbarProvider({children}) {
-  const [content, setContent] = useState({sequence: 0});
-  const [isVisible, setIsVisible] = useState(false);
+  const {clock} = useAdapters();
+  const [snackbar, setSnackbar] = useState(null);
 
   const showSnackbar = useCallback((message, action) => {
-    setContent(({sequence}) => ({sequence: sequence + 1, message, action}));
-    setIsVisible(true);
+    setSnackbar({message, action, dismiss: () => setSnackbar(null)});
     // Replaces Paper's live region, which only Android reads.
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
+  useEffect(() => {
+    if (snackbar) {
+      const timer = clock.setTimeout(snackbar.dismiss, DURATION_MS);
+      return () => clock.clearTimeout(timer);
+    }
+  }, [clock, snackbar]);
+
   return (
     <ShowSnackbarContext value={showSnackbar}>
-      <IsSnackbarVisibleContext value={isVisible}>
-        {children}
-      </IsSnackbarVisibleContext>
-      <Snackbar
-        key={content.sequence}
-        visible={isVisible}
-        action={content.action}
-        duration={DURATION_MS}
-        onDismiss={() => setIsVisible(false)}
-        accessibilityLiveRegion="none"
-        style={styles.snackbar}
-        wrapperStyle={styles.aboveFooter}>
-        {content.message}
-      </Snackbar>
+      <SnackbarContext value={snackbar}>{children}</SnackbarContext>
     </ShowSnackbarContext>
   );
 }
-
-const styles = StyleSheet.create({
-  aboveFooter: {bottom: sizes.control + spacing.xl},
-  snackbar: {marginHorizontal: spacing.lg, borderRadius: radii.control},
-});

@@ -6,8 +6,8 @@ import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {useStyles} from '../../hooks/useStyles';
 import {ScreenHeader} from '../headers/ScreenHeader';
 import {FieldScrollView} from './FieldScrollView';
-import {FloatingActionSlot} from './FloatingActionSlot';
 import {BackgroundContext, ScreenBannerContext} from './screenContexts';
+import {ScreenOverlay} from './ScreenOverlay';
 
 /**
  * The frame of every screen.
@@ -58,9 +58,7 @@ export function Screen({
                 {children}
               </FieldScrollView>
             )}
-            {floatingAction && (
-              <FloatingActionSlot>{floatingAction}</FloatingActionSlot>
-            )}
+            <ScreenOverlay floatingAction={floatingAction} />
           </View>
           {isEdgeToEdge && banner}
           {footer && <View style={[styles.card, styles.footer]}>{footer}</View>}
