@@ -8,6 +8,7 @@ import {createIoTracker} from '../adapters/createIoTracker';
 import {API_URL} from '../apiUrl';
 import {createAdapters} from './createAdapters';
 import {createDeviceSettings} from './createDeviceSettings';
+import {disableNativeDriver} from './disableNativeDriver';
 import {simulateDriving} from './simulateDriving';
 import {SystemOverlay} from './SystemOverlay';
 import './phone.css';
@@ -61,6 +62,7 @@ async function startPhone(parameters) {
   const Root = () => <App adapters={adapters} application={application} />;
   AppRegistry.registerComponent('Fieldstride', () => Root);
   applyFontScale(settings.getState().fontScale);
+  disableNativeDriver();
   let root = mountApp();
 
   function remountApp(link) {
