@@ -38,6 +38,20 @@ async function createEveningShiftEmployee(apiUrl) {
   return company.employee;
 }
 
+function createAdminWithoutTeam(apiUrl, schedule) {
+  const {workStart, workEnd, timeZone, workingDays} = schedule;
+  return createCompanyAdmin(apiUrl, {
+    name: 'Hillside Foods',
+    adminName: 'Sofia Marin',
+    email: createEmail('Sofia'),
+    currency: 'USD',
+    workStart,
+    workEnd,
+    timeZone,
+    workingDays,
+  });
+}
+
 async function inviteToEach(admins) {
   const email = createEmail('Iris');
   for (const admin of admins) {
@@ -149,7 +163,6 @@ async function findLinkValues({daniel, kenji, maya, priya}) {
 /** Adds what the sample company lacks: empty companies and rare states. */
 export async function createSceneData(apiUrl, {members, schedule}) {
   const emptyCompany = await createTestCompany(apiUrl);
-  const {workStart, workEnd, timeZone, workingDays} = schedule;
   const createSession = async email => ({
     email,
     ...(await createDevSession(apiUrl, email)),
@@ -172,16 +185,8 @@ export async function createSceneData(apiUrl, {members, schedule}) {
       employeeInOtherCompany: (await createTestCompany(apiUrl)).employee,
       newManager: emptyCompany.manager,
       newEmployee: emptyCompany.employee,
-      newAdmin: await createCompanyAdmin(apiUrl, {
-        name: 'Hillside Foods',
-        adminName: 'Sofia Marin',
-        email: createEmail('Sofia'),
-        currency: 'USD',
-        workStart,
-        workEnd,
-        timeZone,
-        workingDays,
-      }),
+      newAdmin: await createAdminWithoutTeam(apiUrl, schedule),
+      importingAdmin: await createAdminWithoutTeam(apiUrl, schedule),
       employeeEnded: await addEmployeeWithWorkDay(emptyCompany, LONG_NAME, {
         startAt: '2027-03-17T08:50:00Z',
         endAt: '2027-03-17T09:55:00Z',

@@ -57,6 +57,15 @@ export const setServerFault =
   ({phone}) =>
     phone.setServerFault(serverFault);
 
+/** The request to `path` is the last one that succeeds. */
+export const setServerFaultAfter =
+  (path, serverFault) =>
+  ({phone}) =>
+    phone.page.route(`**/api/${path}`, async route => {
+      await phone.setServerFault(serverFault);
+      await route.continue();
+    });
+
 export const goOffline =
   () =>
   ({phone}) =>

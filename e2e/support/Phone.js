@@ -59,7 +59,7 @@ export class Phone {
     return this.#updateSettings({isOffline: false});
   }
 
-  /** @param {'error' | 'slow' | 'timeout' | 'lostResponse' | null} serverFault */
+  /** @param {'error' | 'slow' | 'timeout' | 'lostResponse' | 'responseTimeout' | null} serverFault */
   setServerFault(serverFault) {
     return this.#updateSettings({serverFault});
   }

@@ -46,6 +46,10 @@ export function createFaultyNetwork({clock, ioTracker, settings}) {
       await forwardRequest(config);
       throw createNetworkError(config);
     },
+    async responseTimeout(config) {
+      await forwardRequest(config);
+      return transportsByFault.timeout(config);
+    },
   };
 
   function closeUnreachableSockets() {

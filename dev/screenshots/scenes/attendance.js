@@ -1,5 +1,5 @@
 import {LARGE_TEXT, OFFLINE, REQUEST_STATES} from '../conditions';
-import {openTab, pressButton} from '../steps';
+import {fillField, openTab, pressButton} from '../steps';
 
 export const attendanceScreens = {
   attendance: {
@@ -7,9 +7,20 @@ export const attendanceScreens = {
     link: 'attendance',
     states: {
       filled: {},
+      end: {isScrolledToEnd: true},
       team: {user: 'manager'},
+      teamEmpty: {user: 'newAdmin'},
+      teamNoResults: {user: 'admin', steps: [fillField('Find', 'zzz')]},
+      teamOffline: {...OFFLINE, user: 'manager'},
+      teamLargeText: {...LARGE_TEXT, user: 'manager'},
       empty: {user: 'newEmployee'},
       daySheet: {steps: [pressButton(/, 16 March:/)]},
+      leaveDaySheet: {steps: [pressButton(/, 12 March:/)]},
+      futureDaySheet: {steps: [pressButton(/, 23 March:/)]},
+      autoEndedDaySheet: {
+        user: 'employeeAutoEnded',
+        steps: [pressButton(/, 16 March:/)],
+      },
       offline: OFFLINE,
       largeText: LARGE_TEXT,
     },
@@ -24,6 +35,9 @@ export const attendanceScreens = {
     link: 'leave/new',
     states: {
       empty: {},
+      filled: {link: 'leave/new?date=2027-03-23'},
+      dateSheet: {steps: [pressButton('From')]},
+      largeText: LARGE_TEXT,
       invalid: {
         link: 'leave/new?date=2027-03-12',
         isSubmitted: true,
@@ -34,6 +48,8 @@ export const attendanceScreens = {
     user: 'employee',
     states: {
       pending: {user: 'manager', link: 'leave/{teamLeave}'},
+      notFound: {link: 'leave/{employee}'},
+      largeText: {...LARGE_TEXT, user: 'manager', link: 'leave/{teamLeave}'},
       rejected: {link: 'leave/{rejectedLeave}'},
       cancelSheet: {
         link: 'leave/{pendingLeave}',
@@ -47,6 +63,7 @@ export const attendanceScreens = {
     states: {
       filled: {},
       upcoming: {steps: [openTab(/^Upcoming/)]},
+      all: {steps: [openTab('All')]},
       empty: {user: 'newManager'},
       approveSheet: {steps: [pressButton(/^Approve leave/)]},
       rejectSheet: {steps: [pressButton(/^Reject leave/)]},
@@ -65,6 +82,6 @@ export const attendanceScreens = {
   holidayForm: {
     user: 'admin',
     link: 'company/holidays/new',
-    states: {empty: {}},
+    states: {empty: {}, invalid: {isSubmitted: true}},
   },
 };

@@ -22,6 +22,7 @@ import {teamScreens} from './team';
  * @property {Function[]} [steps] What the user then does; see steps.js.
  * @property {boolean} [isSubmitted] Submits the form after the steps.
  * @property {boolean} [isScrolledToEnd]
+ * @property {string} [topHeading] Scrolls the heading with this English text to the top.
  * @property {boolean} [isIsolated] The steps change stored state, so no other scene uses the phone.
  */
 export const SCREENS = {

@@ -1,11 +1,23 @@
 import {LARGE_TEXT, OFFLINE, REQUEST_STATES} from '../conditions';
-import {chooseCsvFile, openTab, pressButton, setServerFault} from '../steps';
+import {
+  chooseCsvFile,
+  fillField,
+  openTab,
+  pressButton,
+  setServerFault,
+  setServerFaultAfter,
+} from '../steps';
 
 const CHOOSE_CLIENT_FILE = chooseCsvFile([
   'Customer;Address;Lat;Lng',
   'Café Aurora;2 Mill Lane;48,01;11,02',
   'Northgate Grocers;88 North Avenue;48,02;11,01',
   'Parkside Deli;14 Park Road;north;11',
+]);
+const CHOOSE_USER_FILE = chooseCsvFile([
+  'Name;Email;Role',
+  'Luis Soto;luis@bluewater.example;Manager',
+  'Ines Prado;ines@bluewater.example;Employee',
 ]);
 const OPEN_PREVIEW = pressButton('See preview');
 const START_IMPORT = pressButton(/^Import \d/);
@@ -17,6 +29,9 @@ export const reportScreens = {
     states: {
       filled: {},
       end: {isScrolledToEnd: true},
+      today: {steps: [openTab('Today')]},
+      orderTypes: {topHeading: 'By order type'},
+      collections: {topHeading: 'Collected'},
       month: {steps: [openTab('Month')]},
       custom: {steps: [openTab('Custom')]},
       metricSheet: {steps: [pressButton(/^Rank by/)]},
@@ -34,17 +49,28 @@ export const reportScreens = {
   employeeRanking: {
     user: 'manager',
     link: 'reports/employees',
-    states: {filled: {}, ...REQUEST_STATES},
+    states: {
+      filled: {},
+      noResults: {steps: [fillField('Find', 'zzz')]},
+      largeText: LARGE_TEXT,
+      ...REQUEST_STATES,
+    },
   },
   ranking: {
     user: 'manager',
     link: 'reports/rankings/clients',
-    states: {filled: {}, empty: {user: 'newAdmin'}, ...REQUEST_STATES},
+    states: {
+      filled: {},
+      products: {link: 'reports/rankings/products'},
+      unvisited: {link: 'reports/rankings/unvisitedClients'},
+      empty: {user: 'newAdmin'},
+      ...REQUEST_STATES,
+    },
   },
   export: {
     user: 'manager',
     link: 'export',
-    states: {filled: {}, offline: OFFLINE},
+    states: {filled: {}, offline: OFFLINE, largeText: LARGE_TEXT},
   },
   clientImport: {
     user: 'admin',
@@ -54,7 +80,7 @@ export const reportScreens = {
       columns: {steps: [CHOOSE_CLIENT_FILE]},
       columnSheet: {steps: [CHOOSE_CLIENT_FILE, pressButton('Name')]},
       preview: {steps: [CHOOSE_CLIENT_FILE, OPEN_PREVIEW]},
-      progress: {
+      uploading: {
         user: 'newAdmin',
         isIsolated: true,
         steps: [
@@ -64,7 +90,12 @@ export const reportScreens = {
           START_IMPORT,
         ],
       },
-      result: {steps: [CHOOSE_CLIENT_FILE, OPEN_PREVIEW, START_IMPORT]},
+      result: {
+        user: 'importingAdmin',
+        steps: [CHOOSE_CLIENT_FILE, OPEN_PREVIEW, START_IMPORT],
+      },
+      error: {steps: [chooseCsvFile(['Customer;Address'])]},
+      largeText: LARGE_TEXT,
       offline: {...OFFLINE, user: 'manager'},
     },
   },
@@ -76,7 +107,40 @@ export const reportScreens = {
       decimalMark: {
         steps: [chooseCsvFile(['Product;Price', 'Cooler;1.250']), OPEN_PREVIEW],
       },
+      saving: {
+        user: 'importingAdmin',
+        isIsolated: true,
+        steps: [
+          chooseCsvFile(['Product;Price', 'Cooler;125']),
+          OPEN_PREVIEW,
+          setServerFault('responseTimeout'),
+          START_IMPORT,
+        ],
+      },
     },
   },
-  userImport: {user: 'admin', link: 'import/users', states: {file: {}}},
+  userImport: {
+    user: 'admin',
+    link: 'import/users',
+    states: {
+      file: {},
+      preview: {steps: [CHOOSE_USER_FILE, OPEN_PREVIEW]},
+      unchanged: {
+        steps: [
+          chooseCsvFile(['Name;Email', 'Luis Soto;luis@bluewater.example']),
+          OPEN_PREVIEW,
+        ],
+      },
+      downloading: {
+        user: 'importingAdmin',
+        isIsolated: true,
+        steps: [
+          chooseCsvFile(['Name;Email', 'Ines Prado;ines@example.com']),
+          OPEN_PREVIEW,
+          setServerFaultAfter('imports/users', 'timeout'),
+          START_IMPORT,
+        ],
+      },
+    },
+  },
 };

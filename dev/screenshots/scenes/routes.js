@@ -1,5 +1,11 @@
-import {LARGE_TEXT, OFFLINE} from '../conditions';
-import {pressButton, toggleCheckbox} from '../steps';
+import {
+  LARGE_TEXT,
+  LOADING,
+  NO_MAP,
+  OFFLINE,
+  SERVER_ERROR,
+} from '../conditions';
+import {fillField, pressButton, toggleCheckbox} from '../steps';
 
 export const routeScreens = {
   dispatches: {
@@ -9,7 +15,10 @@ export const routeScreens = {
       filled: {},
       team: {user: 'manager'},
       empty: {user: 'newEmployee'},
-      emptyTeam: {user: 'newManager'},
+      teamEmpty: {user: 'newManager'},
+      personSheet: {user: 'manager', steps: [pressButton('Person')]},
+      offline: {...OFFLINE, user: 'manager'},
+      largeText: {...LARGE_TEXT, user: 'manager'},
     },
   },
   dispatchDetail: {
@@ -19,6 +28,9 @@ export const routeScreens = {
       filled: {},
       manager: {user: 'manager'},
       completed: {link: 'dispatches/{completedDispatch}'},
+      noMap: {...NO_MAP, user: 'manager'},
+      loading: {...LOADING, user: 'manager', link: 'dispatches/{employee}'},
+      error: {...SERVER_ERROR, user: 'manager', link: 'dispatches/{employee}'},
       skipSheet: {steps: [pressButton('Skip')]},
       cancelSheet: {user: 'manager', steps: [pressButton('Cancel dispatch')]},
       largeText: LARGE_TEXT,
@@ -34,6 +46,7 @@ export const routeScreens = {
     states: {
       closed: {link: 'dispatches/{completedDispatch}/stops/1'},
       pending: {link: 'dispatches/{activeDispatch}/stops/6'},
+      largeText: {...LARGE_TEXT, link: 'dispatches/{activeDispatch}/stops/6'},
     },
   },
   dispatchForm: {
@@ -41,6 +54,10 @@ export const routeScreens = {
     link: 'dispatches/new',
     states: {
       empty: {},
+      replanned: {
+        link: 'dispatches/{completedDispatch}',
+        steps: [pressButton('Plan again')],
+      },
       invalid: {isSubmitted: true},
       stopSheet: {steps: [pressButton('Add stops'), toggleCheckbox(/./)]},
     },
@@ -48,12 +65,20 @@ export const routeScreens = {
   visitPlans: {
     user: 'manager',
     link: 'visit-plans',
-    states: {filled: {}, empty: {user: 'newAdmin'}},
+    states: {
+      filled: {},
+      empty: {user: 'newAdmin'},
+      noResults: {steps: [fillField('Find', 'zzz')]},
+    },
   },
   visitPlan: {
     user: 'manager',
     link: 'visit-plans/{employee}',
-    states: {filled: {}},
+    states: {
+      filled: {},
+      empty: {user: 'newEmployee', link: 'visit-plans'},
+      largeText: LARGE_TEXT,
+    },
   },
   weekdayPlan: {
     user: 'manager',
@@ -62,6 +87,8 @@ export const routeScreens = {
       filled: {},
       empty: {link: 'visit-plans/{employee}/7'},
       readOnly: {user: 'employee'},
+      optimized: {steps: [pressButton('Shortest route')]},
+      largeText: {...LARGE_TEXT, isScrolledToEnd: true},
       copySheet: {steps: [pressButton('Copy a day')]},
       stopMenuSheet: {steps: [pressButton(/^Move or remove/)]},
     },
@@ -69,6 +96,11 @@ export const routeScreens = {
   todayRoute: {
     user: 'employee',
     link: 'route',
-    states: {filled: {}, empty: {user: 'newEmployee'}},
+    states: {
+      filled: {},
+      end: {isScrolledToEnd: true},
+      empty: {user: 'newEmployee'},
+      largeText: LARGE_TEXT,
+    },
   },
 };

@@ -1,5 +1,5 @@
 import {LARGE_TEXT, NO_MAP, OFFLINE, REQUEST_STATES} from '../conditions';
-import {pressButton} from '../steps';
+import {fillField, pressButton} from '../steps';
 
 export const teamScreens = {
   team: {
@@ -9,6 +9,7 @@ export const teamScreens = {
       filled: {},
       expanded: {steps: [pressButton('Expand the list')]},
       filterSheet: {steps: [pressButton(/^Filter by status/)]},
+      noResults: {steps: [fillField('Find', 'zzz')]},
       empty: {user: 'newAdmin'},
       nobodyOnDuty: {user: 'newManager'},
       noMap: NO_MAP,
@@ -22,6 +23,9 @@ export const teamScreens = {
     link: 'timeline/{employee}/2027-03-16',
     states: {
       filled: {},
+      today: {link: 'timeline/{employee}'},
+      selectedRow: {steps: [pressButton(/Payment/)]},
+      largeMap: {steps: [pressButton('Enlarge map')]},
       missedVisits: {
         user: 'admin',
         link: 'timeline/{erasedUser}/2027-03-16',
