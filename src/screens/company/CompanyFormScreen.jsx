@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {FormScreen, TextBox, TextField} from '../../components';
@@ -11,14 +12,19 @@ export function CompanyFormScreen() {
   const {t} = useTranslation('company');
   const dispatch = useDispatch();
   const company = useSelector(selectCompany);
+  // Read once, so that saving doesn't undo what another admin changes meanwhile.
+  const [initialCompany] = useState(company);
 
   return (
     <FormScreen
       title={t('details.edit')}
-      initialValues={{name: company.name, currency: company.currency}}
+      initialValues={{
+        name: initialCompany.name,
+        currency: initialCompany.currency,
+      }}
       validationSchema={companySchema}
       onSubmit={({name, currency}) =>
-        dispatch(updateCompany(company, {name: name.trim(), currency}))
+        dispatch(updateCompany(initialCompany, {name: name.trim(), currency}))
       }
       successMessage={t('details.saved')}>
       <TextField name="name" label={t('fields.name')} autoCapitalize="words" />
