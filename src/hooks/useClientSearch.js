@@ -1,10 +1,7 @@
 import {useMemo} from 'react';
 import {searchClients, sortClientsByDistance} from '../domain/client';
-import {toTimeMs} from '../domain/time';
-import {selectWorkDayPoints} from '../store/selectors/workDay';
-import {useIsScreenActive} from './useIsScreenActive';
+import {useLastKnownPosition} from './useLastKnownPosition';
 import {useLiveFix} from './useLiveFix';
-import {usePausedSelector} from './usePausedSelector';
 import {useStablePosition} from './useStablePosition';
 import {useActiveWorkDay} from './useWorkDay';
 
@@ -12,21 +9,9 @@ import {useActiveWorkDay} from './useWorkDay';
 function useDutyPosition() {
   const workDay = useActiveWorkDay();
   const {fix} = useLiveFix({isEnabled: workDay !== null});
-  const lastFix = useStablePosition(fix);
-  // Otherwise a hidden list would sort all clients again for every point.
-  const lastPoint = usePausedSelector(
-    state => workDay && selectWorkDayPoints(state, workDay.id).at(-1),
-    {isPaused: !useIsScreenActive()},
-  );
-  if (!workDay) {
-    return null;
-  }
-  // Until a fix arrives, the tracker may know a more recent position.
-  const isPointNewer =
-    !fix &&
-    lastPoint &&
-    toTimeMs(lastPoint.recordedAt) > (lastFix?.timestampMs ?? 0);
-  return isPointNewer ? lastPoint : lastFix;
+  const stableFix = useStablePosition(fix);
+  const lastKnownPosition = useLastKnownPosition(workDay, stableFix);
+  return workDay && fix ? stableFix : lastKnownPosition;
 }
 
 /**

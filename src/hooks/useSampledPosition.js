@@ -1,9 +1,7 @@
 import {useEffect, useState} from 'react';
-import {useSelector} from 'react-redux';
-import {toTimeMs} from '../domain/time';
 import {useSession} from '../providers/SessionProvider';
-import {selectWorkDayPoints} from '../store/selectors/workDay';
 import {useIsScreenActive} from './useIsScreenActive';
+import {useLastKnownPosition} from './useLastKnownPosition';
 import {useActiveWorkDay} from './useWorkDay';
 
 /**
@@ -13,12 +11,10 @@ import {useActiveWorkDay} from './useWorkDay';
  */
 export function useSampledPosition() {
   const {locationWatch} = useSession();
-  const workDayId = useActiveWorkDay()?.id;
+  const workDay = useActiveWorkDay();
+  const workDayId = workDay?.id;
   const isScreenActive = useIsScreenActive();
   const [fix, setFix] = useState(null);
-  const lastPoint = useSelector(state =>
-    selectWorkDayPoints(state, workDayId).at(-1),
-  );
 
   useEffect(() => {
     if (workDayId && isScreenActive) {
@@ -26,10 +22,5 @@ export function useSampledPosition() {
     }
   }, [locationWatch, workDayId, isScreenActive]);
 
-  if (!workDayId) {
-    return null;
-  }
-  const isPointNewer =
-    lastPoint && toTimeMs(lastPoint.recordedAt) > (fix?.timestampMs ?? 0);
-  return isPointNewer ? lastPoint : fix;
+  return useLastKnownPosition(workDay, fix);
 }
