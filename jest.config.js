@@ -11,6 +11,8 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
+const SETUP_FILE = '<rootDir>/dev/testing/setUpTests.js';
+
 const sharedConfig = {
   restoreMocks: true,
   roots: ['<rootDir>/src', '<rootDir>/dev'],
@@ -24,13 +26,21 @@ module.exports = {
   // With an empty cache, the first render transforms most of React Native.
   testTimeout: 120_000,
   projects: [
-    {...sharedConfig, displayName: 'logic', testMatch: ['**/*.test.js']},
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      setupFilesAfterEnv: [SETUP_FILE],
+      testMatch: ['**/*.test.js'],
+    },
     {
       ...sharedConfig,
       displayName: 'components',
       preset: '@react-native/jest-preset',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/dev/testing/configureTestingLibrary.js'],
+      setupFilesAfterEnv: [
+        SETUP_FILE,
+        '<rootDir>/dev/testing/configureTestingLibrary.js',
+      ],
       testMatch: ['**/*.test.jsx'],
     },
   ],

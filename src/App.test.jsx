@@ -10,7 +10,6 @@ const getTabLabels = () =>
 async function updateRecord(context, entity, record) {
   await act(async () => {
     context.server.putRecord(entity, record);
-    context.server.broadcast({type: 'changes'});
     await context.waitUntilIdle();
   });
 }
@@ -101,7 +100,7 @@ describe('when the language changes', () => {
 
 describe('after a screen fails to render', () => {
   const renderError = new Error('DatePicker failed to mount');
-  let reportError;
+  let context;
 
   function FailingDatePicker() {
     throw renderError;
@@ -110,17 +109,18 @@ describe('after a screen fails to render', () => {
   beforeEach(async () => {
     // React logs every error that a boundary catches.
     jest.spyOn(console, 'error').mockImplementation(() => {});
-    const context = await createTestContext({
+    context = await createTestContext({
       adapters: {DatePicker: FailingDatePicker},
     });
-    reportError = jest.spyOn(context.adapters.crashReporter, 'reportError');
     const {openLink} = await renderApp(context);
     await openLink('fieldstride://tasks/new');
     await userEvent.press(screen.getByRole('button', {name: 'Due date'}));
   });
 
   it('reports the error', () => {
-    expect(reportError).toHaveBeenCalledWith(renderError);
+    expect(context.adapters.crashReporter.reportedErrors).toEqual([
+      renderError,
+    ]);
   });
 
   it('returns to Home on "Try again"', async () => {

@@ -12,10 +12,6 @@ const SAFE_AREA_METRICS = {
 
 /** Renders the whole app as on iOS, for a context from `createTestContext`. */
 export async function renderApp({adapters, application, waitUntilIdle}) {
-  // The timers of animations and query caches would outlive the test.
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
   const addLinkListener = jest
     .spyOn(Linking, 'addEventListener')
     .mockReturnValue({remove() {}});

@@ -1,8 +1,6 @@
-import {NavigationContext} from '@react-navigation/native';
-import {act, renderHook, waitFor} from '@testing-library/react-native';
+import {act, waitFor} from '@testing-library/react-native';
 import {createTestContext} from '../../dev/testing/createTestContext';
-import {ApplicationProvider} from '../providers/ApplicationProvider';
-import {SessionProvider} from '../providers/SessionProvider';
+import {renderSessionHook} from '../../dev/testing/renderSessionHook';
 import {baseApi} from '../store/baseApi';
 import {syncNow} from '../store/commands/queue';
 import {useOnlineQuery} from './useOnlineQuery';
@@ -14,10 +12,12 @@ const {getTotal} = baseApi.injectEndpoints({
 }).endpoints;
 
 let context;
-let unmountHook;
 
 const setServerTotal = total =>
   context.server.setRoute('GET /total', () => ({body: {total}}));
+
+const countQueryRequests = () =>
+  context.server.requests.filter(({path}) => path === '/total').length;
 
 const announceChanges = () =>
   act(async () => {
@@ -26,25 +26,13 @@ const announceChanges = () =>
   });
 
 /** Resolves once the hook shows a total of 1, which the server then raises to 2. */
-async function renderLoadedQuery({isFocused = true, ...options} = {}) {
-  const navigation = {isFocused: () => isFocused, addListener: () => () => {}};
-  const wrapper = ({children}) => (
-    <ApplicationProvider
-      adapters={context.adapters}
-      application={context.application}>
-      <SessionProvider session={context.session}>
-        <NavigationContext value={navigation}>{children}</NavigationContext>
-      </SessionProvider>
-    </ApplicationProvider>
-  );
+async function renderLoadedQuery({isFocused, ...options} = {}) {
   setServerTotal(1);
-  const {result, unmount} = renderHook(
+  const result = await renderSessionHook(
+    context,
     () => useOnlineQuery(getTotal, undefined, options),
-    {
-      wrapper,
-    },
+    {isFocused},
   );
-  unmountHook = unmount;
   await waitFor(() => expect(result.current.data).toEqual({total: 1}));
   setServerTotal(2);
   return result;
@@ -52,11 +40,6 @@ async function renderLoadedQuery({isFocused = true, ...options} = {}) {
 
 beforeEach(async () => {
   context = await createTestContext();
-});
-
-afterEach(async () => {
-  unmountHook();
-  await context.session.dispose();
 });
 
 it('refetches after a changes message', async () => {
@@ -67,17 +50,28 @@ it('refetches after a changes message', async () => {
   await waitFor(() => expect(result.current.data).toEqual({total: 2}));
 });
 
-it('defers a second refetch to the end of minRefetchIntervalMs', async () => {
-  const result = await renderLoadedQuery({minRefetchIntervalMs: 5000});
-  await announceChanges();
-  await waitFor(() => expect(result.current.data).toEqual({total: 2}));
-  setServerTotal(3);
+describe('a second change within minRefetchIntervalMs', () => {
+  let result;
 
-  await announceChanges();
-  expect(context.server.requests.at(-1).path).toBe('/changes');
-  await act(() => context.clock.advance(5000));
+  beforeEach(async () => {
+    result = await renderLoadedQuery({minRefetchIntervalMs: 5000});
+    await announceChanges();
+    await waitFor(() => expect(result.current.data).toEqual({total: 2}));
+    setServerTotal(3);
+    await announceChanges();
+  });
 
-  await waitFor(() => expect(result.current.data).toEqual({total: 3}));
+  it('sends no request before the interval ends', async () => {
+    await act(() => context.clock.advance(4999));
+
+    expect(countQueryRequests()).toBe(2);
+  });
+
+  it('is fetched when the interval ends', async () => {
+    await act(() => context.clock.advance(5000));
+
+    await waitFor(() => expect(result.current.data).toEqual({total: 3}));
+  });
 });
 
 it('refetches after a replica reset', async () => {
@@ -94,7 +88,7 @@ it('does not refetch for a screen that is not focused', async () => {
 
   await announceChanges();
 
-  expect(context.server.requests.at(-1).path).toBe('/changes');
+  expect(countQueryRequests()).toBe(1);
 });
 
 it('does not refetch while the app is in the background', async () => {
@@ -103,20 +97,28 @@ it('does not refetch while the app is in the background', async () => {
 
   await act(() => context.dispatch(syncNow()));
 
-  expect(context.server.requests.at(-1).path).toBe('/changes');
+  expect(countQueryRequests()).toBe(1);
 });
 
-it('keeps the last response and its time while offline', async () => {
-  const result = await renderLoadedQuery();
-  context.server.setReachable(false);
-  context.clock.setTime(Date.parse('2027-03-10T11:00:00Z'));
+describe('a refresh while offline', () => {
+  let result;
 
-  await act(result.current.refresh);
+  beforeEach(async () => {
+    result = await renderLoadedQuery();
+    context.server.setReachable(false);
+    context.clock.setTime(Date.parse('2027-03-10T11:00:00Z'));
+    await act(result.current.refresh);
+    await waitFor(() => expect(result.current.isOffline).toBe(true));
+  });
 
-  await waitFor(() => expect(result.current.isOffline).toBe(true));
-  expect(result.current.data).toEqual({total: 1});
-  expect(result.current.fetchedAt).toBeCloseTo(
-    Date.parse('2027-03-10T10:00:00Z'),
-    -5,
-  );
+  it('keeps the last response', () => {
+    expect(result.current.data).toEqual({total: 1});
+  });
+
+  it("keeps the last response's time", () => {
+    expect(result.current.fetchedAt).toBeCloseTo(
+      Date.parse('2027-03-10T10:00:00Z'),
+      -3,
+    );
+  });
 });

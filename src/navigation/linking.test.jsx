@@ -5,9 +5,6 @@ import {createDispatchRecord} from '../../dev/testing/dispatchRecords';
 import {renderApp} from '../../dev/testing/renderApp';
 import {signedInRoutes} from './routes';
 
-// The first render loads and transforms most of React Native.
-jest.setTimeout(120_000);
-
 const PATH_PARAMETER = /:\w+\??/g;
 const INVALID_QUERY =
   'clientId=x&userId=x&sourceId=x&date=x&from=x&to=x&period=x&metric=x&scope=x&type=x';
@@ -26,13 +23,9 @@ const createProductRecord = (id, name) => ({
 });
 
 it.each(PARAMETERIZED_PATHS)(
-  'renders %s with invalid parameters',
+  'reports no error for a link to %s with invalid parameters',
   async path => {
     const context = await createTestContext({role: 'admin'});
-    const reportError = jest.spyOn(
-      context.adapters.crashReporter,
-      'reportError',
-    );
     const {openLink} = await renderApp(context);
 
     await openLink(
@@ -40,7 +33,7 @@ it.each(PARAMETERIZED_PATHS)(
     );
     await act(context.waitUntilIdle);
 
-    expect(reportError).not.toHaveBeenCalled();
+    expect(context.adapters.crashReporter.reportedErrors).toEqual([]);
   },
 );
 

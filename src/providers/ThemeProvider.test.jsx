@@ -2,9 +2,6 @@ import {Appearance} from 'react-native';
 import {createTestContext} from '../../dev/testing/createTestContext';
 import {renderApp} from '../../dev/testing/renderApp';
 
-// The first render loads and transforms most of React Native.
-jest.setTimeout(120_000);
-
 it.each([
   ['dark', 'dark'],
   ['system', 'unspecified'],

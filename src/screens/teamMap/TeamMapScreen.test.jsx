@@ -57,10 +57,6 @@ beforeEach(async () => {
   await screen.findByText('2 on duty');
 });
 
-afterEach(async () => {
-  await context.session.dispose();
-});
-
 it('renders no other row when one member moves', async () => {
   const luisRowProps = getRowProps(LUIS);
 

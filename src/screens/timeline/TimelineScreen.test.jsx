@@ -52,8 +52,6 @@ async function openTimeline({user = LUIS, fault} = {}) {
   await act(context.waitUntilIdle);
 }
 
-afterEach(() => context.session.dispose());
-
 it('lists a gap with its cause without a map', async () => {
   await openTimeline();
 

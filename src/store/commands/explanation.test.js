@@ -11,8 +11,6 @@ beforeEach(async () => {
   context = await createOnDutyContext();
 });
 
-afterEach(() => context.session.dispose());
-
 const getWorkDay = () =>
   context.select(selectRecord, 'workDay', context.workDayId);
 const explainDay = text =>

@@ -20,8 +20,6 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-afterEach(() => context.session.dispose());
-
 const listVisits = () => context.select(selectRecordList, 'visit');
 
 function loadPage(items, options) {

@@ -30,8 +30,6 @@ beforeEach(async () => {
   context = await createOnDutyContext({role: 'manager'});
 });
 
-afterEach(() => context.session.dispose());
-
 function getTimeline(overrides) {
   return context.select(selectTimeline, {
     userId: context.user.id,
