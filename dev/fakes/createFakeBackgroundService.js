@@ -1,17 +1,13 @@
+import {createObservableValue} from './createObservableValue';
+
 /** As on Android, the service cannot start without the location permission. */
 export function createFakeBackgroundService({permissions}) {
-  const listeners = new Set();
-  let notification = null;
+  const notification = createObservableValue(null);
   let isStartAllowed = true;
 
-  function setNotification(nextNotification) {
-    notification = nextNotification;
-    listeners.forEach(listener => listener());
-  }
-
-  permissions.subscribe(() => {
-    if (permissions.getStatuses().location !== 'granted') {
-      setNotification(null);
+  permissions.subscribe(({location}) => {
+    if (location !== 'granted') {
+      notification.setValue(null);
     }
   });
 
@@ -23,20 +19,17 @@ export function createFakeBackgroundService({permissions}) {
       if (!isStartAllowed) {
         throw new Error('ForegroundServiceStartNotAllowedException');
       }
-      setNotification({title, description});
+      notification.setValue({title, description});
     },
     async stop() {
-      setNotification(null);
+      notification.setValue(null);
     },
 
-    getNotification: () => notification,
+    getNotification: notification.getValue,
+    subscribe: notification.subscribe,
     /** Android 12+ refuses a start while the app is in the background. */
     setStartAllowed(isAllowed) {
       isStartAllowed = isAllowed;
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
     },
   };
 }

@@ -79,7 +79,6 @@ export function createFakeLocation({
       };
     },
 
-    getPosition: () => currentPosition,
     setPosition(nextPosition) {
       currentPosition = nextPosition;
       if (openWatch) {

@@ -1,3 +1,5 @@
+import {createObservableValue} from './createObservableValue';
+
 const DEFAULT_STATUSES = {
   camera: 'granted',
   location: 'granted',
@@ -15,43 +17,42 @@ const SETTINGS_ONLY_ANSWERS = {
 };
 
 /**
- * Requesting a `denied` permission changes it to its entry in `answers`, or
+ * Requesting a `denied` permission changes it to the status from `setAnswer`, or
  * else to `granted`. A `blocked` permission shows no prompt.
  */
-export function createFakePermissions({statuses, answers} = {}) {
-  let statusesByName = {...DEFAULT_STATUSES, ...statuses};
-  const answersByName = {...SETTINGS_ONLY_ANSWERS, ...answers};
-  const listeners = new Set();
+export function createFakePermissions({statuses} = {}) {
+  const {
+    getValue: getStatuses,
+    setValue: setStatuses,
+    subscribe,
+  } = createObservableValue({...DEFAULT_STATUSES, ...statuses});
+  const answersByName = {...SETTINGS_ONLY_ANSWERS};
   const openedSettings = [];
 
   function setStatus(name, status) {
-    statusesByName = {...statusesByName, [name]: status};
-    listeners.forEach(listener => listener());
+    setStatuses({...getStatuses(), [name]: status});
   }
 
   return {
     async getStatus(name) {
-      return statusesByName[name];
+      return getStatuses()[name];
     },
     async request(name) {
-      if (statusesByName[name] === 'denied') {
+      if (getStatuses()[name] === 'denied') {
         setStatus(name, answersByName[name] ?? 'granted');
       }
-      return statusesByName[name];
+      return getStatuses()[name];
     },
     async openSettings(page) {
       openedSettings.push(page);
     },
 
     openedSettings,
+    getStatuses,
     setStatus,
-    getStatuses: () => statusesByName,
+    subscribe,
     setAnswer(name, status) {
       answersByName[name] = status;
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
     },
   };
 }

@@ -1,9 +1,8 @@
 import {calculateDistanceM} from '../../src/domain/geo';
-import {MINUTE_MS} from '../../src/domain/time';
+import {TRACKING_INTERVAL_MS} from '../../src/domain/tracking';
 import {toCoordinate, toGridPoint} from '../streetGrid';
 import {createRandom} from './createRandom';
 
-const SAMPLE_INTERVAL_MS = 2 * MINUTE_MS;
 const BLOCKS_PER_SAMPLE = 2;
 const TERRITORY_CLIENT_COUNT = 24;
 const WEEKDAY_CLIENT_COUNT = 10;
@@ -60,8 +59,8 @@ function addBreak(route, random) {
     return route;
   }
   const index = Math.floor(route.length / 2) - 1;
-  const stay = Array(random.getInteger(7, 26)).fill(route[index]);
-  return route.toSpliced(index, 0, ...stay);
+  const dwellPoints = Array(random.getInteger(7, 26)).fill(route[index]);
+  return route.toSpliced(index, 0, ...dwellPoints);
 }
 
 function chooseStopPoint(client, random) {
@@ -83,15 +82,15 @@ export function planItinerary({
 }) {
   const points = [territory];
   const stops = [];
-  const getSampleTime = index => startMs + index * SAMPLE_INTERVAL_MS;
+  const getSampleTime = index => startMs + index * TRACKING_INTERVAL_MS;
   for (const client of clients) {
     const stopPoint = chooseStopPoint(client, random);
     const route = addBreak(planRoute(points.at(-1), stopPoint, random), random);
-    const stay = Array(random.getInteger(12, 28)).fill(stopPoint);
+    const dwellPoints = Array(random.getInteger(12, 28)).fill(stopPoint);
     const arrivalIndex = points.length + route.length;
-    const departureMs = getSampleTime(arrivalIndex + stay.length - 2);
-    if (departureMs + SAMPLE_INTERVAL_MS <= latestEndMs) {
-      points.push(...route, ...stay);
+    const departureMs = getSampleTime(arrivalIndex + dwellPoints.length - 2);
+    if (departureMs + TRACKING_INTERVAL_MS <= latestEndMs) {
+      points.push(...route, ...dwellPoints);
       stops.push({
         client,
         position: toCoordinate(stopPoint),

@@ -38,7 +38,7 @@ async function createMembers(apiUrl, schedule) {
 }
 
 /** The `company` argument of every feature's seed. */
-async function describeCompany(members, nowMs) {
+async function loadCompany(members, nowMs) {
   const records = await members.daniel.pullRecords();
   const [schedule] = records.workSchedule;
   const {timeZone} = schedule;
@@ -50,13 +50,13 @@ async function describeCompany(members, nowMs) {
 export async function seedCompany(apiUrl, {historyDayCount}) {
   const nowMs = await createServerClock(apiUrl).getTime();
   const members = await createMembers(apiUrl, chooseSchedule(nowMs));
-  let company = await describeCompany(members, nowMs);
+  let company = await loadCompany(members, nowMs);
   const firstDate = addDays(company.today, -historyDayCount);
 
   for (const {createRecords} of Object.values(FEATURE_SEEDS)) {
     if (createRecords) {
       await createRecords({...company, apiUrl, firstDate});
-      company = await describeCompany(members, nowMs);
+      company = await loadCompany(members, nowMs);
     }
   }
 
@@ -86,5 +86,5 @@ export async function loadSeededCompany(apiUrl) {
     }
     members[key] = {...person, ...member};
   }
-  return describeCompany(members, await createServerClock(apiUrl).getTime());
+  return loadCompany(members, await createServerClock(apiUrl).getTime());
 }

@@ -64,7 +64,7 @@ export const PHONE_FAULTS = {
   },
 };
 
-export function repairPhone(phone) {
+export function clearPhoneFaults(phone) {
   phone.disk.setFailureProbability(0);
   phone.disk.crashAfterWrites(Infinity);
   phone.setClockOffset(0);
@@ -73,7 +73,7 @@ export function repairPhone(phone) {
 
 export async function workOfflineForSevenDays(simulation, phone) {
   const {startWorkDay} = WORK_DAY_ACTIONS;
-  repairPhone(phone);
+  clearPhoneFaults(phone);
   await openApp(simulation, phone);
   await simulation.network.deliverMessages();
   phone.setOnline(false);

@@ -3,9 +3,13 @@ import {TRACKING_INTERVAL_MS} from '../../src/domain/tracking';
 import {pickActions} from './actions';
 import {performAction} from './actions/performAction';
 import {createSimulation} from './createSimulation';
-import {PHONE_FAULTS, repairPhone, workOfflineForSevenDays} from './faults';
-import {healSimulation} from './healSimulation';
+import {
+  PHONE_FAULTS,
+  clearPhoneFaults,
+  workOfflineForSevenDays,
+} from './faults';
 import {checkInvariants} from './invariants';
+import {recoverFromFaults} from './recoverFromFaults';
 
 const STEP_COUNT = 30;
 const OFFLINE_WEEK_PROBABILITY = 0.015;
@@ -22,7 +26,7 @@ async function injectFault(simulation, phone) {
 
 function endFaults({trace}, phone) {
   trace.addLine(phone.name, 'faults end');
-  repairPhone(phone);
+  clearPhoneFaults(phone);
 }
 
 // Each step is `(simulation, phone)`, and is listed as often as its weight.
@@ -53,7 +57,7 @@ export async function runSeed(apiUrl, seed) {
   process.on('unhandledRejection', addError);
   try {
     await runSteps({...simulation, actions: pickActions(random)});
-    await healSimulation(simulation);
+    await recoverFromFaults(simulation);
     await checkInvariants(simulation);
     return {hasPassed: true, trace};
   } catch (error) {

@@ -25,38 +25,54 @@ it('sends each offline point once after a restart', async () => {
   expect(listInterruptions(context)).toEqual([]);
 });
 
-it.each([
+describe.each([
   ['a suspension', suspendUntil],
   ['process death', killProcessUntil],
-])('resumes after %s and reports appStopped', async (_name, stopUntil) => {
-  const context = await createOnDutyContext();
-  await runUntil(context, '10:03');
+])('after %s', (_name, stopUntil) => {
+  let context;
 
-  await stopUntil(context, '10:31');
-  await runUntil(context, '10:33');
+  beforeEach(async () => {
+    context = await createOnDutyContext();
+    await runUntil(context, '10:03');
+    await stopUntil(context, '10:31');
+    await runUntil(context, '10:33');
+  });
 
-  expect(listPointTimes(context)).toEqual(['10:02:00', '10:32:00']);
-  expect(listInterruptions(context)).toEqual(['appStopped 10:04:00']);
+  it('resumes at the next deadline', () => {
+    expect(listPointTimes(context)).toEqual(['10:02:00', '10:32:00']);
+  });
+
+  it('reports appStopped from the first missed deadline', () => {
+    expect(listInterruptions(context)).toEqual(['appStopped 10:04:00']);
+  });
 });
 
-it.each([
+describe.each([
   ['locationServices', false, 'locationOff'],
   ['location', false, 'permissionRevoked'],
   ['location', true, 'permissionRevoked'],
 ])(
-  'resumes when %s returns (continuous watch: %s) and reports %s once',
-  async (permissionName, requiresContinuousWatch, cause) => {
-    const context = await createOnDutyContext();
-    const {location, permissions} = context.adapters;
-    location.requiresContinuousWatch = requiresContinuousWatch;
-    permissions.setStatus(permissionName, 'blocked');
-    await runUntil(context, '10:09');
+  'when %s is blocked and then granted (continuous watch: %s)',
+  (permissionName, requiresContinuousWatch, cause) => {
+    let context;
 
-    permissions.setStatus(permissionName, 'granted');
-    await runUntil(context, '10:11');
+    beforeEach(async () => {
+      context = await createOnDutyContext();
+      const {location, permissions} = context.adapters;
+      location.requiresContinuousWatch = requiresContinuousWatch;
+      permissions.setStatus(permissionName, 'blocked');
+      await runUntil(context, '10:09');
+      permissions.setStatus(permissionName, 'granted');
+      await runUntil(context, '10:11');
+    });
 
-    expect(listPointTimes(context)).toHaveLength(1);
-    expect(listInterruptions(context)).toEqual([`${cause} 10:02:00`]);
+    it('saves a point for the next deadline', () => {
+      expect(listPointTimes(context)).toHaveLength(1);
+    });
+
+    it(`reports ${cause} once`, () => {
+      expect(listInterruptions(context)).toEqual([`${cause} 10:02:00`]);
+    });
   },
 );
 

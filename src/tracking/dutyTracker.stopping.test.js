@@ -93,17 +93,29 @@ it('stops at the auto-end, before a point due at the same time', async () => {
   expect(getDeviceActivity(context)).toEqual(STOPPED);
 });
 
-it('queues nothing when it resumes offline after the auto-end', async () => {
-  const context = await createOnDutyContext({time: '2027-03-10T17:15:00Z'});
-  await context.setOnline(false);
-  await runUntil(context, '17:20');
+describe('a process that is suspended offline from 17:20 until after the auto-end', () => {
+  let context;
 
-  await suspendUntil(context, '19:00');
+  beforeEach(async () => {
+    context = await createOnDutyContext({time: '2027-03-10T17:15:00Z'});
+    await context.setOnline(false);
+    await runUntil(context, '17:20');
+    await suspendUntil(context, '19:00');
+  });
 
-  expect(getDeviceActivity(context)).toEqual(STOPPED);
-  expect(context.select(selectPendingCount)).toBe(0);
-  await context.setOnline(true);
-  expect(listPointTimes(context)).toEqual(['17:17:00', '17:19:00']);
+  it('stops when it resumes', () => {
+    expect(getDeviceActivity(context)).toEqual(STOPPED);
+  });
+
+  it('queues no command', () => {
+    expect(context.select(selectPendingCount)).toBe(0);
+  });
+
+  it('sends only the points from before the suspension', async () => {
+    await context.setOnline(true);
+
+    expect(listPointTimes(context)).toEqual(['17:17:00', '17:19:00']);
+  });
 });
 
 it('keeps the headless task alive until the day ends', async () => {

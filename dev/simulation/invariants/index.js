@@ -7,7 +7,7 @@ import {checkRejections} from './rejections';
 import {checkReplica} from './replicas';
 import {checkTrack, checkTracker} from './tracks';
 
-/** Throws at the first invariant that the healed simulation violates. */
+/** Call it after `recoverFromFaults`. Throws at the first violated invariant. */
 export async function checkInvariants(simulation) {
   const {itemLog, network, phones} = simulation;
   for (const phone of phones) {

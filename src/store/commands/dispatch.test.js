@@ -22,22 +22,28 @@ const records = {
 
 const getFirstStop = context => context.select(selectDispatches)[0].stops[0];
 
-it('sends commands that the API accepts', async () => {
+it.each([
+  [
+    'create',
+    createDispatch({
+      id: 'new',
+      assigneeId: user.id,
+      date: '2027-03-10',
+      clientIds: ['client1'],
+      note: '',
+    }),
+  ],
+  ['arrive', arriveAtStop(DISPATCH.id, STOP)],
+  ['deliver', deliverStop(DISPATCH.id, STOP)],
+  ['skip', skipStop(DISPATCH.id, STOP, 'Shop closed')],
+  ['reopenStop', reopenStop(DISPATCH.id, STOP)],
+  ['cancel', cancelDispatch(DISPATCH.id, '')],
+])("sends %s in the server's schema", async (action, thunk) => {
   const context = await createTestContext({user, records});
-  const fields = {
-    assigneeId: user.id,
-    date: '2027-03-10',
-    clientIds: ['client1'],
-    note: '',
-  };
 
-  await context.dispatch(createDispatch({id: 'new', ...fields}));
-  await context.dispatch(arriveAtStop('new', STOP));
-  await context.dispatch(skipStop('new', STOP, 'Shop closed'));
-  await context.dispatch(reopenStop('new', STOP));
-  await context.dispatch(cancelDispatch('new', ''));
+  await context.dispatch(thunk);
 
-  expect(context.server.appliedItems).toHaveLength(5);
+  expect(context.server.appliedItems).toMatchObject([{payload: {action}}]);
 });
 
 it('keeps an offline mark and its on-duty position across a restart', async () => {

@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '../../src/domain/time';
 import {reactivateUser} from '../../src/store/commands/user';
-import {repairPhone} from './faults';
+import {clearPhoneFaults} from './faults';
 import {listUnsyncedWork} from './invariants/queues';
 
 const MAX_BACKOFF_MS = 30 * MINUTE_MS;
@@ -41,12 +41,12 @@ async function reactivateUsers(simulation) {
  * Ends every fault, waits for the longest backoff, and signs in each user who
  * has left work on a phone. Nobody presses Sync now.
  */
-export async function healSimulation(simulation) {
+export async function recoverFromFaults(simulation) {
   const {network, phones, trace} = simulation;
   trace.addLine('all', 'faults end');
   network.stopFaults();
   for (const phone of phones) {
-    repairPhone(phone);
+    clearPhoneFaults(phone);
     await phone.launchApp();
   }
   await simulation.skipTime(MAX_BACKOFF_MS);
