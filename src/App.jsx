@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
@@ -6,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import {ErrorBoundary} from './components';
 import {i18n} from './i18n';
+import {resetLaunchLink} from './navigation/linking';
 import {RootNavigator} from './navigation/RootNavigator';
 import {ApplicationProvider} from './providers/ApplicationProvider';
 import {FormattersProvider} from './providers/FormattersProvider';
@@ -19,6 +21,8 @@ import {ThemeProvider} from './providers/ThemeProvider';
  * @param {ReturnType<typeof import('./session/createApplication').createApplication>} props.application
  */
 export function App({adapters, application}) {
+  useEffect(() => resetLaunchLink, []);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -16,6 +16,11 @@ function consumeLaunchLink() {
   return Linking.getInitialURL();
 }
 
+/** Android can mount the app again in the same process, for a new activity with its own link. */
+export function resetLaunchLink() {
+  isLaunchLinkConsumed = false;
+}
+
 /**
  * A link pushes its screen. Navigating would give new params to an open screen of
  * the same name, whose form would then save its values to another record.

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 import {createUser} from '../../dev/testing/companyRecords';
 import {createTestContext} from '../../dev/testing/createTestContext';
 import {createDispatchRecord} from '../../dev/testing/dispatchRecords';
@@ -67,4 +68,38 @@ it("opens a linked record's form above the open form of another record", async (
   await openLink('fieldstride://product-form/rice');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rice');
+});
+
+describe('the launch link', () => {
+  let context;
+
+  const setLaunchLink = url =>
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
+
+  beforeEach(async () => {
+    context = await createTestContext();
+    setLaunchLink('fieldstride://tasks/new');
+    await renderApp(context);
+  });
+
+  it('opens its screen', () => {
+    expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+  });
+
+  it('is not opened again at the next sign-in', async () => {
+    await act(context.application.signOut);
+
+    await act(() => context.signIn());
+
+    expect(await screen.findByText('Hi, Maya')).toBeOnTheScreen();
+  });
+
+  it('is read again by a new Android activity in the same process', async () => {
+    screen.unmount();
+    setLaunchLink('fieldstride://team');
+
+    await renderApp(context);
+
+    expect(screen.getByText('Access denied')).toBeOnTheScreen();
+  });
 });
