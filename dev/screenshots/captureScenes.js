@@ -4,6 +4,8 @@ import playwrightConfig from '../../playwright.config';
 import {captureScene} from './captureScene';
 
 const CONCURRENT_PHONE_COUNT = 4;
+// Several phones download the sample company at once.
+const ACTION_TIMEOUT_MS = 120_000;
 
 /** Scenes with the same user and device settings share one phone. */
 function groupByPhone(scenes) {
@@ -48,12 +50,12 @@ async function preparePhone(run, {user, deviceId, settings}) {
 
 /** Saves each of `scenes` in each of `variants`, and passes faults to `reportFault`. */
 export async function captureScenes({scenes, ...options}) {
-  const {actionTimeout, launchOptions} = playwrightConfig.use;
+  const {launchOptions} = playwrightConfig.use;
   const run = {
     ...options,
     browser: await chromium.launch(launchOptions),
     onContextCreated(context) {
-      context.setDefaultTimeout(actionTimeout);
+      context.setDefaultTimeout(ACTION_TIMEOUT_MS);
       watchConsole(context, options.reportFault);
     },
   };
