@@ -1,14 +1,8 @@
 use crate::support::*;
 
-async fn start_app(pool: PgPool) -> (TestApp, Team) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    (app, team)
-}
-
 #[sqlx::test(migrations = false)]
 async fn created_client_reaches_every_user(pool: PgPool) {
-    let (app, team) = start_app(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     let fields = json!({
         "name": "Café Aurora",
         "code": "0042",
@@ -30,7 +24,7 @@ async fn created_client_reaches_every_user(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn employee_cannot_create_client(pool: PgPool) {
-    let (app, team) = start_app(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let error = app
         .reject(&team.employee, "client", create_client_payload(json!({})))
@@ -41,7 +35,7 @@ async fn employee_cannot_create_client(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn feed_omits_other_companies_clients(pool: PgPool) {
-    let (app, team) = start_app(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     let foreign = app.create_team().await;
 
     app.create_client(&team.manager, json!({})).await;
@@ -51,7 +45,7 @@ async fn feed_omits_other_companies_clients(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn other_company_cannot_change_client(pool: PgPool) {
-    let (app, team) = start_app(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     let foreign = app.create_team().await;
     let id = app.create_client(&team.manager, json!({})).await;
 
@@ -70,7 +64,7 @@ async fn other_company_cannot_change_client(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn create_requires_pin(pool: PgPool) {
-    let (app, team) = start_app(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     let payload = create_client_payload(json!({"lat": null, "lng": null}));
 
     let error = app.reject(&team.manager, "client", payload).await;
@@ -80,7 +74,7 @@ async fn create_requires_pin(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn create_names_invalid_field(pool: PgPool) {
-    let (app, team) = start_app(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
 
     for (field, value) in [
         ("name", json!("  ")),
@@ -102,7 +96,7 @@ async fn create_names_invalid_field(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn code_is_unique_within_company(pool: PgPool) {
-    let (app, team) = start_app(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     app.create_client(&team.manager, json!({"code": "0042"}))
         .await;
 
@@ -114,7 +108,7 @@ async fn code_is_unique_within_company(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn update_keeps_omitted_fields(pool: PgPool) {
-    let (app, team) = start_app(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app
         .create_client(&team.manager, json!({"contact": "Rosa"}))
         .await;
@@ -130,7 +124,7 @@ async fn update_keeps_omitted_fields(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn update_clears_null_field(pool: PgPool) {
-    let (app, team) = start_app(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app
         .create_client(&team.manager, json!({"contact": "Rosa"}))
         .await;
@@ -144,15 +138,10 @@ async fn update_clears_null_field(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn archived_client_stays_in_feed(pool: PgPool) {
-    let (app, team) = start_app(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app.create_client(&team.manager, json!({})).await;
 
-    app.apply(
-        &team.manager,
-        "client",
-        json!({"action": "archive", "id": id}),
-    )
-    .await;
+    app.archive_client(&team.manager, id).await;
 
     let client = app.get_record(&team.employee, "client", id).await;
     assert_eq!(client["archived"], true);
@@ -160,14 +149,9 @@ async fn archived_client_stays_in_feed(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn restore_reverts_archive(pool: PgPool) {
-    let (app, team) = start_app(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app.create_client(&team.manager, json!({})).await;
-    app.apply(
-        &team.manager,
-        "client",
-        json!({"action": "archive", "id": id}),
-    )
-    .await;
+    app.archive_client(&team.manager, id).await;
 
     app.apply(
         &team.manager,

@@ -2,8 +2,7 @@ use crate::support::*;
 
 #[sqlx::test(migrations = false)]
 async fn holiday_reaches_every_user(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let id = app.add_holiday(&team.admin, "2027-03-15").await;
 
@@ -16,8 +15,7 @@ async fn holiday_reaches_every_user(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn manager_cannot_create_a_holiday(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let error = app
         .reject(
@@ -32,8 +30,7 @@ async fn manager_cannot_create_a_holiday(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn create_rejects_a_second_holiday_on_one_date(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.add_holiday(&team.admin, "2027-03-15").await;
 
     let error = app
@@ -45,8 +42,7 @@ async fn create_rejects_a_second_holiday_on_one_date(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn deletion_reaches_a_phone_that_has_the_holiday(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app.add_holiday(&team.admin, "2027-03-15").await;
     let first_page = app.get_json(&team.employee, "/changes").await;
 
@@ -66,8 +62,7 @@ async fn deletion_reaches_a_phone_that_has_the_holiday(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn another_company_cannot_delete_the_holiday(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app.add_holiday(&team.admin, "2027-03-15").await;
     let foreign_admin = app.create_team().await.admin;
     let payload = json!({"action": "delete", "id": id});

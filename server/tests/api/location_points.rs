@@ -128,8 +128,7 @@ async fn negative_accuracy_is_rejected(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn point_for_another_users_day_is_rejected(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app.start_work_day(&team.employee, "03-10 09:00").await;
     let payload = create_point_payload(id, POINT_B, "03-10 09:02");
 
@@ -207,13 +206,8 @@ async fn point_for_ended_day_requires_pull(pool: PgPool) {
 async fn point_from_replaced_device_requires_pull(pool: PgPool) {
     let (app, employee, id) = start_app_on_duty(pool).await;
     app.set_time("03-10 09:03");
-    let transfer = json!({
-        "action": "transferTracking",
-        "id": id,
-        "trackingDeviceId": "second-phone",
-        "transferredAt": parse_time("03-10 09:03"),
-    });
-    app.apply(&employee, "workDay", transfer).await;
+    app.transfer_tracking(&employee, id, "second-phone", "03-10 09:03")
+        .await;
 
     let body = post_valid_point(&app, &employee, id).await;
 

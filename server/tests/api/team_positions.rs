@@ -7,39 +7,32 @@ async fn list_positions(app: &TestApp, user: &TestUser) -> Vec<Value> {
 
 #[sqlx::test(migrations = false)]
 async fn late_point_does_not_replace_latest_position(pool: PgPool) {
-    let (
-        app,
-        Team {
-            employee, manager, ..
-        },
-        id,
-    ) = start_team_on_duty(pool).await;
+    let (app, team, id) = start_team_on_duty(pool).await;
 
-    app.add_point(&employee, id, POINT_A, "03-10 10:00").await;
-    app.add_point(&employee, id, POINT_C, "03-10 10:04").await;
-    app.add_point(&employee, id, POINT_B, "03-10 10:02").await;
+    app.add_point(&team.employee, id, POINT_A, "03-10 10:00")
+        .await;
+    app.add_point(&team.employee, id, POINT_C, "03-10 10:04")
+        .await;
+    app.add_point(&team.employee, id, POINT_B, "03-10 10:02")
+        .await;
 
     assert_fields(
-        &list_positions(&app, &manager).await[0],
+        &list_positions(&app, &team.manager).await[0],
         json!({"lat": 48.02, "lng": 11.0, "recordedAt": "2027-03-10T10:04:00Z"}),
     );
 }
 
 #[sqlx::test(migrations = false)]
 async fn future_dated_point_does_not_outrank_later_arrivals(pool: PgPool) {
-    let (
-        app,
-        Team {
-            employee, manager, ..
-        },
-        id,
-    ) = start_team_on_duty(pool).await;
-    app.add_point(&employee, id, POINT_B, "03-10 16:00").await;
+    let (app, team, id) = start_team_on_duty(pool).await;
+    app.add_point(&team.employee, id, POINT_B, "03-10 16:00")
+        .await;
     app.set_time("03-10 10:07");
 
-    app.add_point(&employee, id, POINT_C, "03-10 10:07").await;
+    app.add_point(&team.employee, id, POINT_C, "03-10 10:07")
+        .await;
 
-    assert_eq!(list_positions(&app, &manager).await[0]["lat"], 48.02);
+    assert_eq!(list_positions(&app, &team.manager).await[0]["lat"], 48.02);
 }
 
 #[sqlx::test(migrations = false)]
@@ -73,9 +66,8 @@ async fn manager_sees_only_their_reports(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn manager_sees_indirect_reports(pool: PgPool) {
     let (app, team, _) = start_team_on_duty(pool).await;
-    let update =
-        json!({"action": "update", "id": team.manager.id, "managerId": team.other_manager.id});
-    app.apply(&team.admin, "user", update).await;
+    let changes = json!({"managerId": team.other_manager.id});
+    app.update_user(&team.admin, team.manager.id, changes).await;
 
     let positions = list_positions(&app, &team.other_manager).await;
 

@@ -1,33 +1,9 @@
 //! Rules that the app implements too, checked against the shared cases in `test-vectors/`.
 
-use fieldstride_server::company_calendar::{CalendarSchedule, get_date_start};
+use fieldstride_server::company_calendar::get_date_start;
 use fieldstride_server::geo::{Coordinate, calculate_distance_m};
-use fieldstride_server::work_window::WorkHours;
 
 use crate::support::*;
-
-fn parse_hours(schedule: &Value) -> WorkHours {
-    let time_zone = schedule["timeZone"].as_str().unwrap();
-    WorkHours::new(
-        parse_json(&schedule["workStart"]),
-        parse_json(&schedule["workEnd"]),
-        time_zone,
-    )
-    .unwrap()
-}
-
-pub fn parse_list<T>(list: &Value, parse_item: fn(&Value) -> T) -> Vec<T> {
-    list.as_array().unwrap().iter().map(parse_item).collect()
-}
-
-pub fn parse_schedule(schedule: &Value) -> CalendarSchedule {
-    CalendarSchedule {
-        id: parse_json(&schedule["id"]),
-        hours: parse_hours(schedule),
-        working_days: parse_json(&schedule["workingDays"]),
-        effective_from: parse_json(&schedule["effectiveFrom"]),
-    }
-}
 
 fn parse_coordinate(coordinate: &Value) -> Coordinate {
     Coordinate {

@@ -1,7 +1,6 @@
 use axum_test::TestRequest;
 use fieldstride_server::companies::lock_currency;
 
-use super::helpers::*;
 use crate::support::*;
 
 fn create_company(app: &TestApp, token: &str, overrides: Value) -> TestRequest {
@@ -68,8 +67,7 @@ async fn concurrent_requests_create_one_company(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn member_cannot_create_company(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     assert_error(
         &create_company(&app, &team.employee.token, json!({})).await,
@@ -100,8 +98,7 @@ async fn creation_names_invalid_field(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn update_reaches_every_user(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let changes = json!({"name": "Acme Foods", "currency": "MXN"});
 
     app.apply(
@@ -120,8 +117,7 @@ async fn update_reaches_every_user(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn update_rejects_new_currency_once_locked(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let mut transaction = app.begin_transaction(team.company_id).await;
     lock_currency(&mut transaction).await.unwrap();
     transaction.commit().await.unwrap();
@@ -142,8 +138,7 @@ async fn update_rejects_new_currency_once_locked(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn manager_cannot_update_company(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let error = app
         .reject(
@@ -158,8 +153,7 @@ async fn manager_cannot_update_company(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn admin_cannot_update_another_company(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let foreign = app.create_team().await;
 
     let error = app

@@ -1,12 +1,10 @@
 use chrono::{DateTime, Utc};
 
-use super::helpers::*;
 use crate::support::*;
 
 #[sqlx::test(migrations = false)]
 async fn deactivation_records_last_day(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     app.deactivate_employee(&team).await;
 
@@ -18,8 +16,7 @@ async fn deactivation_records_last_day(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn deactivation_keeps_earlier_last_day(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.update_user(
         &team.admin,
         team.employee.id,
@@ -37,8 +34,7 @@ async fn deactivation_keeps_earlier_last_day(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn token_of_deactivated_user_is_refused(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     app.deactivate_employee(&team).await;
 
@@ -51,8 +47,7 @@ async fn token_of_deactivated_user_is_refused(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn deactivation_closes_socket(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let mut socket = app.open_socket(&team.employee).await;
 
     app.deactivate_employee(&team).await;
@@ -62,8 +57,7 @@ async fn deactivation_closes_socket(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn deactivation_ends_open_day_at_server_time(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let work_day_id = app.start_work_day(&team.employee, "03-10 09:00").await;
 
     app.set_time("03-10 12:00");
@@ -79,8 +73,7 @@ async fn deactivation_ends_open_day_at_server_time(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn sign_in_reports_deactivation(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.deactivate_employee(&team).await;
 
     let code = app.receive_code(&team.employee.email).await;
@@ -94,8 +87,7 @@ async fn sign_in_reports_deactivation(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn last_admin_cannot_be_deactivated_while_others_remain(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let error = app
         .reject_user_action(&team.admin, "deactivate", team.admin.id)
@@ -106,8 +98,7 @@ async fn last_admin_cannot_be_deactivated_while_others_remain(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn last_user_can_deactivate_self(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     for user in [
         &team.employee,
         &team.peer,
@@ -131,8 +122,7 @@ async fn last_user_can_deactivate_self(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn admins_deactivating_each_other_leave_one_admin(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.update_user(&team.admin, team.manager.id, json!({"role": "admin"}))
         .await;
     let deactivate = |actor: &TestUser, user: &TestUser| {
@@ -150,8 +140,7 @@ async fn admins_deactivating_each_other_leave_one_admin(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn reactivated_user_signs_in_again(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.deactivate_employee(&team).await;
 
     app.apply_user_action(&team.admin, "reactivate", team.employee.id)
@@ -165,8 +154,7 @@ async fn reactivated_user_signs_in_again(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn reactivation_leaves_old_sessions_revoked(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.deactivate_employee(&team).await;
 
     app.apply_user_action(&team.admin, "reactivate", team.employee.id)
@@ -181,8 +169,7 @@ async fn reactivation_leaves_old_sessions_revoked(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn reactivation_rejects_user_who_joined_another_company(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let foreign = app.create_team().await;
     app.deactivate_employee(&team).await;
     app.invite_user(&foreign.admin, json!({"email": team.employee.email}))

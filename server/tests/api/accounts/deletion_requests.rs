@@ -1,16 +1,14 @@
-use super::helpers::*;
 use crate::support::*;
 
-async fn start_with_request(pool: PgPool) -> (TestApp, Team, Uuid) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+async fn start_app_with_request(pool: PgPool) -> (TestApp, Team, Uuid) {
+    let (app, team) = start_app_with_team(pool).await;
     let request_id = app.request_deletion(&team.employee).await;
     (app, team, request_id)
 }
 
 #[sqlx::test(migrations = false)]
 async fn request_is_visible_only_to_requester_and_admins(pool: PgPool) {
-    let (app, team, _) = start_with_request(pool).await;
+    let (app, team, _) = start_app_with_request(pool).await;
 
     let count_requests = async |user| app.list_records(user, "deletionRequest").await.len();
 
@@ -21,7 +19,7 @@ async fn request_is_visible_only_to_requester_and_admins(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn second_request_is_rejected(pool: PgPool) {
-    let (app, team, _) = start_with_request(pool).await;
+    let (app, team, _) = start_app_with_request(pool).await;
     let payload =
         json!({"action": "create", "id": Uuid::now_v7(), "requestedAt": parse_time("03-10 09:00")});
 
@@ -32,17 +30,12 @@ async fn second_request_is_rejected(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn first_completion_is_recorded(pool: PgPool) {
-    let (app, team, request_id) = start_with_request(pool).await;
+    let (app, team, request_id) = start_app_with_request(pool).await;
     app.update_user(&team.admin, team.manager.id, json!({"role": "admin"}))
         .await;
 
     for admin in [&team.admin, &team.manager] {
-        app.apply(
-            admin,
-            "deletionRequest",
-            create_completion_payload(request_id),
-        )
-        .await;
+        app.complete_deletion(admin, request_id).await;
     }
 
     assert_fields(
@@ -54,7 +47,7 @@ async fn first_completion_is_recorded(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn manager_cannot_complete_request(pool: PgPool) {
-    let (app, team, request_id) = start_with_request(pool).await;
+    let (app, team, request_id) = start_app_with_request(pool).await;
     let payload = create_completion_payload(request_id);
 
     let error = app.reject(&team.manager, "deletionRequest", payload).await;
@@ -64,7 +57,7 @@ async fn manager_cannot_complete_request(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn admin_of_another_company_cannot_complete_request(pool: PgPool) {
-    let (app, _, request_id) = start_with_request(pool).await;
+    let (app, _, request_id) = start_app_with_request(pool).await;
     let foreign = app.create_team().await;
     let payload = create_completion_payload(request_id);
 
@@ -75,8 +68,7 @@ async fn admin_of_another_company_cannot_complete_request(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn last_admin_cannot_be_erased_while_others_remain(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let payload = create_completion_payload(app.request_deletion(&team.admin).await);
 
     let error = app.reject(&team.admin, "deletionRequest", payload).await;
@@ -86,16 +78,11 @@ async fn last_admin_cannot_be_erased_while_others_remain(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn token_answers_account_erased_even_after_earlier_deactivation(pool: PgPool) {
-    let (app, team, request_id) = start_with_request(pool).await;
+    let (app, team, request_id) = start_app_with_request(pool).await;
     app.apply_user_action(&team.admin, "deactivate", team.employee.id)
         .await;
 
-    app.apply(
-        &team.admin,
-        "deletionRequest",
-        create_completion_payload(request_id),
-    )
-    .await;
+    app.complete_deletion(&team.admin, request_id).await;
 
     assert_error(
         &app.get(&team.employee, "/changes").await,
@@ -106,13 +93,8 @@ async fn token_answers_account_erased_even_after_earlier_deactivation(pool: PgPo
 
 #[sqlx::test(migrations = false)]
 async fn erased_user_cannot_be_reactivated(pool: PgPool) {
-    let (app, team, request_id) = start_with_request(pool).await;
-    app.apply(
-        &team.admin,
-        "deletionRequest",
-        create_completion_payload(request_id),
-    )
-    .await;
+    let (app, team, request_id) = start_app_with_request(pool).await;
+    app.complete_deletion(&team.admin, request_id).await;
 
     let error = app
         .reject_user_action(&team.admin, "reactivate", team.employee.id)

@@ -5,7 +5,7 @@ use tempfile::NamedTempFile;
 use super::erasure_fixture::{ErasureFixture, POSITION};
 use crate::support::*;
 
-const NONE: [&str; 0] = [];
+const EMPTY_LIST: [&str; 0] = [];
 
 async fn start_instance(app: &TestApp, photo_directory: &Path) -> TestApp {
     TestApp::start_with(app.pool.clone(), |config| {
@@ -41,7 +41,7 @@ async fn no_table_keeps_a_coordinate(pool: PgPool) {
 
     fixture.complete_request().await;
 
-    assert_eq!(fixture.list_tables_with_position().await, NONE);
+    assert_eq!(fixture.list_tables_with_position().await, EMPTY_LIST);
 }
 
 #[sqlx::test(migrations = false)]
@@ -54,7 +54,7 @@ async fn no_table_keeps_the_email(pool: PgPool) {
         fixture
             .list_tables_matching(&fixture.team.employee.email)
             .await,
-        NONE
+        EMPTY_LIST
     );
 }
 
@@ -118,7 +118,7 @@ async fn another_instance_removes_files_after_crash_following_commit(pool: PgPoo
         .run_jobs()
         .await;
 
-    assert_eq!(app.list_photo_files(&team.employee), NONE);
+    assert_eq!(app.list_photo_files(&team.employee), EMPTY_LIST);
 }
 
 #[sqlx::test(migrations = false)]
@@ -134,7 +134,7 @@ async fn failed_file_removal_is_retried(pool: PgPool) {
 
     app.run_jobs().await;
 
-    assert_eq!(app.list_photo_files(&team.employee), NONE);
+    assert_eq!(app.list_photo_files(&team.employee), EMPTY_LIST);
 }
 
 #[sqlx::test(migrations = false)]
@@ -162,7 +162,10 @@ async fn photo_upload_concurrent_with_erasure_leaves_no_file(pool: PgPool) {
 
     tokio::join!(fixture.upload_pending_photo(), erase);
 
-    assert_eq!(fixture.app.list_photo_files(&fixture.team.employee), NONE);
+    assert_eq!(
+        fixture.app.list_photo_files(&fixture.team.employee),
+        EMPTY_LIST
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -188,7 +191,7 @@ async fn assert_item_loses_race(fixture: &ErasureFixture, item: Value) {
         .race_with_commit(fixture.begin_completion().await, request)
         .await;
     assert_error(&response, 401, "accountErased");
-    assert_eq!(fixture.list_tables_with_position().await, NONE);
+    assert_eq!(fixture.list_tables_with_position().await, EMPTY_LIST);
 }
 
 #[sqlx::test(migrations = false)]
@@ -212,5 +215,5 @@ async fn erasure_deletes_point_that_commits_while_it_waits(pool: PgPool) {
     app.race_with_commit(upload, fixture.complete_request())
         .await;
 
-    assert_eq!(fixture.list_tables_with_position().await, NONE);
+    assert_eq!(fixture.list_tables_with_position().await, EMPTY_LIST);
 }

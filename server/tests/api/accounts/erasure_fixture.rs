@@ -6,7 +6,6 @@ use fieldstride_server::deletion_requests::apply_command;
 use fieldstride_server::geo::Coordinate;
 use fieldstride_server::transaction::CompanyTransaction;
 
-use super::helpers::*;
 use crate::support::*;
 
 /// Every position of the employee. Its digits occur in no other value, so a text search finds it.
@@ -28,8 +27,7 @@ pub struct ErasureFixture {
 
 impl ErasureFixture {
     pub async fn create(pool: PgPool) -> Self {
-        let app = TestApp::start(pool).await;
-        let team = app.create_team().await;
+        let (app, team) = start_app_with_team(pool).await;
         app.set_time("03-10 12:00");
         let fixture = Self {
             client_id: app.create_client(&team.manager, json!({})).await,
@@ -44,9 +42,8 @@ impl ErasureFixture {
     }
 
     pub async fn complete_request(&self) {
-        let payload = create_completion_payload(self.request_id);
         self.app
-            .apply(&self.team.admin, "deletionRequest", payload)
+            .complete_deletion(&self.team.admin, self.request_id)
             .await;
     }
 
@@ -135,15 +132,8 @@ impl ErasureFixture {
 
     async fn record_payment(&self) {
         let receipt_id = Uuid::now_v7();
-        let payment = json!({
-            "action": "create",
-            "id": Uuid::now_v7(),
-            "clientId": self.client_id,
-            "amount": 19.99,
-            "method": "cash",
-            "receiptPhotoId": receipt_id,
-            "recordedAt": parse_time("03-10 10:10"),
-        });
+        let fields = json!({"amount": 19.99, "receiptPhotoId": receipt_id});
+        let payment = create_payment_payload(self.client_id, fields);
 
         self.apply("payment", payment).await;
         self.upload_photo(receipt_id, "receipt").await;

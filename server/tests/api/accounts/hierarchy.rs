@@ -1,77 +1,71 @@
-use super::helpers::*;
 use crate::support::*;
 
 #[sqlx::test(migrations = false)]
 async fn manager_must_belong_to_company(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let foreign = app.create_team().await;
 
-    let error = reject_update(
-        &app,
-        &team.admin,
-        team.employee.id,
-        json!({"managerId": foreign.manager.id}),
-    )
-    .await;
+    let error = app
+        .reject_user_update(
+            &team.admin,
+            team.employee.id,
+            json!({"managerId": foreign.manager.id}),
+        )
+        .await;
 
     assert_fields(&error, json!({"code": "notFound", "field": "managerId"}));
 }
 
 #[sqlx::test(migrations = false)]
 async fn employee_cannot_be_manager(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
-    let error = reject_update(
-        &app,
-        &team.admin,
-        team.employee.id,
-        json!({"managerId": team.peer.id}),
-    )
-    .await;
+    let error = app
+        .reject_user_update(
+            &team.admin,
+            team.employee.id,
+            json!({"managerId": team.peer.id}),
+        )
+        .await;
 
     assert_eq!(error["code"], "invalidManager");
 }
 
 #[sqlx::test(migrations = false)]
 async fn deactivated_user_cannot_become_manager(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.apply_user_action(&team.admin, "deactivate", team.other_manager.id)
         .await;
 
-    let error = reject_update(
-        &app,
-        &team.admin,
-        team.employee.id,
-        json!({"managerId": team.other_manager.id}),
-    )
-    .await;
+    let error = app
+        .reject_user_update(
+            &team.admin,
+            team.employee.id,
+            json!({"managerId": team.other_manager.id}),
+        )
+        .await;
 
     assert_eq!(error["code"], "invalidManager");
 }
 
 #[sqlx::test(migrations = false)]
 async fn user_cannot_report_to_self(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
-    let error = reject_update(
-        &app,
-        &team.admin,
-        team.manager.id,
-        json!({"managerId": team.manager.id}),
-    )
-    .await;
+    let error = app
+        .reject_user_update(
+            &team.admin,
+            team.manager.id,
+            json!({"managerId": team.manager.id}),
+        )
+        .await;
 
     assert_eq!(error["code"], "managerCycle");
 }
 
 #[sqlx::test(migrations = false)]
 async fn user_cannot_report_to_indirect_report(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.update_user(
         &team.admin,
         team.manager.id,
@@ -85,21 +79,20 @@ async fn user_cannot_report_to_indirect_report(pool: PgPool) {
     )
     .await;
 
-    let error = reject_update(
-        &app,
-        &team.admin,
-        team.admin.id,
-        json!({"managerId": team.other_manager.id}),
-    )
-    .await;
+    let error = app
+        .reject_user_update(
+            &team.admin,
+            team.admin.id,
+            json!({"managerId": team.other_manager.id}),
+        )
+        .await;
 
     assert_eq!(error["code"], "managerCycle");
 }
 
 #[sqlx::test(migrations = false)]
 async fn concurrent_updates_cannot_form_cycle(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let assign_manager = async |user: &TestUser, manager: &TestUser| {
         let payload = create_update_payload(user.id, json!({"managerId": manager.id}));
         app.sync(&team.admin, &[create_item("user", payload)])
@@ -117,8 +110,7 @@ async fn concurrent_updates_cannot_form_cycle(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn reports_of_demoted_manager_move_to_next_manager(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     app.update_user(
         &team.admin,
@@ -135,29 +127,30 @@ async fn reports_of_demoted_manager_move_to_next_manager(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn last_admin_cannot_be_demoted(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
-    let error = reject_update(&app, &team.admin, team.admin.id, json!({"role": "manager"})).await;
+    let error = app
+        .reject_user_update(&team.admin, team.admin.id, json!({"role": "manager"}))
+        .await;
 
     assert_eq!(error["code"], "lastAdmin");
 }
 
 #[sqlx::test(migrations = false)]
 async fn invited_admin_does_not_replace_last_admin(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.invite_user(&team.admin, json!({"role": "admin"})).await;
 
-    let error = reject_update(&app, &team.admin, team.admin.id, json!({"role": "manager"})).await;
+    let error = app
+        .reject_user_update(&team.admin, team.admin.id, json!({"role": "manager"}))
+        .await;
 
     assert_eq!(error["code"], "lastAdmin");
 }
 
 #[sqlx::test(migrations = false)]
 async fn concurrent_self_demotions_leave_one_admin(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.update_user(&team.admin, team.manager.id, json!({"role": "admin"}))
         .await;
     let demote_self = async |admin: &TestUser| {

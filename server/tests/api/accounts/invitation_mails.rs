@@ -1,18 +1,8 @@
-use super::helpers::*;
 use crate::support::*;
-
-async fn list_recipients(app: &TestApp) -> Vec<String> {
-    app.list_mail()
-        .await
-        .into_iter()
-        .map(|mail| mail.to)
-        .collect()
-}
 
 #[sqlx::test(migrations = false)]
 async fn mail_names_company_and_inviter(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     app.invite_user(&team.admin, json!({})).await;
 
@@ -26,8 +16,7 @@ async fn mail_names_company_and_inviter(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn mail_uses_requested_language(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     app.invite_user(&team.admin, json!({"language": "es"}))
         .await;
@@ -40,8 +29,7 @@ async fn mail_uses_requested_language(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn subject_stays_on_one_line(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.apply(
         &team.admin,
         "company",
@@ -59,20 +47,18 @@ async fn subject_stays_on_one_line(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn concurrent_jobs_send_one_mail(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.invite_user(&team.admin, json!({})).await;
 
     tokio::join!(app.run_jobs(), app.run_jobs(), app.run_jobs());
     app.set_time("03-10 12:00");
 
-    assert_eq!(list_recipients(&app).await, [EMAIL]);
+    assert_eq!(app.list_mail_recipients().await, [EMAIL]);
 }
 
 #[sqlx::test(migrations = false)]
 async fn one_job_run_sends_more_than_one_batch(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     for index in 0..25 {
         app.invite_user(
@@ -87,8 +73,7 @@ async fn one_job_run_sends_more_than_one_batch(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn mail_is_retried_after_outage(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.mailer.set_failing(true);
     app.invite_user(&team.admin, json!({})).await;
     app.run_jobs().await;
@@ -96,13 +81,12 @@ async fn mail_is_retried_after_outage(pool: PgPool) {
     app.mailer.set_failing(false);
     app.set_time("03-10 09:01");
 
-    assert_eq!(list_recipients(&app).await, [EMAIL]);
+    assert_eq!(app.list_mail_recipients().await, [EMAIL]);
 }
 
 #[sqlx::test(migrations = false)]
 async fn withdrawal_cancels_queued_mail(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app.invite_user(&team.admin, json!({})).await;
 
     app.apply_user_action(&team.admin, "deactivate", id).await;
@@ -112,21 +96,19 @@ async fn withdrawal_cancels_queued_mail(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn resend_mails_invitation_again(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app.invite_user(&team.admin, json!({})).await;
     app.run_jobs().await;
 
     app.apply_user_action(&team.admin, "resendInvitation", id)
         .await;
 
-    assert_eq!(list_recipients(&app).await, [EMAIL, EMAIL]);
+    assert_eq!(app.list_mail_recipients().await, [EMAIL, EMAIL]);
 }
 
 #[sqlx::test(migrations = false)]
 async fn resend_rejects_user_who_has_joined(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let error = app
         .reject_user_action(&team.admin, "resendInvitation", team.employee.id)
@@ -137,13 +119,15 @@ async fn resend_rejects_user_who_has_joined(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn correction_mails_new_address(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app.invite_user(&team.admin, json!({})).await;
     app.run_jobs().await;
 
     app.update_user(&team.admin, id, json!({"email": "maya.o@example.com"}))
         .await;
 
-    assert_eq!(list_recipients(&app).await, [EMAIL, "maya.o@example.com"]);
+    assert_eq!(
+        app.list_mail_recipients().await,
+        [EMAIL, "maya.o@example.com"]
+    );
 }

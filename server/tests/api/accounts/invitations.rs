@@ -1,7 +1,6 @@
 use axum_test::TestRequest;
 use futures_util::future::join_all;
 
-use super::helpers::*;
 use crate::support::*;
 
 fn accept_invitation(app: &TestApp, token: &str, id: Uuid) -> TestRequest {
@@ -18,8 +17,7 @@ async fn invite_to_new_company(app: &TestApp) -> Uuid {
 
 #[sqlx::test(migrations = false)]
 async fn invited_user_has_not_joined(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let id = app
         .invite_user(
@@ -36,8 +34,7 @@ async fn invited_user_has_not_joined(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn invited_admin_needs_no_attendance(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let id = app.invite_user(&team.admin, json!({"role": "admin"})).await;
 
@@ -49,8 +46,7 @@ async fn invited_admin_needs_no_attendance(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn invite_rejects_address_of_existing_user(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let payload = create_invite_payload(json!({"email": team.employee.email.to_uppercase()}));
 
     let error = app.reject(&team.admin, "user", payload).await;
@@ -60,8 +56,7 @@ async fn invite_rejects_address_of_existing_user(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn manager_cannot_invite(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let error = app
         .reject(&team.manager, "user", create_invite_payload(json!({})))
@@ -167,8 +162,7 @@ async fn invitation_for_another_address_cannot_be_accepted(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn withdrawn_invitation_cannot_be_accepted(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app.invite_user(&team.admin, json!({})).await;
     app.apply_user_action(&team.admin, "deactivate", id).await;
     let token = app.receive_token(EMAIL).await;
@@ -191,8 +185,7 @@ async fn account_lists_invitation_that_arrived_after_sign_in(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn member_stays_in_their_company_when_another_invites_them(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let foreign = app.create_team().await;
 
     app.invite_user(&foreign.admin, json!({"email": team.employee.email}))
@@ -206,8 +199,7 @@ async fn member_stays_in_their_company_when_another_invites_them(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn corrected_invitation_no_longer_admits_old_address(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app.invite_user(&team.admin, json!({})).await;
 
     app.update_user(&team.admin, id, json!({"email": "maya.o@example.com"}))

@@ -3,7 +3,6 @@ mod deactivation;
 mod deletion_requests;
 mod erasure;
 mod erasure_fixture;
-mod helpers;
 mod hierarchy;
 mod invitation_mails;
 mod invitations;

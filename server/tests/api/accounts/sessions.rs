@@ -1,10 +1,8 @@
-use super::helpers::*;
 use crate::support::*;
 
 #[sqlx::test(migrations = false)]
 async fn token_with_wrong_secret_is_refused(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let (session_id, _) = team.employee.token.split_once('.').unwrap();
 
     let response = app
@@ -26,8 +24,7 @@ async fn session_without_company_cannot_read_changes(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn session_expires_after_thirty_idle_days(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     app.set_time("04-09 09:01");
 
@@ -40,8 +37,7 @@ async fn session_expires_after_thirty_idle_days(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn request_restarts_idle_period(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.set_time("04-01 09:00");
     app.get_account(&team.employee.token).await;
 
@@ -54,8 +50,7 @@ async fn request_restarts_idle_period(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn sign_out_revokes_only_that_session(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let other_token = app.create_token(&team.employee).await;
 
     app.delete(&team.employee, "/auth/session")
@@ -72,8 +67,7 @@ async fn sign_out_revokes_only_that_session(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn signing_out_other_phones_keeps_only_this_session(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let other_token = app.create_token(&team.employee).await;
 
     app.delete(&team.employee, "/auth/other-sessions")
@@ -88,8 +82,7 @@ async fn signing_out_other_phones_keeps_only_this_session(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn signing_out_other_phones_keeps_other_users_signed_in(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     app.delete(&team.employee, "/auth/other-sessions").await;
 
@@ -98,8 +91,7 @@ async fn signing_out_other_phones_keeps_other_users_signed_in(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn signing_out_other_phones_closes_their_sockets(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let mut socket = app.open_socket(&team.employee).await;
     let new_token = app.create_token(&team.employee).await;
 
@@ -113,8 +105,7 @@ async fn signing_out_other_phones_closes_their_sockets(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn last_sync_is_latest_request_of_any_phone(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let other_token = app.create_token(&team.employee).await;
     app.set_time("03-10 11:30");
     app.get_account(&other_token).await;
@@ -132,8 +123,7 @@ async fn last_sync_is_latest_request_of_any_phone(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn last_sync_is_forbidden_to_manager(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let response = app
         .get(
@@ -147,8 +137,7 @@ async fn last_sync_is_forbidden_to_manager(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn last_sync_is_hidden_from_another_company(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let foreign = app.create_team().await;
 
     let response = app

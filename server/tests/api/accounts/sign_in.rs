@@ -1,4 +1,3 @@
-use super::helpers::*;
 use crate::support::*;
 
 #[sqlx::test(migrations = false)]
@@ -53,8 +52,7 @@ async fn request_reports_mail_outage(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn member_signs_in_as_their_user(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let token = app.receive_token(&team.employee.email).await;
 

@@ -1,23 +1,22 @@
 use axum_test::TestRequest;
 
-use super::helpers::*;
 use crate::support::*;
 
 /// An invalid email counts against the address limit only, and costs no hash.
-fn send_from(app: &TestApp, forwarded_for: &str) -> TestRequest {
+fn send_request_from(app: &TestApp, forwarded_for: &str) -> TestRequest {
     app.request_code("invalid")
         .add_header("x-forwarded-for", forwarded_for)
 }
 
 async fn exhaust_address_limit(app: &TestApp, forwarded_for: &str) {
     for _ in 0..300 {
-        send_from(app, forwarded_for)
+        send_request_from(app, forwarded_for)
             .await
             .assert_status(StatusCode::UNPROCESSABLE_ENTITY);
     }
 }
 
-async fn start_behind_proxy(pool: PgPool) -> TestApp {
+async fn start_app_behind_proxy(pool: PgPool) -> TestApp {
     TestApp::start_with(pool, |config| config.behind_tls_proxy = true).await
 }
 
@@ -181,26 +180,34 @@ async fn forwarded_address_is_ignored_without_proxy_setting(pool: PgPool) {
 
     exhaust_address_limit(&app, "192.0.2.1").await;
 
-    assert_error(&send_from(&app, "192.0.2.2").await, 429, "rateLimited");
+    assert_error(
+        &send_request_from(&app, "192.0.2.2").await,
+        429,
+        "rateLimited",
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn forwarded_addresses_are_limited_separately_behind_proxy(pool: PgPool) {
-    let app = start_behind_proxy(pool).await;
-
-    exhaust_address_limit(&app, "192.0.2.1").await;
-
-    assert_error(&send_from(&app, "192.0.2.2").await, 422, "invalidValue");
-}
-
-#[sqlx::test(migrations = false)]
-async fn only_last_forwarded_entry_counts_behind_proxy(pool: PgPool) {
-    let app = start_behind_proxy(pool).await;
+    let app = start_app_behind_proxy(pool).await;
 
     exhaust_address_limit(&app, "192.0.2.1").await;
 
     assert_error(
-        &send_from(&app, "192.0.2.2, 192.0.2.1").await,
+        &send_request_from(&app, "192.0.2.2").await,
+        422,
+        "invalidValue",
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn only_last_forwarded_entry_counts_behind_proxy(pool: PgPool) {
+    let app = start_app_behind_proxy(pool).await;
+
+    exhaust_address_limit(&app, "192.0.2.1").await;
+
+    assert_error(
+        &send_request_from(&app, "192.0.2.2, 192.0.2.1").await,
         429,
         "rateLimited",
     );
@@ -208,9 +215,13 @@ async fn only_last_forwarded_entry_counts_behind_proxy(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn ipv6_addresses_of_one_prefix_share_limit(pool: PgPool) {
-    let app = start_behind_proxy(pool).await;
+    let app = start_app_behind_proxy(pool).await;
 
     exhaust_address_limit(&app, "2001:db8::1").await;
 
-    assert_error(&send_from(&app, "2001:db8::2").await, 429, "rateLimited");
+    assert_error(
+        &send_request_from(&app, "2001:db8::2").await,
+        429,
+        "rateLimited",
+    );
 }

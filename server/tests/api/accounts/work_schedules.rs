@@ -35,8 +35,7 @@ async fn create_schedule(app: &TestApp, team: &Team, overrides: Value) -> Value 
 
 #[sqlx::test(migrations = false)]
 async fn change_keeps_previous_schedule(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     create_schedule(&app, &team, json!({})).await;
 
@@ -49,8 +48,7 @@ async fn change_keeps_previous_schedule(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn working_days_are_sorted_and_deduplicated(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let schedule = create_schedule(&app, &team, json!({"workingDays": [7, 1, 7]})).await;
 
@@ -59,8 +57,7 @@ async fn working_days_are_sorted_and_deduplicated(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn change_takes_effect_at_server_time(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.set_time("03-10 12:00");
 
     let schedule = create_schedule(&app, &team, json!({})).await;
@@ -70,8 +67,7 @@ async fn change_takes_effect_at_server_time(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn offline_change_covers_day_that_its_author_then_started(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.set_time("03-11 15:00");
     let schedule = create_schedule(&app, &team, json!({})).await;
 
@@ -90,8 +86,7 @@ async fn offline_change_covers_day_that_its_author_then_started(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn change_does_not_cover_earlier_start_of_another_user(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.set_time("03-11 15:00");
     let schedule = create_schedule(&app, &team, json!({})).await;
 
@@ -108,8 +103,7 @@ async fn change_does_not_cover_earlier_start_of_another_user(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn open_day_keeps_its_auto_end(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let work_day_id = app.start_work_day(&team.employee, "03-10 09:00").await;
 
     create_schedule(&app, &team, json!({})).await;
@@ -122,8 +116,7 @@ async fn open_day_keeps_its_auto_end(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn impossible_time_is_rejected(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let error = app
         .reject(
@@ -138,8 +131,7 @@ async fn impossible_time_is_rejected(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn manager_cannot_change_schedule(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let error = app
         .reject(

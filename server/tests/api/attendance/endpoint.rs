@@ -29,8 +29,7 @@ async fn month_has_each_of_its_dates(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn month_combines_work_days_leave_and_holidays(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.start_work_day(&team.employee, "03-01 09:00").await;
     let id = app
         .request_leave(&team.employee, "2027-02-26", "2027-03-03")
@@ -67,8 +66,7 @@ async fn day_has_its_times_and_late_mark(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn cancelled_leave_is_absent_again(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app
         .request_leave(&team.employee, "2027-03-09", "2027-03-09")
         .await;
@@ -85,8 +83,7 @@ async fn cancelled_leave_is_absent_again(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn changing_the_working_days_alters_no_past_month(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let days_before = list_days(&app, &team.employee, "month=2027-02").await;
 
     set_working_days(&app, &team.admin, &[6, 7]).await;
@@ -97,8 +94,7 @@ async fn changing_the_working_days_alters_no_past_month(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn changing_the_working_days_applies_today(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     set_working_days(&app, &team.admin, &[6, 7]).await;
 
@@ -119,8 +115,7 @@ async fn holiday_of_another_company_is_a_working_day(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn manager_gets_their_team_by_name(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let days = list_days(&app, &team.manager, "date=2027-03-09").await;
 
@@ -132,8 +127,7 @@ async fn manager_gets_their_team_by_name(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn user_id_selects_one_report(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let query = format!("date=2027-03-09&userId={}", team.peer.id);
 
     let days = list_days(&app, &team.manager, &query).await;
@@ -143,8 +137,7 @@ async fn user_id_selects_one_report(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn employee_cannot_get_the_attendance_of_a_peer(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let path = format!("/attendance?month=2027-03&userId={}", team.peer.id);
 
     let response = app.get(&team.employee, &path).await;

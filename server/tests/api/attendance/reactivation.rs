@@ -11,8 +11,7 @@ async fn list_inactive_periods(app: &TestApp, team: &Team) -> Value {
 
 #[sqlx::test(migrations = false)]
 async fn working_day_while_deactivated_is_not_absent(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     app.deactivate_employee_between(&team, "03-10 18:00", "03-15 18:00")
         .await;
@@ -22,8 +21,7 @@ async fn working_day_while_deactivated_is_not_absent(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn each_reactivation_adds_an_inactive_period(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     app.deactivate_employee_between(&team, "03-10 18:00", "03-15 18:00")
         .await;
@@ -41,8 +39,7 @@ async fn each_reactivation_adds_an_inactive_period(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn reactivation_on_the_same_date_adds_no_inactive_period(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     app.deactivate_employee_between(&team, "03-10 10:00", "03-10 10:05")
         .await;

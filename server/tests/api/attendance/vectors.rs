@@ -4,7 +4,6 @@ use fieldstride_server::attendance::{
 use fieldstride_server::leave_requests::LeaveType;
 
 use crate::support::*;
-use crate::vectors::{parse_list, parse_schedule};
 
 fn parse_work_day(work_day: &Value) -> StoredWorkDay {
     StoredWorkDay {

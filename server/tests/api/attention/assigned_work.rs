@@ -4,11 +4,14 @@ const EVENT_TIME: &str = "2027-03-10T09:00:00Z";
 
 /// `team.manager` assigns a task or a dispatch to `team.employee`.
 async fn assign_work(app: &TestApp, team: &Team, entity: &str, fields: Value) -> Uuid {
-    let id = Uuid::now_v7();
-    let creation = json!({"action": "create", "id": id, "assigneeId": team.employee.id, "createdAt": EVENT_TIME});
-    app.apply(&team.manager, entity, merge_json(creation, fields))
-        .await;
-    id
+    let defaults = json!({
+        "action": "create",
+        "id": Uuid::now_v7(),
+        "assigneeId": team.employee.id,
+        "createdAt": EVENT_TIME,
+    });
+    app.create_record(&team.manager, entity, merge_json(defaults, fields))
+        .await
 }
 
 async fn assign_task(app: &TestApp, team: &Team, due_date: &str) -> Uuid {

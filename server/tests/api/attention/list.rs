@@ -96,14 +96,13 @@ async fn groups_are_in_order_of_urgency(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn group_keeps_latest_25_items(pool: PgPool) {
-    let (app, team) = start_app_with_team(pool).await;
-    let client_id = app.create_client(&team.manager, json!({})).await;
+    let (app, team, client_id) = start_app_with_client(pool).await;
     for minute in 10..37 {
         let id = app
             .create_payment(&team.employee, client_id, json!({}))
             .await;
-        let void = create_payment_void_payload(id, &format!("03-10 09:{minute}"));
-        app.apply(&team.employee, "payment", void).await;
+        app.void_payment(&team.employee, id, &format!("03-10 09:{minute}"))
+            .await;
     }
 
     let group = find_group(&app, &team.manager, "voidedPayment").await;

@@ -26,12 +26,6 @@ async fn get_team_item(app: &TestApp, team: &Team, kind: &str) -> Value {
     find_item(app, &team.manager, kind).await
 }
 
-async fn start_app_with_team(pool: PgPool) -> (TestApp, Team) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    (app, team)
-}
-
 /// `team.employee` explains their record.
 async fn explain_record(app: &TestApp, team: &Team, entity: &str, id: Uuid, explanation: &str) {
     let now = app.state.clock.now();

@@ -11,24 +11,19 @@ async fn order_at_price(app: &TestApp, team: &Team, unit_price: f64) -> Uuid {
 }
 
 /// `actor` voids a payment of 100 that `team.employee` recorded.
-async fn void_payment(app: &TestApp, team: &Team, actor: &TestUser) -> Uuid {
+async fn add_voided_payment(app: &TestApp, team: &Team, actor: &TestUser) -> Uuid {
     let client_id = app.create_client(&team.manager, json!({})).await;
     let id = app
         .create_payment(&team.employee, client_id, json!({}))
         .await;
-    app.apply(
-        actor,
-        "payment",
-        create_payment_void_payload(id, "03-10 09:00"),
-    )
-    .await;
+    app.void_payment(actor, id, "03-10 09:00").await;
     id
 }
 
 #[sqlx::test(migrations = false)]
 async fn voided_payment_has_amount_and_reason(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
-    let id = void_payment(&app, &team, &team.employee).await;
+    let id = add_voided_payment(&app, &team, &team.employee).await;
 
     let item = get_team_item(&app, &team, "voidedPayment").await;
 
@@ -41,7 +36,7 @@ async fn voided_payment_has_amount_and_reason(pool: PgPool) {
 async fn supervisors_own_void_is_not_flagged_to_them(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
 
-    void_payment(&app, &team, &team.manager).await;
+    add_voided_payment(&app, &team, &team.manager).await;
 
     assert_eq!(
         find_item(&app, &team.manager, "voidedPayment").await,
@@ -78,8 +73,7 @@ async fn cancelled_order_loses_its_price_flag(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     let id = order_at_price(&app, &team, 2.25).await;
 
-    app.apply(&team.manager, "order", create_order_cancel_payload(id))
-        .await;
+    app.cancel_order(&team.manager, id).await;
 
     assert_eq!(
         find_item(&app, &team.manager, "lowPrice").await,
@@ -89,8 +83,7 @@ async fn cancelled_order_loses_its_price_flag(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn teams_unacknowledged_orders_are_one_item(pool: PgPool) {
-    let (app, team) = start_app_with_team(pool).await;
-    let client_id = app.create_client(&team.manager, json!({})).await;
+    let (app, team, client_id) = start_app_with_client(pool).await;
     for user in [&team.employee, &team.peer, &team.other_employee] {
         app.create_order(user, client_id, json!({})).await;
     }
@@ -103,12 +96,10 @@ async fn teams_unacknowledged_orders_are_one_item(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn allocation_submitted_after_cancellation_is_flagged(pool: PgPool) {
-    let (app, team) = start_app_with_team(pool).await;
-    let client_id = app.create_client(&team.manager, json!({})).await;
+    let (app, team, client_id) = start_app_with_client(pool).await;
     let assignment = json!({"action": "assign", "userId": team.employee.id});
     let id = app.create_order(&team.manager, client_id, assignment).await;
-    app.apply(&team.manager, "order", create_order_cancel_payload(id))
-        .await;
+    app.cancel_order(&team.manager, id).await;
     let submission =
         json!({"action": "submit", "id": id, "submittedAt": parse_time("03-10 12:30")});
     app.apply(&team.employee, "order", submission).await;

@@ -1,11 +1,8 @@
 use super::*;
 
 async fn list_ids(fixture: &DispatchFixture, user: &TestUser, query: &str) -> Value {
-    let page = fixture
-        .app
-        .get_json(user, &format!("/dispatches?{query}"))
-        .await;
-    collect_field(page["items"].as_array().unwrap(), "id")
+    let path = format!("/dispatches?{query}");
+    fixture.app.list_page_ids(user, &path).await
 }
 
 #[sqlx::test(migrations = false)]

@@ -1,6 +1,6 @@
 use calamine::Data;
 
-use super::start_company;
+use super::start_app_after_shift;
 use crate::support::*;
 
 const WEEK_RANGE: &str = "from=2027-03-08&to=2027-03-13";
@@ -22,7 +22,7 @@ async fn record_week(app: &TestApp, team: &Team) {
 
 #[sqlx::test(migrations = false)]
 async fn has_each_days_status_and_payroll_totals(pool: PgPool) {
-    let (app, team, _) = start_company(pool).await;
+    let (app, team, _) = start_app_after_shift(pool).await;
     record_week(&app, &team).await;
 
     let rows = app
@@ -53,7 +53,7 @@ async fn has_each_days_status_and_payroll_totals(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn second_sheet_has_each_days_hours(pool: PgPool) {
-    let (app, team, _) = start_company(pool).await;
+    let (app, team, _) = start_app_after_shift(pool).await;
     record_week(&app, &team).await;
 
     let response = app
@@ -68,7 +68,7 @@ async fn second_sheet_has_each_days_hours(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn omits_users_outside_their_employment(pool: PgPool) {
-    let (app, team, _) = start_company(pool).await;
+    let (app, team, _) = start_app_after_shift(pool).await;
 
     let rows = app
         .export_csv(&team.admin, "attendance", "from=2026-12-01&to=2026-12-31")

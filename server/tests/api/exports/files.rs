@@ -1,6 +1,6 @@
 use calamine::{Data, DataType};
 
-use super::start_company;
+use super::start_app_after_shift;
 use crate::support::*;
 
 async fn get_range_error(pool: PgPool, query: &str) -> Value {
@@ -12,7 +12,7 @@ async fn get_range_error(pool: PgPool, query: &str) -> Value {
 
 /// Returns the XLSX row of a payment with `overrides`.
 async fn export_payment_row(pool: PgPool, overrides: Value) -> Vec<Data> {
-    let (app, team, client_id) = start_company(pool).await;
+    let (app, team, client_id) = start_app_after_shift(pool).await;
     app.create_payment(&team.employee, client_id, overrides)
         .await;
     let path = format!("/exports/payments?{MARCH_RANGE}");
@@ -48,7 +48,7 @@ async fn xlsx_stores_text_that_starts_like_a_formula_as_text(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn csv_escapes_text_that_starts_like_a_formula(pool: PgPool) {
-    let (app, team, client_id) = start_company(pool).await;
+    let (app, team, client_id) = start_app_after_shift(pool).await;
     app.create_payment(&team.employee, client_id, json!({"reference": "=1+1"}))
         .await;
 
@@ -107,7 +107,7 @@ async fn times_follow_company_zone_across_daylight_saving_change(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn language_translates_headers_and_statuses(pool: PgPool) {
-    let (app, team, client_id) = start_company(pool).await;
+    let (app, team, client_id) = start_app_after_shift(pool).await;
     app.create_payment(&team.employee, client_id, json!({}))
         .await;
 

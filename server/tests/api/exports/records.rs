@@ -1,9 +1,9 @@
-use super::start_company;
+use super::start_app_after_shift;
 use crate::support::*;
 
 #[sqlx::test(migrations = false)]
 async fn order_has_one_row_per_line_and_its_total_once(pool: PgPool) {
-    let (app, team, client_id) = start_company(pool).await;
+    let (app, team, client_id) = start_app_after_shift(pool).await;
     app.create_order(
         &team.employee,
         client_id,
@@ -26,7 +26,7 @@ async fn order_has_one_row_per_line_and_its_total_once(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn unit_price_keeps_four_decimals(pool: PgPool) {
-    let (app, team, client_id) = start_company(pool).await;
+    let (app, team, client_id) = start_app_after_shift(pool).await;
     app.create_order(
         &team.employee,
         client_id,
@@ -44,7 +44,7 @@ async fn unit_price_keeps_four_decimals(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn net_sales_subtract_breakage_and_ignore_closing_and_cancelled_orders(pool: PgPool) {
-    let (app, team, client_id) = start_company(pool).await;
+    let (app, team, client_id) = start_app_after_shift(pool).await;
     let create_order = async |order_type| {
         let overrides = json!({"type": order_type, "note": "Checked", "items": [create_order_item("Juice", 1, 10.0)]});
         app.create_order(&team.employee, client_id, overrides).await
@@ -52,12 +52,8 @@ async fn net_sales_subtract_breakage_and_ignore_closing_and_cancelled_orders(poo
     create_order("adhoc").await;
     create_order("breakage").await;
     create_order("closing").await;
-    app.apply(
-        &team.manager,
-        "order",
-        create_order_cancel_payload(create_order("adhoc").await),
-    )
-    .await;
+    app.cancel_order(&team.manager, create_order("adhoc").await)
+        .await;
 
     let rows = app.export_csv(&team.manager, "orders", MARCH_RANGE).await;
 
@@ -69,7 +65,7 @@ async fn net_sales_subtract_breakage_and_ignore_closing_and_cancelled_orders(poo
 
 #[sqlx::test(migrations = false)]
 async fn orders_omit_drafts(pool: PgPool) {
-    let (app, team, client_id) = start_company(pool).await;
+    let (app, team, client_id) = start_app_after_shift(pool).await;
     app.create_order(&team.employee, client_id, json!({"status": "draft"}))
         .await;
 
@@ -83,16 +79,11 @@ async fn orders_omit_drafts(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn voided_amount_is_outside_amount_column(pool: PgPool) {
-    let (app, team, client_id) = start_company(pool).await;
+    let (app, team, client_id) = start_app_after_shift(pool).await;
     let id = app
         .create_payment(&team.employee, client_id, json!({}))
         .await;
-    app.apply(
-        &team.manager,
-        "payment",
-        create_payment_void_payload(id, "03-10 12:00"),
-    )
-    .await;
+    app.void_payment(&team.manager, id, "03-10 12:00").await;
 
     let rows = app.export_csv(&team.manager, "payments", MARCH_RANGE).await;
 
@@ -104,7 +95,7 @@ async fn voided_amount_is_outside_amount_column(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn auto_closed_visit_has_no_duration(pool: PgPool) {
-    let (app, team, client_id) = start_company(pool).await;
+    let (app, team, client_id) = start_app_after_shift(pool).await;
     let work_day_id = app.start_work_day(&team.employee, "03-10 09:00").await;
     let visit_id = app
         .check_in(&team.employee, work_day_id, client_id, "03-10 10:00")
@@ -122,7 +113,7 @@ async fn auto_closed_visit_has_no_duration(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn distance_is_in_kilometres(pool: PgPool) {
-    let (app, team, _) = start_company(pool).await;
+    let (app, team, _) = start_app_after_shift(pool).await;
     let work_day_id = app.start_work_day(&team.employee, "03-10 09:00").await;
     app.add_point(&team.employee, work_day_id, POINT_B, "03-10 09:02")
         .await;

@@ -1,13 +1,13 @@
 use itertools::Itertools;
 
-use super::start_company;
+use super::start_app_after_shift;
 use crate::support::*;
 
 const DATASETS: [&str; 5] = ["attendance", "visits", "orders", "payments", "distance"];
 
 /// Gives everyone but the admin a work day, a visit, an order and a payment, in two companies.
-async fn start_with_records(pool: PgPool) -> (TestApp, Team) {
-    let (app, team, _) = start_company(pool).await;
+async fn start_app_with_records(pool: PgPool) -> (TestApp, Team) {
+    let (app, team, _) = start_app_after_shift(pool).await;
     for team in [&team, &app.create_team().await] {
         let client_id = app.create_client(&team.admin, json!({})).await;
         for user in [
@@ -41,21 +41,21 @@ async fn assert_exported_names(app: &TestApp, user: &TestUser, expected_names: &
 
 #[sqlx::test(migrations = false)]
 async fn employee_exports_own_records(pool: PgPool) {
-    let (app, team) = start_with_records(pool).await;
+    let (app, team) = start_app_with_records(pool).await;
 
     assert_exported_names(&app, &team.employee, &["Employee"]).await;
 }
 
 #[sqlx::test(migrations = false)]
 async fn manager_exports_own_and_reports_records(pool: PgPool) {
-    let (app, team) = start_with_records(pool).await;
+    let (app, team) = start_app_with_records(pool).await;
 
     assert_exported_names(&app, &team.manager, &["Employee", "Manager", "Peer"]).await;
 }
 
 #[sqlx::test(migrations = false)]
 async fn admin_exports_records_of_own_company(pool: PgPool) {
-    let (app, team) = start_with_records(pool).await;
+    let (app, team) = start_app_with_records(pool).await;
 
     assert_exported_names(
         &app,

@@ -79,7 +79,7 @@ impl PaymentLoad {
         let payments = self.app.list_records(&self.employee, "payment").await;
         payments
             .iter()
-            .map(|payment| parse_id(&payment["id"]))
+            .map(|payment| parse_json(&payment["id"]))
             .collect()
     }
 }
@@ -91,7 +91,7 @@ fn list_applied_ids(responses: &[io::Result<Value>]) -> BTreeSet<Uuid> {
         .flatten();
     results
         .filter(|result| result["status"] == "applied")
-        .map(|result| parse_id(&result["id"]))
+        .map(|result| parse_json(&result["id"]))
         .collect()
 }
 

@@ -10,14 +10,14 @@ const STARTTLS_URL: &str = "smtp://user:p%40ss@localhost:PORT?tls=required";
 /// The Base64 form of the URLs' credentials.
 const AUTH_COMMAND: &str = "AUTH PLAIN AHVzZXIAcEBzcw==";
 
-struct MailTest {
+struct MailFixture {
     process: ServerProcess,
     listener: TcpListener,
 }
 
-impl MailTest {
+impl MailFixture {
     /// `PORT` in `url_template` stands for the port of the test's SMTP listener.
-    async fn start(pool: &PgPool, url_template: &str) -> Self {
+    async fn create(pool: &PgPool, url_template: &str) -> Self {
         let listener = TcpListener::bind("localhost:0").await.unwrap();
         let port = listener.local_addr().unwrap().port();
         let smtp_url = url_template.replace("PORT", &port.to_string());
@@ -67,34 +67,34 @@ fn assert_delivered((error, transcript): (Value, String)) {
 
 #[sqlx::test(migrations = false)]
 async fn code_is_delivered_over_implicit_tls(pool: PgPool) {
-    let test = MailTest::start(&pool, IMPLICIT_TLS_URL).await;
+    let fixture = MailFixture::create(&pool, IMPLICIT_TLS_URL).await;
 
     assert_delivered(tokio::join!(
-        test.request_code(),
-        test.receive_over_implicit_tls()
+        fixture.request_code(),
+        fixture.receive_over_implicit_tls()
     ));
 }
 
 #[sqlx::test(migrations = false)]
 async fn code_is_delivered_over_starttls(pool: PgPool) {
-    let test = MailTest::start(&pool, STARTTLS_URL).await;
+    let fixture = MailFixture::create(&pool, STARTTLS_URL).await;
     let session = async {
-        let mut stream = test.accept_plaintext_session().await;
+        let mut stream = fixture.accept_plaintext_session().await;
         answer_commands(&mut stream, "STARTTLS").await;
-        let handshake = test.process.certificate.create_acceptor().accept(stream);
+        let handshake = fixture.process.certificate.create_acceptor().accept(stream);
         answer_commands(handshake.await.unwrap(), "AUTH PLAIN").await
     };
 
-    assert_delivered(tokio::join!(test.request_code(), session));
+    assert_delivered(tokio::join!(fixture.request_code(), session));
 }
 
 #[sqlx::test(migrations = false)]
 async fn server_without_starttls_receives_no_credentials(pool: PgPool) {
-    let test = MailTest::start(&pool, STARTTLS_URL).await;
+    let fixture = MailFixture::create(&pool, STARTTLS_URL).await;
     let session =
-        async { answer_commands(test.accept_plaintext_session().await, "AUTH PLAIN").await };
+        async { answer_commands(fixture.accept_plaintext_session().await, "AUTH PLAIN").await };
 
-    let (error, transcript) = tokio::join!(test.request_code(), session);
+    let (error, transcript) = tokio::join!(fixture.request_code(), session);
 
     assert_eq!(error["code"], "mailUnavailable");
     assert!(!transcript.contains("AUTH"), "{transcript}");
@@ -102,11 +102,11 @@ async fn server_without_starttls_receives_no_credentials(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn untrusted_certificate_fails_the_handshake(pool: PgPool) {
-    let test = MailTest::start(&pool, IMPLICIT_TLS_URL).await;
+    let fixture = MailFixture::create(&pool, IMPLICIT_TLS_URL).await;
     let acceptor = TestCertificate::generate().create_acceptor();
-    let handshake = async { acceptor.accept(test.accept_connection().await).await };
+    let handshake = async { acceptor.accept(fixture.accept_connection().await).await };
 
-    let (error, handshake) = tokio::join!(test.request_code(), handshake);
+    let (error, handshake) = tokio::join!(fixture.request_code(), handshake);
 
     assert_eq!(error["code"], "mailUnavailable");
     assert!(handshake.is_err());
@@ -114,27 +114,29 @@ async fn untrusted_certificate_fails_the_handshake(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn request_succeeds_after_silent_server_times_out(pool: PgPool) {
-    let test = MailTest::start(&pool, IMPLICIT_TLS_URL).await;
+    let fixture = MailFixture::create(&pool, IMPLICIT_TLS_URL).await;
 
-    let (error, _silent_connection) = tokio::join!(test.request_code(), test.accept_connection());
+    let (error, _silent_connection) =
+        tokio::join!(fixture.request_code(), fixture.accept_connection());
 
     assert_eq!(error["code"], "mailUnavailable");
     assert_delivered(tokio::join!(
-        test.request_code(),
-        test.receive_over_implicit_tls()
+        fixture.request_code(),
+        fixture.receive_over_implicit_tls()
     ));
 }
 
 #[sqlx::test(migrations = false)]
 async fn requests_waiting_for_smtp_hold_no_database_connection(pool: PgPool) {
-    let test = MailTest::start(&pool, IMPLICIT_TLS_URL).await;
+    let fixture = MailFixture::create(&pool, IMPLICIT_TLS_URL).await;
     let request_indexes = 0..=fieldstride_server::database::MAX_CONNECTIONS;
     let requests = request_indexes
         .clone()
-        .map(|_| Box::pin(test.request_code()));
+        .map(|_| Box::pin(fixture.request_code()));
     let health_check = async {
-        let _silent_connections = join_all(request_indexes.map(|_| test.accept_connection())).await;
-        test.process.send_request("GET /health HTTP/1.1").await
+        let _silent_connections =
+            join_all(request_indexes.map(|_| fixture.accept_connection())).await;
+        fixture.process.send_request("GET /health HTTP/1.1").await
     };
 
     let first_answer = tokio::select! {

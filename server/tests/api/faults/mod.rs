@@ -11,9 +11,7 @@ use crate::support::*;
 
 /// Returns an app, a team, and the id of a receipt that `team.employee` can upload.
 async fn start_app_with_receipt(pool: PgPool) -> (TestApp, Team, Uuid) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let client_id = app.create_client(&team.admin, json!({})).await;
+    let (app, team, client_id) = start_app_with_client(pool).await;
     let receipt_id = Uuid::now_v7();
     app.create_payment(
         &team.employee,

@@ -45,7 +45,7 @@ async fn server_with_photos_refuses_to_start_without_the_directory(pool: PgPool)
 }
 
 #[sqlx::test(migrations = false)]
-async fn upload_is_acknowledged_only_once_directory_is_back(pool: PgPool) {
+async fn upload_is_acknowledged_only_once_directory_is_mounted_again(pool: PgPool) {
     let (app, team, receipt_id) = start_app_with_receipt(pool).await;
     let upload = || app.upload_photo(&team.employee, receipt_id, "receipt", create_jpeg(8, 8));
 
@@ -58,24 +58,15 @@ async fn upload_is_acknowledged_only_once_directory_is_back(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn erasure_removes_files_once_directory_is_back(pool: PgPool) {
-    let (
-        app,
-        Team {
-            admin, employee, ..
-        },
-        receipt_id,
-    ) = start_app_with_receipt(pool).await;
-    app.upload_photo(&employee, receipt_id, "receipt", create_jpeg(8, 8))
+async fn erasure_removes_files_once_directory_is_mounted_again(pool: PgPool) {
+    let (app, team, receipt_id) = start_app_with_receipt(pool).await;
+    app.upload_photo(&team.employee, receipt_id, "receipt", create_jpeg(8, 8))
         .await
         .assert_status_success();
-    let request_id = app.request_deletion(&employee).await;
-    let completion =
-        json!({"action": "complete", "id": request_id, "completedAt": app.state.clock.now()});
-    app.apply(&admin, "deletionRequest", completion).await;
+    app.erase_user(&team.admin, &team.employee).await;
 
     run_unmounted(&app, app.run_jobs()).await;
     app.run_jobs().await;
 
-    assert_eq!(app.list_photo_files(&employee), [""; 0]);
+    assert_eq!(app.list_photo_files(&team.employee), [""; 0]);
 }

@@ -1,4 +1,4 @@
-use super::{ImportContext, summarize_errors};
+use super::{ImportFixture, summarize_errors};
 use crate::support::*;
 
 const HEADER: &str = "Code,Name,Contact,Address,Lat,Lng,Opening balance";
@@ -16,7 +16,7 @@ async fn employee_cannot_import_clients(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn managers_import_reaches_employees_feed(pool: PgPool) {
-    let ImportContext { app, team, .. } = ImportContext::start(pool, "clients").await;
+    let ImportFixture { app, team, .. } = ImportFixture::create(pool, "clients").await;
     let file = format!("{HEADER}\n007,Kiosk,555-0101,1 Main St,48.125,-11.5,(75.25)\n");
 
     app.post_import(
@@ -44,104 +44,97 @@ async fn managers_import_reaches_employees_feed(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn import_longer_than_a_feed_page_is_downloaded_completely(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
     let rows: Vec<_> = (0..600).map(|index| format!("Kiosk {index}")).collect();
 
-    context
+    fixture
         .import_file(format!("Name\n{}", rows.join("\n")))
         .await;
 
-    assert_eq!(context.list_records().await.len(), 600);
+    assert_eq!(fixture.list_records().await.len(), 600);
 }
 
 #[sqlx::test(migrations = false)]
 async fn second_import_changes_nothing(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
-    context.import_file(CHAIN_FILE).await;
-    let clients = context.list_records().await;
+    let fixture = ImportFixture::create(pool, "clients").await;
+    fixture.import_file(CHAIN_FILE).await;
+    let clients = fixture.list_records().await;
 
-    let report = context.import_file(CHAIN_FILE).await;
+    let report = fixture.import_file(CHAIN_FILE).await;
 
     assert_fields(&report, json!({"unchangedCount": 3, "errors": []}));
-    assert_eq!(context.list_records().await, clients);
+    assert_eq!(fixture.list_records().await, clients);
 }
 
 #[sqlx::test(migrations = false)]
 async fn concurrent_imports_create_each_client_once(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
     tokio::join!(
-        context.import_file(CHAIN_FILE),
-        context.import_file(CHAIN_FILE)
+        fixture.import_file(CHAIN_FILE),
+        fixture.import_file(CHAIN_FILE)
     );
 
-    assert_eq!(context.list_records().await.len(), 3);
+    assert_eq!(fixture.list_records().await.len(), 3);
 }
 
 #[sqlx::test(migrations = false)]
 async fn code_of_another_company_does_not_match(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
-    let foreign_admin = context.app.create_team().await.admin;
-    context
+    let fixture = ImportFixture::create(pool, "clients").await;
+    let foreign_admin = fixture.app.create_team().await.admin;
+    fixture
         .app
         .create_client(&foreign_admin, json!({"code": "007"}))
         .await;
 
-    let report = context.import_file("Code,Name\n007,Kiosk\n").await;
+    let report = fixture.import_file("Code,Name\n007,Kiosk\n").await;
 
     assert_fields(&report, json!({"createdCount": 1, "updatedCount": 0}));
 }
 
 #[sqlx::test(migrations = false)]
 async fn client_pinned_since_the_import_is_not_duplicated(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
-    context.import_file(CHAIN_FILE).await;
-    let id = &context.list_values("id").await[2];
+    let fixture = ImportFixture::create(pool, "clients").await;
+    fixture.import_file(CHAIN_FILE).await;
+    let id = &fixture.list_values("id").await[2];
     let payload = json!({"action": "update", "id": id, "lat": 48.3, "lng": 11});
-    context
+    fixture
         .app
-        .apply(&context.team.manager, "client", payload)
+        .apply(&fixture.team.manager, "client", payload)
         .await;
 
-    context.import_file(CHAIN_FILE).await;
+    fixture.import_file(CHAIN_FILE).await;
 
-    assert_eq!(context.list_values("lat").await, json!([48.1, 48.2, 48.3]));
+    assert_eq!(fixture.list_values("lat").await, json!([48.1, 48.2, 48.3]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn archived_client_stays_archived(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
-    let id = context
+    let fixture = ImportFixture::create(pool, "clients").await;
+    let id = fixture
         .app
-        .create_client(&context.team.admin, json!({"code": "007"}))
+        .create_client(&fixture.team.admin, json!({"code": "007"}))
         .await;
-    context
-        .app
-        .apply(
-            &context.team.admin,
-            "client",
-            json!({"action": "archive", "id": id}),
-        )
-        .await;
+    fixture.app.archive_client(&fixture.team.admin, id).await;
 
-    context.import_file("Code,Name\n007,Kiosk\n").await;
+    fixture.import_file("Code,Name\n007,Kiosk\n").await;
 
-    assert_eq!(context.list_values("archived").await, json!([true]));
+    assert_eq!(fixture.list_values("archived").await, json!([true]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn empty_cells_keep_stored_values(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
-    context
+    let fixture = ImportFixture::create(pool, "clients").await;
+    fixture
         .import_file(format!("{HEADER}\n007,Kiosk,555-0101,1 Main St,48,11,20\n"))
         .await;
 
-    context
+    fixture
         .import_file(format!("{HEADER}\n007,Corner Kiosk,,,,,\n"))
         .await;
 
     assert_fields(
-        &context.list_records().await[0],
+        &fixture.list_records().await[0],
         json!({
             "name": "Corner Kiosk",
             "contact": "555-0101",
@@ -154,15 +147,15 @@ async fn empty_cells_keep_stored_values(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn opening_balance_date_applies_to_changed_balances_only(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
-    context
+    let fixture = ImportFixture::create(pool, "clients").await;
+    fixture
         .post_file(
             "Name,Balance\nKiosk,20\nDeli,30\n",
             json!({"openingBalanceDate": "2027-03-01"}),
         )
         .await;
 
-    context
+    fixture
         .post_file(
             "Name,Balance\nKiosk,20\nDeli,45\n",
             json!({"openingBalanceDate": "2027-03-10"}),
@@ -170,25 +163,25 @@ async fn opening_balance_date_applies_to_changed_balances_only(pool: PgPool) {
         .await;
 
     assert_eq!(
-        context.list_values("openingBalanceDate").await,
+        fixture.list_values("openingBalanceDate").await,
         json!(["2027-03-01", "2027-03-10"])
     );
 }
 
 #[sqlx::test(migrations = false)]
 async fn accounting_dash_is_an_empty_balance(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
-    context.import_file("Name,Balance\nKiosk, $ -   \n").await;
+    fixture.import_file("Name,Balance\nKiosk, $ -   \n").await;
 
-    assert_eq!(context.list_values("openingBalance").await, json!([null]));
+    assert_eq!(fixture.list_values("openingBalance").await, json!([null]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn rejects_incomplete_and_impossible_pins(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
-    let report = context
+    let report = fixture
         .import_file("Name,Lat,Lng\nKiosk,48,\nDeli,91,11\nBar,48,181\nPub,0,0\n")
         .await;
 
@@ -205,9 +198,9 @@ async fn rejects_incomplete_and_impossible_pins(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn rejects_name_over_200_characters(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
-    let report = context
+    let report = fixture
         .import_file(format!("Name\n{}\n", "a".repeat(201)))
         .await;
 

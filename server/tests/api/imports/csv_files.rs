@@ -1,22 +1,22 @@
 use encoding_rs::{WINDOWS_1250, WINDOWS_1252};
 
-use super::{ImportContext, summarize_errors};
+use super::{ImportFixture, summarize_errors};
 use crate::support::*;
 
 const CLEAN_FILE: &str = "Code,Name,Price\n007,\"Café, molido\",1250.5\n010,Piña,3\n";
 
 async fn assert_equals_clean_file(pool: PgPool, file: impl Into<Vec<u8>>) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
 
-    let report = context.import_file(file).await;
+    let report = fixture.import_file(file).await;
 
     assert_eq!(report["errors"], json!([]));
-    assert_eq!(context.list_values("code").await, json!(["007", "010"]));
+    assert_eq!(fixture.list_values("code").await, json!(["007", "010"]));
     assert_eq!(
-        context.list_values("name").await,
+        fixture.list_values("name").await,
         json!(["Café, molido", "Piña"])
     );
-    assert_eq!(context.list_values("price").await, json!([1250.5, 3.0]));
+    assert_eq!(fixture.list_values("price").await, json!([1250.5, 3.0]));
 }
 
 #[sqlx::test(migrations = false)]
@@ -95,23 +95,23 @@ async fn skips_repeated_header(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn region_selects_code_page(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
-    context
+    fixture
         .post_file(
             WINDOWS_1250.encode("Name\nKőbánya\n").0,
             json!({"region": "HU"}),
         )
         .await;
 
-    assert_eq!(context.list_values("name").await, json!(["Kőbánya"]));
+    assert_eq!(fixture.list_values("name").await, json!(["Kőbánya"]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn numbers_rows_as_spreadsheet_programs_do(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
 
-    let report = context
+    let report = fixture
         .import_file("Prices\r\n\r\nName,Price\r\n\"Iced\r\ntea\",1\r\n\r\nJuice,free\r\n")
         .await;
 
@@ -123,9 +123,9 @@ async fn numbers_rows_as_spreadsheet_programs_do(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn rejects_row_split_by_unquoted_decimal_comma(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
 
-    let report = context
+    let report = fixture
         .import_file("Name,Price\nJuice,1,50\nWater,2\n")
         .await;
 
@@ -134,9 +134,9 @@ async fn rejects_row_split_by_unquoted_decimal_comma(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn rejects_total_in_last_row_only(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
-    let report = context
+    let report = fixture
         .import_file("Name,Balance\nTotal,10\nShell,5\nTOTAL:,15\n")
         .await;
 
@@ -145,9 +145,9 @@ async fn rejects_total_in_last_row_only(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn rejects_code_shortened_to_exponent(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
 
-    let report = context
+    let report = fixture
         .import_file("Code,Name,Price\n7.03123E+12,Juice,1\n12E4,Water,2\n")
         .await;
 
@@ -159,9 +159,9 @@ async fn rejects_code_shortened_to_exponent(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn rejects_formula_error_in_text_column(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
-    let report = context.import_file("Name,Address\nKiosk,#N/A\n").await;
+    let report = fixture.import_file("Name,Address\nKiosk,#N/A\n").await;
 
     assert_eq!(
         summarize_errors(&report),
@@ -171,9 +171,9 @@ async fn rejects_formula_error_in_text_column(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn refuses_quote_that_is_never_closed(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
-    let error = context
+    let error = fixture
         .post_file("Name,Address\nKiosk,1 Main St\n\"Deli,2 Main St", json!({}))
         .await;
 
@@ -185,9 +185,9 @@ async fn refuses_quote_that_is_never_closed(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn refuses_quote_that_only_a_later_row_closes(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
-    let error = context
+    let error = fixture
         .post_file(
             "Name,Address\nKiosk,\"1 Main St\nDeli,\"2 Main St\"\n",
             json!({}),

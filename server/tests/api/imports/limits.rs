@@ -3,16 +3,16 @@ use std::io::{Cursor, Write};
 use zip::ZipWriter;
 use zip::write::SimpleFileOptions;
 
-use super::ImportContext;
+use super::ImportFixture;
 use crate::support::*;
 
 async fn assert_refused(pool: PgPool, file: impl Into<Vec<u8>>, expected_code: &str) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
-    let error = context.post_file(file, json!({})).await;
+    let error = fixture.post_file(file, json!({})).await;
 
     assert_eq!(error["code"], expected_code);
-    assert_eq!(context.list_values("name").await, json!([]));
+    assert_eq!(fixture.list_values("name").await, json!([]));
 }
 
 fn create_csv(row_count: usize) -> String {
@@ -39,10 +39,10 @@ fn create_zip(size_bytes: u32) -> Vec<u8> {
 
 #[sqlx::test(migrations = false)]
 async fn accepts_50000_rows(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
     assert_eq!(
-        context.import_file(create_csv(50_000)).await["rowCount"],
+        fixture.import_file(create_csv(50_000)).await["rowCount"],
         50_000
     );
 }
@@ -108,9 +108,9 @@ async fn refuses_header_without_rows(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn refuses_region_that_is_no_region_code(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
-    let error = context
+    let error = fixture
         .post_file(create_csv(1), json!({"region": "co.uk"}))
         .await;
 

@@ -1,11 +1,11 @@
-use super::ImportContext;
+use super::ImportFixture;
 use crate::support::*;
 
 const UNKNOWN_HEADERS_FILE: &str = "Tételek\nMegnevezés,Ár\nJuice,3\nWater,1\nJuice,4\n";
 
 async fn suggest_mapping(pool: PgPool, entity: &'static str, header: &str) -> Value {
-    let context = ImportContext::start(pool, entity).await;
-    context
+    let fixture = ImportFixture::create(pool, entity).await;
+    fixture
         .post_file(format!("{header}\n1\n"), json!({"dryRun": true}))
         .await["mapping"]
         .take()
@@ -61,9 +61,9 @@ async fn suggestion_prefers_exact_header_to_earlier_similar_one(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn dry_run_without_required_column_returns_columns_and_samples(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
 
-    let report = context
+    let report = fixture
         .post_file(UNKNOWN_HEADERS_FILE, json!({"dryRun": true}))
         .await;
 
@@ -83,30 +83,30 @@ async fn dry_run_without_required_column_returns_columns_and_samples(pool: PgPoo
 
 #[sqlx::test(migrations = false)]
 async fn import_without_required_column_is_refused(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
 
-    let error = context.post_file("Name,Ár\nJuice,3\n", json!({})).await;
+    let error = fixture.post_file("Name,Ár\nJuice,3\n", json!({})).await;
 
     assert_fields(&error, json!({"code": "unmappedField", "field": "price"}));
 }
 
 #[sqlx::test(migrations = false)]
 async fn mapping_names_columns_in_any_case(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
     let mapping = json!({"name": "MEGNEVEZÉS", "price": "ár", "unit": null});
 
-    context
+    fixture
         .post_file(UNKNOWN_HEADERS_FILE, json!({"mapping": mapping}))
         .await;
 
-    assert_eq!(context.list_values("price").await, json!([3.0, 1.0, 4.0]));
+    assert_eq!(fixture.list_values("price").await, json!([3.0, 1.0, 4.0]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn blank_and_repeated_headers_get_their_column_letter(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
-    let report = context
+    let report = fixture
         .post_file("Name,,Name,Code\nKiosk,1,Ana,2\n", json!({"dryRun": true}))
         .await;
 
@@ -118,9 +118,9 @@ async fn blank_and_repeated_headers_get_their_column_letter(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn mapping_with_unknown_column_is_refused(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
-    let error = context
+    let error = fixture
         .post_file("Name\nKiosk\n", json!({"mapping": {"name": "Shop"}}))
         .await;
 
@@ -129,9 +129,9 @@ async fn mapping_with_unknown_column_is_refused(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn mapping_with_unknown_field_is_refused(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
-    let error = context
+    let error = fixture
         .post_file("Name\nKiosk\n", json!({"mapping": {"title": "Name"}}))
         .await;
 
@@ -140,14 +140,14 @@ async fn mapping_with_unknown_field_is_refused(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn row_whose_values_resemble_headers_is_data(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
 
-    context
+    fixture
         .import_file("Type,Name,Channel\nStore,Aurora,Retailer\nKiosk,Parkside,Direct\n")
         .await;
 
     assert_eq!(
-        context.list_values("name").await,
+        fixture.list_values("name").await,
         json!(["Aurora", "Parkside"])
     );
 }

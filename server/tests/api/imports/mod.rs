@@ -9,17 +9,16 @@ mod xlsx_files;
 use crate::support::*;
 
 /// A company whose admin imports one entity.
-struct ImportContext {
+struct ImportFixture {
     app: TestApp,
     team: Team,
     /// `clients`, `products` or `users`.
     entity: &'static str,
 }
 
-impl ImportContext {
-    async fn start(pool: PgPool, entity: &'static str) -> Self {
-        let app = TestApp::start(pool).await;
-        let team = app.create_team().await;
+impl ImportFixture {
+    async fn create(pool: PgPool, entity: &'static str) -> Self {
+        let (app, team) = start_app_with_team(pool).await;
         Self { app, team, entity }
     }
 

@@ -1,4 +1,4 @@
-use super::{ImportContext, summarize_errors};
+use super::{ImportFixture, summarize_errors};
 use crate::support::*;
 
 #[sqlx::test(migrations = false)]
@@ -12,12 +12,12 @@ async fn employee_cannot_import_products(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn dry_run_reports_old_and_new_values_and_writes_nothing(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
-    context
+    let fixture = ImportFixture::create(pool, "products").await;
+    fixture
         .import_file("Name,Unit,Price\nJuice,box,3\nWater,box,1\n")
         .await;
 
-    let report = context
+    let report = fixture
         .post_file(
             "Name,Unit,Price\nJuice,box,3.5\nWater,box,1\nTea,box,2\n",
             json!({"dryRun": true}),
@@ -34,43 +34,43 @@ async fn dry_run_reports_old_and_new_values_and_writes_nothing(pool: PgPool) {
             "updatedRows": [{"rowNumber": 2, "name": "Juice", "changes": [change]}],
         }),
     );
-    assert_eq!(context.list_values("price").await, json!([3.0, 1.0]));
+    assert_eq!(fixture.list_values("price").await, json!([3.0, 1.0]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn price_list_of_codes_and_prices_updates_prices(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
-    context
+    let fixture = ImportFixture::create(pool, "products").await;
+    fixture
         .import_file("Code,Name,Unit,Price\nJ1,Juice,box,3\n")
         .await;
 
-    context.import_file("Code,Price\nJ1,4\n").await;
+    fixture.import_file("Code,Price\nJ1,4\n").await;
 
     assert_fields(
-        &context.list_records().await[0],
+        &fixture.list_records().await[0],
         json!({"name": "Juice", "unit": "box", "price": 4.0}),
     );
 }
 
 #[sqlx::test(migrations = false)]
 async fn empty_price_is_an_error_for_new_product_only(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
-    context.import_file("Name,Price\nJuice,3\n").await;
+    let fixture = ImportFixture::create(pool, "products").await;
+    fixture.import_file("Name,Price\nJuice,3\n").await;
 
-    let report = context.import_file("Name,Price\nJuice,\nWater,\n").await;
+    let report = fixture.import_file("Name,Price\nJuice,\nWater,\n").await;
 
     assert_eq!(
         summarize_errors(&report),
         json!([[3, "Price", "missingValue"]])
     );
-    assert_eq!(context.list_values("price").await, json!([3.0]));
+    assert_eq!(fixture.list_values("price").await, json!([3.0]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn imports_valid_rows_and_reports_each_other_row(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
 
-    let report = context
+    let report = fixture
         .import_file("Name,Price\nJuice,-1\nWater,1\nTea,0.12345\n,2\n")
         .await;
 
@@ -82,14 +82,14 @@ async fn imports_valid_rows_and_reports_each_other_row(pool: PgPool) {
             [5, "Name", "missingValue"]
         ])
     );
-    assert_eq!(context.list_values("name").await, json!(["Water"]));
+    assert_eq!(fixture.list_values("name").await, json!(["Water"]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn repeated_code_names_the_earlier_row(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
 
-    let report = context
+    let report = fixture
         .import_file("Code,Name,Price\nJ1,Juice,3\nJ1,Water,1\n")
         .await;
 
@@ -101,9 +101,9 @@ async fn repeated_code_names_the_earlier_row(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn ambiguous_price_names_both_readings(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
 
-    let report = context.import_file("Name,Price\nWine,39.819\n").await;
+    let report = fixture.import_file("Name,Price\nWine,39.819\n").await;
 
     assert_fields(
         &report["errors"][0],
@@ -117,22 +117,22 @@ async fn ambiguous_price_names_both_readings(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn other_value_of_column_decides_ambiguous_price(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
 
-    context
+    fixture
         .import_file("Name;Price\nWine;1.250\nWater;0,9\n")
         .await;
 
-    assert_eq!(context.list_values("price").await, json!([1250.0, 0.9]));
+    assert_eq!(fixture.list_values("price").await, json!([1250.0, 0.9]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn decimal_mark_option_decides_ambiguous_price(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
 
-    context
+    fixture
         .post_file("Name,Price\nWine,1.250\n", json!({"decimalMark": "comma"}))
         .await;
 
-    assert_eq!(context.list_values("price").await, json!([1250.0]));
+    assert_eq!(fixture.list_values("price").await, json!([1250.0]));
 }

@@ -1,7 +1,7 @@
-use super::{ImportContext, summarize_errors};
+use super::{ImportFixture, summarize_errors};
 use crate::support::*;
 
-impl ImportContext {
+impl ImportFixture {
     async fn import_users(&self, rows: &[&str]) -> Value {
         self.import_file(format!("Name,Email,Role,Manager\n{}", rows.join("\n")))
             .await
@@ -15,10 +15,10 @@ impl ImportContext {
 
 #[sqlx::test(migrations = false)]
 async fn manager_cannot_import_users(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
+    let fixture = ImportFixture::create(pool, "users").await;
 
-    let request = context.app.post_import(
-        &context.team.manager,
+    let request = fixture.app.post_import(
+        &fixture.team.manager,
         "users",
         "Name,Email\nAna,ana@example.com\n",
         json!({}),
@@ -29,14 +29,14 @@ async fn manager_cannot_import_users(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn creates_invited_employee_from_first_and_last_name(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
+    let fixture = ImportFixture::create(pool, "users").await;
 
-    context
+    fixture
         .import_file("First name,Last name,E-mail\nAna,Kovac, Ana@Example.com\n")
         .await;
 
     assert_fields(
-        &context.find_user("Ana Kovac").await,
+        &fixture.find_user("Ana Kovac").await,
         json!({
             "email": "ana@example.com",
             "role": "employee",
@@ -49,38 +49,32 @@ async fn creates_invited_employee_from_first_and_last_name(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn mails_one_invitation_for_two_imports(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
-    context.import_users(&["Ana,ana@example.com"]).await;
-    context.app.run_jobs().await;
+    let fixture = ImportFixture::create(pool, "users").await;
+    fixture.import_users(&["Ana,ana@example.com"]).await;
+    fixture.app.run_jobs().await;
 
-    context.import_users(&["Ana Kovac,ana@example.com"]).await;
+    fixture.import_users(&["Ana Kovac,ana@example.com"]).await;
 
-    let recipients: Vec<_> = context
-        .app
-        .list_mail()
-        .await
-        .into_iter()
-        .map(|mail| mail.to)
-        .collect();
+    let recipients = fixture.app.list_mail_recipients().await;
     assert_eq!(recipients, ["ana@example.com"]);
 }
 
 #[sqlx::test(migrations = false)]
 async fn dry_run_mails_nothing(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
+    let fixture = ImportFixture::create(pool, "users").await;
 
-    context
+    fixture
         .post_file("Name,Email\nAna,ana@example.com\n", json!({"dryRun": true}))
         .await;
 
-    assert_eq!(context.app.list_mail().await.len(), 0);
+    assert_eq!(fixture.app.list_mail().await.len(), 0);
 }
 
 #[sqlx::test(migrations = false)]
 async fn manager_can_be_a_later_row(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
+    let fixture = ImportFixture::create(pool, "users").await;
 
-    context
+    fixture
         .import_users(&[
             "Ana,ana@example.com,,OMAR@example.com",
             "Omar,omar@example.com,Gerente",
@@ -88,30 +82,30 @@ async fn manager_can_be_a_later_row(pool: PgPool) {
         .await;
 
     assert_eq!(
-        context.find_user("Ana").await["managerId"],
-        context.find_user("Omar").await["id"]
+        fixture.find_user("Ana").await["managerId"],
+        fixture.find_user("Omar").await["id"]
     );
 }
 
 #[sqlx::test(migrations = false)]
 async fn manager_can_be_given_by_name(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
+    let fixture = ImportFixture::create(pool, "users").await;
 
-    context
+    fixture
         .import_users(&["Ana,ana@example.com,,other manager"])
         .await;
 
     assert_eq!(
-        context.find_user("Ana").await["managerId"],
-        json!(context.team.other_manager.id)
+        fixture.find_user("Ana").await["managerId"],
+        json!(fixture.team.other_manager.id)
     );
 }
 
 #[sqlx::test(migrations = false)]
 async fn rejects_manager_name_of_several_users(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
+    let fixture = ImportFixture::create(pool, "users").await;
 
-    let report = context
+    let report = fixture
         .import_users(&[
             "Other Manager,omar@example.com,manager",
             "Ana,ana@example.com,,Other Manager",
@@ -126,9 +120,9 @@ async fn rejects_manager_name_of_several_users(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn rejects_row_whose_managers_row_is_invalid(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
+    let fixture = ImportFixture::create(pool, "users").await;
 
-    let report = context
+    let report = fixture
         .import_users(&[
             "Omar,omar@example.com,boss",
             "Ana,ana@example.com,,omar@example.com",
@@ -146,9 +140,9 @@ async fn rejects_row_whose_managers_row_is_invalid(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn rejects_employee_as_manager(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
+    let fixture = ImportFixture::create(pool, "users").await;
 
-    let report = context.import_users(&["Ana,ana@example.com,,Peer"]).await;
+    let report = fixture.import_users(&["Ana,ana@example.com,,Peer"]).await;
 
     assert_eq!(
         summarize_errors(&report),
@@ -158,9 +152,9 @@ async fn rejects_employee_as_manager(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn rejects_cycle_within_file(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
+    let fixture = ImportFixture::create(pool, "users").await;
 
-    let report = context
+    let report = fixture
         .import_users(&[
             "Ana,ana@example.com,manager,Omar",
             "Omar,omar@example.com,manager,Ana",
@@ -178,15 +172,15 @@ async fn rejects_cycle_within_file(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn rejects_cycle_through_stored_user(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
-    context
+    let fixture = ImportFixture::create(pool, "users").await;
+    fixture
         .import_users(&[
             "Ana,ana@example.com,manager,Omar",
             "Omar,omar@example.com,manager",
         ])
         .await;
 
-    let report = context
+    let report = fixture
         .import_users(&["Omar,omar@example.com,manager,Ana"])
         .await;
 
@@ -198,9 +192,9 @@ async fn rejects_cycle_through_stored_user(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn rejects_malformed_email(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
+    let fixture = ImportFixture::create(pool, "users").await;
 
-    let report = context.import_users(&["Ana,ana at example.com"]).await;
+    let report = fixture.import_users(&["Ana,ana at example.com"]).await;
 
     assert_eq!(
         summarize_errors(&report),
@@ -210,9 +204,9 @@ async fn rejects_malformed_email(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn rejects_repeated_email_in_any_case(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
+    let fixture = ImportFixture::create(pool, "users").await;
 
-    let report = context
+    let report = fixture
         .import_users(&["Ana,ana@example.com", "Ana K.,ANA@example.com"])
         .await;
 
@@ -224,10 +218,10 @@ async fn rejects_repeated_email_in_any_case(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn rejects_change_of_callers_role(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
+    let fixture = ImportFixture::create(pool, "users").await;
 
-    let report = context
-        .import_users(&[&format!(",{},employee", context.team.admin.email)])
+    let report = fixture
+        .import_users(&[&format!(",{},employee", fixture.team.admin.email)])
         .await;
 
     assert_eq!(summarize_errors(&report), json!([[2, "Role", "ownRole"]]));
@@ -235,18 +229,14 @@ async fn rejects_change_of_callers_role(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn rejects_deactivated_user(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
-    let Team { admin, peer, .. } = &context.team;
-    context
+    let fixture = ImportFixture::create(pool, "users").await;
+    let Team { admin, peer, .. } = &fixture.team;
+    fixture
         .app
-        .apply(
-            admin,
-            "user",
-            json!({"action": "deactivate", "id": peer.id}),
-        )
+        .apply_user_action(admin, "deactivate", peer.id)
         .await;
 
-    let report = context
+    let report = fixture
         .import_users(&[&format!("Peer,{}", peer.email)])
         .await;
 
@@ -258,29 +248,29 @@ async fn rejects_deactivated_user(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn empty_cells_keep_role_and_manager(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
-    context
+    let fixture = ImportFixture::create(pool, "users").await;
+    fixture
         .import_users(&["Ana,ana@example.com,manager,Other Manager"])
         .await;
 
-    let report = context.import_users(&["Ana,ana@example.com,,"]).await;
+    let report = fixture.import_users(&["Ana,ana@example.com,,"]).await;
 
     assert_eq!(report["unchangedCount"], 1);
 }
 
 #[sqlx::test(migrations = false)]
 async fn demoted_managers_reports_move_to_their_manager(pool: PgPool) {
-    let context = ImportContext::start(pool, "users").await;
+    let fixture = ImportFixture::create(pool, "users").await;
 
-    context
+    fixture
         .import_users(&[&format!(
             ",{},employee,Other Manager",
-            context.team.manager.email
+            fixture.team.manager.email
         )])
         .await;
 
     assert_eq!(
-        context.find_user("Peer").await["managerId"],
-        json!(context.team.other_manager.id)
+        fixture.find_user("Peer").await["managerId"],
+        json!(fixture.team.other_manager.id)
     );
 }

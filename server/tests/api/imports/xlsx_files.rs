@@ -1,7 +1,7 @@
 use chrono::NaiveDate;
 use rust_xlsxwriter::{Format, Worksheet};
 
-use super::{ImportContext, summarize_errors};
+use super::{ImportFixture, summarize_errors};
 use crate::support::*;
 
 fn create_client_sheet(client_name: &str) -> Worksheet {
@@ -13,24 +13,24 @@ fn create_client_sheet(client_name: &str) -> Worksheet {
 
 #[sqlx::test(migrations = false)]
 async fn number_cell_is_never_ambiguous(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
     let sheet = create_worksheet(json!([["Name", "Price"], ["Juice", 39.819]]));
 
-    context.import_file(create_xlsx([sheet])).await;
+    fixture.import_file(create_xlsx([sheet])).await;
 
-    assert_eq!(context.list_values("price").await, json!([39.819]));
+    assert_eq!(fixture.list_values("price").await, json!([39.819]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn number_cell_does_not_decide_ambiguous_text_cell(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
     let sheet = create_worksheet(json!([
         ["Name", "Price"],
         ["Juice", 2.5],
         ["Wine", "1.250"]
     ]));
 
-    let report = context.import_file(create_xlsx([sheet])).await;
+    let report = fixture.import_file(create_xlsx([sheet])).await;
 
     assert_eq!(
         summarize_errors(&report),
@@ -40,67 +40,67 @@ async fn number_cell_does_not_decide_ambiguous_text_cell(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn reads_number_in_text_cell(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
     let sheet = create_worksheet(json!([["Name", "Price"], ["Juice", " 12,50 "]]));
 
-    context.import_file(create_xlsx([sheet])).await;
+    fixture.import_file(create_xlsx([sheet])).await;
 
-    assert_eq!(context.list_values("price").await, json!([12.5]));
+    assert_eq!(fixture.list_values("price").await, json!([12.5]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn removes_rounding_error_of_formula_result(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
     let sheet = create_worksheet(json!([["Name", "Price"], ["Juice", 1234.56 - 1234.5]]));
 
-    context.import_file(create_xlsx([sheet])).await;
+    fixture.import_file(create_xlsx([sheet])).await;
 
-    assert_eq!(context.list_values("price").await, json!([0.06]));
+    assert_eq!(fixture.list_values("price").await, json!([0.06]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn keeps_leading_zeros_of_number_format(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
     let mut sheet = create_client_sheet("Kiosk");
     sheet
         .write_with_format(1, 1, 42, &Format::new().set_num_format("0000"))
         .unwrap();
 
-    context.import_file(create_xlsx([sheet])).await;
+    fixture.import_file(create_xlsx([sheet])).await;
 
-    assert_eq!(context.list_values("code").await, json!(["0042"]));
+    assert_eq!(fixture.list_values("code").await, json!(["0042"]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn keeps_every_digit_of_long_numeric_code(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
     let sheet = create_worksheet(json!([["Name", "Code"], ["Kiosk", 7_031_234_567_890_u64]]));
 
-    context.import_file(create_xlsx([sheet])).await;
+    fixture.import_file(create_xlsx([sheet])).await;
 
-    assert_eq!(context.list_values("code").await, json!(["7031234567890"]));
+    assert_eq!(fixture.list_values("code").await, json!(["7031234567890"]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn reads_date_cell(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
     let mut sheet = create_client_sheet("Kiosk");
     let date = NaiveDate::from_ymd_opt(2027, 2, 1).unwrap();
     sheet
         .write_with_format(1, 2, &date, &Format::new().set_num_format("dd/mm/yyyy"))
         .unwrap();
 
-    context.import_file(create_xlsx([sheet])).await;
+    fixture.import_file(create_xlsx([sheet])).await;
 
     assert_eq!(
-        context.list_values("openingBalanceDate").await,
+        fixture.list_values("openingBalanceDate").await,
         json!(["2027-02-01"])
     );
 }
 
 #[sqlx::test(migrations = false)]
 async fn skips_hidden_and_empty_sheets(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
     let mut sheets = [
         create_client_sheet("Hidden"),
         Worksheet::new(),
@@ -109,7 +109,7 @@ async fn skips_hidden_and_empty_sheets(pool: PgPool) {
     sheets[0].set_hidden(true);
     sheets[1].set_active(true);
 
-    let report = context.import_file(create_xlsx(sheets)).await;
+    let report = fixture.import_file(create_xlsx(sheets)).await;
 
     assert_fields(
         &report,
@@ -119,23 +119,23 @@ async fn skips_hidden_and_empty_sheets(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn reads_requested_sheet(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
     let file = create_xlsx([create_client_sheet("Kiosk"), create_client_sheet("Deli")]);
 
-    context
+    fixture
         .post_file(file, json!({"sheetName": "Sheet2"}))
         .await;
 
-    assert_eq!(context.list_values("name").await, json!(["Deli"]));
+    assert_eq!(fixture.list_values("name").await, json!(["Deli"]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn reads_sheet_with_stray_cell_in_last_column(pool: PgPool) {
-    let context = ImportContext::start(pool, "clients").await;
+    let fixture = ImportFixture::create(pool, "clients").await;
     let mut sheet = create_client_sheet("Kiosk");
     sheet.write(999_999, 16_383, "x").unwrap();
 
-    let report = context.import_file(create_xlsx([sheet])).await;
+    let report = fixture.import_file(create_xlsx([sheet])).await;
 
     assert_eq!(report["createdCount"], 1);
     assert_eq!(
@@ -146,14 +146,14 @@ async fn reads_sheet_with_stray_cell_in_last_column(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn reads_sheet_whose_headers_fit_the_entity(pool: PgPool) {
-    let context = ImportContext::start(pool, "products").await;
+    let fixture = ImportFixture::create(pool, "products").await;
     let file = create_xlsx([
         create_worksheet(json!([["Exported in March"], ["See the next sheets"]])),
         create_client_sheet("Kiosk"),
         create_worksheet(json!([["Name", "Price"], ["Juice", 3]])),
     ]);
 
-    context.import_file(file).await;
+    fixture.import_file(file).await;
 
-    assert_eq!(context.list_values("name").await, json!(["Juice"]));
+    assert_eq!(fixture.list_values("name").await, json!(["Juice"]));
 }

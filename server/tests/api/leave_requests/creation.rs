@@ -3,8 +3,7 @@ use super::*;
 /// Creates a request of `team.employee` with the `status` and dates of the vector `request`.
 async fn add_vector_request(app: &TestApp, team: &Team, request: &Value) {
     let payload = create_vector_payload(request);
-    let id = parse_json(&payload["id"]);
-    app.apply(&team.employee, ENTITY, payload).await;
+    let id = app.create_record(&team.employee, ENTITY, payload).await;
     let transition = match request["status"].as_str().unwrap() {
         "approved" => create_approval_payload(id),
         "rejected" => create_rejection_payload(id, "Stock count"),

@@ -80,8 +80,7 @@ async fn another_manager_cannot_decide(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn manager_cannot_decide_their_own_request(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app
         .request_leave(&team.manager, "2027-03-15", "2027-03-16")
         .await;
@@ -95,8 +94,7 @@ async fn manager_cannot_decide_their_own_request(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn sole_admin_decides_their_own_request(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app
         .request_leave(&team.admin, "2027-03-15", "2027-03-16")
         .await;
@@ -109,10 +107,9 @@ async fn sole_admin_decides_their_own_request(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn one_of_two_admins_cannot_decide_their_own_request(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let promotion = json!({"action": "update", "id": team.manager.id, "role": "admin"});
-    app.apply(&team.admin, "user", promotion).await;
+    let (app, team) = start_app_with_team(pool).await;
+    app.update_user(&team.admin, team.manager.id, json!({"role": "admin"}))
+        .await;
     let id = app
         .request_leave(&team.admin, "2027-03-15", "2027-03-16")
         .await;

@@ -1,10 +1,8 @@
 use super::*;
 
 async fn list_ids(app: &TestApp, user: &TestUser, query: &str) -> Value {
-    let page = app
-        .get_json(user, &format!("/leave-requests?{query}"))
-        .await;
-    collect_field(page["items"].as_array().unwrap(), "id")
+    let path = format!("/leave-requests?{query}");
+    app.list_page_ids(user, &path).await
 }
 
 #[sqlx::test(migrations = false)]

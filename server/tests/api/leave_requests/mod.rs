@@ -18,8 +18,7 @@ fn create_cancellation_payload(id: Uuid, time: &str, reason: Option<&str>) -> Va
 
 /// Returns an app, a team, and the id of the pending request of `team.employee` for 03-15..03-16.
 async fn start_app_with_request(pool: PgPool) -> (TestApp, Team, Uuid) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app
         .request_leave(&team.employee, "2027-03-15", "2027-03-16")
         .await;

@@ -34,8 +34,7 @@ async fn dashboard_keeps_overnight_shift_after_midnight(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn nobody_is_expected_on_holiday(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.add_holiday(&team.admin, "2027-03-10").await;
 
     let dashboard = app.get_json(&team.admin, "/dashboard").await;

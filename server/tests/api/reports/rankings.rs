@@ -38,16 +38,14 @@ async fn renamed_product_has_its_current_name(pool: PgPool) {
     let ranking = company.get_report(&company.team.manager, "products").await;
 
     assert_eq!(
-        collect_values(&ranking["items"], "name"),
+        collect_item_field(&ranking, "name"),
         json!(["Peach tea", "Crate"])
     );
 }
 
 #[sqlx::test(migrations = false)]
 async fn ranking_keeps_first_200_and_counts_all(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let client_id = app.create_client(&team.manager, json!({})).await;
+    let (app, team, client_id) = start_app_with_client(pool).await;
     let items: Value = (1..=201)
         .map(|qty| create_order_item(&format!("Product {qty}"), qty, 1.0))
         .collect();

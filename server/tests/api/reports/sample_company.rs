@@ -141,8 +141,7 @@ impl SampleCompany {
         );
         app.apply(employee, "order", cancellation).await;
         let payment_id = self.collect_payment(employee, 45.0, "cash").await;
-        let void = create_payment_void_payload(payment_id, "03-27 21:30");
-        app.apply(employee, "payment", void).await;
+        app.void_payment(employee, payment_id, "03-27 21:30").await;
         app.end_work_day(employee, day_id, "03-28 04:00").await;
     }
 

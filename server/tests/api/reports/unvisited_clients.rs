@@ -9,7 +9,7 @@ async fn start_app_with_visit(pool: PgPool) -> (TestApp, Team, Uuid) {
     (app, team, client_id)
 }
 
-async fn list_unvisited(app: &TestApp, user: &TestUser) -> Value {
+async fn list_unvisited_clients(app: &TestApp, user: &TestUser) -> Value {
     app.get_json(user, "/reports/unvisited-clients").await["items"].take()
 }
 
@@ -20,7 +20,7 @@ async fn client_is_listed_30_days_after_last_visit(pool: PgPool) {
     app.set_time("04-09 08:00");
 
     assert_eq!(
-        list_unvisited(&app, &team.manager).await,
+        list_unvisited_clients(&app, &team.manager).await,
         json!([{"clientId": client_id, "lastVisitDate": "2027-03-10"}])
     );
 }
@@ -31,7 +31,7 @@ async fn client_is_not_listed_29_days_after_last_visit(pool: PgPool) {
 
     app.set_time("04-08 23:59");
 
-    assert_eq!(list_unvisited(&app, &team.manager).await, json!([]));
+    assert_eq!(list_unvisited_clients(&app, &team.manager).await, json!([]));
 }
 
 #[sqlx::test(migrations = false)]
@@ -40,18 +40,20 @@ async fn another_teams_client_is_not_listed(pool: PgPool) {
 
     app.set_time("04-09 08:00");
 
-    assert_eq!(list_unvisited(&app, &team.other_manager).await, json!([]));
+    assert_eq!(
+        list_unvisited_clients(&app, &team.other_manager).await,
+        json!([])
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn admin_sees_client_that_nobody_visited(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let client_id = app.create_client(&team.manager, json!({})).await;
 
     assert_eq!(
-        list_unvisited(&app, &team.admin).await,
+        list_unvisited_clients(&app, &team.admin).await,
         json!([{"clientId": client_id, "lastVisitDate": null}])
     );
 }
@@ -64,23 +66,16 @@ async fn planned_client_is_listed_without_hidden_users_visit(pool: PgPool) {
         .await;
 
     assert_eq!(
-        list_unvisited(&app, &team.peer).await,
+        list_unvisited_clients(&app, &team.peer).await,
         json!([{"clientId": client_id, "lastVisitDate": null}])
     );
 }
 
 #[sqlx::test(migrations = false)]
 async fn archived_client_is_not_listed(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let client_id = app.create_client(&team.manager, json!({})).await;
+    let (app, team, client_id) = start_app_with_client(pool).await;
 
-    app.apply(
-        &team.admin,
-        "client",
-        json!({"action": "archive", "id": client_id}),
-    )
-    .await;
+    app.archive_client(&team.admin, client_id).await;
 
-    assert_eq!(list_unvisited(&app, &team.admin).await, json!([]));
+    assert_eq!(list_unvisited_clients(&app, &team.admin).await, json!([]));
 }

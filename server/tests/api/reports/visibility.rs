@@ -54,7 +54,7 @@ async fn rankings_count_only_visible_users(pool: PgPool) {
     for name in ["clients", "products"] {
         let ranking = company.get_report(&company.team.peer, name).await;
 
-        assert_eq!(collect_values(&ranking["items"], "netSales"), json!([30.0]));
+        assert_eq!(collect_item_field(&ranking, "netSales"), json!([30.0]));
     }
 }
 
@@ -73,8 +73,7 @@ async fn user_id_narrows_report_to_one_user(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn user_id_of_hidden_user_is_not_found(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     for name in ["summary", "clients", "products", "unvisited-clients"] {
         let path = format!("/reports/{name}?{PERIOD}&userId={}", team.employee.id);

@@ -130,8 +130,7 @@ async fn employee_cannot_change_anything_but_lines(pool: PgPool) {
 async fn submission_clears_cancellation_and_is_flagged(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let id = assign_order(&app, &team, client_id).await;
-    app.apply(&team.manager, "order", create_order_cancel_payload(id))
-        .await;
+    app.cancel_order(&team.manager, id).await;
 
     app.apply(
         &team.employee,
@@ -157,8 +156,7 @@ async fn cancellation_after_submission_is_final(pool: PgPool) {
         create_submit_payload(id, json!({})),
     )
     .await;
-    app.apply(&team.manager, "order", create_order_cancel_payload(id))
-        .await;
+    app.cancel_order(&team.manager, id).await;
 
     let error = app
         .reject(

@@ -12,14 +12,6 @@ mod products;
 
 use crate::support::*;
 
-/// Starts an app with one team and one client, whose id it returns.
-async fn start_app_with_client(pool: PgPool) -> (TestApp, Team, Uuid) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let client_id = app.create_client(&team.admin, json!({})).await;
-    (app, team, client_id)
-}
-
 /// An allocation of 3 × 2.50 and 1 × 10.
 fn create_assign_payload(client_id: Uuid, assignee: &TestUser) -> Value {
     create_order_payload(
@@ -31,7 +23,7 @@ fn create_assign_payload(client_id: Uuid, assignee: &TestUser) -> Value {
 /// `team.manager` assigns the allocation to `team.employee`.
 async fn assign_order(app: &TestApp, team: &Team, client_id: Uuid) -> Uuid {
     let payload = create_assign_payload(client_id, &team.employee);
-    app.create_order(&team.manager, client_id, payload).await
+    app.create_record(&team.manager, "order", payload).await
 }
 
 fn create_submit_payload(id: Uuid, changes: Value) -> Value {
@@ -41,9 +33,4 @@ fn create_submit_payload(id: Uuid, changes: Value) -> Value {
 
 fn create_acknowledge_payload(id: Uuid) -> Value {
     json!({"action": "acknowledge", "id": id, "acknowledgedAt": parse_time("03-10 11:00")})
-}
-
-/// Returns the array of `key` over the `items` of a page or of an order.
-fn collect_item_field(parent: &Value, key: &str) -> Value {
-    collect_field(parent["items"].as_array().unwrap(), key)
 }

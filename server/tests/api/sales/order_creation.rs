@@ -184,12 +184,7 @@ async fn same_order_in_two_items_is_stored_once(pool: PgPool) {
 async fn create_accepts_archived_client_and_product(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let product_id = app.create_product(&team.manager, json!({})).await;
-    app.apply(
-        &team.manager,
-        "client",
-        json!({"action": "archive", "id": client_id}),
-    )
-    .await;
+    app.archive_client(&team.manager, client_id).await;
     app.apply(
         &team.manager,
         "product",

@@ -118,12 +118,7 @@ async fn download_omits_team_allocation_closed_over_two_days_ago(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let open_id = assign_order(&app, &team, client_id).await;
     let cancelled_id = assign_order(&app, &team, client_id).await;
-    app.apply(
-        &team.manager,
-        "order",
-        create_order_cancel_payload(cancelled_id),
-    )
-    .await;
+    app.cancel_order(&team.manager, cancelled_id).await;
 
     app.set_time("03-12 09:01");
 

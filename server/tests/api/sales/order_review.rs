@@ -1,9 +1,15 @@
 use super::*;
 
-#[sqlx::test(migrations = false)]
-async fn acknowledgement_reaches_owner(pool: PgPool) {
+/// Returns an app, a team, and the id of an order that `team.employee` submitted.
+async fn start_app_with_order(pool: PgPool) -> (TestApp, Team, Uuid) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let id = app.create_order(&team.employee, client_id, json!({})).await;
+    (app, team, id)
+}
+
+#[sqlx::test(migrations = false)]
+async fn acknowledgement_reaches_owner(pool: PgPool) {
+    let (app, team, id) = start_app_with_order(pool).await;
 
     app.apply(&team.manager, "order", create_acknowledge_payload(id))
         .await;
@@ -17,8 +23,7 @@ async fn acknowledgement_reaches_owner(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn acknowledge_requires_supervisor(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app.create_order(&team.employee, client_id, json!({})).await;
+    let (app, team, id) = start_app_with_order(pool).await;
 
     for (actor, expected) in [
         (&team.employee, "forbidden"),
@@ -34,8 +39,7 @@ async fn acknowledge_requires_supervisor(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn first_acknowledgement_stands(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app.create_order(&team.employee, client_id, json!({})).await;
+    let (app, team, id) = start_app_with_order(pool).await;
     app.apply(&team.manager, "order", create_acknowledge_payload(id))
         .await;
 
@@ -60,10 +64,8 @@ async fn acknowledge_rejects_unsubmitted_order(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn acknowledge_rejects_cancelled_order(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app.create_order(&team.employee, client_id, json!({})).await;
-    app.apply(&team.employee, "order", create_order_cancel_payload(id))
-        .await;
+    let (app, team, id) = start_app_with_order(pool).await;
+    app.cancel_order(&team.employee, id).await;
 
     let error = app
         .reject(&team.manager, "order", create_acknowledge_payload(id))
@@ -74,8 +76,7 @@ async fn acknowledge_rejects_cancelled_order(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn cancel_requires_reason(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app.create_order(&team.employee, client_id, json!({})).await;
+    let (app, team, id) = start_app_with_order(pool).await;
 
     let payload = merge_json(create_order_cancel_payload(id), json!({"reason": " "}));
     let error = app.reject(&team.employee, "order", payload).await;
@@ -85,8 +86,7 @@ async fn cancel_requires_reason(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn owner_cannot_cancel_acknowledged_order(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app.create_order(&team.employee, client_id, json!({})).await;
+    let (app, team, id) = start_app_with_order(pool).await;
     app.apply(&team.manager, "order", create_acknowledge_payload(id))
         .await;
 
@@ -99,13 +99,11 @@ async fn owner_cannot_cancel_acknowledged_order(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn supervisor_cancels_acknowledged_order(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app.create_order(&team.employee, client_id, json!({})).await;
+    let (app, team, id) = start_app_with_order(pool).await;
     app.apply(&team.manager, "order", create_acknowledge_payload(id))
         .await;
 
-    app.apply(&team.manager, "order", create_order_cancel_payload(id))
-        .await;
+    app.cancel_order(&team.manager, id).await;
 
     let order = app.get_record(&team.employee, "order", id).await;
     assert_fields(
@@ -116,13 +114,10 @@ async fn supervisor_cancels_acknowledged_order(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn first_cancellation_stands(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app.create_order(&team.employee, client_id, json!({})).await;
-    app.apply(&team.employee, "order", create_order_cancel_payload(id))
-        .await;
+    let (app, team, id) = start_app_with_order(pool).await;
+    app.cancel_order(&team.employee, id).await;
 
-    app.apply(&team.manager, "order", create_order_cancel_payload(id))
-        .await;
+    app.cancel_order(&team.manager, id).await;
 
     let order = app.get_record(&team.employee, "order", id).await;
     assert_eq!(order["cancelledById"], json!(team.employee.id));

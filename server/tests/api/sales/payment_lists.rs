@@ -71,12 +71,8 @@ async fn totals_omit_voided_hidden_and_earlier_payments(pool: PgPool) {
     let voided_id = app
         .create_payment(&team.employee, client_id, json!({}))
         .await;
-    app.apply(
-        &team.employee,
-        "payment",
-        create_payment_void_payload(voided_id, "03-10 10:00"),
-    )
-    .await;
+    app.void_payment(&team.employee, voided_id, "03-10 10:00")
+        .await;
     app.create_payment(&team.other_employee, client_id, json!({}))
         .await;
     app.create_payment(

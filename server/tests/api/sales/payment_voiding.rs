@@ -1,5 +1,14 @@
 use super::*;
 
+/// Returns an app, a team, and the id of a payment of 100 that `team.employee` recorded on 03-10.
+async fn start_app_with_payment(pool: PgPool) -> (TestApp, Team, Uuid) {
+    let (app, team, client_id) = start_app_with_client(pool).await;
+    let id = app
+        .create_payment(&team.employee, client_id, json!({}))
+        .await;
+    (app, team, id)
+}
+
 fn create_correct_payload(id: Uuid, overrides: Value) -> Value {
     let defaults = json!({
         "action": "correct",
@@ -14,18 +23,10 @@ fn create_correct_payload(id: Uuid, overrides: Value) -> Value {
 
 #[sqlx::test(migrations = false)]
 async fn owner_voids_on_same_date_even_when_synced_later(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app
-        .create_payment(&team.employee, client_id, json!({}))
-        .await;
+    let (app, team, id) = start_app_with_payment(pool).await;
     app.set_time("03-12 09:00");
 
-    app.apply(
-        &team.employee,
-        "payment",
-        create_payment_void_payload(id, "03-10 23:59"),
-    )
-    .await;
+    app.void_payment(&team.employee, id, "03-10 23:59").await;
 
     let payment = app.get_record(&team.employee, "payment", id).await;
     assert_fields(
@@ -36,10 +37,7 @@ async fn owner_voids_on_same_date_even_when_synced_later(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn owner_cannot_void_on_later_date(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app
-        .create_payment(&team.employee, client_id, json!({}))
-        .await;
+    let (app, team, id) = start_app_with_payment(pool).await;
 
     let error = app
         .reject(
@@ -54,17 +52,9 @@ async fn owner_cannot_void_on_later_date(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn supervisor_voids_on_later_date(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app
-        .create_payment(&team.employee, client_id, json!({}))
-        .await;
+    let (app, team, id) = start_app_with_payment(pool).await;
 
-    app.apply(
-        &team.manager,
-        "payment",
-        create_payment_void_payload(id, "03-11 08:00"),
-    )
-    .await;
+    app.void_payment(&team.manager, id, "03-11 08:00").await;
 
     assert_eq!(
         app.get_record(&team.employee, "payment", id).await["status"],
@@ -74,10 +64,7 @@ async fn supervisor_voids_on_later_date(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn other_manager_cannot_void(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app
-        .create_payment(&team.employee, client_id, json!({}))
-        .await;
+    let (app, team, id) = start_app_with_payment(pool).await;
 
     let error = app
         .reject(
@@ -92,10 +79,7 @@ async fn other_manager_cannot_void(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn void_requires_reason(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app
-        .create_payment(&team.employee, client_id, json!({}))
-        .await;
+    let (app, team, id) = start_app_with_payment(pool).await;
 
     let payload = merge_json(
         create_payment_void_payload(id, "03-10 10:00"),
@@ -108,23 +92,10 @@ async fn void_requires_reason(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn first_void_stands(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app
-        .create_payment(&team.employee, client_id, json!({}))
-        .await;
-    app.apply(
-        &team.manager,
-        "payment",
-        create_payment_void_payload(id, "03-10 10:00"),
-    )
-    .await;
+    let (app, team, id) = start_app_with_payment(pool).await;
+    app.void_payment(&team.manager, id, "03-10 10:00").await;
 
-    app.apply(
-        &team.employee,
-        "payment",
-        create_payment_void_payload(id, "03-10 11:00"),
-    )
-    .await;
+    app.void_payment(&team.employee, id, "03-10 11:00").await;
 
     let payment = app.get_record(&team.employee, "payment", id).await;
     assert_eq!(payment["voidedById"], json!(team.manager.id));
@@ -132,10 +103,7 @@ async fn first_void_stands(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn correction_voids_original(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app
-        .create_payment(&team.employee, client_id, json!({}))
-        .await;
+    let (app, team, id) = start_app_with_payment(pool).await;
     let payload = create_correct_payload(id, json!({}));
 
     app.apply(&team.manager, "payment", payload.clone()).await;
@@ -180,10 +148,7 @@ async fn replacement_keeps_owner_time_and_receipt(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn owner_cannot_correct(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app
-        .create_payment(&team.employee, client_id, json!({}))
-        .await;
+    let (app, team, id) = start_app_with_payment(pool).await;
 
     let error = app
         .reject(
@@ -198,10 +163,7 @@ async fn owner_cannot_correct(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn correct_rejects_invalid_amount(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app
-        .create_payment(&team.employee, client_id, json!({}))
-        .await;
+    let (app, team, id) = start_app_with_payment(pool).await;
 
     let error = app
         .reject(
@@ -216,10 +178,7 @@ async fn correct_rejects_invalid_amount(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn corrected_payment_cannot_be_corrected_or_voided(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool).await;
-    let id = app
-        .create_payment(&team.employee, client_id, json!({}))
-        .await;
+    let (app, team, id) = start_app_with_payment(pool).await;
     app.apply(
         &team.manager,
         "payment",

@@ -2,7 +2,7 @@ use super::*;
 
 #[sqlx::test(migrations = false)]
 async fn created_product_reaches_every_user(pool: PgPool) {
-    let (app, team, _) = start_app_with_client(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     let fields = json!({"name": "Straws", "code": "0042", "unit": "piece", "price": 0.0125});
 
     let id = app.create_product(&team.manager, fields.clone()).await;
@@ -15,7 +15,7 @@ async fn created_product_reaches_every_user(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn employee_cannot_create_product(pool: PgPool) {
-    let (app, team, _) = start_app_with_client(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let error = app
         .reject(&team.employee, "product", create_product_payload(json!({})))
@@ -26,7 +26,7 @@ async fn employee_cannot_create_product(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn feed_omits_other_companies_products(pool: PgPool) {
-    let (app, team, _) = start_app_with_client(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     let foreign = app.create_team().await;
 
     app.create_product(&team.manager, json!({})).await;
@@ -36,7 +36,7 @@ async fn feed_omits_other_companies_products(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn other_company_cannot_change_product(pool: PgPool) {
-    let (app, team, _) = start_app_with_client(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     let foreign = app.create_team().await;
     let id = app.create_product(&team.manager, json!({})).await;
 
@@ -55,7 +55,7 @@ async fn other_company_cannot_change_product(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn update_changes_only_given_fields(pool: PgPool) {
-    let (app, team, _) = start_app_with_client(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app
         .create_product(&team.manager, json!({"code": "T1", "unit": "case"}))
         .await;
@@ -72,7 +72,7 @@ async fn update_changes_only_given_fields(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn create_rejects_code_in_use(pool: PgPool) {
-    let (app, team, _) = start_app_with_client(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     app.create_product(&team.manager, json!({"code": "T1"}))
         .await;
 
@@ -89,7 +89,7 @@ async fn create_rejects_code_in_use(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn create_rejects_negative_price(pool: PgPool) {
-    let (app, team, _) = start_app_with_client(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let error = app
         .reject(
@@ -104,7 +104,7 @@ async fn create_rejects_negative_price(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn archived_product_stays_in_feed(pool: PgPool) {
-    let (app, team, _) = start_app_with_client(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app.create_product(&team.manager, json!({})).await;
     let archival = json!({"action": "archive", "id": id});
 
@@ -116,7 +116,7 @@ async fn archived_product_stays_in_feed(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn restore_reverts_archive(pool: PgPool) {
-    let (app, team, _) = start_app_with_client(pool).await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = app.create_product(&team.manager, json!({})).await;
     let archival = json!({"action": "archive", "id": id});
     let restoration = json!({"action": "restore", "id": id});

@@ -11,7 +11,6 @@ use zip::write::SimpleFileOptions;
 use zip::{CompressionMethod, ZipArchive, ZipWriter};
 
 use super::bad_values::{choose_bad_value, list_generators};
-use super::operation::format_text;
 use crate::support::*;
 
 const FILES_PER_SEED: usize = 20;

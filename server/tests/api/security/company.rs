@@ -183,7 +183,7 @@ impl<'a> SampleCompany<'a> {
         let input = merge_json(create_example(self, Operation(command)), overrides);
         let outcome = self.send_input(caller, Operation(command), &input).await;
         outcome.assert_success();
-        parse_id(&input["id"])
+        parse_json(&input["id"])
     }
 
     async fn create_session_without_company(&self, email_id: Uuid) -> String {

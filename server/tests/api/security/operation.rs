@@ -106,12 +106,6 @@ pub fn replace_value(input: &Value, pointer: &str, value: impl Into<Value>) -> V
     output
 }
 
-pub fn format_text(value: &Value) -> String {
-    value
-        .as_str()
-        .map_or_else(|| value.to_string(), str::to_owned)
-}
-
 /// Removes the path's parameter from `fields`.
 fn fill_path(template: &str, fields: &mut Map<String, Value>) -> String {
     if !template.contains("{id}") {

@@ -15,7 +15,7 @@ use tempfile::TempDir;
 use tokio::sync::OnceCell;
 
 use super::fakes::{FakeClock, FakeMailer};
-use super::{TestUser, parse_time};
+use super::{TestUser, collect_item_field, parse_time};
 
 /// One server instance on a loopback port. Jobs run only when a test asks for them.
 pub struct TestApp {
@@ -84,6 +84,11 @@ impl TestApp {
         self.mailer.list_sent_mail()
     }
 
+    pub async fn list_mail_recipients(&self) -> Vec<String> {
+        let sent_mail = self.list_mail().await;
+        sent_mail.into_iter().map(|mail| mail.to).collect()
+    }
+
     pub fn get(&self, user: &TestUser, path: &str) -> TestRequest {
         self.server.get(path).authorization_bearer(&user.token)
     }
@@ -99,6 +104,11 @@ impl TestApp {
     /// Asserts status 200.
     pub async fn get_json(&self, user: &TestUser, path: &str) -> Value {
         self.get(user, path).await.assert_status_ok().json()
+    }
+
+    /// Returns the ids in one page of a list.
+    pub async fn list_page_ids(&self, user: &TestUser, path: &str) -> Value {
+        collect_item_field(&self.get_json(user, path).await, "id")
     }
 }
 

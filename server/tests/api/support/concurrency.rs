@@ -1,15 +1,33 @@
 use std::time::Duration;
 
+use axum::http::StatusCode;
+use axum_test::{TestRequest, TestResponse};
 use fieldstride_server::transaction::CompanyTransaction;
+use futures_util::future::join_all;
 
 use super::{TestApp, TestUser};
 
-const HANG_TIMEOUT: Duration = Duration::from_secs(60);
+pub const HANG_TIMEOUT: Duration = Duration::from_secs(60);
 const POLL_INTERVAL: Duration = Duration::from_millis(10);
 
 /// Fails a test that would otherwise hang.
 pub async fn await_with_timeout<T>(future: impl Future<Output = T>) -> T {
     tokio::time::timeout(HANG_TIMEOUT, future).await.unwrap()
+}
+
+/// Sends `request_count` requests at once and returns the responses.
+pub async fn send_concurrently(
+    request_count: usize,
+    create_request: impl Fn() -> TestRequest,
+) -> Vec<TestResponse> {
+    join_all((0..request_count).map(|_| create_request().into_future())).await
+}
+
+pub fn count_status(responses: &[TestResponse], status: StatusCode) -> usize {
+    responses
+        .iter()
+        .filter(|response| response.status_code() == status)
+        .count()
 }
 
 impl TestApp {

@@ -7,7 +7,7 @@ use fieldstride_server::clock::Clock;
 use fieldstride_server::mail::{Mail, Mailer};
 use futures_util::future::BoxFuture;
 
-/// Stands still until it is set.
+/// Returns the time that was last set.
 #[derive(Default)]
 pub struct FakeClock(Mutex<DateTime<Utc>>);
 

@@ -54,6 +54,11 @@ impl TestApp {
             .await
     }
 
+    pub async fn cancel_order(&self, user: &TestUser, id: Uuid) {
+        let payload = create_order_cancel_payload(id);
+        self.apply(user, "order", payload).await;
+    }
+
     pub async fn create_payment(&self, user: &TestUser, client_id: Uuid, overrides: Value) -> Uuid {
         self.create_record(
             user,
@@ -61,6 +66,11 @@ impl TestApp {
             create_payment_payload(client_id, overrides),
         )
         .await
+    }
+
+    pub async fn void_payment(&self, user: &TestUser, id: Uuid, voided_at: &str) {
+        let payload = create_payment_void_payload(id, voided_at);
+        self.apply(user, "payment", payload).await;
     }
 
     pub async fn create_product(&self, manager: &TestUser, overrides: Value) -> Uuid {

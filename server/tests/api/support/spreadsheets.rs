@@ -6,7 +6,7 @@ use calamine::{Data, Reader, Xlsx};
 use rust_xlsxwriter::{Workbook, Worksheet};
 use serde_json::{Value, json};
 
-use super::{TestApp, TestUser};
+use super::{TestApp, TestUser, format_text};
 
 pub const MARCH_RANGE: &str = "from=2027-03-01&to=2027-03-31";
 
@@ -51,12 +51,7 @@ impl TestApp {
         let mut form =
             MultipartForm::new().add_part("file", Part::bytes(file.into()).file_name("import"));
         for (name, value) in parts.as_object().unwrap() {
-            form = form.add_text(
-                name,
-                value
-                    .as_str()
-                    .map_or_else(|| value.to_string(), str::to_owned),
-            );
+            form = form.add_text(name, format_text(value));
         }
         self.post(user, &format!("/imports/{entity}"))
             .multipart(form)

@@ -2,10 +2,14 @@ use axum_test::TestRequest;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestApp, TestUser, parse_json};
+use super::{TestApp, TestUser, merge_json, parse_json};
 
 pub fn create_item(entity: &str, payload: Value) -> Value {
     json!({"id": Uuid::now_v7(), "entity": entity, "payload": payload})
+}
+
+pub fn create_update_payload(id: Uuid, changes: Value) -> Value {
+    merge_json(json!({"action": "update", "id": id}), changes)
 }
 
 impl TestApp {

@@ -2,7 +2,6 @@ use fieldstride_server::auth::create_session;
 use fieldstride_server::live::Audience;
 use fieldstride_server::transaction::CompanyTransaction;
 use fieldstride_server::users::Role;
-use serde_json::json;
 use uuid::Uuid;
 
 use super::TestApp;
@@ -93,20 +92,6 @@ impl TestApp {
         create_session(&mut connection, &user.email, Some(user.id), now)
             .await
             .unwrap()
-    }
-
-    pub async fn deactivate_employee(&self, team: &Team) {
-        let payload = json!({"action": "deactivate", "id": team.employee.id});
-        self.apply(&team.admin, "user", payload).await;
-    }
-
-    /// Deactivates `team.employee` at `start_time` and reactivates them at `end_time`.
-    pub async fn deactivate_employee_between(&self, team: &Team, start_time: &str, end_time: &str) {
-        for (time, action) in [(start_time, "deactivate"), (end_time, "reactivate")] {
-            self.set_time(time);
-            let payload = json!({"action": action, "id": team.employee.id});
-            self.apply(&team.admin, "user", payload).await;
-        }
     }
 
     /// The schedule is effective from the current time.

@@ -60,13 +60,19 @@ pub fn collect_field<'a>(records: impl IntoIterator<Item = &'a Value>, key: &str
         .collect()
 }
 
+/// Returns the array of `key` over the `items` of a page or of an order.
+pub fn collect_item_field(parent: &Value, key: &str) -> Value {
+    collect_field(parent["items"].as_array().unwrap(), key)
+}
+
 #[track_caller]
 pub fn parse_json<T: DeserializeOwned>(value: &Value) -> T {
     T::deserialize(value).unwrap()
 }
 
-/// Reads `test-vectors/<name>.json`.
-pub fn read_vectors(name: &str) -> Value {
-    let text = std::fs::read_to_string(format!("../test-vectors/{name}.json")).unwrap();
-    serde_json::from_str(&text).unwrap()
+/// Returns a string without its quotes, and any other value as JSON.
+pub fn format_text(value: &Value) -> String {
+    value
+        .as_str()
+        .map_or_else(|| value.to_string(), str::to_owned)
 }

@@ -1,19 +1,8 @@
+use fieldstride_server::visit_plans::derive_visit_plan_id;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{POINT_A, TestApp, TestUser, merge_json, parse_time};
-
-/// The client is pinned at `POINT_A`.
-pub fn create_client_payload(overrides: Value) -> Value {
-    let defaults = json!({
-        "action": "create",
-        "id": Uuid::now_v7(),
-        "name": "Harbor Street Market",
-        "lat": POINT_A.lat,
-        "lng": POINT_A.lng,
-    });
-    merge_json(defaults, overrides)
-}
+use super::{POINT_A, TestApp, TestUser, parse_time};
 
 /// The user is at `POINT_A`.
 pub fn create_check_in_payload(work_day_id: Uuid, client_id: Uuid, check_in_at: &str) -> Value {
@@ -34,16 +23,17 @@ pub fn create_check_out_payload(visit_id: Uuid, check_out_at: &str) -> Value {
     json!({"action": "checkOut", "id": visit_id, "checkOutAt": parse_time(check_out_at)})
 }
 
-pub fn parse_id(value: &Value) -> Uuid {
-    value.as_str().unwrap().parse().unwrap()
+pub fn create_visit_plan_payload(user: &TestUser, weekday: i16, client_ids: &[Uuid]) -> Value {
+    json!({
+        "action": "set",
+        "id": derive_visit_plan_id(user.id, weekday),
+        "userId": user.id,
+        "weekday": weekday,
+        "clientIds": client_ids,
+    })
 }
 
 impl TestApp {
-    pub async fn create_client(&self, manager: &TestUser, overrides: Value) -> Uuid {
-        let payload = create_client_payload(overrides);
-        self.create_record(manager, "client", payload).await
-    }
-
     pub async fn check_in(
         &self,
         user: &TestUser,
@@ -58,5 +48,16 @@ impl TestApp {
     pub async fn check_out(&self, user: &TestUser, visit_id: Uuid, check_out_at: &str) {
         let payload = create_check_out_payload(visit_id, check_out_at);
         self.apply(user, "visit", payload).await;
+    }
+
+    pub async fn set_visit_plan(
+        &self,
+        supervisor: &TestUser,
+        user: &TestUser,
+        weekday: i16,
+        client_ids: &[Uuid],
+    ) {
+        let payload = create_visit_plan_payload(user, weekday, client_ids);
+        self.apply(supervisor, "visitPlan", payload).await;
     }
 }

@@ -1,10 +1,9 @@
 use fieldstride_server::geo::Coordinate;
 use fieldstride_server::work_days::derive_work_day_id;
 use serde_json::{Value, json};
-use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{POINT_A, Team, TestApp, TestUser, parse_time};
+use super::{POINT_A, TestApp, TestUser, parse_time};
 
 pub const DEVICE_ID: &str = "first-phone";
 
@@ -48,14 +47,45 @@ pub fn create_point_payload(work_day_id: Uuid, coordinate: Coordinate, recorded_
 
 impl TestApp {
     pub async fn start_work_day(&self, user: &TestUser, start_at: &str) -> Uuid {
-        self.apply(user, "workDay", create_start_payload(user, start_at))
-            .await;
-        derive_work_day_id(user.id, parse_time(start_at).date_naive())
+        let payload = create_start_payload(user, start_at);
+        self.create_record(user, "workDay", payload).await
     }
 
     pub async fn end_work_day(&self, user: &TestUser, work_day_id: Uuid, end_at: &str) {
         self.apply(user, "workDay", create_end_payload(work_day_id, end_at))
             .await;
+    }
+
+    pub async fn transfer_tracking(
+        &self,
+        user: &TestUser,
+        work_day_id: Uuid,
+        device_id: &str,
+        transferred_at: &str,
+    ) {
+        let payload = json!({
+            "action": "transferTracking",
+            "id": work_day_id,
+            "trackingDeviceId": device_id,
+            "transferredAt": parse_time(transferred_at),
+        });
+        self.apply(user, "workDay", payload).await;
+    }
+
+    pub async fn report_interruption(
+        &self,
+        user: &TestUser,
+        work_day_id: Uuid,
+        cause: &str,
+        occurred_at: &str,
+    ) {
+        let payload = json!({
+            "action": "reportInterruption",
+            "id": work_day_id,
+            "cause": cause,
+            "occurredAt": parse_time(occurred_at),
+        });
+        self.apply(user, "workDay", payload).await;
     }
 
     pub async fn add_point(
@@ -80,26 +110,4 @@ impl TestApp {
         .await
         .unwrap()
     }
-}
-
-/// Returns an app, an employee, and the id of the day that they started on 03-10 at 09:00.
-pub async fn start_app_on_duty(pool: PgPool) -> (TestApp, TestUser, Uuid) {
-    let (app, employee) = start_app_with_employee(pool).await;
-    let work_day_id = app.start_work_day(&employee, "03-10 09:00").await;
-    (app, employee, work_day_id)
-}
-
-pub async fn start_app_with_employee(pool: PgPool) -> (TestApp, TestUser) {
-    let app = TestApp::start(pool).await;
-    let employee = app.create_team().await.employee;
-    (app, employee)
-}
-
-/// Returns an app at 10:05, a team, and the id of the day that `team.employee` started at 09:00.
-pub async fn start_team_on_duty(pool: PgPool) -> (TestApp, Team, Uuid) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let work_day_id = app.start_work_day(&team.employee, "03-10 09:00").await;
-    app.set_time("03-10 10:05");
-    (app, team, work_day_id)
 }

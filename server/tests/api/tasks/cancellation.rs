@@ -2,9 +2,7 @@ use super::*;
 
 #[sqlx::test(migrations = false)]
 async fn supervisor_cancels_with_a_reason(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
 
     app.apply(&team.manager, "task", create_task_cancel_payload(id))
         .await;
@@ -22,8 +20,7 @@ async fn supervisor_cancels_with_a_reason(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn assignee_cancels_a_self_created_task(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = add_task(&app, &team.employee, &team.employee).await;
 
     app.apply(&team.employee, "task", create_task_cancel_payload(id))
@@ -35,9 +32,7 @@ async fn assignee_cancels_a_self_created_task(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn assignee_cannot_cancel_an_assigned_task(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
 
     let error = app
         .reject(&team.employee, "task", create_task_cancel_payload(id))
@@ -48,9 +43,7 @@ async fn assignee_cannot_cancel_an_assigned_task(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn cancel_rejects_a_done_task(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
     finish_task(&app, &team.employee, id, "03-10 10:30").await;
 
     let error = app
@@ -62,9 +55,7 @@ async fn cancel_rejects_a_done_task(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn first_cancellation_stands(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
     app.apply(&team.manager, "task", create_task_cancel_payload(id))
         .await;
 
@@ -77,9 +68,7 @@ async fn first_cancellation_stands(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn late_start_clears_the_cancellation_and_flags_the_task(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
     app.apply(&team.manager, "task", create_task_cancel_payload(id))
         .await;
 
@@ -100,9 +89,7 @@ async fn late_start_clears_the_cancellation_and_flags_the_task(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn late_end_clears_the_cancellation_and_flags_the_task(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
     app.apply(&team.employee, "task", create_task_start_payload(id))
         .await;
     app.apply(&team.manager, "task", create_task_cancel_payload(id))

@@ -2,8 +2,7 @@ use super::*;
 
 #[sqlx::test(migrations = false)]
 async fn create_assigns_the_actor_by_default(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let id = Uuid::now_v7();
     let payload = create_task_payload(json!({"id": id, "title": " Count stock "}));
 
@@ -22,8 +21,7 @@ async fn create_assigns_the_actor_by_default(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn manager_assigns_a_task_to_a_report(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     let id = add_task(&app, &team.manager, &team.employee).await;
 
@@ -36,8 +34,7 @@ async fn manager_assigns_a_task_to_a_report(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn employee_cannot_assign_a_peer(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let payload = create_task_payload(json!({"assigneeId": team.peer.id}));
 
     let error = app.reject(&team.employee, "task", payload).await;
@@ -47,8 +44,7 @@ async fn employee_cannot_assign_a_peer(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn manager_cannot_assign_another_managers_report(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let payload = create_task_payload(json!({"assigneeId": team.other_employee.id}));
 
     let error = app.reject(&team.manager, "task", payload).await;
@@ -58,8 +54,7 @@ async fn manager_cannot_assign_another_managers_report(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn admin_cannot_assign_a_user_of_another_company(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let foreign_team = app.create_team().await;
     let payload = create_task_payload(json!({"assigneeId": foreign_team.employee.id}));
 
@@ -70,8 +65,7 @@ async fn admin_cannot_assign_a_user_of_another_company(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn create_rejects_a_deactivated_assignee(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.deactivate_employee(&team).await;
     let payload = create_task_payload(json!({"assigneeId": team.employee.id}));
 
@@ -85,8 +79,7 @@ async fn create_rejects_a_deactivated_assignee(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn create_rejects_a_blank_title(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let payload = create_task_payload(json!({"title": "  "}));
 
     let error = app.reject(&team.employee, "task", payload).await;
@@ -96,8 +89,7 @@ async fn create_rejects_a_blank_title(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn create_rejects_a_title_over_200_characters(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let payload = create_task_payload(json!({"title": "a".repeat(201)}));
 
     let error = app.reject(&team.employee, "task", payload).await;
@@ -107,9 +99,7 @@ async fn create_rejects_a_title_over_200_characters(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn create_rejects_an_existing_id(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
     let payload = create_task_payload(json!({"id": id}));
 
     let error = app.reject(&team.peer, "task", payload).await;

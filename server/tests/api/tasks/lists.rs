@@ -2,94 +2,67 @@ use super::*;
 
 #[sqlx::test(migrations = false)]
 async fn list_orders_by_latest_status_change(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
     let later_id = add_task(&app, &team.manager, &team.peer).await;
     finish_task(&app, &team.employee, id, "03-10 10:30").await;
 
-    let page = app.get_json(&team.manager, "/tasks").await;
+    let ids = app.list_page_ids(&team.manager, "/tasks").await;
 
-    assert_eq!(
-        collect_field(page["items"].as_array().unwrap(), "id"),
-        json!([id, later_id])
-    );
+    assert_eq!(ids, json!([id, later_id]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn list_filters_by_assignee(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
     add_task(&app, &team.manager, &team.peer).await;
     let path = format!("/tasks?userId={}", team.employee.id);
 
-    let page = app.get_json(&team.manager, &path).await;
+    let ids = app.list_page_ids(&team.manager, &path).await;
 
-    assert_eq!(
-        collect_field(page["items"].as_array().unwrap(), "id"),
-        json!([id])
-    );
+    assert_eq!(ids, json!([id]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn list_filters_by_the_date_of_the_latest_status_change(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
     add_task(&app, &team.manager, &team.peer).await;
     finish_task(&app, &team.employee, id, "03-11 08:00").await;
 
-    let page = app
-        .get_json(&team.manager, "/tasks?from=2027-03-11&to=2027-03-11")
+    let ids = app
+        .list_page_ids(&team.manager, "/tasks?from=2027-03-11&to=2027-03-11")
         .await;
 
-    assert_eq!(
-        collect_field(page["items"].as_array().unwrap(), "id"),
-        json!([id])
-    );
+    assert_eq!(ids, json!([id]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn list_continues_from_its_cursor(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
     for _ in 0..50 {
         add_task(&app, &team.manager, &team.employee).await;
     }
     let first_page = app.get_json(&team.employee, "/tasks").await;
     let cursor = first_page["nextCursor"].as_str().unwrap();
 
-    let page = app
-        .get_json(&team.employee, &format!("/tasks?cursor={cursor}"))
+    let ids = app
+        .list_page_ids(&team.employee, &format!("/tasks?cursor={cursor}"))
         .await;
 
-    assert_eq!(
-        collect_field(page["items"].as_array().unwrap(), "id"),
-        json!([id])
-    );
+    assert_eq!(ids, json!([id]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn list_hides_the_task_from_another_manager(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, _) = start_app_with_task(pool).await;
 
-    let page = app.get_json(&team.other_manager, "/tasks").await;
+    let ids = app.list_page_ids(&team.other_manager, "/tasks").await;
 
-    assert_eq!(
-        collect_field(page["items"].as_array().unwrap(), "id"),
-        json!([])
-    );
+    assert_eq!(ids, json!([]));
 }
 
 #[sqlx::test(migrations = false)]
 async fn supervisor_gets_one_task(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
 
     let task = app.get_json(&team.admin, &format!("/tasks/{id}")).await;
 
@@ -98,9 +71,7 @@ async fn supervisor_gets_one_task(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn peer_cannot_get_the_task(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
 
     let response = app.get(&team.peer, &format!("/tasks/{id}")).await;
 
@@ -109,9 +80,7 @@ async fn peer_cannot_get_the_task(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn another_company_cannot_get_the_task(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, _, id) = start_app_with_task(pool).await;
     let foreign_admin = app.create_team().await.admin;
 
     let response = app.get(&foreign_admin, &format!("/tasks/{id}")).await;
@@ -121,9 +90,7 @@ async fn another_company_cannot_get_the_task(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn feed_hides_the_task_from_a_peer(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, _) = start_app_with_task(pool).await;
 
     let tasks = app.list_records(&team.peer, "task").await;
 
@@ -132,9 +99,7 @@ async fn feed_hides_the_task_from_a_peer(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn supervisors_download_omits_a_task_done_three_days_ago(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
     let open_id = add_task(&app, &team.manager, &team.employee).await;
     finish_task(&app, &team.employee, id, "03-10 10:30").await;
     app.set_time("03-13 09:00");
@@ -146,9 +111,7 @@ async fn supervisors_download_omits_a_task_done_three_days_ago(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn assignees_download_keeps_a_task_done_three_days_ago(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
     finish_task(&app, &team.employee, id, "03-10 10:30").await;
     app.set_time("03-13 09:00");
 

@@ -34,6 +34,13 @@ async fn add_task(app: &TestApp, creator: &TestUser, assignee: &TestUser) -> Uui
     app.create_record(creator, "task", payload).await
 }
 
+/// Returns an app, a team, and the id of a task that `team.manager` assigned to `team.employee`.
+async fn start_app_with_task(pool: PgPool) -> (TestApp, Team, Uuid) {
+    let (app, team) = start_app_with_team(pool).await;
+    let id = add_task(&app, &team.manager, &team.employee).await;
+    (app, team, id)
+}
+
 async fn finish_task(app: &TestApp, assignee: &TestUser, id: Uuid, end_time: &str) {
     app.apply(assignee, "task", create_task_start_payload(id))
         .await;

@@ -2,9 +2,7 @@ use super::*;
 
 #[sqlx::test(migrations = false)]
 async fn start_sets_the_task_in_progress(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
 
     app.apply(&team.employee, "task", create_task_start_payload(id))
         .await;
@@ -18,9 +16,7 @@ async fn start_sets_the_task_in_progress(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn end_stores_the_time_and_note(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
 
     finish_task(&app, &team.employee, id, "03-10 10:30").await;
 
@@ -37,9 +33,7 @@ async fn end_stores_the_time_and_note(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn end_is_clamped_to_the_start(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
 
     finish_task(&app, &team.employee, id, "03-10 09:55").await;
 
@@ -49,9 +43,7 @@ async fn end_is_clamped_to_the_start(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn end_rejects_a_task_that_has_not_started(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
 
     let error = app
         .reject(
@@ -66,9 +58,7 @@ async fn end_rejects_a_task_that_has_not_started(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn end_rejects_a_done_task(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
     finish_task(&app, &team.employee, id, "03-10 10:30").await;
 
     let error = app
@@ -84,9 +74,7 @@ async fn end_rejects_a_done_task(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn start_rejects_a_task_in_progress(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
     app.apply(&team.employee, "task", create_task_start_payload(id))
         .await;
 
@@ -99,9 +87,7 @@ async fn start_rejects_a_task_in_progress(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn supervisor_cannot_start_a_reports_task(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
 
     let error = app
         .reject(&team.manager, "task", create_task_start_payload(id))
@@ -112,9 +98,7 @@ async fn supervisor_cannot_start_a_reports_task(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn supervisor_cannot_end_a_reports_task(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
     app.apply(&team.employee, "task", create_task_start_payload(id))
         .await;
 
@@ -131,9 +115,7 @@ async fn supervisor_cannot_end_a_reports_task(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn peer_cannot_start_the_task(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
-    let id = add_task(&app, &team.manager, &team.employee).await;
+    let (app, team, id) = start_app_with_task(pool).await;
 
     let error = app
         .reject(&team.peer, "task", create_task_start_payload(id))

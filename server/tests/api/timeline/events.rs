@@ -18,7 +18,7 @@ async fn list_events(app: &TestApp, user: &TestUser, date: &str) -> Vec<String> 
 }
 
 /// Returns an app on 03-12, a team with `schedule`, and a client's id.
-async fn start_app_with_client(pool: PgPool, schedule: TestSchedule) -> (TestApp, Team, Uuid) {
+async fn start_app_with_schedule(pool: PgPool, schedule: TestSchedule) -> (TestApp, Team, Uuid) {
     let app = TestApp::start(pool).await;
     let team = app.create_team_with(schedule).await;
     let client_id = app.create_client(&team.manager, json!({})).await;
@@ -46,7 +46,7 @@ async fn add_done_task(app: &TestApp, user: &TestUser, start_time: &str, end_tim
 #[sqlx::test(migrations = false)]
 async fn events_are_in_order_of_event_time(pool: PgPool) {
     let (app, Team { employee, .. }, client_id) =
-        start_app_with_client(pool, TestSchedule::default()).await;
+        start_app_with_schedule(pool, TestSchedule::default()).await;
     let work_day_id = app.start_work_day(&employee, "03-10 09:00").await;
     add_payment(&app, &employee, client_id, "03-10 10:10").await;
     app.create_order(
@@ -77,7 +77,7 @@ async fn events_are_in_order_of_event_time(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn date_without_work_day_lists_whole_records(pool: PgPool) {
     let (app, Team { employee, .. }, client_id) =
-        start_app_with_client(pool, TestSchedule::default()).await;
+        start_app_with_schedule(pool, TestSchedule::default()).await;
     let payment_id = add_payment(&app, &employee, client_id, "03-10 19:00").await;
 
     let timeline = get_own_timeline(&app, &employee, "03-10").await;
@@ -92,7 +92,7 @@ async fn date_without_work_day_lists_whole_records(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn records_of_other_users_are_not_events(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool, TestSchedule::default()).await;
+    let (app, team, client_id) = start_app_with_schedule(pool, TestSchedule::default()).await;
     add_payment(&app, &team.peer, client_id, "03-10 10:00").await;
     add_done_task(&app, &team.peer, "03-10 11:00", "03-10 11:30").await;
     app.create_order(&team.peer, client_id, json!({})).await;
@@ -102,7 +102,7 @@ async fn records_of_other_users_are_not_events(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn draft_order_is_not_an_event(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool, TestSchedule::default()).await;
+    let (app, team, client_id) = start_app_with_schedule(pool, TestSchedule::default()).await;
     app.create_order(&team.employee, client_id, json!({"status": "draft"}))
         .await;
 
@@ -112,7 +112,7 @@ async fn draft_order_is_not_an_event(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn task_appears_on_the_dates_of_its_start_and_its_end(pool: PgPool) {
     let (app, Team { employee, .. }, _) =
-        start_app_with_client(pool, TestSchedule::default()).await;
+        start_app_with_schedule(pool, TestSchedule::default()).await;
     add_done_task(&app, &employee, "03-10 16:00", "03-11 09:30").await;
 
     assert_eq!(list_events(&app, &employee, "03-10").await, ["16:00 task"]);
@@ -126,7 +126,7 @@ async fn overnight_shift_keeps_its_events_after_midnight(pool: PgPool) {
         work_end: "06:00",
         ..TestSchedule::default()
     };
-    let (app, Team { employee, .. }, client_id) = start_app_with_client(pool, schedule).await;
+    let (app, Team { employee, .. }, client_id) = start_app_with_schedule(pool, schedule).await;
     let work_day_id = app.start_work_day(&employee, "03-10 22:05").await;
     add_payment(&app, &employee, client_id, "03-11 02:00").await;
     app.end_work_day(&employee, work_day_id, "03-11 06:10")
@@ -149,7 +149,7 @@ async fn period_is_the_company_date_across_a_daylight_saving_change(pool: PgPool
         time_zone: "Europe/Berlin",
         ..TestSchedule::default()
     };
-    let (app, team, _) = start_app_with_client(pool, schedule).await;
+    let (app, team, _) = start_app_with_schedule(pool, schedule).await;
 
     let timeline = get_own_timeline(&app, &team.employee, "03-28").await;
 
@@ -174,7 +174,7 @@ fn period_starts_match_vectors() {
 
 #[sqlx::test(migrations = false)]
 async fn change_of_time_zone_leaves_a_payment_on_its_date(pool: PgPool) {
-    let (app, team, client_id) = start_app_with_client(pool, TestSchedule::default()).await;
+    let (app, team, client_id) = start_app_with_schedule(pool, TestSchedule::default()).await;
     add_payment(&app, &team.employee, client_id, "03-10 16:00").await;
     let schedule = TestSchedule {
         time_zone: "Pacific/Auckland",

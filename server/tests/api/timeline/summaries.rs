@@ -14,8 +14,7 @@ async fn get_refreshed_summary(app: &TestApp) -> Value {
 /// Returns an app at 18:00 and a summarized day from 09:58 at `POINT_A` to 10:30, with a stop at
 /// `POINT_B` from 10:00 to 10:20.
 async fn start_app_with_summary(pool: PgPool) -> (TestApp, Team, Uuid) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     app.set_time("03-10 18:00");
     let work_day_id = app.start_work_day(&team.employee, "03-10 09:58").await;
     add_stop(&app, &team.employee, work_day_id, POINT_B).await;
@@ -146,12 +145,8 @@ async fn open_day_is_refreshed_after_5_minutes(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn erasure_resets_the_summary(pool: PgPool) {
     let (app, team, _) = start_app_with_summary(pool).await;
-    let (id, time) = (Uuid::now_v7(), parse_time("03-10 18:00"));
-    let request = json!({"action": "create", "id": id, "requestedAt": time});
-    app.apply(&team.employee, "deletionRequest", request).await;
 
-    let completion = json!({"action": "complete", "id": id, "completedAt": time});
-    app.apply(&team.admin, "deletionRequest", completion).await;
+    app.erase_user(&team.admin, &team.employee).await;
 
     assert_fields(
         &get_refreshed_summary(&app).await,

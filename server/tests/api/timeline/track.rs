@@ -40,13 +40,8 @@ async fn unreliable_points_are_kept_and_flagged(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn hour_without_points_is_one_gap_with_its_cause(pool: PgPool) {
     let (app, team, work_day_id) = start_team_on_duty(pool).await;
-    let interruption = json!({
-        "action": "reportInterruption",
-        "id": work_day_id,
-        "cause": "appStopped",
-        "occurredAt": parse_time("03-10 09:02"),
-    });
-    app.apply(&team.employee, "workDay", interruption).await;
+    app.report_interruption(&team.employee, work_day_id, "appStopped", "03-10 09:02")
+        .await;
     app.add_point(&team.employee, work_day_id, POINT_C, "03-10 10:00")
         .await;
 

@@ -1,7 +1,8 @@
 use super::*;
 
 async fn reject_plan(fixture: &PlanFixture, user: &TestUser, overrides: Value) -> Value {
-    let payload = merge_json(fixture.create_payload(WEDNESDAY, &[]), overrides);
+    let defaults = create_visit_plan_payload(&fixture.team.employee, WEDNESDAY, &[]);
+    let payload = merge_json(defaults, overrides);
     fixture.app.reject(user, "visitPlan", payload).await
 }
 

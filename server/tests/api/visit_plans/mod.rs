@@ -18,8 +18,7 @@ struct PlanFixture {
 
 impl PlanFixture {
     async fn create(pool: PgPool) -> Self {
-        let app = TestApp::start(pool).await;
-        let team = app.create_team().await;
+        let (app, team) = start_app_with_team(pool).await;
         let client_ids = [
             app.create_client(&team.manager, json!({})).await,
             app.create_client(&team.manager, json!({})).await,
@@ -31,20 +30,9 @@ impl PlanFixture {
         }
     }
 
-    fn create_payload(&self, weekday: i16, client_ids: &[Uuid]) -> Value {
-        json!({
-            "action": "set",
-            "id": derive_visit_plan_id(self.team.employee.id, weekday),
-            "userId": self.team.employee.id,
-            "weekday": weekday,
-            "clientIds": client_ids,
-        })
-    }
-
     async fn set_plan(&self, weekday: i16, client_ids: &[Uuid]) {
-        let payload = self.create_payload(weekday, client_ids);
-        self.app
-            .apply(&self.team.manager, "visitPlan", payload)
+        let Self { app, team, .. } = self;
+        app.set_visit_plan(&team.manager, &team.employee, weekday, client_ids)
             .await;
     }
 
@@ -55,8 +43,7 @@ impl PlanFixture {
     }
 
     async fn archive_client(&self, id: Uuid) {
-        let payload = json!({"action": "archive", "id": id});
-        self.app.apply(&self.team.manager, "client", payload).await;
+        self.app.archive_client(&self.team.manager, id).await;
     }
 
     async fn start_duty(&self) -> Uuid {

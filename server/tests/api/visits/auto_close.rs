@@ -1,7 +1,7 @@
-use super::VisitTest;
+use super::VisitFixture;
 use crate::support::*;
 
-impl VisitTest {
+impl VisitFixture {
     async fn run_jobs_at(&self, time: &str) {
         self.app.set_time(time);
         self.app.run_jobs().await;
@@ -17,25 +17,28 @@ impl VisitTest {
 
 #[sqlx::test(migrations = false)]
 async fn ending_day_closes_open_visit(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
 
-    test.end_work_day("03-10 11:00").await;
+    fixture.end_work_day("03-10 11:00").await;
 
-    test.assert_auto_closed(visit_id, "03-10 11:00").await;
+    fixture.assert_auto_closed(visit_id, "03-10 11:00").await;
 }
 
 #[sqlx::test(migrations = false)]
 async fn auto_close_reaches_owners_feed(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    test.check_in("03-10 10:00").await;
-    let first_page = test.app.get_json(&test.team.employee, "/changes").await;
-
-    test.run_jobs_at("03-10 17:30").await;
-
-    let page = test
+    let fixture = VisitFixture::create(pool).await;
+    fixture.check_in("03-10 10:00").await;
+    let first_page = fixture
         .app
-        .get_next_page(&test.team.employee, &first_page)
+        .get_json(&fixture.team.employee, "/changes")
+        .await;
+
+    fixture.run_jobs_at("03-10 17:30").await;
+
+    let page = fixture
+        .app
+        .get_next_page(&fixture.team.employee, &first_page)
         .await;
     assert_eq!(
         collect_field(&filter_records(&page, "visit"), "status"),
@@ -45,98 +48,98 @@ async fn auto_close_reaches_owners_feed(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn visit_closes_at_auto_end_after_server_downtime(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
 
-    test.run_jobs_at("03-12 08:00").await;
+    fixture.run_jobs_at("03-12 08:00").await;
 
-    test.assert_auto_closed(visit_id, "03-10 17:30").await;
+    fixture.assert_auto_closed(visit_id, "03-10 17:30").await;
 }
 
 #[sqlx::test(migrations = false)]
 async fn deactivation_closes_open_visit(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
 
-    test.app.deactivate_employee(&test.team).await;
+    fixture.app.deactivate_employee(&fixture.team).await;
 
-    test.assert_auto_closed(visit_id, "03-10 12:00").await;
+    fixture.assert_auto_closed(visit_id, "03-10 12:00").await;
 }
 
 #[sqlx::test(migrations = false)]
 async fn late_end_moves_auto_close_back(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
-    test.run_jobs_at("03-10 19:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
+    fixture.run_jobs_at("03-10 19:00").await;
 
-    test.end_work_day("03-10 15:00").await;
+    fixture.end_work_day("03-10 15:00").await;
 
-    test.assert_auto_closed(visit_id, "03-10 15:00").await;
+    fixture.assert_auto_closed(visit_id, "03-10 15:00").await;
 }
 
 #[sqlx::test(migrations = false)]
 async fn late_check_out_replaces_auto_close(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
-    test.run_jobs_at("03-10 19:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
+    fixture.run_jobs_at("03-10 19:00").await;
 
-    test.check_out(visit_id, "03-10 10:20").await;
+    fixture.check_out(visit_id, "03-10 10:20").await;
 
     assert_fields(
-        &test.get_visit(visit_id).await,
+        &fixture.get_visit(visit_id).await,
         json!({"autoClosed": false, "checkOutAt": "2027-03-10T10:20:00Z"}),
     );
 }
 
 #[sqlx::test(migrations = false)]
 async fn check_in_inside_ended_day_is_stored_closed(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    test.end_work_day("03-10 11:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    fixture.end_work_day("03-10 11:00").await;
 
-    let visit_id = test.check_in("03-10 10:00").await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
 
-    test.assert_auto_closed(visit_id, "03-10 11:00").await;
+    fixture.assert_auto_closed(visit_id, "03-10 11:00").await;
 }
 
 #[sqlx::test(migrations = false)]
 async fn check_in_before_open_visit_is_stored_closed(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    test.check_in("03-10 11:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    fixture.check_in("03-10 11:00").await;
 
-    let visit_id = test.check_in("03-10 10:00").await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
 
-    test.assert_auto_closed(visit_id, "03-10 11:00").await;
+    fixture.assert_auto_closed(visit_id, "03-10 11:00").await;
 }
 
 #[sqlx::test(migrations = false)]
 async fn day_never_ends_before_check_in(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    test.check_in("03-10 10:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    fixture.check_in("03-10 10:00").await;
 
-    let work_day = test.end_work_day("03-10 09:30").await;
+    let work_day = fixture.end_work_day("03-10 09:30").await;
 
     assert_eq!(work_day["endAt"], "2027-03-10T10:00:00Z");
 }
 
 #[sqlx::test(migrations = false)]
 async fn day_never_ends_before_manual_check_out(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
-    test.check_out(visit_id, "03-10 10:20").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
+    fixture.check_out(visit_id, "03-10 10:20").await;
 
-    let work_day = test.end_work_day("03-10 10:10").await;
+    let work_day = fixture.end_work_day("03-10 10:10").await;
 
     assert_eq!(work_day["endAt"], "2027-03-10T10:20:00Z");
 }
 
 #[sqlx::test(migrations = false)]
 async fn visit_left_open_offline_does_not_block_next_day(pool: PgPool) {
-    let VisitTest {
+    let VisitFixture {
         app,
         team,
         client_id,
         ..
-    } = VisitTest::start(pool).await;
+    } = VisitFixture::create(pool).await;
     let create_day_items = |date| {
         let work_day_id = get_work_day_id(&team.peer, date);
         let start = create_start_payload(&team.peer, &format!("{date} 09:00"));

@@ -1,19 +1,19 @@
-use super::VisitTest;
+use super::VisitFixture;
 use crate::support::*;
 
 #[sqlx::test(migrations = false)]
 async fn check_in_opens_visit(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
+    let fixture = VisitFixture::create(pool).await;
 
     let overrides = json!({"note": " Monthly order ", "mocked": true});
-    let visit = test
-        .apply(test.create_check_in("03-10 10:00", overrides))
+    let visit = fixture
+        .apply(fixture.create_check_in("03-10 10:00", overrides))
         .await;
 
     assert_fields(
         &visit,
         json!({
-            "userId": test.team.employee.id,
+            "userId": fixture.team.employee.id,
             "date": "2027-03-10",
             "checkInAt": "2027-03-10T10:00:00Z",
             "note": "Monthly order",
@@ -25,31 +25,31 @@ async fn check_in_opens_visit(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn check_in_at_200_m_is_not_flagged(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
+    let fixture = VisitFixture::create(pool).await;
 
-    let payload = test.create_check_in("03-10 10:00", json!({"checkInLat": 48.001799}));
-    let visit = test.apply(payload).await;
+    let payload = fixture.create_check_in("03-10 10:00", json!({"checkInLat": 48.001799}));
+    let visit = fixture.apply(payload).await;
 
     assert_fields(&visit, json!({"distanceM": 200, "awayFromClient": false}));
 }
 
 #[sqlx::test(migrations = false)]
 async fn check_in_above_200_m_is_flagged(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
+    let fixture = VisitFixture::create(pool).await;
 
-    let payload = test.create_check_in("03-10 10:00", json!({"checkInLat": 48.001808}));
-    let visit = test.apply(payload).await;
+    let payload = fixture.create_check_in("03-10 10:00", json!({"checkInLat": 48.001808}));
+    let visit = fixture.apply(payload).await;
 
     assert_fields(&visit, json!({"distanceM": 201, "awayFromClient": true}));
 }
 
 #[sqlx::test(migrations = false)]
 async fn check_in_ignores_distance_in_payload(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
+    let fixture = VisitFixture::create(pool).await;
 
     let overrides = json!({"checkInLat": POINT_B.lat, "distanceM": 0});
-    let visit = test
-        .apply(test.create_check_in("03-10 10:00", overrides))
+    let visit = fixture
+        .apply(fixture.create_check_in("03-10 10:00", overrides))
         .await;
 
     assert_eq!(visit["distanceM"], 1112);
@@ -57,45 +57,50 @@ async fn check_in_ignores_distance_in_payload(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn check_in_at_client_without_pin_has_no_distance(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let remove_pin = sqlx::query("UPDATE clients SET lat = NULL, lng = NULL");
-    remove_pin.execute(&test.app.pool).await.unwrap();
+    let fixture = VisitFixture::create(pool).await;
+    let remove_pin = "UPDATE clients SET lat = NULL, lng = NULL";
+    fixture.app.execute_sql(remove_pin).await;
 
-    let visit_id = test.check_in("03-10 10:00").await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
 
-    let visit = test.get_visit(visit_id).await;
+    let visit = fixture.get_visit(visit_id).await;
     assert_fields(&visit, json!({"distanceM": null, "awayFromClient": false}));
 }
 
 #[sqlx::test(migrations = false)]
 async fn moving_pin_keeps_distance(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
 
-    let payload = json!({"action": "update", "id": test.client_id, "lat": 49, "lng": 11});
-    test.app.apply(&test.team.manager, "client", payload).await;
+    let payload = json!({"action": "update", "id": fixture.client_id, "lat": 49, "lng": 11});
+    fixture
+        .app
+        .apply(&fixture.team.manager, "client", payload)
+        .await;
 
-    assert_eq!(test.get_visit(visit_id).await["distanceM"], 0);
+    assert_eq!(fixture.get_visit(visit_id).await["distanceM"], 0);
 }
 
 #[sqlx::test(migrations = false)]
 async fn check_in_accepts_archived_client(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let payload = json!({"action": "archive", "id": test.client_id});
-    test.app.apply(&test.team.manager, "client", payload).await;
+    let fixture = VisitFixture::create(pool).await;
+    fixture
+        .app
+        .archive_client(&fixture.team.manager, fixture.client_id)
+        .await;
 
-    let visit_id = test.check_in("03-10 10:00").await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
 
-    assert_eq!(test.get_visit(visit_id).await["status"], "open");
+    assert_eq!(fixture.get_visit(visit_id).await["status"], "open");
 }
 
 #[sqlx::test(migrations = false)]
 async fn check_in_rejects_second_open_visit(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    test.check_in("03-10 10:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    fixture.check_in("03-10 10:00").await;
 
-    let error = test
-        .reject(test.create_check_in("03-10 10:30", json!({})))
+    let error = fixture
+        .reject(fixture.create_check_in("03-10 10:30", json!({})))
         .await;
 
     assert_eq!(error["code"], "visitAlreadyOpen");
@@ -103,12 +108,12 @@ async fn check_in_rejects_second_open_visit(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn check_in_rejects_time_outside_work_day(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    test.end_work_day("03-10 11:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    fixture.end_work_day("03-10 11:00").await;
 
     for check_in_at in ["03-10 08:59", "03-10 11:01"] {
-        let error = test
-            .reject(test.create_check_in(check_in_at, json!({})))
+        let error = fixture
+            .reject(fixture.create_check_in(check_in_at, json!({})))
             .await;
 
         assert_eq!(error["code"], "checkInOffDuty", "{check_in_at}");
@@ -117,52 +122,55 @@ async fn check_in_rejects_time_outside_work_day(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn check_in_requires_selfie(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
+    let fixture = VisitFixture::create(pool).await;
 
-    let payload = test.create_check_in("03-10 10:00", json!({"checkInSelfieId": null}));
+    let payload = fixture.create_check_in("03-10 10:00", json!({"checkInSelfieId": null}));
 
-    assert_eq!(test.reject(payload).await["code"], "malformed");
+    assert_eq!(fixture.reject(payload).await["code"], "malformed");
 }
 
 #[sqlx::test(migrations = false)]
 async fn check_in_rejects_reused_selfie(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
-    test.check_out(visit_id, "03-10 10:20").await;
-    let selfie_id = &test.get_visit(visit_id).await["checkInSelfieId"];
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
+    fixture.check_out(visit_id, "03-10 10:20").await;
+    let selfie_id = &fixture.get_visit(visit_id).await["checkInSelfieId"];
 
-    let payload = test.create_check_in("03-10 11:00", json!({"checkInSelfieId": selfie_id}));
+    let payload = fixture.create_check_in("03-10 11:00", json!({"checkInSelfieId": selfie_id}));
 
-    assert_eq!(test.reject(payload).await["code"], "photoAlreadyUsed");
+    assert_eq!(fixture.reject(payload).await["code"], "photoAlreadyUsed");
 }
 
 #[sqlx::test(migrations = false)]
 async fn check_in_rejects_zero_coordinate(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
+    let fixture = VisitFixture::create(pool).await;
 
-    let payload = test.create_check_in("03-10 10:00", json!({"checkInLat": 0, "checkInLng": 0}));
+    let payload = fixture.create_check_in("03-10 10:00", json!({"checkInLat": 0, "checkInLng": 0}));
 
-    assert_eq!(test.reject(payload).await["field"], "checkInLat");
+    assert_eq!(fixture.reject(payload).await["field"], "checkInLat");
 }
 
 #[sqlx::test(migrations = false)]
 async fn check_in_rejects_other_companys_client(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let foreign = test.app.create_team().await;
-    let client_id = test.app.create_client(&foreign.admin, json!({})).await;
+    let fixture = VisitFixture::create(pool).await;
+    let foreign = fixture.app.create_team().await;
+    let client_id = fixture.app.create_client(&foreign.admin, json!({})).await;
 
-    let payload = test.create_check_in("03-10 10:00", json!({"clientId": client_id}));
-    let error = test.reject(payload).await;
+    let payload = fixture.create_check_in("03-10 10:00", json!({"clientId": client_id}));
+    let error = fixture.reject(payload).await;
 
     assert_fields(&error, json!({"code": "notFound", "field": "clientId"}));
 }
 
 #[sqlx::test(migrations = false)]
 async fn check_in_rejects_peers_work_day(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
+    let fixture = VisitFixture::create(pool).await;
 
-    let payload = test.create_check_in("03-10 10:00", json!({}));
-    let error = test.app.reject(&test.team.peer, "visit", payload).await;
+    let payload = fixture.create_check_in("03-10 10:00", json!({}));
+    let error = fixture
+        .app
+        .reject(&fixture.team.peer, "visit", payload)
+        .await;
 
     assert_fields(&error, json!({"code": "notFound", "field": "workDayId"}));
 }

@@ -1,4 +1,4 @@
-use super::VisitTest;
+use super::VisitFixture;
 use crate::support::*;
 
 fn create_detailed_check_out(visit_id: Uuid, check_out_at: &str) -> Value {
@@ -13,10 +13,10 @@ fn create_detailed_check_out(visit_id: Uuid, check_out_at: &str) -> Value {
 
 #[sqlx::test(migrations = false)]
 async fn check_out_closes_visit_with_outcome(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
 
-    let visit = test
+    let visit = fixture
         .apply(create_detailed_check_out(visit_id, "03-10 10:20"))
         .await;
 
@@ -34,36 +34,37 @@ async fn check_out_closes_visit_with_outcome(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn check_in_and_check_out_add_event_points(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
 
-    test.apply(create_detailed_check_out(visit_id, "03-10 10:20"))
+    fixture
+        .apply(create_detailed_check_out(visit_id, "03-10 10:20"))
         .await;
 
     assert_eq!(
-        test.app.list_stored_points(test.work_day_id).await,
+        fixture.app.list_stored_points(fixture.work_day_id).await,
         ["09:00 event", "10:00 event", "10:20 event"]
     );
 }
 
 #[sqlx::test(migrations = false)]
 async fn check_out_before_check_in_is_clamped(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
 
-    test.check_out(visit_id, "03-10 09:30").await;
+    fixture.check_out(visit_id, "03-10 09:30").await;
 
-    let visit = test.get_visit(visit_id).await;
+    let visit = fixture.get_visit(visit_id).await;
     assert_eq!(visit["checkOutAt"], "2027-03-10T10:00:00Z");
 }
 
 #[sqlx::test(migrations = false)]
 async fn second_check_out_is_rejected(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
-    test.check_out(visit_id, "03-10 10:20").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
+    fixture.check_out(visit_id, "03-10 10:20").await;
 
-    let error = test
+    let error = fixture
         .reject(create_check_out_payload(visit_id, "03-10 10:10"))
         .await;
 
@@ -72,15 +73,15 @@ async fn second_check_out_is_rejected(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn only_owner_checks_out(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
 
     for (user, expected_code) in [
-        (&test.team.manager, "forbidden"),
-        (&test.team.peer, "notFound"),
+        (&fixture.team.manager, "forbidden"),
+        (&fixture.team.peer, "notFound"),
     ] {
         let payload = create_check_out_payload(visit_id, "03-10 10:20");
-        let error = test.app.reject(user, "visit", payload).await;
+        let error = fixture.app.reject(user, "visit", payload).await;
 
         assert_eq!(error["code"], expected_code);
     }
@@ -88,11 +89,11 @@ async fn only_owner_checks_out(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn check_out_after_day_end_adds_only_outcome(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
-    test.end_work_day("03-10 11:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
+    fixture.end_work_day("03-10 11:00").await;
 
-    let visit = test
+    let visit = fixture
         .apply(create_detailed_check_out(visit_id, "03-10 11:30"))
         .await;
 
@@ -109,13 +110,13 @@ async fn check_out_after_day_end_adds_only_outcome(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn future_dated_check_out_stops_at_auto_end(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
 
-    test.check_out(visit_id, "03-10 20:00").await;
+    fixture.check_out(visit_id, "03-10 20:00").await;
 
     assert_fields(
-        &test.get_visit(visit_id).await,
+        &fixture.get_visit(visit_id).await,
         json!({"autoClosed": true, "checkOutAt": "2027-03-10T17:30:00Z"}),
     );
 }

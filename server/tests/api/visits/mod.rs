@@ -6,15 +6,15 @@ mod reading;
 use crate::support::*;
 
 /// At 12:00, the employee has been on duty since 09:00 and the company has a client at `POINT_A`.
-struct VisitTest {
+struct VisitFixture {
     app: TestApp,
     team: Team,
     work_day_id: Uuid,
     client_id: Uuid,
 }
 
-impl VisitTest {
-    async fn start(pool: PgPool) -> Self {
+impl VisitFixture {
+    async fn create(pool: PgPool) -> Self {
         let (app, team, work_day_id) = start_team_on_duty(pool).await;
         let client_id = app.create_client(&team.manager, json!({})).await;
         app.set_time("03-10 12:00");
@@ -33,7 +33,7 @@ impl VisitTest {
 
     /// Sends the employee's visit command and returns the resulting visit.
     async fn apply(&self, payload: Value) -> Value {
-        let visit_id = parse_id(&payload["id"]);
+        let visit_id = parse_json(&payload["id"]);
         self.app.apply(&self.team.employee, "visit", payload).await;
         self.get_visit(visit_id).await
     }

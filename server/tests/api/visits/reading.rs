@@ -1,22 +1,26 @@
-use super::VisitTest;
+use super::VisitFixture;
 use crate::support::*;
 
-impl VisitTest {
+impl VisitFixture {
     async fn list_visit_ids(&self, user: &TestUser, query: &str) -> Value {
-        let page = self.app.get_json(user, &format!("/visits?{query}")).await;
-        collect_field(page["items"].as_array().unwrap(), "id")
+        let path = format!("/visits?{query}");
+        self.app.list_page_ids(user, &path).await
     }
 }
 
 #[sqlx::test(migrations = false)]
 async fn owner_and_supervisors_list_latest_visit_first(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let later_id = test.check_in("03-10 11:00").await;
-    let earlier_id = test.check_in("03-10 10:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let later_id = fixture.check_in("03-10 11:00").await;
+    let earlier_id = fixture.check_in("03-10 10:00").await;
 
-    for user in [&test.team.employee, &test.team.manager, &test.team.admin] {
+    for user in [
+        &fixture.team.employee,
+        &fixture.team.manager,
+        &fixture.team.admin,
+    ] {
         assert_eq!(
-            test.list_visit_ids(user, "").await,
+            fixture.list_visit_ids(user, "").await,
             json!([later_id, earlier_id])
         );
     }
@@ -24,29 +28,33 @@ async fn owner_and_supervisors_list_latest_visit_first(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn visit_is_hidden_from_everyone_else(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let foreign = test.app.create_team().await;
-    let path = format!("/visits/{}", test.check_in("03-10 10:00").await);
+    let fixture = VisitFixture::create(pool).await;
+    let foreign = fixture.app.create_team().await;
+    let path = format!("/visits/{}", fixture.check_in("03-10 10:00").await);
 
-    for user in [&test.team.peer, &test.team.other_manager, &foreign.admin] {
-        assert_eq!(test.list_visit_ids(user, "").await, json!([]));
-        test.app.get(user, &path).await.assert_status_not_found();
+    for user in [
+        &fixture.team.peer,
+        &fixture.team.other_manager,
+        &foreign.admin,
+    ] {
+        assert_eq!(fixture.list_visit_ids(user, "").await, json!([]));
+        fixture.app.get(user, &path).await.assert_status_not_found();
     }
 }
 
 #[sqlx::test(migrations = false)]
 async fn list_applies_each_filter(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
 
     for (query, expected_ids) in [
-        (format!("clientId={}", test.client_id), json!([visit_id])),
+        (format!("clientId={}", fixture.client_id), json!([visit_id])),
         (format!("clientId={}", Uuid::now_v7()), json!([])),
-        (format!("userId={}", test.team.peer.id), json!([])),
+        (format!("userId={}", fixture.team.peer.id), json!([])),
         ("from=2027-03-10&to=2027-03-10".into(), json!([visit_id])),
         ("from=2027-03-11".into(), json!([])),
     ] {
-        let visit_ids = test.list_visit_ids(&test.team.manager, &query).await;
+        let visit_ids = fixture.list_visit_ids(&fixture.team.manager, &query).await;
 
         assert_eq!(visit_ids, expected_ids, "{query}");
     }
@@ -54,38 +62,39 @@ async fn list_applies_each_filter(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn next_page_continues_among_equal_check_in_times(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    test.end_work_day("03-10 11:00").await;
-    let oldest_id = test.check_in("03-10 10:00").await;
-    let create_check_in = || create_item("visit", test.create_check_in("03-10 10:00", json!({})));
+    let fixture = VisitFixture::create(pool).await;
+    fixture.end_work_day("03-10 11:00").await;
+    let oldest_id = fixture.check_in("03-10 10:00").await;
+    let create_check_in =
+        || create_item("visit", fixture.create_check_in("03-10 10:00", json!({})));
     let full_page: Vec<_> = std::iter::repeat_with(create_check_in).take(50).collect();
-    test.app.sync(&test.team.employee, &full_page).await;
+    fixture.app.sync(&fixture.team.employee, &full_page).await;
 
-    let first_page = test.app.get_json(&test.team.manager, "/visits").await;
+    let first_page = fixture.app.get_json(&fixture.team.manager, "/visits").await;
     let query = format!("cursor={}", first_page["nextCursor"].as_str().unwrap());
 
     assert_eq!(
-        test.list_visit_ids(&test.team.manager, &query).await,
+        fixture.list_visit_ids(&fixture.team.manager, &query).await,
         json!([oldest_id])
     );
 }
 
 #[sqlx::test(migrations = false)]
 async fn user_filter_does_not_widen_visibility(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    test.check_in("03-10 10:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    fixture.check_in("03-10 10:00").await;
 
-    let query = format!("userId={}", test.team.employee.id);
+    let query = format!("userId={}", fixture.team.employee.id);
 
     assert_eq!(
-        test.list_visit_ids(&test.team.peer, &query).await,
+        fixture.list_visit_ids(&fixture.team.peer, &query).await,
         json!([])
     );
 }
 
 #[sqlx::test(migrations = false)]
 async fn list_names_invalid_parameter(pool: PgPool) {
-    let VisitTest { app, team, .. } = VisitTest::start(pool).await;
+    let VisitFixture { app, team, .. } = VisitFixture::create(pool).await;
 
     for (path, expected_field) in [
         ("/visits?cursor=abc", "cursor"),
@@ -99,29 +108,32 @@ async fn list_names_invalid_parameter(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn feed_omits_reports_visits(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
+    let fixture = VisitFixture::create(pool).await;
 
-    test.check_in("03-10 10:00").await;
+    fixture.check_in("03-10 10:00").await;
 
-    let visits = test.app.list_records(&test.team.manager, "visit").await;
+    let visits = fixture
+        .app
+        .list_records(&fixture.team.manager, "visit")
+        .await;
     assert!(visits.is_empty());
 }
 
 #[sqlx::test(migrations = false)]
 async fn team_position_has_visit_count_and_open_visit(pool: PgPool) {
-    let test = VisitTest::start(pool).await;
-    let visit_id = test.check_in("03-10 10:00").await;
-    test.check_out(visit_id, "03-10 10:20").await;
-    test.check_in("03-10 11:00").await;
+    let fixture = VisitFixture::create(pool).await;
+    let visit_id = fixture.check_in("03-10 10:00").await;
+    fixture.check_out(visit_id, "03-10 10:20").await;
+    fixture.check_in("03-10 11:00").await;
 
-    let response = test
+    let response = fixture
         .app
-        .get_json(&test.team.manager, "/team/positions")
+        .get_json(&fixture.team.manager, "/team/positions")
         .await;
 
     assert_fields(
         &response["positions"][0],
-        json!({"visitCount": 2, "openVisitClientId": test.client_id}),
+        json!({"visitCount": 2, "openVisitClientId": fixture.client_id}),
     );
 }
 

@@ -112,8 +112,7 @@ async fn second_end_does_not_extend_day(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn only_owner_can_end_day(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let foreign_admin = app.create_team().await.admin;
     let id = app.start_work_day(&team.employee, "03-10 09:00").await;
     let end_as = |user| app.reject(user, "workDay", create_end_payload(id, "03-10 12:00"));

@@ -69,8 +69,7 @@ async fn start_more_than_24_hours_ahead_is_rejected(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn start_with_another_users_day_id_is_rejected(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let payload = create_start_payload(&team.peer, "03-10 09:00");
 
     let error = app.reject(&team.employee, "workDay", payload).await;
