@@ -50,6 +50,24 @@ async fn mocked_and_inaccurate_point_is_kept_with_its_flags(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn position_has_visit_count_and_open_visit(pool: PgPool) {
+    let (app, team, id) = start_team_on_duty(pool).await;
+    let client_id = app.create_client(&team.manager, json!({})).await;
+    let visit_id = app
+        .check_in(&team.employee, id, client_id, "03-10 09:10")
+        .await;
+    app.check_out(&team.employee, visit_id, "03-10 09:30").await;
+
+    app.check_in(&team.employee, id, client_id, "03-10 10:00")
+        .await;
+
+    assert_fields(
+        &list_positions(&app, &team.manager).await[0],
+        json!({"visitCount": 2, "openVisitClientId": client_id}),
+    );
+}
+
+#[sqlx::test(migrations = false)]
 async fn manager_sees_only_their_reports(pool: PgPool) {
     let (app, team, _) = start_team_on_duty(pool).await;
     app.start_work_day(&team.other_employee, "03-10 09:00")

@@ -33,7 +33,7 @@ async fn creator_becomes_admin(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn creators_token_downloads_new_company(pool: PgPool) {
+async fn feed_of_new_company_has_company_schedule_and_admin(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let token = app.receive_token(EMAIL).await;
 

@@ -173,7 +173,7 @@ async fn point_waiting_for_erasure_is_not_stored(pool: PgPool) {
     let fixture = ErasureFixture::create(pool).await;
     let point = create_point_payload(fixture.work_day_id, POSITION, "03-10 11:00");
 
-    assert_item_loses_race(&fixture, create_item("locationPoint", point)).await;
+    assert_item_is_refused_after_erasure(&fixture, create_item("locationPoint", point)).await;
 }
 
 #[sqlx::test(migrations = false)]
@@ -181,10 +181,10 @@ async fn check_in_waiting_for_erasure_is_not_stored(pool: PgPool) {
     let fixture = ErasureFixture::create(pool).await;
     let check_in = fixture.create_check_in_payload("03-10 11:00");
 
-    assert_item_loses_race(&fixture, create_item("visit", check_in)).await;
+    assert_item_is_refused_after_erasure(&fixture, create_item("visit", check_in)).await;
 }
 
-async fn assert_item_loses_race(fixture: &ErasureFixture, item: Value) {
+async fn assert_item_is_refused_after_erasure(fixture: &ErasureFixture, item: Value) {
     let request = fixture.app.post_items(&fixture.team.employee, &[item]);
     let response = fixture
         .app

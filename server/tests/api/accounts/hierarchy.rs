@@ -1,4 +1,13 @@
+use futures_util::future::join_all;
+
 use crate::support::*;
+
+fn list_error_codes(results: &[Value]) -> Vec<&str> {
+    results
+        .iter()
+        .filter_map(|result| result["error"]["code"].as_str())
+        .collect()
+}
 
 #[sqlx::test(migrations = false)]
 async fn manager_must_belong_to_company(pool: PgPool) {
@@ -95,17 +104,16 @@ async fn concurrent_updates_cannot_form_cycle(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     let assign_manager = async |user: &TestUser, manager: &TestUser| {
         let payload = create_update_payload(user.id, json!({"managerId": manager.id}));
-        app.sync(&team.admin, &[create_item("user", payload)])
-            .await
-            .remove(0)
+        app.sync(&team.admin, &[create_item("user", payload)]).await
     };
 
-    let (first, second) = tokio::join!(
+    let results = join_all([
         assign_manager(&team.manager, &team.other_manager),
-        assign_manager(&team.other_manager, &team.manager)
-    );
+        assign_manager(&team.other_manager, &team.manager),
+    ])
+    .await;
 
-    assert_ne!(first["status"], second["status"]);
+    assert_eq!(list_error_codes(&results.concat()), ["managerCycle"]);
 }
 
 #[sqlx::test(migrations = false)]
@@ -155,14 +163,12 @@ async fn concurrent_self_demotions_leave_one_admin(pool: PgPool) {
         .await;
     let demote_self = async |admin: &TestUser| {
         let payload = create_update_payload(admin.id, json!({"role": "manager"}));
-        app.sync(admin, &[create_item("user", payload)])
-            .await
-            .remove(0)
+        app.sync(admin, &[create_item("user", payload)]).await
     };
 
-    let (first, second) = tokio::join!(demote_self(&team.admin), demote_self(&team.manager));
+    let results = join_all([demote_self(&team.admin), demote_self(&team.manager)]).await;
 
-    assert_ne!(first["status"], second["status"]);
+    assert_eq!(list_error_codes(&results.concat()), ["lastAdmin"]);
 }
 
 #[sqlx::test(migrations = false)]

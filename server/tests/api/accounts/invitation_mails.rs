@@ -1,17 +1,22 @@
 use crate::support::*;
 
 #[sqlx::test(migrations = false)]
-async fn mail_names_company_and_inviter(pool: PgPool) {
+async fn subject_names_company(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
 
     app.invite_user(&team.admin, json!({})).await;
 
-    let mail = &app.list_mail().await[0];
-    assert_eq!(mail.subject, "Join Acme on Fieldstride");
-    assert!(
-        mail.text
-            .starts_with("Hi Maya,\n\nAdmin invited you to join Acme")
-    );
+    assert_eq!(app.list_mail().await[0].subject, "Join Acme on Fieldstride");
+}
+
+#[sqlx::test(migrations = false)]
+async fn text_names_invitee_inviter_and_company(pool: PgPool) {
+    let (app, team) = start_app_with_team(pool).await;
+
+    app.invite_user(&team.admin, json!({})).await;
+
+    let text = &app.list_mail().await[0].text;
+    assert!(text.starts_with("Hi Maya,\n\nAdmin invited you to join Acme"));
 }
 
 #[sqlx::test(migrations = false)]

@@ -1,6 +1,6 @@
 use super::*;
 
-/// `team.employee` starts at 09:00 and stays in place.
+/// `team.employee` starts at 09:00 and stays at `POINT_A` for `minute_count` minutes.
 async fn start_app_with_stop(pool: PgPool, minute_count: u32) -> (TestApp, Team) {
     let (app, team, day_id) = start_team_on_duty(pool).await;
     for minute in (2..=minute_count).step_by(2) {
@@ -39,7 +39,7 @@ async fn position_of_exactly_6_minutes_is_not_flagged(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn ended_day_needs_no_location(pool: PgPool) {
+async fn ended_day_is_not_flagged_for_stale_position(pool: PgPool) {
     let (app, team, day_id) = start_team_on_duty(pool).await;
 
     app.end_work_day(&team.employee, day_id, "03-10 09:30")

@@ -65,19 +65,25 @@ async fn managers_own_flag_goes_to_their_supervisors(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn flag_is_listed_until_end_of_14th_day(pool: PgPool) {
+    let (app, team) = start_app_with_team(pool).await;
+    app.start_work_day(&team.employee, "03-10 09:30").await;
+    app.set_time("03-24 23:59");
+
+    let item = find_item(&app, &team.manager, "lateStart").await;
+
+    assert_eq!(item["occurredAt"], "2027-03-10T09:30:00Z");
+}
+
+#[sqlx::test(migrations = false)]
 async fn flag_expires_after_14_days(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     app.start_work_day(&team.employee, "03-10 09:30").await;
-
-    app.set_time("03-24 23:59");
-    let last_item = find_item(&app, &team.manager, "lateStart").await;
     app.set_time("03-25 00:00");
 
-    assert_eq!(last_item["kind"], "lateStart");
-    assert_eq!(
-        find_item(&app, &team.manager, "lateStart").await,
-        Value::Null
-    );
+    let item = find_item(&app, &team.manager, "lateStart").await;
+
+    assert_eq!(item, Value::Null);
 }
 
 #[sqlx::test(migrations = false)]

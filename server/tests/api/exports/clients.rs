@@ -11,7 +11,7 @@ const IMPORTED_FIELDS: [&str; 8] = [
     "openingBalanceDate",
 ];
 
-/// Creates clients whose values a careless export or import would alter, and returns their export.
+/// Creates clients whose values need escaping or full precision, and returns their export.
 async fn export_clients(app: &TestApp, admin: &TestUser, query: &str) -> Vec<u8> {
     for overrides in [
         json!({"name": "=1+1", "code": "007", "contact": "+34 600 111 222"}),

@@ -60,19 +60,24 @@ async fn csv_escapes_text_that_starts_like_a_formula(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn csv_without_records_has_byte_order_mark_and_header(pool: PgPool) {
     let (app, employee) = start_app_with_employee(pool).await;
+    let path = format!("/exports/distance?format=csv&{MARCH_RANGE}");
 
-    let response = app
-        .get(
-            &employee,
-            &format!("/exports/distance?format=csv&{MARCH_RANGE}"),
-        )
-        .await;
+    let response = app.get(&employee, &path).await;
+
+    response.assert_text("\u{feff}Date,Employee,Email,Estimated distance (km),Tracked (%),Simulated locations,Auto-ended\r\n");
+}
+
+#[sqlx::test(migrations = false)]
+async fn attachment_is_named_after_its_dataset(pool: PgPool) {
+    let (app, employee) = start_app_with_employee(pool).await;
+    let path = format!("/exports/distance?format=csv&{MARCH_RANGE}");
+
+    let response = app.get(&employee, &path).await;
 
     response.assert_header(
         "content-disposition",
         "attachment; filename=\"distance.csv\"",
     );
-    response.assert_text("\u{feff}Date,Employee,Email,Estimated distance (km),Tracked (%),Simulated locations,Auto-ended\r\n");
 }
 
 #[sqlx::test(migrations = false)]

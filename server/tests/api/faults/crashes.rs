@@ -40,17 +40,18 @@ impl PaymentLoad {
         }
     }
 
+    async fn send_batch(&self, process: &ServerProcess, items: &[Value]) -> io::Result<Value> {
+        let body = json!({"sentAt": SystemClock.now(), "items": items});
+        process.post_json("/sync", &self.employee.token, body).await
+    }
+
     async fn send_queue(
         &self,
         process: &ServerProcess,
         fault: impl Future<Output = ()>,
     ) -> Vec<io::Result<Value>> {
-        let bodies = self
-            .items
-            .chunks(BATCH_SIZE)
-            .map(|items| json!({"sentAt": SystemClock.now(), "items": items}));
-        let mut responses = stream::iter(bodies)
-            .map(|body| process.post_json("/sync", &self.employee.token, body))
+        let mut responses = stream::iter(self.items.chunks(BATCH_SIZE))
+            .map(|items| self.send_batch(process, items))
             .buffer_unordered(CONCURRENT_REQUEST_COUNT);
         let mut results: Vec<_> = responses
             .by_ref()
@@ -122,7 +123,22 @@ async fn resend_after_kill_stores_each_payment_once(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn dropped_database_connections_fail_requests_as_unavailable(pool: PgPool) {
+async fn dropped_database_connection_fails_its_request_as_unavailable(pool: PgPool) {
+    let load = PaymentLoad::create(pool).await;
+    let process = ServerProcess::start(&load.app.pool);
+    let _company_lock = load.app.begin_transaction(load.employee.company_id).await;
+    let fault = async {
+        load.app.wait_for_blocked_query().await;
+        load.drop_server_connections().await;
+    };
+
+    let (response, ()) = tokio::join!(load.send_batch(&process, &load.items), fault);
+
+    assert_eq!(response.unwrap()["code"], "unavailable");
+}
+
+#[sqlx::test(migrations = false)]
+async fn dropped_database_connections_cause_no_other_error(pool: PgPool) {
     let load = PaymentLoad::create(pool).await;
     let process = ServerProcess::start(&load.app.pool);
 
@@ -130,11 +146,22 @@ async fn dropped_database_connections_fail_requests_as_unavailable(pool: PgPool)
         .send_queue(&process, load.drop_server_connections())
         .await;
 
-    let error_codes = responses
+    let mut error_codes = responses
         .iter()
         .flatten()
         .filter_map(|body| body["code"].as_str());
-    assert_eq!(BTreeSet::from_iter(error_codes), ["unavailable"].into());
+    assert_eq!(error_codes.find(|code| *code != "unavailable"), None);
+}
+
+#[sqlx::test(migrations = false)]
+async fn dropped_database_connections_lose_no_acknowledged_payment(pool: PgPool) {
+    let load = PaymentLoad::create(pool).await;
+    let process = ServerProcess::start(&load.app.pool);
+
+    let responses = load
+        .send_queue(&process, load.drop_server_connections())
+        .await;
+
     assert_eq!(
         &list_applied_ids(&responses) - &load.list_stored_ids().await,
         BTreeSet::new()

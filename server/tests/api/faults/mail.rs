@@ -16,7 +16,7 @@ struct MailFixture {
 }
 
 impl MailFixture {
-    /// `PORT` in `url_template` stands for the port of the test's SMTP listener.
+    /// `PORT` in `url_template` is replaced with the port of the test's SMTP listener.
     async fn create(pool: &PgPool, url_template: &str) -> Self {
         let listener = TcpListener::bind("localhost:0").await.unwrap();
         let port = listener.local_addr().unwrap().port();
@@ -139,10 +139,10 @@ async fn requests_waiting_for_smtp_hold_no_database_connection(pool: PgPool) {
         fixture.process.send_request("GET /health HTTP/1.1").await
     };
 
-    let first_answer = tokio::select! {
+    let first_response = tokio::select! {
         (error, ..) = futures_util::future::select_all(requests) => error.to_string(),
         status_line = health_check => status_line,
     };
 
-    assert_eq!(first_answer, "HTTP/1.1 204 No Content");
+    assert_eq!(first_response, "HTTP/1.1 204 No Content");
 }

@@ -52,7 +52,7 @@ async fn locked_company_does_not_delay_another_company(pool: PgPool) {
     assert_eq!(status, StatusCode::OK);
 }
 
-/// A locked row stands in for a photo directory that hangs: both block inside the transaction.
+/// A locked row simulates a photo directory that hangs: both block inside the transaction.
 #[sqlx::test(migrations = false)]
 async fn hanging_photo_writes_do_not_delay_commands(pool: PgPool) {
     let (app, team, receipt_id) = super::start_app_with_receipt(pool).await;

@@ -9,9 +9,9 @@ use crate::support::*;
 
 /// Returns what the server sends before it closes or resets the connection.
 async fn read_until_closed(mut stream: impl AsyncRead + Unpin) -> Vec<u8> {
-    let mut answer = Vec::new();
-    let _ = await_with_timeout(stream.read_to_end(&mut answer)).await;
-    answer
+    let mut response = Vec::new();
+    let _ = await_with_timeout(stream.read_to_end(&mut response)).await;
+    response
 }
 
 #[sqlx::test(migrations = false)]
@@ -39,7 +39,7 @@ async fn stalled_body_answers_408(pool: PgPool) {
             "POST {path} HTTP/1.1\r\nAuthorization: Bearer {token}\r\n\
              Content-Type: {content_type}\r\nContent-Length: 100"
         );
-        await_with_timeout(process.send_request(&head)).await
+        process.send_request(&head).await
     };
 
     let (json_status, multipart_status) = tokio::join!(

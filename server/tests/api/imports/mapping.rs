@@ -5,10 +5,7 @@ const UNKNOWN_HEADERS_FILE: &str = "Tételek\nMegnevezés,Ár\nJuice,3\nWater,1\
 
 async fn suggest_mapping(pool: PgPool, entity: &'static str, header: &str) -> Value {
     let fixture = ImportFixture::create(pool, entity).await;
-    fixture
-        .post_file(format!("{header}\n1\n"), json!({"dryRun": true}))
-        .await["mapping"]
-        .take()
+    fixture.preview_file(format!("{header}\n1\n")).await["mapping"].take()
 }
 
 #[sqlx::test(migrations = false)]
@@ -63,9 +60,7 @@ async fn suggestion_prefers_exact_header_to_earlier_similar_one(pool: PgPool) {
 async fn dry_run_without_required_column_returns_columns_and_samples(pool: PgPool) {
     let fixture = ImportFixture::create(pool, "products").await;
 
-    let report = fixture
-        .post_file(UNKNOWN_HEADERS_FILE, json!({"dryRun": true}))
-        .await;
+    let report = fixture.preview_file(UNKNOWN_HEADERS_FILE).await;
 
     assert_fields(
         &report,
@@ -75,6 +70,14 @@ async fn dry_run_without_required_column_returns_columns_and_samples(pool: PgPoo
             "sampleValues": [["Juice", "Water"], ["3", "1", "4"]],
         }),
     );
+}
+
+#[sqlx::test(migrations = false)]
+async fn dry_run_without_required_column_names_the_field(pool: PgPool) {
+    let fixture = ImportFixture::create(pool, "products").await;
+
+    let report = fixture.preview_file(UNKNOWN_HEADERS_FILE).await;
+
     assert_fields(
         &report["errors"][0],
         json!({"code": "unmappedField", "field": "name"}),
@@ -107,7 +110,7 @@ async fn blank_and_repeated_headers_get_their_column_letter(pool: PgPool) {
     let fixture = ImportFixture::create(pool, "clients").await;
 
     let report = fixture
-        .post_file("Name,,Name,Code\nKiosk,1,Ana,2\n", json!({"dryRun": true}))
+        .preview_file("Name,,Name,Code\nKiosk,1,Ana,2\n")
         .await;
 
     assert_eq!(

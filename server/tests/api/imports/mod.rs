@@ -28,6 +28,15 @@ impl ImportFixture {
             .await
     }
 
+    /// Asserts status 200 and returns the report of a dry run.
+    async fn preview_file(&self, file: impl Into<Vec<u8>>) -> Value {
+        self.app
+            .post_import(&self.team.admin, self.entity, file, json!({"dryRun": true}))
+            .await
+            .assert_status_ok()
+            .json()
+    }
+
     /// Returns the report or the error.
     async fn post_file(&self, file: impl Into<Vec<u8>>, parts: Value) -> Value {
         self.app

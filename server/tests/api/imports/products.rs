@@ -11,30 +11,44 @@ async fn employee_cannot_import_products(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn dry_run_reports_old_and_new_values_and_writes_nothing(pool: PgPool) {
+async fn dry_run_counts_created_updated_and_unchanged_rows(pool: PgPool) {
     let fixture = ImportFixture::create(pool, "products").await;
-    fixture
-        .import_file("Name,Unit,Price\nJuice,box,3\nWater,box,1\n")
-        .await;
+    fixture.import_file("Name,Price\nJuice,3\nWater,1\n").await;
 
     let report = fixture
-        .post_file(
-            "Name,Unit,Price\nJuice,box,3.5\nWater,box,1\nTea,box,2\n",
-            json!({"dryRun": true}),
-        )
+        .preview_file("Name,Price\nJuice,3.5\nWater,1\nTea,2\n")
+        .await;
+
+    assert_fields(
+        &report,
+        json!({"createdCount": 1, "updatedCount": 1, "unchangedCount": 1}),
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn dry_run_reports_old_and_new_values(pool: PgPool) {
+    let fixture = ImportFixture::create(pool, "products").await;
+    fixture.import_file("Name,Unit,Price\nJuice,box,3\n").await;
+
+    let report = fixture
+        .preview_file("Name,Unit,Price\nJuice,box,3.5\n")
         .await;
 
     let change = json!({"field": "price", "oldValue": 3.0, "newValue": 3.5});
-    assert_fields(
-        &report,
-        json!({
-            "createdCount": 1,
-            "updatedCount": 1,
-            "unchangedCount": 1,
-            "updatedRows": [{"rowNumber": 2, "name": "Juice", "changes": [change]}],
-        }),
+    assert_eq!(
+        report["updatedRows"],
+        json!([{"rowNumber": 2, "name": "Juice", "changes": [change]}])
     );
-    assert_eq!(fixture.list_values("price").await, json!([3.0, 1.0]));
+}
+
+#[sqlx::test(migrations = false)]
+async fn dry_run_writes_nothing(pool: PgPool) {
+    let fixture = ImportFixture::create(pool, "products").await;
+    fixture.import_file("Name,Price\nJuice,3\n").await;
+
+    fixture.preview_file("Name,Price\nJuice,3.5\nTea,2\n").await;
+
+    assert_eq!(fixture.list_values("price").await, json!([3.0]));
 }
 
 #[sqlx::test(migrations = false)]

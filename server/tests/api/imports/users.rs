@@ -64,7 +64,7 @@ async fn dry_run_mails_nothing(pool: PgPool) {
     let fixture = ImportFixture::create(pool, "users").await;
 
     fixture
-        .post_file("Name,Email\nAna,ana@example.com\n", json!({"dryRun": true}))
+        .preview_file("Name,Email\nAna,ana@example.com\n")
         .await;
 
     assert_eq!(fixture.app.list_mail().await.len(), 0);

@@ -3,7 +3,7 @@ use super::*;
 const HOUR_MS: i64 = 3_600_000;
 
 #[sqlx::test(migrations = false)]
-async fn net_sales_subtract_breakage_and_skip_closing_cancelled_and_draft(pool: PgPool) {
+async fn net_sales_subtract_breakage_and_omit_closing_cancelled_and_draft(pool: PgPool) {
     let company = SampleCompany::create(pool).await;
 
     let report = company.get_report(&company.team.manager, "summary").await;
@@ -27,7 +27,7 @@ async fn each_order_type_is_totalled_separately(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn collections_skip_voids_and_count_replacements(pool: PgPool) {
+async fn each_payment_method_is_totalled_separately(pool: PgPool) {
     let company = SampleCompany::create(pool).await;
 
     let report = company.get_report(&company.team.manager, "summary").await;
@@ -39,6 +39,14 @@ async fn collections_skip_voids_and_count_replacements(pool: PgPool) {
         {"method": "other", "paymentCount": 0, "total": 0.0},
     ]);
     assert_eq!(report["collectionsByMethod"], expected);
+}
+
+#[sqlx::test(migrations = false)]
+async fn collected_amount_omits_voids_and_includes_replacements(pool: PgPool) {
+    let company = SampleCompany::create(pool).await;
+
+    let report = company.get_report(&company.team.manager, "summary").await;
+
     assert_eq!(report["totals"]["collectedAmount"], 92.5);
 }
 
@@ -70,7 +78,7 @@ async fn visit_has_order_only_with_sale_in_its_work_day(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn visit_has_no_order_when_only_colleague_sold(pool: PgPool) {
+async fn visit_has_no_order_when_only_peer_sold(pool: PgPool) {
     let (app, team, day_id) = start_team_on_duty(pool).await;
     let client_id = app.create_client(&team.manager, json!({})).await;
     app.check_in(&team.employee, day_id, client_id, "03-10 10:00")

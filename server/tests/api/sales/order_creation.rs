@@ -5,7 +5,7 @@ fn create_catalogue_items(product_id: Uuid) -> Value {
 }
 
 #[sqlx::test(migrations = false)]
-async fn server_computes_total(pool: PgPool) {
+async fn submitted_order_has_total_and_submission_time(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
 
     let id = app.create_order(&team.employee, client_id, json!({})).await;
@@ -202,7 +202,7 @@ async fn create_accepts_archived_client_and_product(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn create_rejects_other_companies_ids(pool: PgPool) {
+async fn create_rejects_ids_of_another_company(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let foreign = app.create_team().await;
     let foreign_client_id = app.create_client(&foreign.admin, json!({})).await;

@@ -1,7 +1,7 @@
 use super::*;
 
 #[sqlx::test(migrations = false)]
-async fn list_follows_visibility(pool: PgPool) {
+async fn only_owner_and_supervisors_list_order(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let foreign = app.create_team().await;
     let id = app.create_order(&team.employee, client_id, json!({})).await;
@@ -21,7 +21,7 @@ async fn list_follows_visibility(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn detail_follows_visibility(pool: PgPool) {
+async fn order_is_found_for_manager_but_not_for_peer(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let id = app.create_order(&team.employee, client_id, json!({})).await;
 

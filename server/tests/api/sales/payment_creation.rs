@@ -41,7 +41,7 @@ async fn request_cannot_set_owner_or_status(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn create_rejects_other_companies_client(pool: PgPool) {
+async fn create_rejects_client_of_another_company(pool: PgPool) {
     let (app, team, _) = start_app_with_client(pool).await;
     let foreign = app.create_team().await;
     let foreign_client_id = app.create_client(&foreign.admin, json!({})).await;

@@ -1,7 +1,7 @@
 use super::*;
 
 #[sqlx::test(migrations = false)]
-async fn list_follows_visibility(pool: PgPool) {
+async fn payment_is_listed_for_manager_but_not_for_others(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let id = app
         .create_payment(&team.employee, client_id, json!({}))
@@ -19,7 +19,7 @@ async fn list_follows_visibility(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn detail_follows_visibility(pool: PgPool) {
+async fn payment_is_found_for_manager_but_not_for_peer(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let id = app
         .create_payment(&team.employee, client_id, json!({}))

@@ -25,7 +25,7 @@ async fn employee_cannot_create_product(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn feed_omits_other_companies_products(pool: PgPool) {
+async fn feed_omits_products_of_another_company(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     let foreign = app.create_team().await;
 

@@ -153,7 +153,7 @@ async fn photo_of_8_mb_is_accepted(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn timeline_of_flooded_day_has_first_10000_points(pool: PgPool) {
+async fn timeline_has_at_most_10000_points(pool: PgPool) {
     let (app, employee, _) = start_app_on_duty(pool).await;
     app.execute_sql(
         "INSERT INTO location_points (id, work_day_id, lat, lng, accuracy_m, mocked, recorded_at, received_at, source)

@@ -38,7 +38,7 @@ impl TestApp {
         request: impl IntoFuture<Output = T>,
     ) -> T {
         let commit = async {
-            await_with_timeout(self.wait_for_blocked_query()).await;
+            self.wait_for_blocked_query().await;
             transaction.commit().await.unwrap();
         };
         tokio::join!(request.into_future(), commit).0
@@ -53,15 +53,17 @@ impl TestApp {
     }
 
     pub async fn wait_for_blocked_query(&self) {
-        let sql = "SELECT FROM pg_stat_activity
+        await_with_timeout(async {
+            while !self.has_blocked_query().await {
+                tokio::time::sleep(POLL_INTERVAL).await;
+            }
+        })
+        .await;
+    }
+
+    async fn has_blocked_query(&self) -> bool {
+        let sql = "SELECT count(*) > 0 FROM pg_stat_activity
                    WHERE datname = current_database() AND wait_event_type = 'Lock'";
-        while sqlx::query(sql)
-            .fetch_all(&self.pool)
-            .await
-            .unwrap()
-            .is_empty()
-        {
-            tokio::time::sleep(POLL_INTERVAL).await;
-        }
+        sqlx::query_scalar(sql).fetch_one(&self.pool).await.unwrap()
     }
 }

@@ -12,7 +12,7 @@ use tokio::net::TcpStream;
 use tokio_rustls::client::TlsStream;
 use tokio_tungstenite::WebSocketStream;
 
-use super::{TestApp, TestCertificate, parse_json};
+use super::{HANG_TIMEOUT, TestApp, TestCertificate, await_with_timeout, parse_json};
 
 /// The real binary, serving TLS on a loopback port with a generated certificate.
 pub struct ServerProcess {
@@ -84,7 +84,7 @@ impl ServerProcess {
         let mut stream = self.try_connect().await?;
         stream.write_all(request.as_bytes()).await?;
         let mut response = String::new();
-        stream.read_to_string(&mut response).await?;
+        await_with_timeout(stream.read_to_string(&mut response)).await?;
         match response.split_once("\r\n\r\n").unwrap() {
             (_, "") => Ok(Value::Null),
             (_, json) => Ok(json.parse()?),
@@ -142,16 +142,18 @@ pub async fn start_process_with_token(pool: PgPool) -> (ServerProcess, String) {
     (ServerProcess::start(&app.pool), token)
 }
 
-/// Writes `text` and returns the first line of the answer.
+/// Writes `text` and returns the first line of the response.
 pub async fn exchange_text(stream: &mut TlsStream<TcpStream>, text: &str) -> String {
     stream.write_all(text.as_bytes()).await.unwrap();
     read_first_line(stream).await
 }
 
 pub async fn read_first_line(stream: &mut TlsStream<TcpStream>) -> String {
-    let mut answer = Vec::with_capacity(4096);
-    stream.read_buf(&mut answer).await.unwrap();
-    answer.lines().next().unwrap().unwrap()
+    let mut response = Vec::with_capacity(4096);
+    await_with_timeout(stream.read_buf(&mut response))
+        .await
+        .unwrap();
+    response.lines().next().unwrap().unwrap()
 }
 
 /// Reads continuously, because a full pipe would block the server.
@@ -163,8 +165,7 @@ fn read_log_lines(stdout: ChildStdout) -> Receiver<String> {
 }
 
 fn find_log_entry(log_lines: &Receiver<String>, message: &str) -> Value {
-    log_lines
-        .iter()
+    std::iter::from_fn(|| log_lines.recv_timeout(HANG_TIMEOUT).ok())
         .map(|line| serde_json::from_str::<Value>(&line).unwrap())
         .find(|entry| entry["message"] == message)
         .unwrap()

@@ -82,7 +82,7 @@ async fn late_end_shortens_the_stop(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn late_visit_accounts_for_the_stop(pool: PgPool) {
+async fn late_visit_removes_the_unscheduled_stop(pool: PgPool) {
     let (app, team, work_day_id) = start_app_with_summary(pool).await;
     let client_id = app
         .create_client(&team.manager, json!({"lat": POINT_B.lat}))

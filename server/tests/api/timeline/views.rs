@@ -22,10 +22,9 @@ async fn refetches_continue_one_view(pool: PgPool) {
     fetch_timeline_at(&app, &team.manager, &team.employee, &times).await;
 
     let views = list_views(&app, &team.employee).await;
-    let manager = app.get_record(&team.manager, "user", team.manager.id).await;
     let expected_view = json!({
         "viewerId": team.manager.id,
-        "viewerName": manager["name"],
+        "viewerName": "Manager",
         "date": "2027-03-10",
         "openedAt": "2027-03-11T10:00:00Z",
         "lastFetchedAt": "2027-03-11T10:40:00Z",

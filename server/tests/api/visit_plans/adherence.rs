@@ -11,7 +11,7 @@ async fn list_visited_flags(fixture: &PlanFixture, date: &str) -> Value {
 }
 
 #[sqlx::test(migrations = false)]
-async fn timeline_tells_visited_clients_from_missed_ones(pool: PgPool) {
+async fn check_in_marks_only_its_client_as_visited(pool: PgPool) {
     let fixture = create_planned_fixture(pool).await;
     let PlanFixture {
         app,
@@ -30,7 +30,7 @@ async fn timeline_tells_visited_clients_from_missed_ones(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn colleagues_visit_does_not_count(pool: PgPool) {
+async fn peers_visit_does_not_count(pool: PgPool) {
     let fixture = create_planned_fixture(pool).await;
     let PlanFixture {
         app,

@@ -120,24 +120,6 @@ async fn feed_omits_reports_visits(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn team_position_has_visit_count_and_open_visit(pool: PgPool) {
-    let fixture = VisitFixture::create(pool).await;
-    let visit_id = fixture.check_in("03-10 10:00").await;
-    fixture.check_out(visit_id, "03-10 10:20").await;
-    fixture.check_in("03-10 11:00").await;
-
-    let response = fixture
-        .app
-        .get_json(&fixture.team.manager, "/team/positions")
-        .await;
-
-    assert_fields(
-        &response["positions"][0],
-        json!({"visitCount": 2, "openVisitClientId": fixture.client_id}),
-    );
-}
-
-#[sqlx::test(migrations = false)]
 async fn date_filter_includes_end_of_overnight_shift_in_western_zone(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let schedule = TestSchedule {

@@ -8,7 +8,7 @@ fn create_end_payload_with_fix(work_day_id: Uuid, end_at: &str) -> Value {
 }
 
 #[sqlx::test(migrations = false)]
-async fn end_works_without_fix(pool: PgPool) {
+async fn end_without_fix_ends_day(pool: PgPool) {
     let (app, employee, id) = start_app_on_duty(pool).await;
 
     app.end_work_day(&employee, id, "03-10 17:00").await;
@@ -28,6 +28,15 @@ async fn end_stores_its_position(pool: PgPool) {
 
     let work_day = app.get_record(&employee, "workDay", id).await;
     assert_fields(&work_day, json!({"endLat": 48.02, "endLng": 11.0}));
+}
+
+#[sqlx::test(migrations = false)]
+async fn end_adds_event_point(pool: PgPool) {
+    let (app, employee, id) = start_app_on_duty(pool).await;
+    let payload = create_end_payload_with_fix(id, "03-10 17:00");
+
+    app.apply(&employee, "workDay", payload).await;
+
     assert_eq!(
         app.list_stored_points(id).await,
         ["09:00 event", "17:00 event"]

@@ -78,7 +78,7 @@ async fn start_with_another_users_day_id_is_rejected(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn start_without_fix_is_rejected(pool: PgPool) {
+async fn start_at_zero_coordinate_is_rejected(pool: PgPool) {
     let (app, employee) = start_app_with_employee(pool).await;
     let payload = merge_json(
         create_start_payload(&employee, "03-10 09:00"),
