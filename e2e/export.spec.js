@@ -1,5 +1,6 @@
-import {createId, expect, test} from './fixtures';
+import {expect, test} from './fixtures';
 import {ExportPage} from './pages/ExportPage';
+import {createPayment} from './support/sales';
 import {createClient} from './support/visits';
 
 test("a manager shares this month's payments as CSV", async ({
@@ -7,14 +8,7 @@ test("a manager shares this month's payments as CSV", async ({
   openPhone,
 }) => {
   const client = await createClient(company, {name: 'Café Aurora'});
-  await company.employee.sendCommand('payment', {
-    action: 'create',
-    id: createId(),
-    clientId: client.id,
-    amount: 19.99,
-    method: 'cash',
-    recordedAt: '2027-03-17T09:30:00Z',
-  });
+  await createPayment(company.employee, {clientId: client.id, amount: 19.99});
   const page = new ExportPage(
     await openPhone({member: company.manager, link: 'export'}),
   );

@@ -1,13 +1,6 @@
-import {createEmail, createId, expect, test} from './fixtures';
+import {createEmail, expect, test} from './fixtures';
 import {ImportPage} from './pages/ImportPage';
-
-const createProduct = company =>
-  company.manager.sendCommand('product', {
-    action: 'create',
-    id: createId(),
-    name: 'Iced tea',
-    price: 2.5,
-  });
+import {createProduct} from './support/sales';
 
 test('a manager imports the valid rows of a file into the empty client list', async ({
   company,
@@ -54,7 +47,7 @@ test('the preview of a price list shows the old and the new price', async ({
   company,
   openPhone,
 }) => {
-  await createProduct(company);
+  await createProduct(company, {name: 'Iced tea', price: 2.5});
   const page = new ImportPage(
     await openPhone({member: company.manager, link: 'products'}),
   );

@@ -1,4 +1,5 @@
 import {expect, test} from './fixtures';
+import {CameraPage} from './pages/CameraPage';
 import {PaymentsPage} from './pages/PaymentsPage';
 import {SyncPage} from './pages/SyncPage';
 import {TimelinePage} from './pages/TimelinePage';
@@ -57,6 +58,20 @@ test('stores one payment after a double tap', async ({company, openPhone}) => {
 
   await expect(new SyncPage(payments.phone).getChip('Synced')).toBeVisible();
   await expectStoredPayments(company, [{amount: 12.5}]);
+});
+
+test("uploads a payment's receipt photo", async ({company, openPhone}) => {
+  const client = await createClient(company);
+  const phone = await openPhone({
+    member: company.employee,
+    link: `new-payment?clientId=${client.id}`,
+  });
+  await new CameraPage(phone).photographReceipt();
+  const upload = phone.page.waitForResponse('**/photos');
+
+  await new PaymentsPage(phone).recordPayment('100');
+
+  expect((await upload).ok()).toBe(true);
 });
 
 test('warns of the same client and amount twice in a day', async ({

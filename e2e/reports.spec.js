@@ -37,34 +37,67 @@ test("charts the team's 7 days against the 7 before", async ({
   await expect(reportsPage.getText('15 units')).toBeVisible();
 });
 
-test('changes the period', async ({company, openPhone}) => {
+for (const [periodName, expectedTotal] of [
+  ['Today', '$120.00'],
+  ['Month', '$250.00'],
+]) {
+  test(`totals ${expectedTotal} under ${periodName}`, async ({
+    company,
+    openPhone,
+  }) => {
+    const reportsPage = await openReports(openPhone, company.manager);
+
+    await reportsPage.openTab(periodName);
+
+    await expect(reportsPage.getMetric('Net sales')).toContainText(
+      expectedTotal,
+    );
+  });
+}
+
+test('shows the empty state for a month without records', async ({
+  company,
+  openPhone,
+}) => {
   const reportsPage = await openReports(openPhone, company.manager);
-  const netSales = reportsPage.getMetric('Net sales');
-
-  await reportsPage.openTab('Today');
-  await expect(netSales).toContainText('$120.00');
-
   await reportsPage.openTab('Month');
-  await expect(netSales).toContainText('$250.00');
 
   await reportsPage.pressButton('Previous month');
-  await expect(reportsPage.getText('Nothing in this period')).toBeVisible();
 
-  await reportsPage.openTab('Custom');
-  await reportsPage.setRangeEnd('2027-03-16');
-  await expect(netSales).toContainText('$130.00');
+  await expect(reportsPage.getText('Nothing in this period')).toBeVisible();
 });
 
-test("ranks the employees and opens one's report", async ({
+test('omits the sales after the end of a custom range', async ({
+  company,
+  openPhone,
+}) => {
+  const reportsPage = await openReports(openPhone, company.manager);
+  await reportsPage.openTab('Custom');
+
+  await reportsPage.setRangeEnd('2027-03-16');
+
+  await expect(reportsPage.getMetric('Net sales')).toContainText('$130.00');
+});
+
+test('ranks the employees by the chosen figure', async ({
   company,
   openPhone,
 }) => {
   const reportsPage = await openReports(openPhone, company.manager);
 
   await reportsPage.rankEmployeesBy('Collected');
+
   await expect(reportsPage.getRow('Maya Okafor')).toContainText('$45');
+});
+
+test("opens an employee's report from the ranking", async ({
+  company,
+  openPhone,
+}) => {
+  const reportsPage = await openReports(openPhone, company.manager);
 
   await reportsPage.getRow('Maya Okafor').click();
+
   await expect(reportsPage.getMetric('Net sales')).toContainText('$120.00');
 });
 

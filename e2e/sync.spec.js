@@ -61,7 +61,7 @@ test.describe('a write', () => {
     let conflictingUserId;
 
     // Another phone invites the same address while this one is offline.
-    test.beforeEach(async ({company, openPhone}) => {
+    test.beforeEach(async ({company}) => {
       conflictingUserId = createId();
       await phone.goOffline();
       await inviteUser(syncPage, email);
@@ -107,6 +107,7 @@ test.describe('a write', () => {
 
 test('completes the first download after a server failure', async ({
   backend,
+  clock,
   company,
   openPhone,
 }) => {
@@ -118,6 +119,7 @@ test('completes the first download after a server failure', async ({
   await expect(syncPage.getText('The server has a problem')).toBeVisible();
 
   await phone.setServerFault(null);
+  await clock.advance({minutes: 2});
   await signIn;
 
   await expect(syncPage.getChip('Synced')).toBeVisible();

@@ -60,21 +60,32 @@ test('marks a member whose last point is older than 6 minutes', async ({
   await expect(row).toContainText('No signal');
 });
 
-test('narrows the list and the markers by name and by status', async ({
+test('hides the marker of a member whom the search omits', async ({
   company,
   openPhone,
 }) => {
   await company.startWorkDay(company.employee);
   const teamMapPage = await openTeamMap(openPhone, company.admin);
+  await teamMapPage.getMarker('Maya Okafor').waitFor();
 
   await teamMapPage.searchMembers('gra');
-  await expect(teamMapPage.getRow('Grace Lin')).toBeVisible();
-  await expect(teamMapPage.getMarker('Maya Okafor')).toBeHidden();
 
-  await teamMapPage.searchMembers('');
+  await expect(teamMapPage.getMarker('Maya Okafor')).toBeHidden();
+  await expect(teamMapPage.getRow('Grace Lin')).toBeVisible();
+});
+
+test('hides an off-duty member under the On duty filter', async ({
+  company,
+  openPhone,
+}) => {
+  await company.startWorkDay(company.employee);
+  const teamMapPage = await openTeamMap(openPhone, company.admin);
+  await teamMapPage.getRow('Grace Lin').waitFor();
+
   await teamMapPage.selectFilter('On duty');
-  await expect(teamMapPage.getMarker('Maya Okafor')).toBeVisible();
+
   await expect(teamMapPage.getRow('Grace Lin')).toBeHidden();
+  await expect(teamMapPage.getMarker('Maya Okafor')).toBeVisible();
 });
 
 test('keeps the last positions while the manager is offline', async ({

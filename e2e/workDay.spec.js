@@ -13,15 +13,13 @@ async function countStoredIntervalPoints(member) {
   return points.filter(point => point.source === 'interval').length;
 }
 
-/** Returns a set that gains the id of each interval point the server accepts. */
-function collectIntervalPointIds({page}) {
+/** Returns a set that gains the id of each interval point that the phone sends, stored or not. */
+function collectSentPointIds({page}) {
   const pointIds = new Set();
-  page.on('response', async response => {
-    if (response.url().endsWith('/sync')) {
-      const {items} = response.request().postDataJSON();
-      const {results} = await response.json();
+  page.on('request', request => {
+    if (request.url().endsWith('/sync')) {
+      const {items} = request.postDataJSON();
       items
-        .filter((_item, index) => results[index].status === 'applied')
         .filter(({entity}) => entity === 'locationPoint')
         .forEach(({payload}) => pointIds.add(payload.id));
     }
@@ -94,8 +92,25 @@ test('starts no day when location is denied, and links to the settings', async (
 
   await expect(workDayPage.getText('Location access is needed')).toBeVisible();
   await expect(workDayPage.getButton('Confirm and start')).toBeHidden();
-  expect(await phone.getOpenedSettings()).toEqual(['app']);
+  await expect.poll(() => phone.getOpenedSettings()).toEqual(['app']);
   expect(await listWorkDays(employee)).toEqual([]);
+});
+
+test('explains why location is needed after its prompt is refused', async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    member: company.employee,
+    permissions: {location: 'denied', backgroundLocation: 'denied'},
+  });
+  const workDayPage = new WorkDayPage(phone);
+  await phone.setPermissionAnswer('location', 'denied');
+  await workDayPage.openStartDay();
+
+  await workDayPage.pressButton('Agree and continue');
+
+  await expect(workDayPage.getText('Location access is needed')).toBeVisible();
 });
 
 test('stores 5 points in 10 minutes in the background', async ({
@@ -119,14 +134,14 @@ test('stops tracking when the day is ended', async ({
 }) => {
   const phone = await openPhone({member: employee});
   const workDayPage = new WorkDayPage(phone);
-  const pointIds = collectIntervalPointIds(phone);
+  const pointIds = collectSentPointIds(phone);
   await workDayPage.startDay();
 
   await workDayPage.endDay();
   await clock.advance({minutes: 5});
 
   await expect(workDayPage.getText('Ended')).toBeVisible();
-  expect(await phone.getNotification()).toBeNull();
+  await expect.poll(() => phone.getNotification()).toBeNull();
   expect(pointIds.size).toBe(0);
 });
 
@@ -140,7 +155,7 @@ test('auto-ends a forgotten day on the server and on an offline phone', async ({
   await company.startWorkDay(employee, {startAt: '2027-03-17T09:01:00Z'});
   const phone = await openPhone({member: employee});
   const workDayPage = new WorkDayPage(phone);
-  const pointIds = collectIntervalPointIds(phone);
+  const pointIds = collectSentPointIds(phone);
   await expect(
     workDayPage.getText('Your day ends automatically at 17:30'),
   ).toBeVisible();
@@ -152,31 +167,37 @@ test('auto-ends a forgotten day on the server and on an offline phone', async ({
   expect(await listWorkDays(employee)).toMatchObject([
     {status: 'autoEnded', endAt: '2027-03-17T17:30:00Z'},
   ]);
-  expect(await phone.getNotification()).toBeNull();
+  await expect.poll(() => phone.getNotification()).toBeNull();
   await phone.goOnline();
   await expect.poll(() => pointIds.size).toBe(2);
 });
 
-test('states the real end of an auto-ended day', async ({
-  clock,
-  company,
-  openPhone,
-}) => {
-  const {employee} = company;
-  await company.startWorkDay(employee, {startAt: '2027-03-17T09:00:00Z'});
-  await clock.jumpTo('2027-03-18T07:00:00Z');
-  const workDayPage = new WorkDayPage(await openPhone({member: employee}));
-  await workDayPage.pressButton('Set end time');
+test.describe('the real end of an auto-ended day', () => {
+  let workDayPage;
 
-  await workDayPage.saveEndTime('18:00');
-  await expect(
-    workDayPage.getText('Choose a time between 09:00 and 17:30.'),
-  ).toBeVisible();
-  await workDayPage.saveEndTime('16:10');
+  test.beforeEach(async ({clock, company, openPhone}) => {
+    const {employee} = company;
+    await company.startWorkDay(employee, {startAt: '2027-03-17T09:00:00Z'});
+    await clock.jumpTo('2027-03-18T07:00:00Z');
+    workDayPage = new WorkDayPage(await openPhone({member: employee}));
+    await workDayPage.pressButton('Set end time');
+  });
 
-  await expect
-    .poll(() => listWorkDays(employee))
-    .toMatchObject([{status: 'ended', endAt: '2027-03-17T16:10:00Z'}]);
+  test('replaces the automatic end', async ({company}) => {
+    await workDayPage.saveEndTime('16:10');
+
+    await expect
+      .poll(() => listWorkDays(company.employee))
+      .toMatchObject([{status: 'ended', endAt: '2027-03-17T16:10:00Z'}]);
+  });
+
+  test('is refused after the automatic end', async () => {
+    await workDayPage.saveEndTime('18:00');
+
+    await expect(
+      workDayPage.getText('Choose a time between 09:00 and 17:30.'),
+    ).toBeVisible();
+  });
 });
 
 test('moves tracking to a second phone', async ({company, openPhone}) => {
@@ -185,7 +206,7 @@ test('moves tracking to a second phone', async ({company, openPhone}) => {
   const firstPhone = await openPhone({member: employee});
   const secondPhone = await openPhone({member: employee, deviceId: 'second'});
   const workDayPage = new WorkDayPage(secondPhone);
-  expect(await firstPhone.getNotification()).not.toBeNull();
+  await expect.poll(() => firstPhone.getNotification()).not.toBeNull();
 
   await workDayPage.pressButton('Track on this phone');
   await workDayPage.pressButton('Confirm');

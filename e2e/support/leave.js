@@ -1,4 +1,4 @@
-import {createId} from '../fixtures';
+import {v7 as createId} from 'uuid';
 
 const EVENT_TIME = '2027-03-17T09:00:00Z';
 
