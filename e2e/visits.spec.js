@@ -2,6 +2,7 @@ import {expect, test} from './fixtures';
 import {BasePage} from './pages/BasePage';
 import {CheckInPage} from './pages/CheckInPage';
 import {ClientsPage} from './pages/ClientsPage';
+import {SyncPage} from './pages/SyncPage';
 import {checkIn, createClient, importUnpinnedClient} from './support/visits';
 
 const LAT_500_M_NORTH = 48.004497;
@@ -129,6 +130,31 @@ test('a selfie shows as waiting until it is uploaded', async ({
   });
 
   await expect(getPhoto(phone, 'Selfie').locator('img')).toBeAttached();
+});
+
+test('a refused selfie that the user discards shows as discarded to the manager', async ({
+  company,
+  openPhone,
+}) => {
+  const {name} = await createClient(company);
+  await company.startWorkDay(company.employee);
+  const phone = await openPhone({member: company.employee});
+  await phone.page.route('**/photos', route =>
+    route.fulfill({status: 422, json: {code: 'invalidPhoto'}}),
+  );
+  const app = new CheckInPage(phone);
+  await app.chooseClient(name);
+  await app.checkInWithSelfie();
+  const managerPhone = await openPhone({
+    member: company.manager,
+    link: `timeline/${company.employee.id}`,
+  });
+  await expect(getPhoto(managerPhone, 'Waiting for photo')).toBeVisible();
+
+  await phone.openLink('sync');
+  await new SyncPage(phone).discardFailedItem();
+
+  await expect(getPhoto(managerPhone, 'Photo discarded')).toBeVisible();
 });
 
 test('a denied camera is explained and stops the check-in', async ({

@@ -10,6 +10,8 @@ CREATE TABLE photos (
     storage_key text NOT NULL GENERATED ALWAYS AS (owner_id::text || '/' || id::text) STORED,
     taken_at timestamptz,
     uploaded boolean NOT NULL DEFAULT false,
+    -- The owner's phone deleted the file after a failed upload. Ignored when `uploaded` is true.
+    discarded boolean NOT NULL DEFAULT false,
     UNIQUE (company_id, id),
     CONSTRAINT photos_taken_at_matches_uploaded CHECK (uploaded = (taken_at IS NOT NULL)),
     FOREIGN KEY (company_id, owner_id) REFERENCES users (company_id, id)

@@ -4,7 +4,7 @@ import {createTestContext} from '../../dev/testing/createTestContext';
 import {CLIENT_ID, WORK_DAY_ID} from '../../dev/testing/sampleCommands';
 import {DAY_MS, MINUTE_MS} from '../domain/time';
 import {enqueueCommandWithPhoto} from '../store/commands/photo';
-import {discardItems, syncNow} from '../store/commands/queue';
+import {discardItems, discardPhoto, syncNow} from '../store/commands/queue';
 import {
   selectFailedPhotos,
   selectPendingCount,
@@ -173,6 +173,35 @@ describe('a failed upload', () => {
     expect(context.select(selectFailedPhotos)).toMatchObject([
       {lastError: {code: 'photoFileMissing'}},
     ]);
+  });
+});
+
+describe('discarding a refused photo', () => {
+  let id;
+
+  beforeEach(async () => {
+    context.server.failRequests(INVALID_PHOTO_FAULT);
+    id = await checkInWithSelfie();
+  });
+
+  it('tells the server, also after an offline restart', async () => {
+    await context.setOnline(false);
+    await context.dispatch(discardPhoto(id));
+    await context.restart();
+
+    await context.setOnline(true);
+
+    expect(context.server.appliedItems.at(-1)).toMatchObject({
+      entity: 'photo',
+      payload: {action: 'discard', id},
+    });
+  });
+
+  it('deletes its record and its file', async () => {
+    await context.dispatch(discardPhoto(id));
+
+    expect(context.select(selectFailedPhotos)).toEqual([]);
+    expect(await listPhotoFiles()).toEqual([]);
   });
 });
 

@@ -20,6 +20,7 @@ pub struct Photo {
     pub kind: PhotoKind,
     pub storage_key: String,
     pub uploaded: bool,
+    pub discarded: bool,
 }
 
 /// Inserts the row of a photo that the command's `field` references, so that the actor can upload it.
@@ -58,7 +59,7 @@ pub async fn find_photo(
 ) -> ApiResult<Photo> {
     sqlx::query_as!(
         Photo,
-        r#"SELECT id, owner_id, kind AS "kind: PhotoKind", storage_key, uploaded
+        r#"SELECT id, owner_id, kind AS "kind: PhotoKind", storage_key, uploaded, discarded
            FROM photos WHERE company_id = $1 AND id = $2"#,
         actor.company_id,
         id,

@@ -115,7 +115,8 @@ struct DownloadOptions {
 
 /// Returns a photo to its owner or one of their supervisors.
 ///
-/// Until the file arrives, the answer is 404 with the code `photoNotUploaded`.
+/// Without a file, the answer is 404 with the code `photoNotUploaded`, or `photoDiscarded` once
+/// the owner has discarded it.
 #[utoipa::path(
     get,
     path = "/photos/{id}",
@@ -131,8 +132,7 @@ async fn download_photo(
 ) -> ApiResult<impl IntoResponse> {
     let photo = find_visible_photo(&state, &actor, id).await?;
     if !photo.uploaded {
-        let error = ApiError::rejected("photoNotUploaded", format!("photo {id} has no file yet"));
-        return Err(error.with_status(StatusCode::NOT_FOUND));
+        return Err(create_missing_file_error(&photo));
     }
 
     let file = read_photo_file(
@@ -142,6 +142,16 @@ async fn download_photo(
     )
     .await?;
     Ok(([(header::CONTENT_TYPE, "image/jpeg")], file))
+}
+
+fn create_missing_file_error(photo: &Photo) -> ApiError {
+    let id = photo.id;
+    let error = if photo.discarded {
+        ApiError::rejected("photoDiscarded", format!("photo {id} was discarded"))
+    } else {
+        ApiError::rejected("photoNotUploaded", format!("photo {id} has no file yet"))
+    };
+    error.with_status(StatusCode::NOT_FOUND)
 }
 
 async fn find_visible_photo(state: &AppState, actor: &Actor, id: Uuid) -> ApiResult<Photo> {

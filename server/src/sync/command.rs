@@ -12,6 +12,7 @@ use crate::holidays::{self, HolidayCommand};
 use crate::leave_requests::{self, LeaveRequestCommand};
 use crate::orders::{self, OrderCommand};
 use crate::payments::{self, PaymentCommand};
+use crate::photos::{self, PhotoCommand};
 use crate::products::{self, ProductCommand};
 use crate::tasks::{self, TaskCommand};
 use crate::transaction::CompanyTransaction;
@@ -34,6 +35,7 @@ pub enum Command {
     LeaveRequest(LeaveRequestCommand),
     Order(OrderCommand),
     Payment(PaymentCommand),
+    Photo(PhotoCommand),
     Product(ProductCommand),
     Task(TaskCommand),
     User(UserCommand),
@@ -64,6 +66,7 @@ pub async fn apply_command(
         }
         Command::Order(command) => orders::apply_command(transaction, actor, command).await,
         Command::Payment(command) => payments::apply_command(transaction, actor, command).await,
+        Command::Photo(command) => photos::apply_command(transaction, actor, command).await,
         Command::Product(command) => products::apply_command(transaction, actor, command).await,
         Command::Task(command) => tasks::apply_command(transaction, actor, command).await,
         Command::User(command) => users::apply_command(transaction, actor, command).await,

@@ -4,12 +4,14 @@ import {photosApi} from '../../store/endpoints/photos';
 /** The icon of each status in which a photo has no image. */
 export const MISSING_PHOTO_ICONS = {
   waiting: 'cloud-clock-outline',
+  discarded: 'image-remove-outline',
   offline: 'cloud-off-outline',
   unavailable: 'image-off-outline',
 };
 
 const STATUSES_BY_ERROR_CODE = {
   photoNotUploaded: 'waiting',
+  photoDiscarded: 'discarded',
   network: 'offline',
 };
 
@@ -18,7 +20,7 @@ const STATUSES_BY_ERROR_CODE = {
  * pull. A photo that is still in a form has a `uri` instead.
  *
  * @param {'thumbnail' | 'full'} size
- * @returns {{status: 'ready' | 'loading' | 'waiting' | 'offline' | 'unavailable', uri?: string, retry?: () => void}}
+ * @returns {{status: 'ready' | 'loading' | keyof typeof MISSING_PHOTO_ICONS, uri?: string, retry?: () => void}}
  */
 export function usePhotoSource({photoId, uri}, size) {
   const {data, error, refresh} = useOnlineQuery(

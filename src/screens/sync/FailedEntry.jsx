@@ -12,8 +12,12 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useSheet} from '../../hooks/useSheet';
 import {useSnackbar} from '../../hooks/useSnackbar';
-import {removeLocalRecords} from '../../store/commands/localRecords';
-import {discardItems, retryItems, retryPhoto} from '../../store/commands/queue';
+import {
+  discardItems,
+  discardPhoto,
+  retryItems,
+  retryPhoto,
+} from '../../store/commands/queue';
 import {describeFailure, listTypedContent} from './itemDescriptions';
 import {SyncEntryRow} from './SyncEntryRow';
 
@@ -34,11 +38,7 @@ export function FailedEntry({entry}) {
   });
 
   async function discardEntry() {
-    await dispatch(
-      photo
-        ? removeLocalRecords('localPhoto', [photo.id])
-        : discardItems(itemIds),
-    );
+    await dispatch(photo ? discardPhoto(photo.id) : discardItems(itemIds));
     showSnackbar(t('discard.done'));
   }
 
@@ -72,7 +72,7 @@ export function FailedEntry({entry}) {
         isOpen={discardSheet.isOpen}
         onClose={discardSheet.close}
         title={t('discard.title')}
-        message={t('discard.message')}
+        message={t('discard.message', {context: entry.kind})}
         confirmLabel={t('common:actions.discard')}
         cancelLabel={t('discard.keep')}
         isDestructive

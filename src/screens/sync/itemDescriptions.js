@@ -31,6 +31,7 @@ export const ITEM_DESCRIPTIONS = {
     tone: 'success',
     getSummary: ({amount}, {formatMoney}) => amount && formatMoney(amount),
   },
+  photo: {icon: 'image-remove-outline', tone: 'neutral'},
   product: {icon: 'package-variant-closed', tone: 'accent'},
   task: {icon: 'clipboard-check-outline', tone: 'accent'},
   user: {icon: 'account-outline', tone: 'success'},

@@ -7,7 +7,8 @@ import {
 import {selectQueueItems} from '../selectors/queue';
 import {itemsRemoved, itemsUpdated} from '../slices/queue';
 import {recordsChanged} from '../slices/records';
-import {saveLocalRecord} from './localRecords';
+import {enqueueCommand} from './enqueueCommand';
+import {removeLocalRecords, saveLocalRecord} from './localRecords';
 
 export const updateItems =
   items =>
@@ -57,6 +58,13 @@ export const retryPhoto = photo => async dispatch => {
     }),
   );
   dispatch(syncNow());
+};
+
+/** Deletes a failed photo, and tells the server not to expect its upload. */
+export const discardPhoto = id => async dispatch => {
+  // The command goes first: after a crash in between, the user discards again.
+  await dispatch(enqueueCommand('photo', {action: 'discard', id}));
+  await dispatch(removeLocalRecords('localPhoto', [id]));
 };
 
 /** Deletes rejected items, and the photos that were taken for them. */

@@ -1,3 +1,4 @@
+mod discarding;
 mod download;
 mod upload;
 

@@ -137,6 +137,7 @@ fn list_duty_commands(SampleCompany { team, ids, .. }: &SampleCompany) -> Value 
         "visit.checkOut": {"id": ids.visit, "checkOutAt": NOW, "outcomeNote": TEXT,
             "checkOutLat": 48, "checkOutLng": 11, "accuracyM": 10, "mocked": false},
         "visit.explain": {"id": ids.visit, "explanation": TEXT, "explainedAt": NOW},
+        "photo.discard": {"id": ids.selfie},
         "dispatch.create": {"id": new_id, "assigneeId": team.employee.id, "date": TODAY, "note": TEXT, "createdAt": NOW,
             "stops": [{"clientId": ids.clients[0]}, {"clientId": ids.clients[1]}]},
         "dispatch.arrive": add_fix(json!({"id": ids.dispatch, "seq": 1, "arrivedAt": NOW})),
