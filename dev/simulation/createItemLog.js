@@ -34,9 +34,9 @@ export function createItemLog({initialRecords, getTime, trace}) {
 
     listItems: () => [...itemsById.values()],
 
-    addItem(phoneName, {id, entity, payload, context}) {
+    addItem(phoneName, {id, sequence, entity, payload, context}) {
       if (!itemsById.has(id)) {
-        itemsById.set(id, {id, entity, payload, context, phoneName});
+        itemsById.set(id, {id, sequence, entity, payload, context, phoneName});
         recordIds.push(payload.replacementId ?? payload.id);
         trace.addLine(
           phoneName,

@@ -1,3 +1,5 @@
+import {toTimeMs} from './time';
+
 /**
  * @typedef {object} SyncItem
  * @property {string} id The server stores one result per id.
@@ -23,6 +25,27 @@ export const isPending = ({status}) => status === 'pending';
 export const isApplied = ({status}) => status === 'applied';
 export const isRejected = ({status}) => status === 'rejected';
 export const isLocationPoint = ({entity}) => entity === 'locationPoint';
+
+const isWorkDayEnd = ({entity, payload}) =>
+  entity === 'workDay' && payload.action === 'end';
+
+/**
+ * Lists the points that an end later in `items` puts off duty. The server would
+ * store them and show them to supervisors before that end reaches it.
+ */
+export function listOffDutyPoints(items) {
+  return items
+    .filter(isWorkDayEnd)
+    .flatMap(end =>
+      items.filter(
+        item =>
+          isLocationPoint(item) &&
+          item.sequence < end.sequence &&
+          item.payload.workDayId === end.payload.id &&
+          toTimeMs(item.payload.recordedAt) > toTimeMs(end.payload.endAt),
+      ),
+    );
+}
 
 /** Splits `items` in order. An oversized item gets a batch of its own. */
 export function splitIntoBatches(items) {
@@ -75,7 +98,8 @@ export function findItemsWithDependents(items, itemIds) {
       requestedIds.has(item.id) ||
       listRecordIds(item.payload).some(id => recordIds.has(id))
     ) {
-      recordIds.add(item.payload.id);
+      // A payment's correction also creates its replacement.
+      recordIds.add(item.payload.id).add(item.payload.replacementId);
       foundItems.push(item);
     }
   }

@@ -1,5 +1,6 @@
 import {
   findItemsWithDependents,
+  listOffDutyPoints,
   listPhotoIds,
   splitIntoBatches,
 } from './syncItems';
@@ -35,6 +36,31 @@ describe('splitIntoBatches', () => {
   });
 });
 
+describe('listOffDutyPoints', () => {
+  const end = {
+    sequence: 2,
+    entity: 'workDay',
+    payload: {action: 'end', id: 'day', endAt: '2027-03-10T16:00:00Z'},
+  };
+  const createPoint = ({sequence = 1, ...fields} = {}) => ({
+    sequence,
+    entity: 'locationPoint',
+    payload: {workDayId: 'day', recordedAt: '2027-03-10T16:02:00Z', ...fields},
+  });
+
+  it('lists a point dated after the end', () => {
+    expect(listOffDutyPoints([createPoint(), end])).toEqual([createPoint()]);
+  });
+
+  it.each([
+    ['dated at the end', {recordedAt: '2027-03-10T16:00:00Z'}],
+    ['of another day', {workDayId: 'nextDay'}],
+    ['of a second start, after a rejected start and end', {sequence: 4}],
+  ])('omits a point %s', (_description, fields) => {
+    expect(listOffDutyPoints([createPoint(fields), end])).toEqual([]);
+  });
+});
+
 describe('listPhotoIds', () => {
   it('finds photo ids at any depth and ignores other ids', () => {
     const payload = {
@@ -54,12 +80,18 @@ describe('findItemsWithDependents', () => {
     {id: 'checkIn', payload: {id: 'visit', workDayId: 'day', clientId: 'shop'}},
     {id: 'payment', payload: {id: 'receipt', clientId: 'shop'}},
     {id: 'checkOut', payload: {id: 'visit'}},
+    {id: 'correct', payload: {id: 'original', replacementId: 'replacement'}},
+    {id: 'void', payload: {id: 'replacement'}},
   ];
   const findItemIds = id =>
     findItemsWithDependents(items, [id]).map(item => item.id);
 
   it('follows references transitively', () => {
     expect(findItemIds('start')).toEqual(['start', 'checkIn', 'checkOut']);
+  });
+
+  it("follows a reference to a correction's replacement", () => {
+    expect(findItemIds('correct')).toEqual(['correct', 'void']);
   });
 
   it('leaves out earlier items of the same record', () => {

@@ -1,5 +1,9 @@
 import assert from 'node:assert/strict';
-import {isRejected, listPhotoIds} from '../../../src/domain/syncItems';
+import {
+  isRejected,
+  listOffDutyPoints,
+  listPhotoIds,
+} from '../../../src/domain/syncItems';
 import {describeItem} from '../createItemLog';
 
 /** Describes the user's stored items and photos, except the rejected ones. */
@@ -19,8 +23,8 @@ export async function listUnsyncedWork(phone, userId) {
 }
 
 /**
- * Every saved item has reached the server. A queue retains only the rejected
- * items that its user has neither retried nor discarded.
+ * Every saved item but an off-duty point has reached the server. A queue retains
+ * only the rejected items that its user has neither retried nor discarded.
  */
 export async function checkQueues(itemLog, phone) {
   for (const member of phone.members.filter(({id}) => !itemLog.isErased(id))) {
@@ -37,7 +41,9 @@ export async function checkQueues(itemLog, phone) {
         item =>
           item.phoneName === phone.name && item.context.userId === member.id,
       );
-    for (const item of savedItems) {
+    const offDutyPoints = listOffDutyPoints(savedItems);
+    const sentItems = savedItems.filter(item => !offDutyPoints.includes(item));
+    for (const item of sentItems) {
       assert(item.result, `${describeItem(item)} never reached the server`);
       const queuedItem = queue.find(({id}) => id === item.id);
       assert(
