@@ -15,8 +15,7 @@ export function createFakeStorage() {
     // Sorted as text, like the index of the real storage.
     getAllKeys: async () => [...valuesByKey.keys()].sort(),
 
-    getMany: async keys =>
-      Object.fromEntries(keys.map(key => [key, valuesByKey.get(key) ?? null])),
+    getMany: async keys => keys.map(key => valuesByKey.get(key) ?? null),
 
     async setMany(entries) {
       countWrite();

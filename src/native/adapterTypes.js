@@ -47,7 +47,7 @@
  *
  * @typedef {object} Storage
  * @property {() => Promise<string[]>} getAllKeys
- * @property {(keys: string[]) => Promise<Record<string, string | null>>} getMany
+ * @property {(keys: string[]) => Promise<Array<string | null>>} getMany In the order of `keys`.
  * @property {(valuesByKey: Record<string, string>) => Promise<void>} setMany
  * @property {(keys: string[]) => Promise<void>} removeMany
  */

@@ -14,15 +14,17 @@ export function createStorage(createAsyncStorage) {
   // Unlike the library's default export, a named database has an atomic setMany.
   const database = createAsyncStorage('fieldstride');
 
+  async function readBatch(keys) {
+    const valuesByKey = await database.getMany(keys);
+    return keys.map(key => valuesByKey[key] ?? null);
+  }
+
   return {
     getAllKeys: () => database.getAllKeys(),
 
     async getMany(keys) {
-      const valuesByKey = Object.fromEntries(keys.map(key => [key, null]));
-      for (const batch of splitIntoBatches(keys)) {
-        Object.assign(valuesByKey, await database.getMany(batch));
-      }
-      return valuesByKey;
+      const batches = await Promise.all(splitIntoBatches(keys).map(readBatch));
+      return batches.flat();
     },
 
     setMany: valuesByKey => database.setMany(valuesByKey),

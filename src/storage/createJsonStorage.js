@@ -22,8 +22,8 @@ export function createJsonStorage(storage) {
     /** Resolves to the values in the order of `keys`; `null` when absent. */
     getValues: keys =>
       runInOrder(async () => {
-        const jsonByKey = await storage.getMany(keys);
-        return keys.map(key => JSON.parse(jsonByKey[key] ?? null));
+        const jsonValues = await storage.getMany(keys);
+        return jsonValues.map(json => JSON.parse(json));
       }),
 
     /** Writes `[key, value]` entries in one transaction. */

@@ -36,7 +36,7 @@ export function createBlobFiles({storage, httpTransport}) {
   }
 
   async function getFileUri(path) {
-    const {[path]: blob} = await storage.getMany([path]);
+    const [blob] = await storage.getMany([path]);
     if (!blob) {
       return null;
     }
