@@ -40,6 +40,27 @@ function showLayers(map, layers = []) {
   };
 }
 
+/** As on a phone, a change to one marker redraws no other. */
+function Marker({
+  map,
+  onPress,
+  id,
+  lat,
+  lng,
+  label,
+  color,
+  size,
+  zIndex,
+  accessibilityLabel,
+}) {
+  const handlePress = useEffectEvent(() => onPress?.(id));
+  useEffect(() => {
+    const marker = {lat, lng, label, color, size, zIndex, accessibilityLabel};
+    return showLayers(map, [createMarkerLayer(marker, () => handlePress())]);
+  }, [map, lat, lng, label, color, size, zIndex, accessibilityLabel]);
+  return null;
+}
+
 /** @param {import('../../../../src/native/adapterTypes').MapViewProps} props */
 export function MapView({
   markers,
@@ -68,7 +89,6 @@ export function MapView({
     }
   }
 
-  const handleMarkerPress = useEffectEvent(id => onMarkerPress?.(id));
   const handlePress = useEffectEvent(({lat, lng}) => onPress?.({lat, lng}));
   const reportViewport = useEffectEvent(() =>
     onViewportChange?.({
@@ -85,6 +105,14 @@ export function MapView({
     }),
   );
 
+  // A new `width` stands for another phone, which fits its own map. Fitting
+  // comes first, so that no tile is drawn for the initial viewport.
+  useEffect(() => {
+    if (map && fitCoordinates.length > 0) {
+      fitMap(fitCoordinates);
+    }
+  }, [map, fitCoordinates, width]);
+
   useEffect(() => showLayers(map, [createStreetLayer(isDark)]), [map, isDark]);
   useEffect(
     () => showLayers(map, circles?.map(createCircleLayer)),
@@ -94,12 +122,6 @@ export function MapView({
     () => showLayers(map, polylines?.map(createPolylineLayer)),
     [map, polylines],
   );
-  useEffect(() => {
-    const layers = markers?.map(marker =>
-      createMarkerLayer(marker, () => handleMarkerPress(marker.id)),
-    );
-    return showLayers(map, layers);
-  }, [map, markers]);
 
   useEffect(() => {
     for (const gesture of GESTURES) {
@@ -110,13 +132,6 @@ export function MapView({
       }
     }
   }, [map, isInteractive]);
-
-  // A new `width` stands for another phone, which fits its own map.
-  useEffect(() => {
-    if (map && fitCoordinates.length > 0) {
-      fitMap(fitCoordinates);
-    }
-  }, [map, fitCoordinates, width]);
 
   useEffect(() => {
     if (!map) {
@@ -131,6 +146,9 @@ export function MapView({
   return (
     <View style={style} onLayout={handleLayout}>
       <div ref={containerRef} className="map" data-testid="map" />
+      {markers?.map(marker => (
+        <Marker key={marker.id} map={map} onPress={onMarkerPress} {...marker} />
+      ))}
     </View>
   );
 }
