@@ -7,9 +7,6 @@ export const MAX_NOTE_LENGTH = 2000;
 /** Stops in a dispatch, and clients in one weekday's visit plan. */
 export const MAX_STOP_COUNT = 200;
 
-/** The screen heights of rows that a list keeps mounted. The default of 21 is over 200 rows. */
-export const LIST_WINDOW_SIZE = 7;
-
 /** A shorter list has no search field. */
 export const MIN_SEARCHABLE_ROW_COUNT = 8;
 

@@ -1,3 +1,4 @@
+import {startTransition, useOptimistic} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useStyles} from '../../hooks/useStyles';
@@ -6,7 +7,11 @@ import {BaseInput} from '../inputs/BaseInput';
 import {Row} from '../layout/Row';
 import {Icon} from '../text/Icon';
 
-/** `isFloating` adds a shadow, for use over a map. */
+/**
+ * Shows typed text at once and calls `onChangeText` in a transition, so that the
+ * next keystroke interrupts the render of outdated results. `isFloating` adds a
+ * shadow, for use over a map.
+ */
 export function SearchField({
   value,
   onChangeText,
@@ -18,6 +23,14 @@ export function SearchField({
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const label = placeholder ?? t('actions.search');
+  const [text, setText] = useOptimistic(value);
+
+  function changeText(newText) {
+    startTransition(() => {
+      setText(newText);
+      onChangeText(newText);
+    });
+  }
 
   return (
     <Row gap="xs" style={[styles.field, isFloating && styles.floating]}>
@@ -25,21 +38,21 @@ export function SearchField({
       <BaseInput
         aria-label={label}
         placeholder={label}
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={changeText}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}
         {...inputProps}
       />
-      {value !== '' && (
+      {text !== '' && (
         <IconButton
           icon="close-circle"
           size={20}
           color="textSecondary"
           label={t('actions.clearSearch')}
-          onPress={() => onChangeText('')}
+          onPress={() => changeText('')}
         />
       )}
       {trailing}

@@ -1,6 +1,5 @@
 import {memo, useMemo} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
-import {LIST_WINDOW_SIZE} from '../../constants/limits';
+import {StyleSheet} from 'react-native';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {useStyles} from '../../hooks/useStyles';
@@ -8,6 +7,7 @@ import {SectionHeader} from '../headers/SectionHeader';
 import {createListItems} from './createListItems';
 import {ListCell} from './ListCell';
 import {ListFooter, ListPlaceholder} from './listStates';
+import {VirtualList} from './VirtualList';
 
 const FLOATING_ACTION_CLEARANCE = 84;
 
@@ -43,6 +43,7 @@ const RecordCell = memo(function RecordCell({
  * @param {(record: object) => string} [props.getDate] Groups by company date.
  * @param {(record: object) => string} [props.getGroupTitle] Groups by any text.
  * @param {(groupRecords: object[]) => string} [props.getGroupDetail] Text beside a group's title.
+ * @param {string} [props.searchText] See VirtualList.
  */
 export function RecordList({
   records,
@@ -51,6 +52,7 @@ export function RecordList({
   getDate,
   getGroupTitle,
   getGroupDetail,
+  searchText,
   header,
   onRefresh,
   onEndReached,
@@ -88,7 +90,8 @@ export function RecordList({
 
   const hasRecords = records.length > 0;
   return (
-    <FlatList
+    <VirtualList
+      searchText={searchText}
       data={items}
       renderItem={renderItem}
       renderScrollComponent={renderScrollComponent}
@@ -98,8 +101,6 @@ export function RecordList({
       ListFooterComponent={hasRecords ? <ListFooter {...stateProps} /> : null}
       onEndReached={onEndReached}
       refreshControl={refreshControl}
-      windowSize={LIST_WINDOW_SIZE}
-      keyboardShouldPersistTaps="handled"
       // On Android, clipping a row under the keyboard would close the sheet that it opened.
       removeClippedSubviews={false}
       contentContainerStyle={[

@@ -1,10 +1,10 @@
-import {memo, useContext} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
-import {LIST_WINDOW_SIZE} from '../../constants/limits';
+import {memo, useCallback, useContext} from 'react';
+import {StyleSheet} from 'react-native';
 import {useStyles} from '../../hooks/useStyles';
 import {renderFieldScrollView} from '../layout/FieldScrollView';
 import {BackgroundContext} from '../layout/screenContexts';
 import {ListCell} from '../lists/ListCell';
+import {VirtualList} from '../lists/VirtualList';
 
 // Every keystroke in a form's header or footer re-renders the list.
 const LineCell = memo(function LineCell({line, renderLine, isFirst, isLast}) {
@@ -31,17 +31,21 @@ const LineCell = memo(function LineCell({line, renderLine, isFirst, isLast}) {
  */
 export function ItemList({lines, renderLine, header, footer}) {
   const styles = useStyles(createStyles);
-  const renderItem = ({item: line, index}) => (
-    <LineCell
-      line={line}
-      renderLine={renderLine}
-      isFirst={index === 0}
-      isLast={index === lines.length - 1}
-    />
+  const lastIndex = lines.length - 1;
+  const renderItem = useCallback(
+    ({item: line, index}) => (
+      <LineCell
+        line={line}
+        renderLine={renderLine}
+        isFirst={index === 0}
+        isLast={index === lastIndex}
+      />
+    ),
+    [lastIndex, renderLine],
   );
 
   return (
-    <FlatList
+    <VirtualList
       data={lines}
       keyExtractor={line => String(line.key)}
       renderItem={renderItem}
@@ -50,8 +54,6 @@ export function ItemList({lines, renderLine, header, footer}) {
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
-      windowSize={LIST_WINDOW_SIZE}
-      keyboardShouldPersistTaps="handled"
       // On Android, clipping makes an input near the bottom lose focus when the keyboard opens.
       removeClippedSubviews={false}
       contentContainerStyle={styles.content}

@@ -1,7 +1,7 @@
-import {FlatList, StyleSheet, View} from 'react-native';
-import {LIST_WINDOW_SIZE} from '../../constants/limits';
+import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme/metrics';
 import {SearchField} from '../filters/SearchField';
+import {VirtualList} from '../lists/VirtualList';
 
 /** A search field above a list, in a sheet with `layout="fill"`. Also accepts the props of FlatList. */
 export function SheetList({
@@ -22,11 +22,8 @@ export function SheetList({
           />
         </View>
       )}
-      <FlatList
-        // The key returns to the top and mounts only the first rows of each new result.
-        key={query}
-        windowSize={LIST_WINDOW_SIZE}
-        keyboardShouldPersistTaps="handled"
+      <VirtualList
+        searchText={query}
         contentContainerStyle={styles.content}
         {...listProps}
       />

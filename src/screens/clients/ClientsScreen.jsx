@@ -92,8 +92,7 @@ export function ClientsScreen({navigation}) {
         />
       ) : (
         <RecordList
-          // A new query starts at the top, and renders only the first rows before its frame.
-          key={query}
+          searchText={query}
           records={matches}
           renderRow={renderClient}
           isFiltered={clients.length > 0}

@@ -70,6 +70,7 @@ export function ProductsScreen({navigation}) {
         addAction && products.length > 0 && <AddButton {...addAction} />
       }>
       <RecordList
+        searchText={query}
         records={matches}
         renderRow={renderProduct}
         isFiltered={products.length > 0}

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {AppText, EmptyState} from '../../components';
 import {ListPlaceholder} from '../../components/lists/listStates';
-import {LIST_WINDOW_SIZE} from '../../constants/limits';
+import {VirtualList} from '../../components/lists/VirtualList';
 import {ROLES} from '../../constants/roles';
 import {ROUTES} from '../../constants/routes';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -43,13 +43,11 @@ export function TeamList({members, query, hasTeam, onMemberPress}) {
   );
 
   return (
-    <FlatList
+    <VirtualList
       data={members}
       renderItem={renderMember}
       ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
       refreshControl={refreshControl}
-      windowSize={LIST_WINDOW_SIZE}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />

@@ -39,7 +39,7 @@ export function CheckInClientList({onSelect}) {
         />
       }>
       <RecordList
-        key={query}
+        searchText={query}
         records={matches}
         renderRow={renderClient}
         isFiltered={query !== ''}
