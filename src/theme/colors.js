@@ -40,6 +40,7 @@ export const LIGHT_PALETTE = {
     divider: '#E3E3ED',
     outline: '#8B8D97',
     scrim: 'rgba(4, 11, 17, 0.5)',
+    pressed: 'rgba(46, 41, 41, 0.12)',
     mapCluster: '#2E2929',
   },
   tones: createTones({
@@ -62,6 +63,7 @@ export const DARK_PALETTE = {
     textSecondary: '#A4A4AD',
     divider: '#243447',
     scrim: 'rgba(0, 0, 0, 0.7)',
+    pressed: 'rgba(235, 235, 240, 0.12)',
   },
   tones: createTones({
     info: {foreground: '#8CC6FF', background: '#0F3254'},

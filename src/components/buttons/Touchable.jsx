@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
+import {useAppTheme} from '../../hooks/useAppTheme';
 
 /** A container with press feedback, or a plain view when it has no `onPress`. */
 export function Touchable({
@@ -7,16 +8,22 @@ export function Touchable({
   isDisabled,
   role = 'button',
   accessibilityLabel,
+  rippleColor,
   style,
   children,
   ...pressableProps
 }) {
+  const {colors} = useAppTheme();
   if (!onPress) {
     return <View style={style}>{children}</View>;
   }
+  // Paper would derive each colour by parsing another one, at every render.
+  const pressedColor = rippleColor ?? colors.pressed;
   return (
     <TouchableRipple
       borderless
+      rippleColor={pressedColor}
+      underlayColor={pressedColor}
       role={role}
       aria-label={accessibilityLabel}
       disabled={isDisabled}

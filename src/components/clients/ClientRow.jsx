@@ -5,9 +5,13 @@ import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {StatusChip} from '../badges/StatusChip';
 import {ListRow} from '../lists/ListRow';
 
+function NoPinChip() {
+  const {t} = useTranslation('clients');
+  return <StatusChip icon="map-marker-off-outline" label={t('noPin')} />;
+}
+
 /** Shows the distance from `position`, if given. Also accepts the props of ListRow. */
 export function ClientRow({client, position = null, ...rowProps}) {
-  const {t} = useTranslation('clients');
   const {formatDistance} = useFormatters();
   const isPending = useIsRecordPending('client', client.id);
   const distanceM = position && getClientDistanceM(client, position);
@@ -19,11 +23,7 @@ export function ClientRow({client, position = null, ...rowProps}) {
       title={client.name}
       subtitle={client.addressLine ?? client.code}
       value={distanceM === null ? null : formatDistance(distanceM)}
-      trailing={
-        !hasPin(client) && (
-          <StatusChip icon="map-marker-off-outline" label={t('noPin')} />
-        )
-      }
+      trailing={!hasPin(client) && <NoPinChip />}
       isPending={isPending}
       {...rowProps}
     />

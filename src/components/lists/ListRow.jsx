@@ -9,6 +9,67 @@ import {Row} from '../layout/Row';
 import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
 
+function RowContent({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading = icon && <IconDisc icon={icon} tone={tone} />,
+  value = null,
+  trailing,
+  chips,
+  hasChevron = false,
+  isPending,
+  style,
+  children,
+  ...touchableProps
+}) {
+  const hasValue = value !== null;
+  return (
+    <Touchable style={[styles.content, style]} {...touchableProps}>
+      {leading}
+      <Row rowGap="xs" isWrapping style={styles.fill}>
+        <View style={styles.text}>
+          <AppText variant="label">{title}</AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="detail" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+          {children}
+          <StatusChipRow chips={chips} isPending={isPending} />
+        </View>
+        {(hasValue || Boolean(trailing)) && (
+          <Column gap="xs" align="flex-end" style={styles.trailing}>
+            {hasValue && <AppText variant="label">{value}</AppText>}
+            {trailing}
+          </Column>
+        )}
+      </Row>
+      {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
+    </Touchable>
+  );
+}
+
+function RowWithControl({control, ...contentProps}) {
+  const hasControlBelow = useHasLargeText();
+  return (
+    <Row
+      gap="md"
+      rowGap="none"
+      isWrapping={hasControlBelow}
+      style={styles.frame}>
+      <RowContent
+        style={[styles.fill, !hasControlBelow && styles.contentBeforeControl]}
+        {...contentProps}
+      />
+      <View style={hasControlBelow ? styles.controlBelow : styles.control}>
+        {control}
+      </View>
+    </Row>
+  );
+}
+
 /**
  * @param {object} props Also accepts the props of Touchable.
  * @param {React.ReactNode} [props.leading] Defaults to a disc of `icon` and `tone`.
@@ -18,78 +79,26 @@ import {Icon} from '../text/Icon';
  * @param {Array<object | false>} [props.chips] The props of StatusChips under the subtitle.
  * @param {boolean} [props.isPending] Marks the record as not synced.
  */
-export function ListRow({
-  title,
-  subtitle,
-  icon,
-  tone,
-  leading = icon && <IconDisc icon={icon} tone={tone} />,
-  value = null,
-  trailing,
-  control,
-  chips,
-  hasChevron = false,
-  isPending,
-  children,
-  ...touchableProps
-}) {
-  const hasControlBelow = useHasLargeText();
-  const hasValue = value !== null;
-  return (
-    <Row
-      gap="md"
-      rowGap="none"
-      isWrapping={hasControlBelow}
-      style={styles.frame}>
-      <Touchable
-        style={[
-          styles.row,
-          control && !hasControlBelow && styles.rowBeforeControl,
-        ]}
-        {...touchableProps}>
-        {leading}
-        <Row rowGap="xs" isWrapping style={styles.body}>
-          <View style={styles.text}>
-            <AppText variant="label">{title}</AppText>
-            {Boolean(subtitle) && (
-              <AppText variant="detail" color="textSecondary">
-                {subtitle}
-              </AppText>
-            )}
-            {children}
-            <StatusChipRow chips={chips} isPending={isPending} />
-          </View>
-          {(hasValue || Boolean(trailing)) && (
-            <Column gap="xs" align="flex-end" style={styles.trailing}>
-              {hasValue && <AppText variant="label">{value}</AppText>}
-              {trailing}
-            </Column>
-          )}
-        </Row>
-        {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
-      </Touchable>
-      {control && (
-        <View style={hasControlBelow ? styles.controlBelow : styles.control}>
-          {control}
-        </View>
-      )}
-    </Row>
+export function ListRow({control, ...contentProps}) {
+  return control ? (
+    <RowWithControl control={control} {...contentProps} />
+  ) : (
+    <RowContent style={styles.frame} {...contentProps} />
   );
 }
 
 const styles = StyleSheet.create({
   // The press area extends into the padding of the surrounding card or screen.
   frame: {marginHorizontal: -spacing.lg, marginVertical: -spacing.md},
-  row: {
-    flex: 1,
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  rowBeforeControl: {paddingRight: 0},
-  body: {flex: 1},
+  contentBeforeControl: {paddingRight: 0},
+  fill: {flex: 1},
   // A wider trailing element wraps under the text instead of squeezing it.
   text: {flexGrow: 1, flexBasis: '48%'},
   trailing: {maxWidth: '100%'},
