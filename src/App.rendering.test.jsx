@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createUser} from '../dev/testing/companyRecords';
 import {createCapturedPhoto} from '../dev/testing/createCapturedPhoto';
 import {
@@ -104,11 +104,23 @@ describe.each([
 });
 
 // A saved point changes the timeline's content, so only the tick applies to it.
-it('renders no timeline row at a clock tick', async () => {
+it.each(['Started the day', 'Visit client'])(
+  'does not render the timeline row "%s" at a clock tick',
+  async rowText => {
+    await openScreen('my-day');
+    const props = getTextProps(rowText);
+
+    await act(() => context.clock.advance(MINUTE_MS));
+
+    expect(getTextProps(rowText)).toBe(props);
+  },
+);
+
+it('renders no other timeline row when one is selected', async () => {
   await openScreen('my-day');
-  const props = getTextProps('Started the day');
+  const props = getTextProps('Visit client');
 
-  await act(() => context.clock.advance(MINUTE_MS));
+  fireEvent.press(screen.getByText('Started the day'));
 
-  expect(getTextProps('Started the day')).toBe(props);
+  expect(getTextProps('Visit client')).toBe(props);
 });

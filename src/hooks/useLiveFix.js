@@ -13,7 +13,10 @@ const INITIAL_STATE = {fix: null, status: 'locating'};
 export function useLiveFix({isEnabled = true} = {}) {
   const {locationWatch} = useSession();
   const shouldWatch = useIsScreenActive() && isEnabled;
-  const [state, setState] = useState(INITIAL_STATE);
+  // On duty the watch already has a fix, which saves a second render.
+  const [state, setState] = useState(
+    shouldWatch ? locationWatch.getState : INITIAL_STATE,
+  );
 
   useEffect(() => {
     if (!shouldWatch) {

@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {RecordList, Screen, SectionHeader} from '../../components';
@@ -36,12 +37,23 @@ export function DispatchDetailScreen({navigation, route}) {
   const hasPinnedStop = useSelector(
     state => dispatch && selectHasPinnedStop(state, dispatch),
   );
+  const nextStop = dispatch && findNextStop(dispatch);
+  const nextSeq = nextStop?.seq;
+  const renderStop = useCallback(
+    stop => (
+      <StopRow
+        dispatchId={dispatchId}
+        {...stop}
+        isNext={stop.seq === nextSeq}
+      />
+    ),
+    [dispatchId, nextSeq],
+  );
 
   if (!dispatch) {
     return <RecordPlaceholder title={t('detail.title')} query={query} />;
   }
 
-  const nextStop = findNextStop(dispatch);
   // A later date's stops can still be marked, but only from their own screens.
   const showsNextStop =
     nextStop && canMarkStops(dispatch, user.id) && dispatch.date <= workDate;
@@ -66,13 +78,7 @@ export function DispatchDetailScreen({navigation, route}) {
       <RecordList
         records={dispatch.stops}
         getKey={getStopKey}
-        renderRow={stop => (
-          <StopRow
-            dispatchId={dispatchId}
-            {...stop}
-            isNext={stop === nextStop}
-          />
-        )}
+        renderRow={renderStop}
         onRefresh={refresh}
         header={
           <>

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {memo, useCallback, useRef, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {ROW_COMPONENTS} from './rows';
@@ -6,6 +6,28 @@ import {TimelineFooter} from './TimelineFooter';
 import {TimelineHeader} from './TimelineHeader';
 import {TimelineMap} from './TimelineMap';
 import {TimelinePlaceholder} from './TimelinePlaceholder';
+
+/** Memoized, so that selecting a row or starting a refetch renders no other row. */
+const TimelineCell = memo(function TimelineCell({
+  row,
+  index,
+  isLast,
+  isSelected,
+  onSelect,
+  onExpand,
+}) {
+  const RowComponent = ROW_COMPONENTS[row.type];
+  return (
+    <RowComponent
+      row={row}
+      isFirst={index === 0}
+      isLast={isLast}
+      isSelected={isSelected}
+      onPress={() => onSelect(isSelected ? null : row.id)}
+      onExpand={() => onExpand(index)}
+    />
+  );
+});
 
 /** The map stays above the list, so that a selected row is seen in both. */
 export function TimelineContent({
@@ -21,27 +43,26 @@ export function TimelineContent({
   const refreshControl = useRefreshControl(query.refresh);
   const {rows, plan} = timeline;
 
-  const scrollToRow = index => listRef.current?.scrollToIndex({index});
+  const scrollToRow = useCallback(
+    index => listRef.current?.scrollToIndex({index}),
+    [],
+  );
 
   function selectMarkerRow(rowId) {
     setSelectedId(rowId);
     scrollToRow(rows.findIndex(row => row.id === rowId));
   }
 
-  function renderRow({item: row, index}) {
-    const RowComponent = ROW_COMPONENTS[row.type];
-    const isSelected = row.id === selectedId;
-    return (
-      <RowComponent
-        row={row}
-        isFirst={index === 0}
-        isLast={index === rows.length - 1}
-        isSelected={isSelected}
-        onPress={() => setSelectedId(isSelected ? null : row.id)}
-        onExpand={() => scrollToRow(index)}
-      />
-    );
-  }
+  const renderRow = ({item: row, index}) => (
+    <TimelineCell
+      row={row}
+      index={index}
+      isLast={index === rows.length - 1}
+      isSelected={row.id === selectedId}
+      onSelect={setSelectedId}
+      onExpand={scrollToRow}
+    />
+  );
 
   // Until the server answers, the tables hold only a part of any other day.
   const isComplete =

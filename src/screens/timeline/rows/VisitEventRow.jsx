@@ -1,9 +1,11 @@
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useVisitFlagChips} from '../../../components/visits/useVisitFlagChips';
 import {VisitExplanation} from '../../../components/visits/VisitExplanation';
 import {ROUTES} from '../../../constants/routes';
+import {MINUTE_MS} from '../../../domain/time';
 import {getVisitDurationMs, isVisitOpen} from '../../../domain/visit';
-import {useCurrentTime} from '../../../hooks/useCurrentTime';
+import {useClockValue} from '../../../hooks/useClockValue';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRecord} from '../../../hooks/useRecord';
 import {RecordRow} from './RecordRow';
@@ -14,7 +16,10 @@ export function VisitEventRow(props) {
   const {formatDistance, formatDuration, formatTime} = useFormatters();
   const client = useRecord('client', visit.clientId);
   const flagChips = useVisitFlagChips(visit);
-  const durationMs = getVisitDurationMs(visit, useCurrentTime());
+  const durationMs = useClockValue(
+    useCallback(timeMs => getVisitDurationMs(visit, timeMs), [visit]),
+    MINUTE_MS,
+  );
   const hasCheckOut = !isVisitOpen(visit) && !visit.autoClosed;
 
   return (
