@@ -9,8 +9,19 @@ const COMPACT_UNITS = [
   {minimum: 999.5, divisor: 1e3, suffixKey: 'units.thousand'},
 ];
 
+/** Hermes creates a format with a slow platform call, and a screen uses few of them. */
+function createLazyFormat(locale, options) {
+  let numberFormat;
+  return {
+    format(value) {
+      numberFormat ??= new Intl.NumberFormat(locale, options);
+      return numberFormat.format(value);
+    },
+  };
+}
+
 export function createNumberFormatters({t, locale, currency}) {
-  const createFormat = options => new Intl.NumberFormat(locale, options);
+  const createFormat = options => createLazyFormat(locale, options);
   const createMoneyFormat = (minimumFractionDigits, maximumFractionDigits) =>
     createFormat({
       style: 'currency',
@@ -21,8 +32,10 @@ export function createNumberFormatters({t, locale, currency}) {
     });
 
   const hasMinorUnit =
-    createFormat({style: 'currency', currency}).resolvedOptions()
-      .maximumFractionDigits !== 0;
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+    }).resolvedOptions().maximumFractionDigits !== 0;
   const fractionDigitCount = hasMinorUnit ? 2 : 0;
   const moneyFormat = createMoneyFormat(fractionDigitCount, 2);
   const unitPriceFormat = createMoneyFormat(fractionDigitCount, 4);

@@ -1,4 +1,4 @@
-import {configureFonts, MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+import {configureFonts, DefaultTheme} from 'react-native-paper';
 import {DARK_PALETTE, LIGHT_PALETTE} from './colors';
 import {radii, shadows, sizes, spacing} from './metrics';
 import {FONT_FAMILIES, typography} from './typography';
@@ -13,15 +13,16 @@ const paperFonts = configureFonts({
 
 /** Creates the one theme that both Paper's components and the app's read. */
 export function createTheme({isDark, isMotionReduced}) {
-  const paperTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const {colors, tones} = isDark ? DARK_PALETTE : LIGHT_PALETTE;
   const inversePalette = isDark ? LIGHT_PALETTE : DARK_PALETTE;
 
   return {
-    ...paperTheme,
+    // Importing MD3DarkTheme would load all of Paper, as its Babel plugin cannot resolve that name.
+    ...DefaultTheme,
+    dark: isDark,
     fonts: paperFonts,
     colors: {
-      ...paperTheme.colors,
+      ...DefaultTheme.colors,
       ...colors,
       background: colors.page,
       surface: colors.card,
