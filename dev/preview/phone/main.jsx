@@ -43,9 +43,7 @@ async function startPhone(parameters) {
   });
   openLink(parameters.get('link'));
 
-  // A phone has its fonts before the first layout.
-  await Promise.all([...document.fonts].map(font => font.load()));
-
+  const fontLoads = [...document.fonts].map(font => font.load());
   const ioTracker = createIoTracker();
   const adapters = createAdapters({
     apiUrl: API_URL,
@@ -63,6 +61,8 @@ async function startPhone(parameters) {
   AppRegistry.registerComponent('Fieldstride', () => Root);
   applyFontScale(settings.getState().fontScale);
   disableNativeDriver();
+  // A phone has its fonts before the first layout.
+  await Promise.all(fontLoads);
   let root = mountApp();
 
   function remountApp(link) {
