@@ -1,3 +1,4 @@
+use iso_currency::Currency;
 use rust_decimal::Decimal;
 use serde::Deserialize;
 use unicode_properties::{GeneralCategory, UnicodeGeneralCategory};
@@ -10,7 +11,10 @@ const MINUS_SIGNS: [char; 3] = ['-', '−', '–'];
 /// `399,-` and `500/-` are whole amounts, not negative ones.
 const WHOLE_AMOUNT_SUFFIXES: [&str; 5] = [",-", ".-", "/-", ",–", ".–"];
 const CURRENCY_ABBREVIATIONS: Words =
-    Words("kr rs rp rm r q s/ bs gs fr ksh tk zł kč ft lei tl руб грн лв 円 元");
+    Words("kr rs rp rm r q s/ bs gs fr ksh tk zł kč ft lei tl rmb nis cfa руб грн лв 円 元");
+/// Symbols with the letters of their country.
+const QUALIFIED_SYMBOLS: Words =
+    Words("us$ u$s r$ a$ au$ c$ ca$ nz$ hk$ s$ nt$ mx$ rd$ ar$ col$ $u $us $ca e£ cn¥ jp¥ gh₵");
 
 #[derive(Clone, Copy, Debug, PartialEq, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -108,16 +112,17 @@ fn is_sign(character: char) -> bool {
     MINUS_SIGNS.contains(&character) || matches!(character, '+' | '(' | ')')
 }
 
-/// Accepts `€`, `US$`, `EUR` and `kr.`, but no word that changes the value, such as `k` or `CR`.
+/// Accepts `€`, `US$`, `EUR` and `kr.`, but no word that changes the value, such as `K€`, `MIL`
+/// or `CR`.
 fn is_currency(text: &str) -> bool {
-    let symbol = text.trim_matches(|character: char| character.is_ascii_uppercase());
-    let is_iso_code = symbol.is_empty() && text.len() == 3;
-    let is_symbol = symbol
-        .parse()
-        .is_ok_and(|symbol: char| symbol.general_category() == GeneralCategory::CurrencySymbol);
-    is_iso_code
-        || is_symbol
-        || CURRENCY_ABBREVIATIONS.contains(text.to_lowercase().trim_end_matches('.'))
+    let is_symbol =
+        |character: char| character.general_category() == GeneralCategory::CurrencySymbol;
+    let code = text.trim_matches(is_symbol);
+    let key = text.to_lowercase();
+    code.is_empty()
+        || Currency::from_code(code).is_some()
+        || QUALIFIED_SYMBOLS.contains(&key)
+        || CURRENCY_ABBREVIATIONS.contains(key.trim_end_matches('.'))
 }
 
 /// Accepts groups of three digits, and India's groups of two before the last one.
@@ -158,7 +163,7 @@ mod tests {
 
     #[test]
     fn accepts_either_decimal_mark() {
-        assert_parsed(&["0.125", "0,125", ".125", "$.125"], "0.125");
+        assert_parsed(&["0.125", "0,125", ".125", "$.125", "US$.125"], "0.125");
     }
 
     #[test]
@@ -182,6 +187,8 @@ mod tests {
                 "$12.50",
                 "12,50 €",
                 "R$ 12,50",
+                "US$12.50",
+                "MXN$12.50",
                 "NOK 12,50",
                 "kr. 12,50",
                 "Rs.12.50",
@@ -223,6 +230,14 @@ mod tests {
                 "12k", "100 CR", "about 5", "5%", "10-12", "1,2,3", "12 50", "(5", "NaN", "1_0",
                 "1e99",
             ],
+            "invalidNumber",
+        );
+    }
+
+    #[test]
+    fn rejects_multiplier_that_resembles_a_currency() {
+        assert_parsed(
+            &["12K€", "1,5 M€", "M$ 15", "2 MIL", "3 MIO"],
             "invalidNumber",
         );
     }
