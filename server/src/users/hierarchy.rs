@@ -42,30 +42,33 @@ pub async fn validate_manager(
     Ok(())
 }
 
-/// Moves the direct reports of `old_manager_id` to `new_manager_id`.
-pub async fn reassign_reports(
-    transaction: &mut CompanyTransaction,
-    old_manager_id: Uuid,
-    new_manager_id: Option<Uuid>,
-) -> ApiResult<()> {
-    let report_ids =
-        sqlx::query_scalar!("SELECT id FROM users WHERE manager_id = $1", old_manager_id)
-            .fetch_all(transaction.connection())
-            .await?;
-    let now = transaction.now();
-    for report_id in report_ids {
-        let version = transaction.allocate_version(Audience::Company);
+/// After a demotion, moves each report of an employee to the nearest manager or admin above them.
+/// Each pass halves the longest chain of employees.
+pub async fn reassign_reports_of_employees(transaction: &mut CompanyTransaction) -> ApiResult<()> {
+    loop {
+        let report_ids = sqlx::query_scalar!(
+            "SELECT users.id FROM users JOIN users managers ON managers.id = users.manager_id
+             WHERE managers.company_id = $1 AND managers.role = 'employee'",
+            transaction.company_id(),
+        )
+        .fetch_all(transaction.connection())
+        .await?;
+        if report_ids.is_empty() {
+            return Ok(());
+        }
+
         sqlx::query!(
-            "UPDATE users SET manager_id = $2, version = $3, updated_at = $4 WHERE id = $1",
-            report_id,
-            new_manager_id,
-            version,
-            now,
+            "UPDATE users
+             SET manager_id = managers.manager_id, version = $2 + ordinal - 1, updated_at = $3
+             FROM unnest($1::uuid[]) WITH ORDINALITY AS targets (target_id, ordinal), users managers
+             WHERE users.id = target_id AND managers.id = users.manager_id",
+            &report_ids,
+            transaction.allocate_versions(Audience::Company, report_ids.len()),
+            transaction.now(),
         )
         .execute(transaction.connection())
         .await?;
     }
-    Ok(())
 }
 
 /// Rejects a transaction that leaves members or open invitations without an admin who has joined.

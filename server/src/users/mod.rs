@@ -11,7 +11,7 @@ mod update;
 
 pub use activation::deactivate_user;
 pub use commands::{UserCommand, apply_command};
-pub use hierarchy::reassign_reports;
+pub use hierarchy::reassign_reports_of_employees;
 pub use record::{
     InactivePeriod, MEMBERSHIP_CONSTRAINT, User, find_user, list_changes, reject_second_membership,
 };

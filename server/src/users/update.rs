@@ -4,7 +4,7 @@ use serde_with::rust::double_option;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::hierarchy::{reassign_reports, require_remaining_admin, validate_manager};
+use super::hierarchy::{reassign_reports_of_employees, require_remaining_admin, validate_manager};
 use super::invite::correct_invitation_email;
 use super::{Role, User, find_user};
 use crate::error::{ApiError, ApiResult, ConstraintResultExt};
@@ -52,7 +52,7 @@ pub async fn update_user(
     save_user(transaction, &user).await?;
 
     if command.role == Some(Role::Employee) {
-        reassign_reports(transaction, user.id, user.manager_id).await?;
+        reassign_reports_of_employees(transaction).await?;
     }
     require_remaining_admin(transaction).await
 }

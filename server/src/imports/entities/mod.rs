@@ -1,6 +1,7 @@
 mod clients;
 mod headers;
 mod products;
+mod row_queue;
 mod user_directory;
 mod users;
 

@@ -1,12 +1,12 @@
 //! Plans an import of users. Rows match by email and are applied to an in-memory copy of the
 //! company's users, managers first, so that a row can name a manager from anywhere in the file.
 
-use std::collections::{HashMap, HashSet, VecDeque};
-use std::iter::successors;
+use std::collections::{HashMap, HashSet};
 
 use itertools::Itertools;
 use uuid::Uuid;
 
+use super::row_queue::RowQueue;
 use super::users::{UserFields, UserRow};
 use crate::error::{ApiError, ApiResult};
 use crate::imports::matching::reject_duplicate_row;
@@ -33,24 +33,18 @@ pub fn plan_user_changes(
     let mut plan = Plan::new();
     let rows = remove_duplicate_rows(rows, &mut plan);
     let mut directory = UserDirectory::new(&rows, users, actor_id);
+    let mut queue = directory.create_queue(&rows, users);
 
-    // The key is `None` for the rows whose manager has no row to wait for.
-    let row_emails: HashSet<_> = rows.iter().map(|row| &row.value.email).collect();
-    let mut rows_by_manager = rows.iter().into_group_map_by(|row| {
-        let email = directory.resolve_email(row.value.manager.as_ref()?).ok()?;
-        row_emails.get(&email).copied()
-    });
-    let mut queue = VecDeque::from(rows_by_manager.remove(&None).unwrap_or_default());
-    while let Some(row) = queue.pop_front() {
+    while let Some(row) = queue.pop_row() {
         directory.apply_row(row, &mut plan);
-        queue.extend(
-            rows_by_manager
-                .remove(&Some(&row.value.email))
-                .unwrap_or_default(),
-        );
+        match directory.users_by_email.get(&row.value.email) {
+            Some(user) => queue.finalize_user(user),
+            // The row of a new user was rejected, so the rows that name them fail too.
+            None => queue.unblock_rows(&row.value.email),
+        }
     }
 
-    for row in rows_by_manager.into_values().flatten() {
+    for row in queue.into_blocked_rows() {
         plan.errors
             .push(Numbered::new(row.row_number, reject_cycle()));
     }
@@ -105,6 +99,25 @@ impl UserDirectory {
         }
     }
 
+    fn create_queue<'a>(&self, rows: &[&'a Numbered<UserRow>], users: &[User]) -> RowQueue<'a> {
+        let row_emails: HashSet<_> = rows.iter().map(|row| &row.value.email).collect();
+        let is_known_email =
+            |email: &String| row_emails.contains(email) || self.users_by_email.contains_key(email);
+
+        let mut queue = RowQueue::default();
+        for row in rows {
+            let reference = row.value.manager.as_ref();
+            let manager_email = reference.and_then(|text| self.resolve_email(text).ok());
+            queue.push_row(row, manager_email.filter(is_known_email));
+        }
+        for user in users {
+            if !row_emails.contains(&user.fields.email) {
+                queue.finalize_user(user);
+            }
+        }
+        queue
+    }
+
     fn apply_row(&mut self, row: &Numbered<UserRow>, plan: &mut Plan<UserFields>) {
         let stored = self.users_by_email.get(&row.value.email);
         let outcome = self.merge_row(&row.value, stored);
@@ -135,7 +148,7 @@ impl UserDirectory {
             active: true,
         };
         if let Some(reference) = &row.manager {
-            let manager = self.find_manager(reference, &row.email)?;
+            let manager = self.find_manager(reference)?;
             fields.manager_id = Some(manager.id);
             fields.manager_email = Some(manager.fields.email.clone());
         }
@@ -155,7 +168,7 @@ impl UserDirectory {
         Ok(())
     }
 
-    fn find_manager(&self, reference: &str, report_email: &str) -> ApiResult<&User> {
+    fn find_manager(&self, reference: &str) -> ApiResult<&User> {
         let Some(manager) = self.users_by_email.get(&self.resolve_email(reference)?) else {
             return Err(reject_manager(
                 "unknownManager",
@@ -167,13 +180,6 @@ impl UserDirectory {
                 "invalidManager",
                 "must be an active manager or admin",
             ));
-        }
-        let is_stored = self.users_by_email.contains_key(report_email);
-        let mut ancestors = successors(Some(manager), |user| {
-            self.users_by_email.get(user.fields.manager_email.as_ref()?)
-        });
-        if is_stored && ancestors.any(|user| user.fields.email == report_email) {
-            return Err(reject_cycle());
         }
         Ok(manager)
     }

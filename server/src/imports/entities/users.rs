@@ -17,7 +17,7 @@ use crate::language::Language;
 use crate::live::{Audience, Event};
 use crate::mail::validate_email;
 use crate::transaction::CompanyTransaction;
-use crate::users::{Role, find_user, reassign_reports};
+use crate::users::{Role, reassign_reports_of_employees};
 
 const ROLE_NAMES: [(Role, Words); 3] = [
     (
@@ -50,6 +50,7 @@ pub struct UserRow {
 
 #[derive(Clone, PartialEq)]
 pub struct UserFields {
+    /// Empty for an erased user, whom no row matches but who is still part of the hierarchy.
     pub email: String,
     pub name: String,
     pub role: Role,
@@ -90,11 +91,12 @@ impl Importer for UserImporter {
         company_id: Uuid,
     ) -> sqlx::Result<Vec<Stored<UserFields>>> {
         sqlx::query!(
-            r#"SELECT users.id AS "id!", users.email AS "email!", users.name AS "name!",
-                      users.role AS "role!: Role", users.active AS "active!",
-                      users.manager_id AS "manager_id?", managers.email AS "manager_email?"
+            r#"SELECT users.id AS "id!", coalesce(users.email, '') AS "email!",
+                      users.name AS "name!", users.role AS "role!: Role",
+                      users.active AS "active!", users.manager_id AS "manager_id?",
+                      managers.email AS "manager_email?"
                FROM users LEFT JOIN users managers ON managers.id = users.manager_id
-               WHERE users.company_id = $1 AND users.email IS NOT NULL"#,
+               WHERE users.company_id = $1"#,
             company_id,
         )
         .map(|user| Stored {
@@ -127,7 +129,7 @@ impl Importer for UserImporter {
     ) -> ApiResult<()> {
         transaction.publish(Event::VisibilityChanged);
         upsert_users(transaction, changes, self.actor_id).await?;
-        reassign_reports_of_demoted_users(transaction, changes).await?;
+        reassign_reports_of_employees(transaction).await?;
 
         let creations = changes.iter().filter(|change| change.old.is_none());
         let invited_ids = creations.map(|change| change.id).collect_vec();
@@ -175,22 +177,6 @@ async fn upsert_users(
     )
     .execute(transaction.connection())
     .await?;
-    Ok(())
-}
-
-async fn reassign_reports_of_demoted_users(
-    transaction: &mut CompanyTransaction,
-    changes: &[Change<UserFields>],
-) -> ApiResult<()> {
-    let company_id = transaction.company_id();
-    for change in changes {
-        let could_manage = change.old.as_ref().is_some_and(UserFields::can_manage);
-        if could_manage && !change.new.can_manage() {
-            // Read again, because an earlier iteration can have changed this user's manager.
-            let user = find_user(transaction.connection(), company_id, change.id).await?;
-            reassign_reports(transaction, user.id, user.manager_id).await?;
-        }
-    }
     Ok(())
 }
 

@@ -1,6 +1,7 @@
 mod clients;
 mod csv_files;
 mod limits;
+mod managers;
 mod mapping;
 mod products;
 mod users;

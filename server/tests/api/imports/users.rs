@@ -2,12 +2,12 @@ use super::{ImportFixture, summarize_errors};
 use crate::support::*;
 
 impl ImportFixture {
-    async fn import_users(&self, rows: &[&str]) -> Value {
+    pub async fn import_users(&self, rows: &[&str]) -> Value {
         self.import_file(format!("Name,Email,Role,Manager\n{}", rows.join("\n")))
             .await
     }
 
-    async fn find_user(&self, name: &str) -> Value {
+    pub async fn find_user(&self, name: &str) -> Value {
         let mut users = self.list_records().await.into_iter();
         users.find(|user| user["name"] == name).unwrap()
     }
@@ -68,126 +68,6 @@ async fn dry_run_mails_nothing(pool: PgPool) {
         .await;
 
     assert_eq!(fixture.app.list_mail().await.len(), 0);
-}
-
-#[sqlx::test(migrations = false)]
-async fn manager_can_be_a_later_row(pool: PgPool) {
-    let fixture = ImportFixture::create(pool, "users").await;
-
-    fixture
-        .import_users(&[
-            "Ana,ana@example.com,,OMAR@example.com",
-            "Omar,omar@example.com,Gerente",
-        ])
-        .await;
-
-    assert_eq!(
-        fixture.find_user("Ana").await["managerId"],
-        fixture.find_user("Omar").await["id"]
-    );
-}
-
-#[sqlx::test(migrations = false)]
-async fn manager_can_be_given_by_name(pool: PgPool) {
-    let fixture = ImportFixture::create(pool, "users").await;
-
-    fixture
-        .import_users(&["Ana,ana@example.com,,other manager"])
-        .await;
-
-    assert_eq!(
-        fixture.find_user("Ana").await["managerId"],
-        json!(fixture.team.other_manager.id)
-    );
-}
-
-#[sqlx::test(migrations = false)]
-async fn rejects_manager_name_of_several_users(pool: PgPool) {
-    let fixture = ImportFixture::create(pool, "users").await;
-
-    let report = fixture
-        .import_users(&[
-            "Other Manager,omar@example.com,manager",
-            "Ana,ana@example.com,,Other Manager",
-        ])
-        .await;
-
-    assert_eq!(
-        summarize_errors(&report),
-        json!([[3, "Manager", "ambiguousManager"]])
-    );
-}
-
-#[sqlx::test(migrations = false)]
-async fn rejects_row_whose_managers_row_is_invalid(pool: PgPool) {
-    let fixture = ImportFixture::create(pool, "users").await;
-
-    let report = fixture
-        .import_users(&[
-            "Omar,omar@example.com,boss",
-            "Ana,ana@example.com,,omar@example.com",
-        ])
-        .await;
-
-    assert_eq!(
-        summarize_errors(&report),
-        json!([
-            [2, "Role", "invalidValue"],
-            [3, "Manager", "unknownManager"]
-        ])
-    );
-}
-
-#[sqlx::test(migrations = false)]
-async fn rejects_employee_as_manager(pool: PgPool) {
-    let fixture = ImportFixture::create(pool, "users").await;
-
-    let report = fixture.import_users(&["Ana,ana@example.com,,Peer"]).await;
-
-    assert_eq!(
-        summarize_errors(&report),
-        json!([[2, "Manager", "invalidManager"]])
-    );
-}
-
-#[sqlx::test(migrations = false)]
-async fn rejects_cycle_within_file(pool: PgPool) {
-    let fixture = ImportFixture::create(pool, "users").await;
-
-    let report = fixture
-        .import_users(&[
-            "Ana,ana@example.com,manager,Omar",
-            "Omar,omar@example.com,manager,Ana",
-        ])
-        .await;
-
-    assert_eq!(
-        summarize_errors(&report),
-        json!([
-            [2, "Manager", "managerCycle"],
-            [3, "Manager", "managerCycle"]
-        ])
-    );
-}
-
-#[sqlx::test(migrations = false)]
-async fn rejects_cycle_through_stored_user(pool: PgPool) {
-    let fixture = ImportFixture::create(pool, "users").await;
-    fixture
-        .import_users(&[
-            "Ana,ana@example.com,manager,Omar",
-            "Omar,omar@example.com,manager",
-        ])
-        .await;
-
-    let report = fixture
-        .import_users(&["Omar,omar@example.com,manager,Ana"])
-        .await;
-
-    assert_eq!(
-        summarize_errors(&report),
-        json!([[2, "Manager", "managerCycle"]])
-    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -256,21 +136,4 @@ async fn empty_cells_keep_role_and_manager(pool: PgPool) {
     let report = fixture.import_users(&["Ana,ana@example.com,,"]).await;
 
     assert_eq!(report["unchangedCount"], 1);
-}
-
-#[sqlx::test(migrations = false)]
-async fn demoted_managers_reports_move_to_their_manager(pool: PgPool) {
-    let fixture = ImportFixture::create(pool, "users").await;
-
-    fixture
-        .import_users(&[&format!(
-            ",{},employee,Other Manager",
-            fixture.team.manager.email
-        )])
-        .await;
-
-    assert_eq!(
-        fixture.find_user("Peer").await["managerId"],
-        json!(fixture.team.other_manager.id)
-    );
 }
