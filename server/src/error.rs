@@ -81,7 +81,7 @@ impl ApiError {
         Self::rejected("limitExceeded", message).with_field(field)
     }
 
-    /// Names the request field that a [`ApiError::rejected`] error is about.
+    /// Names the request field that an [`ApiError::rejected`] error is about.
     pub fn with_field(mut self, field_name: impl Into<String>) -> Self {
         if let Self::Rejected { field, .. } = &mut self {
             *field = Some(field_name.into());
@@ -89,7 +89,7 @@ impl ApiError {
         self
     }
 
-    /// Adds an entry to the `details` of a [`ApiError::rejected`] error.
+    /// Adds an entry to the `details` of an [`ApiError::rejected`] error.
     pub fn with_detail(mut self, key: &str, value: impl ToString) -> Self {
         if let Self::Rejected { details, .. } = &mut self {
             details.insert(key.to_owned(), value.to_string());
@@ -97,7 +97,7 @@ impl ApiError {
         self
     }
 
-    /// Replaces the default status 422 of a [`ApiError::rejected`] error.
+    /// Replaces the default status 422 of an [`ApiError::rejected`] error.
     pub fn with_status(mut self, new_status: StatusCode) -> Self {
         if let Self::Rejected { status, .. } = &mut self {
             *status = new_status;

@@ -95,16 +95,10 @@ fn find_missing_start(
     day: &AttendanceDay,
 ) -> Option<AttentionEvent> {
     let shift = scope.hours.get_shift(day.date);
-    (get_duty_status(user, day) == DutyStatus::NotStarted && shift.is_late_start(scope.now)).then(
-        || {
-            create_day_event(
-                AttentionKind::NotStarted,
-                day.user_id,
-                day.date,
-                shift.start_at,
-            )
-        },
-    )
+    let is_missing =
+        get_duty_status(user, day) == DutyStatus::NotStarted && shift.is_late_start(scope.now);
+    let kind = AttentionKind::NotStarted;
+    is_missing.then(|| create_day_event(kind, day.user_id, day.date, shift.start_at))
 }
 
 fn create_day_event(

@@ -4,7 +4,7 @@ use super::item::AttentionEvent;
 use super::scope::AttentionScope;
 use crate::users::Role;
 
-/// A lunch hour is not flagged.
+/// The duration of a lunch break.
 const MAX_UNFLAGGED_STOP_S: i32 = 60 * 60;
 
 /// Returns the events that a stored column states directly.

@@ -111,7 +111,7 @@ fn validate_stops(stops: &[DispatchStopInput]) -> ApiResult<Vec<Uuid>> {
     }
     validate_count("stops", stops.len(), MAX_STOP_COUNT)?;
     let client_ids_by_seq: BTreeMap<i32, Uuid> = zip(1.., stops)
-        .map(|(position, stop)| (stop.seq.unwrap_or(position), stop.client_id))
+        .map(|(default_seq, stop)| (stop.seq.unwrap_or(default_seq), stop.client_id))
         .collect();
     if !client_ids_by_seq.keys().copied().eq(1..=stops.len() as i32) {
         let message = format!("stops must use each seq from 1 to {} once", stops.len());

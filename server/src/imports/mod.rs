@@ -3,6 +3,7 @@
 mod entities;
 mod form;
 mod header_row;
+mod mapped_table;
 mod mapping;
 mod matching;
 mod pipeline;

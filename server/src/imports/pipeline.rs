@@ -7,10 +7,11 @@ use uuid::Uuid;
 
 use super::form::ImportForm;
 use super::header_row::score_sheet;
+use super::mapped_table::MappedTable;
 use super::mapping::{resolve_mapping, suggest_mapping};
 use super::plan::{Change, Numbered, Plan, RecordFields, Stored};
 use super::report::ImportReport;
-use super::row_reader::{MappedTable, RowReader};
+use super::row_reader::RowReader;
 use super::sheet::read_sheet;
 use super::table::Table;
 use super::vocabulary::Vocabulary;
@@ -110,10 +111,7 @@ fn parse_file<I: Importer>(form: &ImportForm) -> ApiResult<ParsedFile<I::Row>> {
 
     let (mut rows, mut errors) = (Vec::new(), Vec::new());
     for row in &table.source.rows {
-        match table
-            .create_reader(row)
-            .and_then(|reader| I::parse_row(&reader))
-        {
+        match RowReader::new(&table, row).and_then(|reader| I::parse_row(&reader)) {
             Ok(values) => rows.push(Numbered::new(row.number, values)),
             Err(error) => errors.push(Numbered::new(row.number, error)),
         }

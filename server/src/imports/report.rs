@@ -5,8 +5,8 @@ use serde::Serialize;
 use serde_json::Value;
 use utoipa::ToSchema;
 
+use super::mapped_table::MappedTable;
 use super::plan::{Change, Numbered, Plan, RecordFields};
-use super::row_reader::MappedTable;
 use super::sheet::Cell;
 use crate::error::{ApiError, ErrorBody};
 

@@ -1,35 +1,17 @@
 //! Reads a row's cells by field name. Each error names the field, the value and the fix.
 
-use std::collections::BTreeMap;
-use std::sync::OnceLock;
-
 use chrono::NaiveDate;
 use rust_decimal::Decimal;
 
-use super::mapping::Mapping;
+use super::mapped_table::MappedTable;
 use super::sheet::{Cell, Row};
-use super::table::{Column, Table};
 use super::values::{
-    DateOrder, DecimalMark, Notation, detect_notation, is_blank_amount, is_formula_error,
-    is_truncated_number, parse_value,
+    DecimalMark, is_blank_amount, is_formula_error, is_truncated_number, parse_value,
 };
 use crate::error::{ApiError, ApiResult};
 
 /// Decimals beyond these are the rounding errors of a spreadsheet's formulas.
 const MAX_MEANINGFUL_DECIMALS: u32 = 8;
-
-pub struct MappedTable {
-    pub source: Table,
-    columns_by_field: BTreeMap<&'static str, MappedColumn>,
-    default_decimal_mark: Option<DecimalMark>,
-}
-
-/// Each notation is detected from the whole column when its first value is read.
-struct MappedColumn {
-    column: Column,
-    decimal_mark: OnceLock<Option<DecimalMark>>,
-    date_order: OnceLock<Option<DateOrder>>,
-}
 
 /// Every `read_` method returns `None` for an empty cell and for an unmapped field.
 pub struct RowReader<'a> {
@@ -37,85 +19,12 @@ pub struct RowReader<'a> {
     row: &'a Row,
 }
 
-impl MappedTable {
-    pub fn new(source: Table, mapping: Mapping, default_decimal_mark: Option<DecimalMark>) -> Self {
-        let map_column = |column| MappedColumn {
-            column,
-            decimal_mark: OnceLock::new(),
-            date_order: OnceLock::new(),
-        };
-        let columns_by_field = mapping
-            .into_iter()
-            .map(|(field, column)| (field, map_column(column)))
-            .collect();
-        Self {
-            source,
-            columns_by_field,
-            default_decimal_mark,
-        }
+impl<'a> RowReader<'a> {
+    pub fn new(table: &'a MappedTable, row: &'a Row) -> ApiResult<Self> {
+        table.source.validate_row(row)?;
+        Ok(Self { table, row })
     }
 
-    pub fn create_reader<'a>(&'a self, row: &'a Row) -> ApiResult<RowReader<'a>> {
-        self.source.validate_row(row)?;
-        Ok(RowReader { table: self, row })
-    }
-
-    pub fn require_fields(&self, fields: &[&str]) -> ApiResult<()> {
-        match fields
-            .iter()
-            .find(|field| !self.columns_by_field.contains_key(**field))
-        {
-            Some(field) => {
-                let message = format!("mapping must name a column for {field}");
-                Err(ApiError::rejected("unmappedField", message).with_field(*field))
-            }
-            None => Ok(()),
-        }
-    }
-
-    pub fn get_column_names_by_field(&self) -> BTreeMap<String, String> {
-        let entries = self.columns_by_field.iter();
-        entries
-            .map(|(field, mapped)| (field.to_string(), mapped.column.name.clone()))
-            .collect()
-    }
-
-    pub fn find_column_name(&self, field: &str) -> Option<String> {
-        Some(self.columns_by_field.get(field)?.column.name.clone())
-    }
-
-    pub fn find_cell<'a>(&self, row: &'a Row, field: &str) -> Option<&'a Cell> {
-        row.find_cell(self.columns_by_field.get(field)?.column.index)
-    }
-
-    fn find_decimal_mark(&self, field: &str) -> Option<DecimalMark> {
-        let cache = &self.columns_by_field.get(field)?.decimal_mark;
-        cache
-            .get_or_init(|| self.detect_column_notation(field))
-            .or(self.default_decimal_mark)
-    }
-
-    fn find_date_order(&self, field: &str) -> Option<DateOrder> {
-        let cache = &self.columns_by_field.get(field)?.date_order;
-        *cache.get_or_init(|| self.detect_column_notation(field))
-    }
-
-    /// Skips number cells, which say nothing about how the text cells were typed.
-    fn detect_column_notation<N: Notation>(&self, field: &str) -> Option<N> {
-        let cells = self
-            .source
-            .rows
-            .iter()
-            .filter_map(|row| self.find_cell(row, field));
-        detect_notation(
-            cells
-                .filter(|cell| cell.number.is_none())
-                .map(|cell| cell.text.as_str()),
-        )
-    }
-}
-
-impl RowReader<'_> {
     pub fn read_text(&self, field: &str) -> ApiResult<Option<String>> {
         let Some(Cell { text, .. }) = self.read_cell(field)? else {
             return Ok(None);

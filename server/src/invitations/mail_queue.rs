@@ -47,9 +47,10 @@ pub async fn enqueue_invitation_mails(
 pub async fn send_invitation_mails(state: &AppState) -> ApiResult<()> {
     loop {
         let batch = claim_due_mails(state).await?;
-        let dequeued = try_join_all(batch.iter().map(|mail| attempt_delivery(state, mail))).await?;
+        let dequeue_results =
+            try_join_all(batch.iter().map(|mail| attempt_delivery(state, mail))).await?;
         // The queue is empty, or the SMTP server is down and each batch would wait for its timeout.
-        if !dequeued.contains(&true) {
+        if !dequeue_results.contains(&true) {
             return Ok(());
         }
     }

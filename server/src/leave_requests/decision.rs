@@ -1,6 +1,7 @@
 use anyhow::Context;
 use chrono::{DateTime, Utc};
 use serde::Deserialize;
+use serde_json::json;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -126,8 +127,9 @@ async fn require_pending(
         author_id.context("decided_by or cancelled_by_id is NULL after a transition")?;
     let author = find_user(connection, company_id, author_id).await?;
     let message = format!(
-        "status must be Pending, got {:?}, set by {}",
-        request.status, author.name
+        "status must be pending, got {}, set by {}",
+        json!(request.status),
+        author.name
     );
     Err(ApiError::rejected(code, message).with_detail("userName", author.name))
 }

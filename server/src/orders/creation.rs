@@ -1,5 +1,6 @@
 use chrono::{DateTime, Utc};
 use serde::Deserialize;
+use serde_json::json;
 use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -55,8 +56,8 @@ pub async fn create_order(
     require_permission(command.order_type != OrderType::Allocation)?;
     if !matches!(command.status, OrderStatus::Draft | OrderStatus::Submitted) {
         let message = format!(
-            "status must be draft or submitted, got {:?}",
-            command.status
+            "status must be draft or submitted, got {}",
+            json!(command.status)
         );
         return Err(ApiError::invalid("status", message));
     }

@@ -1,6 +1,7 @@
 use chrono::{DateTime, NaiveDate, Utc};
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
+use serde_json::json;
 use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -81,7 +82,10 @@ impl Order {
         };
         ApiError::rejected(
             code,
-            format!("cannot {action} an order with status {:?}", self.status),
+            format!(
+                "cannot {action} an order with status {}",
+                json!(self.status)
+            ),
         )
     }
 }

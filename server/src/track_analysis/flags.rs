@@ -57,24 +57,24 @@ fn find_jump_indexes(points: &[TrackPoint], indexes: &[usize]) -> Vec<usize> {
     let runs: Vec<&[usize]> = indexes
         .chunk_by(|&from, &to| is_reachable(points[from], points[to]))
         .collect();
-    let Some(longest) = (0..runs.len()).rev().max_by_key(|&run| runs[run].len()) else {
+    let Some(longest_index) = (0..runs.len()).rev().max_by_key(|&index| runs[index].len()) else {
         return Vec::new();
     };
     let are_connected = |earlier: &[usize], later: &[usize]| {
         is_reachable(points[earlier[earlier.len() - 1]], points[later[0]])
     };
-    let later_runs = runs[longest + 1..].iter().copied();
-    let earlier_runs = runs[..longest].iter().rev().copied();
+    let later_runs = runs[longest_index + 1..].iter().copied();
+    let earlier_runs = runs[..longest_index].iter().rev().copied();
     [
-        collect_untrusted(runs[longest], later_runs, are_connected),
-        collect_untrusted(runs[longest], earlier_runs, |trusted, run| {
+        collect_untrusted_indexes(runs[longest_index], later_runs, are_connected),
+        collect_untrusted_indexes(runs[longest_index], earlier_runs, |trusted, run| {
             are_connected(run, trusted)
         }),
     ]
     .concat()
 }
 
-fn collect_untrusted<'a>(
+fn collect_untrusted_indexes<'a>(
     mut trusted_run: &'a [usize],
     runs: impl Iterator<Item = &'a [usize]>,
     are_connected: impl Fn(&[usize], &[usize]) -> bool,

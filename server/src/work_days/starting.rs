@@ -219,7 +219,7 @@ async fn merge_start(
     Ok(())
 }
 
-/// A later start's selfie stands in when the earlier start has none.
+/// Stores a later start's `selfie_id` if `work_day` has no selfie.
 async fn add_missing_selfie(
     transaction: &mut CompanyTransaction,
     work_day: &WorkDay,

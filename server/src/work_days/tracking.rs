@@ -50,7 +50,7 @@ pub async fn transfer_tracking(
     let transferred_at =
         validate_event_time("transferredAt", command.transferred_at, transaction.now())?;
     let work_day = find_own_work_day(transaction.connection(), actor, command.id, "id").await?;
-    // A future-dated transfer would outrank every transfer back until then.
+    // A future `transferred_at` would block every other transfer until that time.
     let transferred_at = transferred_at.min(transaction.now());
 
     let update = sqlx::query!(
