@@ -184,6 +184,10 @@ export async function createSceneData(apiUrl, {members, schedule}) {
       employeeBeforeShift: await createEveningShiftEmployee(apiUrl),
       employeeInOtherCompany: (await createTestCompany(apiUrl)).employee,
       newManager: emptyCompany.manager,
+      managerWithoutTeam: await emptyCompany.addMember({
+        name: 'Omar Haddad',
+        role: 'manager',
+      }),
       newEmployee: emptyCompany.employee,
       newAdmin: await createAdminWithoutTeam(apiUrl, schedule),
       importingAdmin: await createAdminWithoutTeam(apiUrl, schedule),

@@ -54,7 +54,13 @@ export const homeScreens = {
   attention: {
     user: 'manager',
     link: 'attention',
-    states: {filled: {}, empty: {user: 'newAdmin'}, ...REQUEST_STATES},
+    states: {
+      filled: {},
+      end: {isScrolledToEnd: true},
+      empty: {user: 'newAdmin'},
+      largeText: LARGE_TEXT,
+      ...REQUEST_STATES,
+    },
   },
   more: {
     user: 'employee',

@@ -67,8 +67,8 @@ export const routeScreens = {
     link: 'visit-plans',
     states: {
       filled: {},
-      empty: {user: 'newAdmin'},
-      noResults: {steps: [fillField('Find', 'zzz')]},
+      empty: {user: 'managerWithoutTeam'},
+      noResults: {user: 'admin', steps: [fillField('Find', 'zzz')]},
     },
   },
   visitPlan: {

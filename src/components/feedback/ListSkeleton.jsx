@@ -1,15 +1,14 @@
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {sizes} from '../../theme/metrics';
 import {ListCard} from '../cards/ListCard';
 import {Column} from '../layout/Column';
 import {Row} from '../layout/Row';
 import {Skeleton} from './Skeleton';
+import {SkeletonGroup} from './SkeletonGroup';
 
 export function ListSkeleton({rowCount = 5}) {
-  const {t} = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')}>
+    <SkeletonGroup>
       <ListCard>
         {Array.from({length: rowCount}, (_, index) => (
           <Row key={index} gap="md">
@@ -25,7 +24,7 @@ export function ListSkeleton({rowCount = 5}) {
           </Row>
         ))}
       </ListCard>
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 import {ROUTES} from '../../constants/routes';
 import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {Avatar} from '../badges/Avatar';
@@ -12,10 +13,13 @@ import {useLeaveLabels} from './useLeaveLabels';
  * @param {boolean} [props.showsOwner] Leads with `request.user`, for a list of several people.
  */
 export function LeaveRequestRow({request, showsOwner = false, ...rowProps}) {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const {dates, summary} = useLeaveLabels(request);
   const isPending = useIsRecordPending('leaveRequest', request.id);
-  const detail = request.rejectReason ? `“${request.rejectReason}”` : summary;
+  const detail = request.rejectReason
+    ? t('quotation', {text: request.rejectReason})
+    : summary;
 
   // One request's screen opens another's, so this pushes. A double tap must push once.
   function openRequest() {

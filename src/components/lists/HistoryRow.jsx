@@ -1,5 +1,5 @@
 import {useFormatters} from '../../hooks/useFormatters';
-import {AppText} from '../text/AppText';
+import {Quotation} from '../text/Quotation';
 import {ListRow} from './ListRow';
 
 /** One event of a record, with the note or reason typed for it. Also accepts the props of ListRow. */
@@ -7,7 +7,7 @@ export function HistoryRow({occurredAt, text, ...rowProps}) {
   const {formatDateTime} = useFormatters();
   return (
     <ListRow subtitle={formatDateTime(occurredAt)} {...rowProps}>
-      {text && <AppText selectable>“{text}”</AppText>}
+      {text && <Quotation text={text} selectable />}
     </ListRow>
   );
 }

@@ -16,10 +16,6 @@ const NO_EVENTS = [];
 // Screen readers skip the library's unlabelled touchables and reach CalendarCell.
 const WRAPPER_ACCESSIBILITY_PROPS = {accessible: false};
 
-export function getCalendarHeight(weekCount) {
-  return HEADER_HEIGHT + weekCount * CELL_HEIGHT;
-}
-
 function countWeeks(days) {
   const leadingCellCount = getIsoWeekday(days[0].date) - MONDAY;
   return Math.ceil((leadingCellCount + days.length) / ISO_WEEKDAYS.length);
@@ -48,7 +44,7 @@ function WeekdayHeader() {
 /** `days` has every date of one month, in order. */
 export function AttendanceCalendar({days, onPressDate}) {
   const today = useToday();
-  const height = getCalendarHeight(countWeeks(days));
+  const height = HEADER_HEIGHT + countWeeks(days) * CELL_HEIGHT;
   const firstDate = days[0].date;
 
   // The library's Dates are in the phone's zone, so only their day of the month is read.

@@ -21,7 +21,7 @@ import {ATTENDANCE_STYLES} from './attendanceStyles';
 import {WorkDayDetails} from './WorkDayDetails';
 
 // The other statuses are explained by their record: a work day, leave or a holiday.
-const EXPLAINED_STATUSES = ['absent', 'dayOff', 'none'];
+const EXPLAINED_STATUSES = ['absent', 'dayOff', 'none', 'upcoming'];
 
 function getMainAction({userId, date, workDay, leave, isWorkingDay}, isOwn) {
   if (workDay) {
@@ -45,9 +45,12 @@ export function DaySheet({day, onClose}) {
   const {t} = useTranslation('attendance');
   const {formatLongDate} = useFormatters();
   const navigation = useNavigation();
-  const {date, status, workDay, leave} = day;
+  const {date, workDay, leave} = day;
   const isOwn = useSelector(selectUserId) === day.userId;
-  const canCorrectEnd = isOwnDateRetained(date, useToday()) && isOwn;
+  const today = useToday();
+  const status =
+    day.status === 'none' && date > today ? 'upcoming' : day.status;
+  const canCorrectEnd = isOwn && isOwnDateRetained(date, today);
   const holiday = useSelector(state => selectHolidayByDate(state, date));
   const action = getMainAction(day, isOwn);
 

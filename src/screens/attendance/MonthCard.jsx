@@ -1,25 +1,17 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Card, MonthSwitcher, QueryErrorState, Skeleton} from '../../components';
+import {Card, MonthSwitcher, QueryErrorState} from '../../components';
 import {OutdatedNotice} from '../../components/feedback/OutdatedNotice';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
-import {radii, spacing} from '../../theme/metrics';
-import {AttendanceCalendar, getCalendarHeight} from './AttendanceCalendar';
+import {spacing} from '../../theme/metrics';
+import {AttendanceCalendar} from './AttendanceCalendar';
+import {CalendarSkeleton} from './CalendarSkeleton';
 import {DaySheet} from './DaySheet';
 import {MonthTotals} from './MonthTotals';
 import {useMonthAttendance} from './useMonthAttendance';
 
-const SKELETON_WEEK_COUNT = 6;
-
 function MonthPlaceholder({query}) {
-  return query.error ? (
-    <QueryErrorState query={query} />
-  ) : (
-    <Skeleton
-      height={getCalendarHeight(SKELETON_WEEK_COUNT)}
-      radius={radii.control}
-    />
-  );
+  return query.error ? <QueryErrorState query={query} /> : <CalendarSkeleton />;
 }
 
 /** One user's calendar and totals. Pressing a day opens its details. */

@@ -52,13 +52,14 @@ export function TeamAttendance() {
   const [filter, setFilter] = useState('all');
   const [searchText, setSearchText] = useState('');
   const {days, query} = useTeamAttendance(date);
+  const matches = searchDays(days, searchText);
   const isSearchable =
     days.length >= MIN_SEARCHABLE_ROW_COUNT || searchText !== '';
 
   return (
     <QueryList
       query={query}
-      records={searchDays(filterDays(days, filter), searchText)}
+      records={filterDays(matches, filter)}
       renderRow={renderDay}
       getKey={getUserId}
       isFiltered={days.length > 0}
@@ -70,18 +71,17 @@ export function TeamAttendance() {
             <SearchField
               value={searchText}
               onChangeText={setSearchText}
-              placeholder={t('team.search')}
+              placeholder={t('team:search')}
             />
           )}
           {days.length > 0 && (
-            <StatusFilter days={days} value={filter} onChange={setFilter} />
+            <StatusFilter days={matches} value={filter} onChange={setFilter} />
           )}
         </>
       }
       emptyState={
         <EmptyState
           icon="account-group-outline"
-          badgeIcon={null}
           title={t('team.empty.title')}
           message={t('team.empty.message')}
         />

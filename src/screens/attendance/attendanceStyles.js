@@ -3,7 +3,7 @@ import {
   LEAVE_STYLE,
 } from '../../components/leave/leaveStyles';
 
-/** Keyed by display status: an attendance status, `late` or `pendingLeave`. */
+/** Keyed by display status: an attendance status, `late`, `pendingLeave` or `upcoming`. */
 export const ATTENDANCE_STYLES = {
   present: {icon: 'check', tone: 'success'},
   late: {icon: 'clock-alert-outline', tone: 'warning'},
@@ -13,6 +13,7 @@ export const ATTENDANCE_STYLES = {
   dayOff: {tone: 'neutral'},
   absent: {icon: 'close', tone: 'error'},
   none: {tone: 'neutral'},
+  upcoming: {icon: 'calendar-blank-outline', tone: 'neutral'},
 };
 
 /** In the calendar a late day has the tone of `present`, whose total includes it. */

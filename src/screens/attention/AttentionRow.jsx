@@ -64,7 +64,7 @@ export function AttentionRow({item, isCompact = false, ...rowProps}) {
           variant="detail"
           color="accent"
           numberOfLines={isCompact ? 1 : 4}>
-          {t('explanation', {text: item.explanation})}
+          {t('common:quotation', {text: item.explanation})}
         </AppText>
       )}
     </ListRow>

@@ -9,6 +9,7 @@ import {useOnlineQuery} from '../../hooks/useOnlineQuery';
 import {reportsApi} from '../../store/endpoints/reports';
 import {selectIsCompanyNew} from '../../store/selectors/setup';
 import {AttentionSection} from '../attention/AttentionSection';
+import {DashboardSkeleton} from './DashboardSkeleton';
 import {TeamStats} from './TeamStats';
 import {TeamTodayCard} from './TeamTodayCard';
 
@@ -29,11 +30,13 @@ export function TeamDashboard() {
     return null;
   }
   if (!query.data) {
-    return (
+    return query.error ? (
       <>
-        {query.error && <SectionHeader title={t('team.title')} />}
-        <QueryFallback query={query} rowCount={4} />
+        <SectionHeader title={t('team.title')} />
+        <QueryFallback query={query} />
       </>
+    ) : (
+      <DashboardSkeleton />
     );
   }
   return (

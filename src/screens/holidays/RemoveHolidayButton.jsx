@@ -21,7 +21,7 @@ export function RemoveHolidayButton({holiday: {id, name, date}}) {
   return (
     <>
       <IconButton
-        icon="trash-can-outline"
+        icon="delete-outline"
         color="textSecondary"
         label={t('remove.label', {name})}
         onPress={sheet.open}

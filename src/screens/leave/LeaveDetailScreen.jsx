@@ -15,6 +15,7 @@ import {
 import {RecordPlaceholder} from '../../components/feedback/RecordPlaceholder';
 import {LeaveStatusChip} from '../../components/leave/LeaveStatusChip';
 import {useLeaveLabels} from '../../components/leave/useLeaveLabels';
+import {Quotation} from '../../components/text/Quotation';
 import {ROUTES} from '../../constants/routes';
 import {isLeaveActive} from '../../domain/leave';
 import {useIsRecordPending} from '../../hooks/useIsRecordPending';
@@ -45,6 +46,7 @@ function LeaveSummary({request}) {
           {summary}
         </AppText>
       </View>
+      <Quotation text={request.reason} selectable />
     </Column>
   );
 }

@@ -21,7 +21,6 @@ export function LeaveHistory({request}) {
           {...LEAVE_STYLE}
           title={t('history.requested')}
           occurredAt={request.createdAt}
-          text={request.reason}
         />
         {request.decidedAt && (
           <HistoryRow

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
-  AppText,
   Column,
   EmptyState,
   PagedRecordList,
@@ -12,6 +11,7 @@ import {
 } from '../../components';
 import {LeaveRequestRow} from '../../components/leave/LeaveRequestRow';
 import {LEAVE_STYLE} from '../../components/leave/leaveStyles';
+import {Quotation} from '../../components/text/Quotation';
 import {createSearch} from '../../domain/search';
 import {getMonth} from '../../domain/time';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -37,7 +37,7 @@ const renderPendingRequest = request => (
   <Column style={styles.pendingRequest}>
     <LeaveRequestRow request={request} showsOwner trailing={null} hasChevron />
     <Column gap="sm">
-      <AppText numberOfLines={3}>“{request.reason}”</AppText>
+      <Quotation text={request.reason} numberOfLines={3} />
       <ConcurrentLeaveSummary request={request} />
     </Column>
     <DecisionButtons request={request} isCompact />
@@ -49,7 +49,6 @@ function ApprovalsEmptyState({listName, ...emptyStateProps}) {
   return (
     <EmptyState
       icon={LEAVE_STYLE.icon}
-      badgeIcon={null}
       title={t(`approvals.empty.${listName}.title`)}
       message={t(`approvals.empty.${listName}.message`)}
       {...emptyStateProps}

@@ -42,7 +42,7 @@ export function AllocationForm({order}) {
         tone="accent"
         icon="cart-arrow-down"
         title={t('history.assigned', {name: supervisorName})}
-        message={order.note && `“${order.note}”`}
+        message={order.note && t('common:quotation', {text: order.note})}
       />
       <SectionHeader
         title={t('fields.items')}

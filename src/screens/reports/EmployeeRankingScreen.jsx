@@ -33,7 +33,7 @@ export function EmployeeRankingScreen({route}) {
           <SearchField
             value={searchText}
             onChangeText={setSearchText}
-            placeholder={t('employees.search')}
+            placeholder={t('team:search')}
           />
           <MetricHeader
             title={formatDateRange(period.from, period.to)}

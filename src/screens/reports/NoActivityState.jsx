@@ -6,7 +6,6 @@ export function NoActivityState() {
   return (
     <EmptyState
       icon="chart-bar"
-      badgeIcon={null}
       title={t('empty.title')}
       message={t('empty.message')}
     />

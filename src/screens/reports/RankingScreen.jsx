@@ -44,8 +44,8 @@ export function RankingScreen({route}) {
         emptyState={
           <EmptyState
             icon="chart-bar"
-            badgeIcon={null}
             title={t(`${name}.empty`)}
+            message={t(`${name}.emptyMessage`)}
           />
         }
       />

@@ -1,17 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {LinkButton, QueryErrorState, Screen, Skeleton} from '../../components';
+import {LinkButton, QueryErrorState, Screen} from '../../components';
 import {OutdatedNotice} from '../../components/feedback/OutdatedNotice';
 import {ROUTES} from '../../constants/routes';
 import {hasFigures} from '../../domain/reports';
 import {useRecord} from '../../hooks/useRecord';
-import {radii} from '../../theme/metrics';
 import {NoActivityState} from './NoActivityState';
 import {PeriodPicker} from './PeriodPicker';
 import {useReportQueries} from './reportQueries';
 import {ReportSections} from './ReportSections';
+import {ReportSkeleton} from './ReportSkeleton';
 import {useReportPeriod} from './useReportPeriod';
-
-const SKELETON_HEIGHTS = [240, 120, 200];
 
 /** The figures of everyone whom the user sees, or with `userId` of one person. */
 export function ReportsScreen({navigation, route}) {
@@ -58,10 +56,5 @@ function ReportPlaceholder({query}) {
   if (query.data) {
     return <NoActivityState />;
   }
-  if (query.error) {
-    return <QueryErrorState query={query} />;
-  }
-  return SKELETON_HEIGHTS.map(height => (
-    <Skeleton key={height} height={height} radius={radii.card} />
-  ));
+  return query.error ? <QueryErrorState query={query} /> : <ReportSkeleton />;
 }

@@ -42,7 +42,7 @@ export const TeamMemberRow = memo(function MemberRow({
         onPress={() => onPress(id, date)}
         chips={[
           mocked && {
-            tone: 'warning',
+            tone: 'error',
             icon: 'map-marker-alert-outline',
             label: t('mocked'),
           },

@@ -21,8 +21,16 @@ import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useRecord} from '../../hooks/useRecord';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
 import {selectUsers} from '../../store/selectors/user';
-import {UserActions} from './UserActions';
+import {DeactivateUserButton} from './DeactivateUserButton';
+import {ReactivateUserButton} from './ReactivateUserButton';
+import {ResendInvitationButton} from './ResendInvitationButton';
 import {UserStatusChip} from './UserStatusChip';
+import {WithdrawInvitationButton} from './WithdrawInvitationButton';
+
+const FOOTER_BUTTONS_BY_STATUS = {
+  invited: ResendInvitationButton,
+  deactivated: ReactivateUserButton,
+};
 
 function StatusNotice({user}) {
   const {t} = useTranslation('users');
@@ -112,6 +120,8 @@ export function UserDetailScreen({navigation, route}) {
   }
 
   const isEditable = !user.erasedAt;
+  const status = getUserStatus(user);
+  const FooterButton = FOOTER_BUTTONS_BY_STATUS[status];
   return (
     <Screen
       title={t('detail.title')}
@@ -123,7 +133,7 @@ export function UserDetailScreen({navigation, route}) {
           />
         )
       }
-      footer={isEditable && <UserActions user={user} />}
+      footer={isEditable && FooterButton && <FooterButton user={user} />}
       onRefresh={refresh}>
       <UserSummaryCard user={user}>
         <UserStatusChip user={user} />
@@ -157,6 +167,8 @@ export function UserDetailScreen({navigation, route}) {
           navigation.push(ROUTES.userDetail, {userId: reportId})
         }
       />
+      {status === 'active' && <DeactivateUserButton user={user} />}
+      {status === 'invited' && <WithdrawInvitationButton user={user} />}
     </Screen>
   );
 }

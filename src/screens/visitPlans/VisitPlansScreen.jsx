@@ -10,6 +10,7 @@ import {
   Screen,
   SearchField,
 } from '../../components';
+import {MIN_SEARCHABLE_ROW_COUNT} from '../../constants/limits';
 import {ROUTES} from '../../constants/routes';
 import {createSearch} from '../../domain/search';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';
@@ -40,16 +41,17 @@ function TeamPlansScreen() {
   const {refresh} = useSyncRefresh();
   const users = useSelector(selectSupervisedUsers);
   const [query, setQuery] = useState('');
+  const isSearchable = users.length >= MIN_SEARCHABLE_ROW_COUNT || query !== '';
   return (
     <Screen
       title={t('title')}
       layout="fill"
       toolbar={
-        users.length > 0 && (
+        isSearchable && (
           <SearchField
             value={query}
             onChangeText={setQuery}
-            placeholder={t('team.search')}
+            placeholder={t('team:search')}
           />
         )
       }>
