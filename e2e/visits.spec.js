@@ -7,10 +7,13 @@ import {checkIn, createClient, importUnpinnedClient} from './support/visits';
 
 const LAT_500_M_NORTH = 48.004497;
 
-async function openVisit(company, clock) {
-  const workDayId = await company.startWorkDay(company.employee);
+/** The employee has been checked in since 09:50. */
+async function openVisit(company) {
+  const workDayId = await company.startWorkDay(company.employee, {
+    startAt: '2027-03-17T09:45:00Z',
+  });
   const {id: clientId} = await createClient(company);
-  const checkInAt = await clock.getInstant();
+  const checkInAt = '2027-03-17T09:50:00Z';
   return checkIn(company.employee, {workDayId, clientId, checkInAt});
 }
 
@@ -23,13 +26,17 @@ test('a check-in 500 m away is announced, saved and flagged', async ({
 }) => {
   const {name} = await createClient(company, {lat: LAT_500_M_NORTH});
   await company.startWorkDay(company.employee);
-  const app = new CheckInPage(await openPhone({member: company.employee}));
+  const visitPage = new CheckInPage(
+    await openPhone({member: company.employee}),
+  );
 
-  await app.chooseClient(name);
-  await expect(app.getText("You're 500 m from this client")).toBeVisible();
-  await app.checkInWithSelfie();
+  await visitPage.chooseClient(name);
+  await expect(
+    visitPage.getText("You're 500 m from this client"),
+  ).toBeVisible();
+  await visitPage.checkInWithSelfie();
 
-  await expect(app.getText('Away from client · 500 m')).toBeVisible();
+  await expect(visitPage.getText('Away from client · 500 m')).toBeVisible();
   await expect
     .poll(() => company.manager.get('/visits'))
     .toMatchObject({
@@ -39,20 +46,19 @@ test('a check-in 500 m away is announced, saved and flagged', async ({
 
 test('a second check-in is blocked until the user checks out', async ({
   company,
-  clock,
   openPhone,
 }) => {
-  await openVisit(company, clock);
+  await openVisit(company);
   await createClient(company, {name: 'Café Aurora'});
   const phone = await openPhone({member: company.employee, link: 'clients'});
-  const app = new CheckInPage(phone);
+  const visitPage = new CheckInPage(phone);
 
   await new ClientsPage(phone).openClient('Café Aurora');
-  await app.pressButton('Check in');
-  await expect(app.getText('Check out first')).toBeVisible();
+  await visitPage.pressButton('Check in');
+  await expect(visitPage.getText('Check out first')).toBeVisible();
 
-  await app.checkOut('Restocked the cooler');
-  await expect(app.getButton('Take selfie')).toBeVisible();
+  await visitPage.checkOut('Restocked the cooler');
+  await expect(visitPage.getButton('Take selfie')).toBeVisible();
 });
 
 test('a check-in takes five taps from Home, selfie included', async ({
@@ -61,15 +67,15 @@ test('a check-in takes five taps from Home, selfie included', async ({
 }) => {
   const {name} = await createClient(company);
   await company.startWorkDay(company.employee);
-  const app = new BasePage(await openPhone({member: company.employee}));
+  const visitPage = new BasePage(await openPhone({member: company.employee}));
 
-  await app.pressButton('Check in');
-  await app.getText(name).click();
-  await app.pressButton('Take selfie');
-  await app.pressButton('Take photo');
-  await app.pressButton('Check in');
+  await visitPage.pressButton('Check in');
+  await visitPage.getText(name).click();
+  await visitPage.pressButton('Take selfie');
+  await visitPage.pressButton('Take photo');
+  await visitPage.pressButton('Check in');
 
-  await expect(app.getText('In visit')).toBeVisible();
+  await expect(visitPage.getText('In visit')).toBeVisible();
 });
 
 test('checking out leads to the visit with its outcome and duration', async ({
@@ -77,14 +83,16 @@ test('checking out leads to the visit with its outcome and duration', async ({
   clock,
   openPhone,
 }) => {
-  await openVisit(company, clock);
-  await clock.jumpTo('2027-03-17T10:20:10Z');
-  const app = new CheckInPage(await openPhone({member: company.employee}));
+  await openVisit(company);
+  const visitPage = new CheckInPage(
+    await openPhone({member: company.employee}),
+  );
+  await clock.jumpTo('2027-03-17T10:10:00Z');
 
-  await app.checkOut('Restocked the cooler');
+  await visitPage.checkOut('Restocked the cooler');
 
-  await expect(app.getText('Restocked the cooler')).toBeVisible();
-  await expect(app.getText('20 min')).toBeVisible();
+  await expect(visitPage.getText('Restocked the cooler')).toBeVisible();
+  await expect(visitPage.getText('20 min')).toBeVisible();
 });
 
 test("a manager sets an imported client's pin from a visit", async ({
@@ -100,11 +108,11 @@ test("a manager sets an imported client's pin from a visit", async ({
     checkInLat: 48.001,
     checkInLng: 11.002,
   });
-  const app = new BasePage(
+  const visitPage = new BasePage(
     await openPhone({member: company.manager, link: `visits/${visit.id}`}),
   );
 
-  await app.pressButton('Set pin from this visit');
+  await visitPage.pressButton('Set pin from this visit');
 
   await expect
     .poll(company.employee.pullRecords)
@@ -113,10 +121,9 @@ test("a manager sets an imported client's pin from a visit", async ({
 
 test('a selfie shows as waiting until it is uploaded', async ({
   company,
-  clock,
   openPhone,
 }) => {
-  const visit = await openVisit(company, clock);
+  const visit = await openVisit(company);
   const phone = await openPhone({
     member: company.manager,
     link: `visits/${visit.id}`,
@@ -142,9 +149,9 @@ test('a refused selfie that the user discards shows as discarded to the manager'
   await phone.page.route('**/photos', route =>
     route.fulfill({status: 422, json: {code: 'invalidPhoto'}}),
   );
-  const app = new CheckInPage(phone);
-  await app.chooseClient(name);
-  await app.checkInWithSelfie();
+  const visitPage = new CheckInPage(phone);
+  await visitPage.chooseClient(name);
+  await visitPage.checkInWithSelfie();
   const managerPhone = await openPhone({
     member: company.manager,
     link: `timeline/${company.employee.id}`,
@@ -167,15 +174,17 @@ test('a denied camera is explained and stops the check-in', async ({
     member: company.employee,
     permissions: {camera: 'blocked'},
   });
-  const app = new CheckInPage(phone);
+  const visitPage = new CheckInPage(phone);
 
-  await app.chooseClient(name);
-  await app.pressButton('Take selfie');
-  await expect(app.getText(/can't check in without the camera/)).toBeVisible();
-  await app.pressButton('Open settings');
+  await visitPage.chooseClient(name);
+  await visitPage.pressButton('Take selfie');
+  await expect(
+    visitPage.getText(/can't check in without the camera/),
+  ).toBeVisible();
+  await visitPage.pressButton('Open settings');
   await expect.poll(() => phone.getOpenedSettings()).toEqual(['app']);
 
-  await app.pressButton('Close');
-  await app.pressButton('Check in');
-  await expect(app.getText('Take a selfie to check in.')).toBeVisible();
+  await visitPage.pressButton('Close');
+  await visitPage.pressButton('Check in');
+  await expect(visitPage.getText('Take a selfie to check in.')).toBeVisible();
 });
