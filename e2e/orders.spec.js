@@ -111,6 +111,7 @@ test('submits a draft that was picked from the catalogue offline', async ({
 
   await orders.pressButton('Add item');
   await orders.fillField('Search by name or code', 'acai');
+  await expect(orders.getButton('Add Cola')).toBeHidden();
   await orders.pressButton('Add Açaí juice');
   await orders.pressSheetButton('Increase quantity of Açaí juice');
   await orders.pressButton('Done');

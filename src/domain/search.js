@@ -38,7 +38,7 @@ export function normalizeText(text) {
  * query, ignoring case and accents. It preserves the order of the items.
  *
  * Call it once, at module level: the filter caches each item's normalized text
- * by object identity, so items must be immutable objects.
+ * and each array's last result by identity, so both must be immutable.
  *
  * @template {object} Item
  * @param {(item: Item) => Array<string | null | undefined>} getFields
@@ -46,6 +46,7 @@ export function normalizeText(text) {
  */
 export function createSearch(getFields) {
   const textByItem = new WeakMap();
+  const lastSearchByItems = new WeakMap();
 
   function getSearchText(item) {
     let text = textByItem.get(item);
@@ -56,12 +57,20 @@ export function createSearch(getFields) {
     return text;
   }
 
+  const filterByWord = (items, word) =>
+    items.filter(item => getSearchText(item).includes(word));
+
   return function searchItems(items, query) {
-    const words = normalizeText(query).split(/\s+/).filter(Boolean);
-    return words.reduce(
-      (matches, word) =>
-        matches.filter(item => getSearchText(item).includes(word)),
-      items,
-    );
+    const text = normalizeText(query);
+    const lastSearch = lastSearchByItems.get(items);
+    // A longer query can only narrow the last result.
+    const candidates =
+      lastSearch && text.startsWith(lastSearch.text)
+        ? lastSearch.matches
+        : items;
+    const words = text.split(/\s+/).filter(Boolean);
+    const matches = words.reduce(filterByWord, candidates);
+    lastSearchByItems.set(items, {text, matches});
+    return matches;
   };
 }

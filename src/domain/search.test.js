@@ -47,4 +47,24 @@ describe('createSearch', () => {
   it('treats regular expression syntax as text', () => {
     expect(searchShops([cafe, market], '(north')).toEqual([market]);
   });
+
+  it('narrows the result when the query is extended', () => {
+    const shops = [cafe, market];
+    searchShops(shops, 'a');
+
+    expect(searchShops(shops, 'au')).toEqual([cafe]);
+  });
+
+  it('widens the result when the query is shortened', () => {
+    const shops = [cafe, market];
+    searchShops(shops, 'au');
+
+    expect(searchShops(shops, 'a')).toEqual([cafe, market]);
+  });
+
+  it('finds an item that was added since the last query', () => {
+    searchShops([market], 'a');
+
+    expect(searchShops([market, cafe], 'au')).toEqual([cafe]);
+  });
 });

@@ -1,0 +1,32 @@
+import {render, screen} from '@testing-library/react-native';
+import {Text} from 'react-native';
+import {VirtualList} from './VirtualList';
+
+const ITEMS = Array.from({length: 100}, (_, index) => ({key: String(index)}));
+
+const renderItem = ({item}) => <Text>Row {item.key}</Text>;
+
+it('starts a new search with only the rows above the keyboard', () => {
+  render(<VirtualList data={ITEMS} renderItem={renderItem} searchText="" />);
+
+  screen.rerender(
+    <VirtualList data={ITEMS} renderItem={renderItem} searchText="r" />,
+  );
+
+  expect(screen.getAllByText(/Row/)).toHaveLength(6);
+});
+
+it('renders only the item that changed', () => {
+  const renderSpy = jest.fn(renderItem);
+  render(<VirtualList data={ITEMS} renderItem={renderSpy} />);
+  renderSpy.mockClear();
+
+  screen.rerender(
+    <VirtualList
+      data={[{...ITEMS[0]}, ...ITEMS.slice(1)]}
+      renderItem={renderSpy}
+    />,
+  );
+
+  expect(renderSpy).toHaveBeenCalledTimes(1);
+});
