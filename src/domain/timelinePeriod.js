@@ -43,8 +43,11 @@ export function getTimelinePeriod(date, workDays, schedules) {
   return {startAt, endAt};
 }
 
-/** `endAt` is exclusive. */
-export function isInPeriod(instant, {startAt, endAt}) {
-  const timeMs = toTimeMs(instant);
-  return timeMs >= toTimeMs(startAt) && timeMs < toTimeMs(endAt);
+/** Returns a predicate for the instants from `startAt` to the exclusive `endAt`. */
+export function createPeriodPredicate({startAt, endAt}) {
+  const [startMs, endMs] = [startAt, endAt].map(toTimeMs);
+  return instant => {
+    const timeMs = toTimeMs(instant);
+    return timeMs >= startMs && timeMs < endMs;
+  };
 }

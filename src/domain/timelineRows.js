@@ -1,7 +1,7 @@
 import {getStopClosedAt, listStopItems} from './dispatches';
 import {sortBy} from './sorting';
 import {toTimeMs} from './time';
-import {isInPeriod} from './timelinePeriod';
+import {createPeriodPredicate} from './timelinePeriod';
 import {findLastKnownPoint, findPointAt} from './timelineTrack';
 
 /**
@@ -46,9 +46,10 @@ function listVisitRows({visits, points}) {
 
 /** For records without a position. Each appears at the first of its instants in the period. */
 function listRecordRows({period, points}, type, records, getInstants) {
+  const isInPeriod = createPeriodPredicate(period);
   return records.flatMap(record => {
     const instant = getInstants(record).find(
-      candidate => candidate && isInPeriod(candidate, period),
+      candidate => candidate && isInPeriod(candidate),
     );
     return instant
       ? [
