@@ -2,8 +2,13 @@ import {FlatList} from 'react-native';
 
 // The screen heights of rows that stay mounted. The default of 21 is over 200 rows.
 const WINDOW_SIZE = 7;
-// The rows that fit between a search field and the keyboard.
-const INITIAL_RESULT_COUNT = 6;
+
+const SEARCH_RESULT_PROPS = {
+  // The rows that fit between a search field and the keyboard.
+  initialNumToRender: 6,
+  // The next keystroke waits for the batch that is rendering.
+  maxToRenderPerBatch: 3,
+};
 
 /**
  * A FlatList that skips the cells of unchanged items, if `renderItem` is memoized.
@@ -16,10 +21,10 @@ export function VirtualList({searchText, ...listProps}) {
   return (
     <FlatList
       key={searchText}
-      initialNumToRender={searchText ? INITIAL_RESULT_COUNT : undefined}
       windowSize={WINDOW_SIZE}
       strictMode
       keyboardShouldPersistTaps="handled"
+      {...(searchText && SEARCH_RESULT_PROPS)}
       {...listProps}
     />
   );
