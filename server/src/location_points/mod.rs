@@ -1,9 +1,11 @@
 //! The track of a work day. A point outside `[startAt, endAt ?? autoEndAt]` is never stored.
 
+mod batch;
 mod commands;
 mod event_points;
 mod record;
 
-pub use commands::{LocationPointCommand, NewPoint, PointBatch};
+pub use batch::{NewPoint, PointBatch};
+pub use commands::LocationPointCommand;
 pub use event_points::add_event_point;
 pub use record::{PointSource, Position};

@@ -1,119 +1,134 @@
-use std::iter::repeat_n;
+//! Groups a request's items so that they share commits, with the same results as one by one.
+
+use std::collections::BTreeMap;
+use std::iter::zip;
 
 use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
 use super::command::Command;
-use super::dispatch::{apply_once, to_outcome};
+use super::dispatch::{CommandItem, apply_once, to_outcome};
 use super::item::{Outcome, PointCommand, SyncItem, SyncOperation};
 use crate::auth::Actor;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::location_points::{LocationPointCommand, NewPoint, PointBatch};
 use crate::state::AppState;
 
-/// A request's items, with consecutive location points of one work day merged into one step.
+/// Bounds how long one request holds the company lock.
+const MAX_COMMANDS_PER_GROUP: usize = 10;
+
 pub struct Batch {
-    steps: Vec<Step>,
+    groups: Vec<ItemGroup>,
+    result: BatchResult,
 }
 
+#[derive(Default)]
 pub struct BatchResult {
-    /// One per item.
-    pub outcomes: Vec<Outcome>,
+    pub outcomes_by_index: BTreeMap<usize, Outcome>,
     pub requires_pull: bool,
 }
 
-enum Step {
-    Reject(ApiError),
-    ApplyCommand {
-        item_id: Uuid,
-        command: Box<Command>,
-    },
-    InsertPoints(PointBatch),
+/// Consecutive items, each with its index in the request. The points are inserted first, and the
+/// commands then share one transaction.
+#[derive(Default)]
+struct ItemGroup {
+    points_by_work_day_id: BTreeMap<Uuid, Vec<(usize, NewPoint)>>,
+    commands: Vec<(usize, CommandItem)>,
 }
 
 impl Batch {
     pub fn new(items: impl Iterator<Item = ApiResult<SyncItem>>, now: DateTime<Utc>) -> Self {
-        let mut batch = Self { steps: Vec::new() };
-        for item in items {
-            if let Err(error) = item.and_then(|item| batch.push_item(item, now)) {
-                batch.steps.push(Step::Reject(error));
+        let mut groups = Vec::new();
+        let mut group = ItemGroup::default();
+        let mut result = BatchResult::default();
+        for (index, item) in items.enumerate() {
+            if let Err(error) = item.and_then(|item| group.add_item(index, item, now)) {
+                result.outcomes_by_index.insert(index, Err(error.to_body()));
+            }
+            if group.is_complete() {
+                groups.push(std::mem::take(&mut group));
             }
         }
-        batch
+        groups.push(group);
+        Self { groups, result }
     }
 
     pub fn list_work_day_ids(&self) -> Vec<Uuid> {
-        self.steps
-            .iter()
-            .filter_map(Step::get_work_day_id)
-            .collect()
-    }
-
-    /// After an error, the earlier items stay committed.
-    pub async fn apply(self, state: &AppState, actor: &Actor) -> ApiResult<BatchResult> {
-        let mut outcomes = Vec::new();
-        let mut requires_pull = false;
-        for step in self.steps {
-            match step {
-                Step::Reject(error) => outcomes.push(Err(error.to_body())),
-                Step::ApplyCommand { item_id, command } => {
-                    // Boxed: this future embeds every handler's state, which a request that
-                    // holds only points would otherwise allocate too.
-                    outcomes.push(Box::pin(apply_once(state, actor, item_id, *command)).await?);
-                }
-                Step::InsertPoints(batch) => {
-                    let result = batch.insert(state, actor).await;
-                    requires_pull |=
-                        matches!(&result, Ok(insertion) if insertion.has_tracking_stopped);
-                    let outcome = to_outcome(result.map(|_| ()))?;
-                    outcomes.extend(repeat_n(outcome, batch.points.len()));
+        let mut ids = Vec::new();
+        for group in &self.groups {
+            ids.extend(group.points_by_work_day_id.keys());
+            for (_, item) in &group.commands {
+                if let Command::WorkDay(command) = &*item.command {
+                    ids.push(command.get_work_day_id());
                 }
             }
         }
-        Ok(BatchResult {
-            outcomes,
-            requires_pull,
-        })
+        ids
     }
 
-    fn push_item(&mut self, item: SyncItem, now: DateTime<Utc>) -> ApiResult<()> {
-        match item.operation {
+    /// After an error, whatever has committed stays.
+    pub async fn apply(self, state: &AppState, actor: &Actor) -> ApiResult<BatchResult> {
+        let mut result = self.result;
+        for group in self.groups {
+            group.apply(state, actor, &mut result).await?;
+        }
+        Ok(result)
+    }
+}
+
+impl ItemGroup {
+    fn add_item(&mut self, index: usize, item: SyncItem, now: DateTime<Utc>) -> ApiResult<()> {
+        let SyncItem { id, operation } = item;
+        match operation {
             SyncOperation::Command(command) => {
-                self.steps.push(Step::ApplyCommand {
-                    item_id: item.id,
-                    command,
-                });
+                self.commands.push((index, CommandItem { id, command }));
             }
-            SyncOperation::Point(PointCommand::LocationPoint(LocationPointCommand::Create(
-                command,
-            ))) => {
-                self.push_point(command.work_day_id, command.validate(now)?);
+            SyncOperation::Point(PointCommand::LocationPoint(command)) => {
+                let LocationPointCommand::Create(command) = command;
+                let point = command.validate(now)?;
+                let points = self.points_by_work_day_id.entry(command.work_day_id);
+                points.or_default().push((index, point));
             }
         }
         Ok(())
     }
 
-    fn push_point(&mut self, work_day_id: Uuid, point: NewPoint) {
-        match self.steps.last_mut() {
-            Some(Step::InsertPoints(batch)) if batch.work_day_id == work_day_id => {
-                batch.points.push(point)
-            }
-            _ => self.steps.push(Step::InsertPoints(PointBatch {
-                work_day_id,
-                points: vec![point],
-            })),
-        }
+    /// Work days and users decide which points are stored and what the actor may do, so the items
+    /// after a change to one wait for its commit.
+    fn is_complete(&self) -> bool {
+        let last_command = self.commands.last().map(|(_, item)| &*item.command);
+        self.commands.len() == MAX_COMMANDS_PER_GROUP
+            || matches!(
+                last_command,
+                Some(Command::WorkDay(_) | Command::User(_) | Command::DeletionRequest(_))
+            )
     }
-}
 
-impl Step {
-    fn get_work_day_id(&self) -> Option<Uuid> {
-        match self {
-            Self::InsertPoints(batch) => Some(batch.work_day_id),
-            Self::ApplyCommand { command, .. } if let Command::WorkDay(command) = &**command => {
-                Some(command.get_work_day_id())
+    async fn apply(
+        self,
+        state: &AppState,
+        actor: &Actor,
+        result: &mut BatchResult,
+    ) -> ApiResult<()> {
+        for (work_day_id, indexed_points) in self.points_by_work_day_id {
+            let (indexes, points): (Vec<_>, _) = indexed_points.into_iter().unzip();
+            let batch = PointBatch::new(work_day_id, points);
+            let insertion = batch.insert(state, actor).await;
+            result.requires_pull |=
+                matches!(&insertion, Ok(insertion) if insertion.has_tracking_stopped);
+            let outcome = to_outcome(insertion.map(|_| ()))?;
+            for index in indexes {
+                result.outcomes_by_index.insert(index, outcome.clone());
             }
-            _ => None,
         }
+
+        if !self.commands.is_empty() {
+            let (indexes, items): (Vec<_>, _) = self.commands.into_iter().unzip();
+            // Boxed: this future embeds every handler's state, which a request that holds only
+            // points would otherwise allocate too.
+            let outcomes = Box::pin(apply_once(state, actor, items)).await?;
+            result.outcomes_by_index.extend(zip(indexes, outcomes));
+        }
+        Ok(())
     }
 }

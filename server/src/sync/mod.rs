@@ -5,5 +5,6 @@ mod command;
 mod dispatch;
 mod item;
 mod routes;
+mod stored_outcomes;
 
 pub use routes::create_router;

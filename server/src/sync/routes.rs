@@ -65,14 +65,14 @@ async fn sync_items(
 
     let work_day_ids = batch.list_work_day_ids();
     let BatchResult {
-        outcomes,
+        outcomes_by_index,
         requires_pull,
     } = batch.apply(&state, &actor).await?;
     if work_days::is_clock_skewed(request.sent_at, server_time) {
         work_days::flag_clock_skew(&state, &actor, &work_day_ids).await?;
     }
 
-    let results = zip(headers, outcomes)
+    let results = zip(headers, outcomes_by_index.into_values())
         .map(|(header, outcome)| SyncResult::new(header, outcome))
         .collect();
     Ok(Json(SyncResponse {

@@ -3,13 +3,6 @@ use fieldstride_server::work_days::end_open_work_days;
 
 use crate::support::*;
 
-fn create_point_item(work_day_id: Uuid, recorded_at: &str) -> Value {
-    create_item(
-        "locationPoint",
-        create_point_payload(work_day_id, POINT_B, recorded_at),
-    )
-}
-
 #[sqlx::test(migrations = false)]
 async fn points_outside_open_day_are_applied_but_not_stored(pool: PgPool) {
     let (app, employee, id) = start_app_on_duty(pool).await;
@@ -163,6 +156,32 @@ async fn point_racing_with_earlier_end_is_dropped(pool: PgPool) {
     app.race_with_commit(transaction, request).await;
 
     assert_eq!(app.list_stored_points(id).await, ["09:00 event"]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn batch_racing_with_its_repeat_stores_its_other_points(pool: PgPool) {
+    let (app, employee, id) = start_app_on_duty(pool).await;
+    let items = ["03-10 09:02", "03-10 09:04"].map(|time| create_point_item(id, time));
+    let mut transaction = app.begin_transaction(employee.company_id).await;
+    sqlx::query(
+        "INSERT INTO location_points (id, work_day_id, lat, lng, accuracy_m, recorded_at,
+                                      received_at, source, mocked)
+         VALUES ($1, $2, 0, 0, 10, $3, $3, 'interval', false)",
+    )
+    .bind(parse_json::<Uuid>(&items[0]["payload"]["id"]))
+    .bind(id)
+    .bind(parse_time("03-10 09:02"))
+    .execute(transaction.connection())
+    .await
+    .unwrap();
+
+    app.race_with_commit(transaction, app.sync(&employee, &items))
+        .await;
+
+    assert_eq!(
+        app.list_stored_points(id).await,
+        ["09:00 event", "09:02 interval", "09:04 interval"]
+    );
 }
 
 #[sqlx::test(migrations = false)]

@@ -22,6 +22,7 @@ mod sales;
 mod security;
 mod support;
 mod sync;
+mod sync_batches;
 mod tasks;
 mod team_positions;
 mod timeline;

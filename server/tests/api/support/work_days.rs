@@ -3,7 +3,7 @@ use fieldstride_server::work_days::derive_work_day_id;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{POINT_A, TestApp, TestUser, parse_time};
+use super::{POINT_A, POINT_B, TestApp, TestUser, create_item, parse_time};
 
 pub const DEVICE_ID: &str = "first-phone";
 
@@ -43,6 +43,13 @@ pub fn create_point_payload(work_day_id: Uuid, coordinate: Coordinate, recorded_
         "accuracyM": 10,
         "recordedAt": parse_time(recorded_at),
     })
+}
+
+pub fn create_point_item(work_day_id: Uuid, recorded_at: &str) -> Value {
+    create_item(
+        "locationPoint",
+        create_point_payload(work_day_id, POINT_B, recorded_at),
+    )
 }
 
 impl TestApp {
