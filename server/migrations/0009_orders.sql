@@ -54,7 +54,8 @@ CREATE INDEX orders_by_date ON orders (company_id, date);
 CREATE INDEX orders_by_company ON orders (company_id, ordered_at, id);
 CREATE INDEX orders_by_status ON orders (company_id, status, ordered_at, id);
 CREATE INDEX orders_by_type ON orders (company_id, type, ordered_at, id);
-CREATE INDEX orders_by_user ON orders (user_id, ordered_at, id);
+-- The included columns let a report match visits to sales from the index alone.
+CREATE INDEX orders_by_user ON orders (user_id, ordered_at, id) INCLUDE (client_id, net_amount);
 CREATE INDEX orders_by_client ON orders (client_id, ordered_at, id);
 
 CREATE TABLE order_lines (
