@@ -111,3 +111,13 @@ CREATE TABLE invitation_mails (
 );
 
 CREATE INDEX invitation_mails_due ON invitation_mails (next_attempt_at);
+
+-- NULL user_ids match everyone. The planner inlines this function. ANY can't read an index in
+-- order, so a single id is compared directly.
+CREATE FUNCTION matches_user_filter(user_id uuid, user_ids uuid[]) RETURNS boolean
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE
+    WHEN user_ids IS NULL THEN true
+    WHEN cardinality(user_ids) = 1 THEN user_id = user_ids[1]
+    ELSE user_id = ANY(user_ids)
+END;

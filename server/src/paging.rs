@@ -10,7 +10,7 @@ use uuid::Uuid;
 use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult};
 use crate::validation::{validate_date, validate_date_order};
-use crate::visibility::list_visible_user_ids;
+use crate::visibility::resolve_user_filter;
 
 const PAGE_SIZE: usize = 50;
 const MIN_DATE: NaiveDate = NaiveDate::from_ymd_opt(1, 1, 1).expect("valid date");
@@ -38,9 +38,8 @@ pub struct ListFilter {
 /// The parameters of a list's SQL, with visibility applied and absent bounds filled in.
 pub struct ListQuery {
     pub company_id: Uuid,
-    /// `user_id = ANY($2)` can't read an index in order, so a query repeats a single id as
-    /// `user_id = $2[1]`. That takes effect in [`crate::database::begin_filtered_snapshot`].
-    pub user_ids: Vec<Uuid>,
+    /// The argument of the SQL function `matches_user_filter`; `None` for the whole company.
+    pub user_ids: Option<Vec<Uuid>>,
     pub client_id: Option<Uuid>,
     pub from: NaiveDate,
     pub to: NaiveDate,
@@ -79,14 +78,9 @@ impl ListFilter {
                 .ok_or_else(|| ApiError::invalid("cursor", "cursor must be a nextCursor value"))?,
         };
 
-        let mut user_ids = list_visible_user_ids(connection, actor).await?;
-        if let Some(user_id) = self.user_id {
-            user_ids.retain(|visible_id| *visible_id == user_id);
-        }
-
         Ok(ListQuery {
             company_id: actor.company_id,
-            user_ids,
+            user_ids: resolve_user_filter(connection, actor, self.user_id).await?,
             client_id: self.client_id,
             from,
             to,

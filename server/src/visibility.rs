@@ -73,14 +73,10 @@ pub async fn require_visible(
     owner_id: Uuid,
     field: &'static str,
 ) -> ApiResult<Access> {
-    let is_owner = owner_id == actor.user_id;
-    if !is_owner
-        && !list_visible_user_ids(connection, actor)
-            .await?
-            .contains(&owner_id)
-    {
+    if !is_visible(connection, actor, owner_id).await? {
         return Err(ApiError::NotFound(field));
     }
+    let is_owner = owner_id == actor.user_id;
     Ok(Access {
         is_owner,
         is_supervisor: !is_owner || actor.role == Role::Admin,
@@ -98,6 +94,21 @@ pub async fn resolve_user_ids(
     };
     require_visible(connection, actor, user_id, "userId").await?;
     Ok(vec![user_id])
+}
+
+/// Returns the users whose records a list shows, or `None` for the whole company. A hidden
+/// `user_id` matches nobody.
+pub async fn resolve_user_filter(
+    connection: &mut PgConnection,
+    actor: &Actor,
+    user_id: Option<Uuid>,
+) -> sqlx::Result<Option<Vec<Uuid>>> {
+    Ok(match user_id {
+        Some(user_id) if is_visible(connection, actor, user_id).await? => Some(vec![user_id]),
+        Some(_) => Some(Vec::new()),
+        None if actor.role == Role::Admin => None,
+        None => Some(list_visible_user_ids(connection, actor).await?),
+    })
 }
 
 /// Requires `assignee_id` to be an active user who is the actor or whom the actor supervises.
@@ -127,4 +138,26 @@ pub async fn hash_scope(connection: &mut PgConnection, actor: &Actor) -> sqlx::R
     };
     let scope = serde_json::json!([actor.role, actor.manager_id, team_ids]).to_string();
     Ok(Uuid::new_v5(&actor.user_id, scope.as_bytes()))
+}
+
+async fn is_visible(
+    connection: &mut PgConnection,
+    actor: &Actor,
+    user_id: Uuid,
+) -> sqlx::Result<bool> {
+    if user_id == actor.user_id {
+        return Ok(true);
+    }
+    if actor.role != Role::Admin {
+        return Ok(list_visible_user_ids(connection, actor)
+            .await?
+            .contains(&user_id));
+    }
+    sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT FROM users WHERE company_id = $1 AND id = $2) AS "exists!""#,
+        actor.company_id,
+        user_id,
+    )
+    .fetch_one(connection)
+    .await
 }

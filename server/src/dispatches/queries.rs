@@ -74,14 +74,13 @@ pub async fn list_dispatches(
 ) -> sqlx::Result<Vec<Dispatch>> {
     let ids = sqlx::query_scalar!(
         "SELECT id FROM dispatches
-         WHERE company_id = $1 AND assignee_id = ANY($2)
-           AND (cardinality($2) > 1 OR assignee_id = $2[1])
+         WHERE company_id = $1 AND matches_user_filter(assignee_id, $2)
            AND ($3::uuid IS NULL
                 OR id IN (SELECT dispatch_id FROM dispatch_stops WHERE client_id = $3))
            AND date BETWEEN $4 AND $5 AND (date, id) < ($6, $7)
          ORDER BY date DESC, id DESC LIMIT $8",
         query.company_id,
-        &query.user_ids,
+        query.user_ids.as_deref(),
         query.client_id,
         query.from,
         query.to,

@@ -48,12 +48,12 @@ pub async fn list_requests(
 ) -> sqlx::Result<Vec<LeaveRequest>> {
     let ids = sqlx::query_scalar!(
         "SELECT id FROM leave_requests
-         WHERE company_id = $1 AND user_id = ANY($2) AND to_date >= $3 AND from_date <= $4
-           AND (from_date, id) < ($5, $6)
+         WHERE company_id = $1 AND matches_user_filter(user_id, $2)
+           AND to_date >= $3 AND from_date <= $4 AND (from_date, id) < ($5, $6)
          ORDER BY from_date DESC, id DESC
          LIMIT $7",
         query.company_id,
-        &query.user_ids,
+        query.user_ids.as_deref(),
         query.from,
         query.to,
         query.before_time.date_naive(),

@@ -68,13 +68,13 @@ pub async fn list_orders(
 ) -> sqlx::Result<Vec<Order>> {
     let ids = sqlx::query_scalar!(
         "SELECT id FROM orders
-         WHERE company_id = $1 AND user_id = ANY($2) AND (cardinality($2) > 1 OR user_id = $2[1])
+         WHERE company_id = $1 AND matches_user_filter(user_id, $2)
            AND ($3::uuid IS NULL OR client_id = $3)
            AND ($4::order_type IS NULL OR type = $4) AND ($5::order_status IS NULL OR status = $5)
            AND date BETWEEN $6 AND $7 AND (ordered_at, id) < ($8, $9)
          ORDER BY ordered_at DESC, id DESC LIMIT $10",
         query.company_id,
-        &query.user_ids,
+        query.user_ids.as_deref(),
         query.client_id,
         filter.order_type as Option<OrderType>,
         filter.status as Option<OrderStatus>,

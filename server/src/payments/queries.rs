@@ -58,12 +58,12 @@ pub async fn list_payments(
 ) -> sqlx::Result<Vec<Payment>> {
     let ids = sqlx::query_scalar!(
         "SELECT id FROM payments
-         WHERE company_id = $1 AND user_id = ANY($2) AND (cardinality($2) > 1 OR user_id = $2[1])
+         WHERE company_id = $1 AND matches_user_filter(user_id, $2)
            AND ($3::uuid IS NULL OR client_id = $3)
            AND date BETWEEN $4 AND $5 AND (recorded_at, id) < ($6, $7)
          ORDER BY recorded_at DESC, id DESC LIMIT $8",
         query.company_id,
-        &query.user_ids,
+        query.user_ids.as_deref(),
         query.client_id,
         query.from,
         query.to,
@@ -85,11 +85,12 @@ pub async fn sum_by_method(
         PaymentMethodTotal,
         r#"SELECT method AS "method: PaymentMethod", sum(amount) AS "total!"
            FROM payments
-           WHERE company_id = $1 AND user_id = ANY($2) AND ($3::uuid IS NULL OR client_id = $3)
+           WHERE company_id = $1 AND matches_user_filter(user_id, $2)
+             AND ($3::uuid IS NULL OR client_id = $3)
              AND date BETWEEN $4 AND $5 AND status = 'recorded'
            GROUP BY method ORDER BY method"#,
         query.company_id,
-        &query.user_ids,
+        query.user_ids.as_deref(),
         query.client_id,
         query.from,
         query.to,

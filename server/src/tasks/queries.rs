@@ -48,13 +48,12 @@ pub async fn find_visible_task(
 pub async fn list_tasks(snapshot: &mut PgConnection, query: &ListQuery) -> sqlx::Result<Vec<Task>> {
     let ids = sqlx::query_scalar!(
         "SELECT id FROM tasks
-         WHERE company_id = $1 AND assignee_id = ANY($2)
-           AND (cardinality($2) > 1 OR assignee_id = $2[1])
+         WHERE company_id = $1 AND matches_user_filter(assignee_id, $2)
            AND date BETWEEN $3 AND $4 AND (status_changed_at, id) < ($5, $6)
          ORDER BY status_changed_at DESC, id DESC
          LIMIT $7",
         query.company_id,
-        &query.user_ids,
+        query.user_ids.as_deref(),
         query.from,
         query.to,
         query.before_time,

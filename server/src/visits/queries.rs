@@ -51,12 +51,12 @@ pub async fn list_visits(
 ) -> sqlx::Result<Vec<Visit>> {
     let ids = sqlx::query_scalar!(
         "SELECT id FROM visits
-         WHERE company_id = $1 AND user_id = ANY($2) AND (cardinality($2) > 1 OR user_id = $2[1])
+         WHERE company_id = $1 AND matches_user_filter(user_id, $2)
            AND ($3::uuid IS NULL OR client_id = $3)
            AND date BETWEEN $4 AND $5 AND (check_in_at, id) < ($6, $7)
          ORDER BY check_in_at DESC, id DESC LIMIT $8",
         query.company_id,
-        &query.user_ids,
+        query.user_ids.as_deref(),
         query.client_id,
         query.from,
         query.to,
