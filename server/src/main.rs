@@ -6,6 +6,10 @@ use fieldstride_server::mail::SmtpMailer;
 use fieldstride_server::state::AppState;
 use fieldstride_server::{database, logging, router, server};
 
+// Decoding rows and JSON makes many small allocations, for which the system allocator is slower.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+
 #[tokio::main]
 async fn main() -> anyhow::Result<()> {
     let config: Config = clap::Parser::parse();

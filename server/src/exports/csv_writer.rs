@@ -2,11 +2,14 @@ use std::fs::File;
 use std::io::Write;
 
 use anyhow::Context;
+use chrono::SubsecRound;
+use compact_str::{CompactString, ToCompactString, format_compact};
 use csv::{Terminator, Writer, WriterBuilder};
 
-use super::column::Value;
+use super::column::ColumnLayout;
 use super::formula_escape::escape_formula;
 use super::labels::Label;
+use super::value::{Amount, Value};
 use super::writer::{ExportLocale, FileWriter};
 use crate::error::ApiResult;
 
@@ -30,12 +33,8 @@ impl CsvWriter {
 }
 
 impl FileWriter for CsvWriter {
-    fn supports_multiple_sheets(&self) -> bool {
-        false
-    }
-
-    /// CSV has neither sheet names nor column widths.
-    fn start_sheet(&mut self, _: Label, _: &[u16]) -> ApiResult<()> {
+    /// CSV has neither sheet names nor column layouts.
+    fn start_sheet(&mut self, _: Label, _: &[ColumnLayout]) -> ApiResult<()> {
         Ok(())
     }
 
@@ -52,19 +51,22 @@ impl FileWriter for CsvWriter {
     }
 }
 
-fn format_value(value: &Value, locale: &ExportLocale) -> String {
+fn format_value(value: &Value, locale: &ExportLocale) -> CompactString {
     match value {
-        Value::Empty => String::new(),
-        Value::Text(text) => escape_formula(text),
-        Value::Label(label) => label.translate(locale.language).to_owned(),
-        Value::Amount(amount) if amount.normalize().scale() <= 2 => format!("{amount:.2}"),
-        Value::Amount(number) | Value::Number(number) => number.normalize().to_string(),
-        Value::Degrees(degrees) => degrees.to_string(),
-        Value::Date(date) => date.to_string(),
-        Value::Instant(instant) => locale
-            .hours
-            .get_local_time(*instant)
-            .format("%F %T")
-            .to_string(),
+        Value::Empty => CompactString::default(),
+        Value::Text(text) => escape_formula(text).into(),
+        Value::Label(label) => CompactString::const_new(label.translate(locale.language)),
+        Value::Amount(Amount(amount)) if amount.normalize().scale() <= 2 => {
+            format_compact!("{amount:.2}")
+        }
+        Value::Amount(Amount(number)) | Value::Number(number) => {
+            number.normalize().to_compact_string()
+        }
+        Value::Degrees(degrees) => format_compact!("{degrees}"),
+        Value::Date(date) => date.to_compact_string(),
+        Value::Instant(instant) => {
+            let local_time = locale.hours.get_local_time(*instant);
+            local_time.trunc_subsecs(0).to_compact_string()
+        }
     }
 }

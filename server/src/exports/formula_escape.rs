@@ -1,11 +1,16 @@
 //! A spreadsheet program evaluates a CSV field that starts like a formula, even a quoted one. An
 //! export prefixes such text with an apostrophe, and an import removes it.
 
+use std::borrow::Cow;
+
 const FORMULA_PREFIXES: [char; 6] = ['=', '+', '-', '@', '\t', '\r'];
 
-pub fn escape_formula(text: &str) -> String {
-    let prefix = if needs_escape(text) { "'" } else { "" };
-    format!("{prefix}{text}")
+pub fn escape_formula(text: &str) -> Cow<'_, str> {
+    if needs_escape(text) {
+        format!("'{text}").into()
+    } else {
+        text.into()
+    }
 }
 
 pub fn unescape_formula(field: &str) -> &str {

@@ -4,10 +4,12 @@
 mod column;
 mod csv_writer;
 mod datasets;
+mod export_file;
 mod formula_escape;
 mod labels;
 mod options;
 mod routes;
+mod value;
 mod writer;
 mod xlsx_writer;
 

@@ -14,13 +14,12 @@ use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-use super::csv_writer::CsvWriter;
 use super::datasets::{
     write_attendance, write_clients, write_distance, write_orders, write_payments, write_visits,
 };
+use super::export_file::ExportFile;
 use super::options::{ExportFormat, ExportOptions};
-use super::writer::{ExportLocale, FileWriter};
-use super::xlsx_writer::XlsxWriter;
+use super::writer::ExportLocale;
 use crate::auth::Actor;
 use crate::blocking::run_blocking_with_permit;
 use crate::company_calendar::get_work_hours;
@@ -33,7 +32,7 @@ pub const XLSX_MEDIA_TYPE: &str =
     "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 const CHUNK_BYTES: usize = 64 * 1024;
 
-/// Each export in progress occupies a core and a database connection.
+/// Each export in progress occupies two cores and a database connection.
 static EXPORT_PERMITS: Semaphore = Semaphore::const_new(2);
 
 #[derive(Clone, Copy, Debug, Deserialize, ToSchema)]
@@ -75,7 +74,7 @@ async fn export_dataset(
         let output = file
             .try_clone()
             .context("cannot clone the export file's handle")?;
-        // The writers block between rows, so the queries are awaited on this thread too.
+        // `ExportFile` blocks between rows, so the queries are awaited on this thread too.
         Handle::current().block_on(write_file(&state, &actor, dataset, options, output))?;
         Ok(
             create_response(file, dataset, options.format)
@@ -90,7 +89,7 @@ async fn write_file(
     actor: &Actor,
     dataset: ExportDataset,
     options: ExportOptions,
-    file: File,
+    output: File,
 ) -> ApiResult<()> {
     let now = state.clock.now();
     let connection = &mut *begin_aggregation(&state.pool).await?;
@@ -98,22 +97,23 @@ async fn write_file(
         language: options.language,
         hours: get_work_hours(connection, actor.company_id, now).await?,
     };
-    let writer: &mut dyn FileWriter = match options.format {
-        ExportFormat::Xlsx => &mut XlsxWriter::new(file, locale)?,
-        ExportFormat::Csv => &mut CsvWriter::new(file, locale)?,
-    };
+    let file = ExportFile::new(output, options.format, locale);
 
     // The client list has no date range, so an invalid range fails only the other datasets.
     let scope = options.resolve(connection, actor).await;
-    match dataset {
-        ExportDataset::Attendance => write_attendance(connection, &scope?, now, writer).await?,
-        ExportDataset::Visits => write_visits(connection, &scope?, writer).await?,
-        ExportDataset::Orders => write_orders(connection, &scope?, writer).await?,
-        ExportDataset::Payments => write_payments(connection, &scope?, writer).await?,
-        ExportDataset::Distance => write_distance(connection, &scope?, writer).await?,
-        ExportDataset::Clients => write_clients(connection, actor, writer).await?,
-    }
-    writer.finish_file()
+    let write_dataset = async {
+        match dataset {
+            ExportDataset::Attendance => write_attendance(connection, &scope?, now, &file).await,
+            ExportDataset::Visits => write_visits(connection, &scope?, &file).await,
+            ExportDataset::Orders => write_orders(connection, &scope?, &file).await,
+            ExportDataset::Payments => write_payments(connection, &scope?, &file).await,
+            ExportDataset::Distance => write_distance(connection, &scope?, &file).await,
+            ExportDataset::Clients => write_clients(connection, actor, &file).await,
+        }
+    };
+    let result = write_dataset.await;
+    // A writer's error also fails the dataset, so it takes precedence.
+    file.finish_file().await.and(result)
 }
 
 fn create_response(

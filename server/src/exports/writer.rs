@@ -1,7 +1,8 @@
-use futures_util::{Stream, TryStreamExt};
+use std::sync::mpsc::Receiver;
 
-use super::column::{Column, Value};
+use super::column::ColumnLayout;
 use super::labels::Label;
+use super::value::Value;
 use crate::error::ApiResult;
 use crate::language::Language;
 use crate::work_window::WorkHours;
@@ -13,34 +14,41 @@ pub struct ExportLocale {
     pub hours: WorkHours,
 }
 
+pub enum FileChunk {
+    SheetStart {
+        name: Label,
+        layouts: Vec<ColumnLayout>,
+    },
+    /// Whole rows, one after another. The first row of a sheet is its header.
+    Rows {
+        values: Vec<Value>,
+        column_count: usize,
+    },
+}
+
 /// Writes one file format. Every method blocks.
 pub trait FileWriter {
-    fn supports_multiple_sheets(&self) -> bool;
+    fn start_sheet(&mut self, name: Label, layouts: &[ColumnLayout]) -> ApiResult<()>;
 
-    fn start_sheet(&mut self, name: Label, column_widths: &[u16]) -> ApiResult<()>;
-
-    /// The first row of a sheet is its header.
     fn write_row(&mut self, values: &[Value]) -> ApiResult<()>;
 
     fn finish_file(&mut self) -> ApiResult<()>;
 }
 
-pub async fn write_sheet<Record>(
-    writer: &mut dyn FileWriter,
-    name: Label,
-    columns: Vec<Column<Record>>,
-    mut records: impl Stream<Item = sqlx::Result<Record>> + Unpin,
-) -> ApiResult<()> {
-    let (headers, widths, getters): (Vec<_>, Vec<_>, Vec<_>) = columns
-        .into_iter()
-        .map(|column| (column.header, column.width, column.get_value))
-        .collect();
-    writer.start_sheet(name, &widths)?;
-    writer.write_row(&headers)?;
-
-    while let Some(record) = records.try_next().await? {
-        let values: Vec<_> = getters.iter().map(|get_value| get_value(&record)).collect();
-        writer.write_row(&values)?;
+/// Blocks until the sender of `chunks` is dropped.
+pub fn write_chunks(mut writer: impl FileWriter, chunks: Receiver<FileChunk>) -> ApiResult<()> {
+    for chunk in chunks {
+        match chunk {
+            FileChunk::SheetStart { name, layouts } => writer.start_sheet(name, &layouts)?,
+            FileChunk::Rows {
+                values,
+                column_count,
+            } => {
+                for row in values.chunks(column_count) {
+                    writer.write_row(row)?;
+                }
+            }
+        }
     }
-    Ok(())
+    writer.finish_file()
 }

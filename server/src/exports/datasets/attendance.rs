@@ -11,9 +11,10 @@ use crate::attendance::{
     load_attendance,
 };
 use crate::error::ApiResult;
-use crate::exports::column::{self, Value};
+use crate::exports::column;
+use crate::exports::export_file::ExportFile;
 use crate::exports::labels::{DATE, EMAIL, EMPLOYEE, Label, STATUS};
-use crate::exports::writer::{FileWriter, write_sheet};
+use crate::exports::value::Amount;
 use crate::leave_requests::{LeaveStatus, LeaveType};
 use crate::report_scope::ReportScope;
 
@@ -38,7 +39,7 @@ pub async fn write_attendance(
     connection: &mut PgConnection,
     scope: &ReportScope,
     now: DateTime<Utc>,
-    writer: &mut dyn FileWriter,
+    file: &ExportFile,
 ) -> ApiResult<()> {
     let attendance = load_attendance(connection, scope, now).await?;
     let employees = load_employees(connection, &scope.user_ids).await?;
@@ -59,21 +60,19 @@ pub async fn write_attendance(
         .clone()
         .map(|user| create_period(user.user_id, user.derive_days(calendar).collect()));
     let sheet_name = Label("Attendance", "Asistencia");
-    write_sheet(
-        writer,
+    file.write_sheet(
         sheet_name,
         list_range_columns(calendar),
         stream::iter(periods),
     )
     .await?;
 
-    if writer.supports_multiple_sheets() {
+    if file.supports_multiple_sheets() {
         let periods = users
             .flat_map(|user| user.derive_days(calendar))
             .filter(|day| get_status_label(day).is_some())
             .map(|day| create_period(day.user_id, vec![day]));
-        write_sheet(
-            writer,
+        file.write_sheet(
             Label("Days", "Días"),
             list_day_columns(),
             stream::iter(periods),
@@ -181,9 +180,9 @@ fn list_hour_columns() -> Vec<Column> {
     ]
 }
 
-fn convert_to_hours(duration_ms: i64) -> Value {
+fn convert_to_hours(duration_ms: i64) -> Amount {
     let hours = Decimal::from(duration_ms) / Decimal::from(MS_PER_HOUR);
-    Value::Amount(hours.round_dp_with_strategy(2, RoundingStrategy::MidpointAwayFromZero))
+    Amount(hours.round_dp_with_strategy(2, RoundingStrategy::MidpointAwayFromZero))
 }
 
 fn get_status_label(day: &AttendanceDay) -> Option<Label> {

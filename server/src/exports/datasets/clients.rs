@@ -4,9 +4,10 @@ use sqlx::PgConnection;
 
 use crate::auth::Actor;
 use crate::error::ApiResult;
-use crate::exports::column::{self, Value};
+use crate::exports::column;
+use crate::exports::export_file::ExportFile;
 use crate::exports::labels::Label;
-use crate::exports::writer::{FileWriter, write_sheet};
+use crate::exports::value::Amount;
 
 type Column = column::Column<ClientRecord>;
 
@@ -25,7 +26,7 @@ struct ClientRecord {
 pub async fn write_clients(
     connection: &mut PgConnection,
     actor: &Actor,
-    writer: &mut dyn FileWriter,
+    file: &ExportFile,
 ) -> ApiResult<()> {
     actor.require_manager_or_admin()?;
     let clients = sqlx::query_as!(
@@ -36,13 +37,8 @@ pub async fn write_clients(
         actor.company_id,
     )
     .fetch(connection);
-    write_sheet(
-        writer,
-        Label("Clients", "Clientes"),
-        list_columns(),
-        clients,
-    )
-    .await
+    file.write_sheet(Label("Clients", "Clientes"), list_columns(), clients)
+        .await
 }
 
 /// The import recognizes these headers in both languages.
@@ -56,14 +52,10 @@ fn list_columns() -> Vec<Column> {
         Column::new_wide(Label("Address", "Dirección"), |client| {
             client.address_line.clone()
         }),
-        Column::new(Label("Latitude", "Latitud"), |client| {
-            client.lat.map(Value::Degrees)
-        }),
-        Column::new(Label("Longitude", "Longitud"), |client| {
-            client.lng.map(Value::Degrees)
-        }),
+        Column::new(Label("Latitude", "Latitud"), |client| client.lat),
+        Column::new(Label("Longitude", "Longitud"), |client| client.lng),
         Column::new(Label("Opening balance", "Saldo inicial"), |client| {
-            client.opening_balance.map(Value::Amount)
+            client.opening_balance.map(Amount)
         }),
         Column::new(
             Label("Opening balance date", "Fecha del saldo inicial"),

@@ -3,9 +3,9 @@ use rust_decimal::Decimal;
 use sqlx::PgConnection;
 
 use crate::error::ApiResult;
-use crate::exports::column::{self, Value};
+use crate::exports::column;
+use crate::exports::export_file::ExportFile;
 use crate::exports::labels::{DATE, EMAIL, EMPLOYEE, Label};
-use crate::exports::writer::{FileWriter, write_sheet};
 use crate::report_scope::ReportScope;
 
 type Column = column::Column<DistanceRecord>;
@@ -24,7 +24,7 @@ struct DistanceRecord {
 pub async fn write_distance(
     connection: &mut PgConnection,
     scope: &ReportScope,
-    writer: &mut dyn FileWriter,
+    file: &ExportFile,
 ) -> ApiResult<()> {
     let days = sqlx::query_as!(
         DistanceRecord,
@@ -44,7 +44,8 @@ pub async fn write_distance(
         scope.to,
     )
     .fetch(connection);
-    write_sheet(writer, Label("Distance", "Distancia"), list_columns(), days).await
+    file.write_sheet(Label("Distance", "Distancia"), list_columns(), days)
+        .await
 }
 
 fn list_columns() -> Vec<Column> {
@@ -69,6 +70,6 @@ fn list_columns() -> Vec<Column> {
     ]
 }
 
-fn convert_to_km(distance_m: i32) -> Value {
-    Value::Number(Decimal::from(distance_m) / Decimal::ONE_THOUSAND)
+fn convert_to_km(distance_m: i32) -> Decimal {
+    Decimal::from(distance_m) / Decimal::ONE_THOUSAND
 }

@@ -5,9 +5,10 @@ use uuid::Uuid;
 
 use super::format_reference_number;
 use crate::error::ApiResult;
-use crate::exports::column::{self, Value};
+use crate::exports::column;
+use crate::exports::export_file::ExportFile;
 use crate::exports::labels::{CLIENT, CLIENT_CODE, DATE, EMPLOYEE, Label, NOTE, STATUS};
-use crate::exports::writer::{FileWriter, write_sheet};
+use crate::exports::value::Amount;
 use crate::orders::{OrderStatus, OrderType};
 use crate::report_scope::ReportScope;
 
@@ -37,7 +38,7 @@ struct LineRecord {
 pub async fn write_orders(
     connection: &mut PgConnection,
     scope: &ReportScope,
-    writer: &mut dyn FileWriter,
+    file: &ExportFile,
 ) -> ApiResult<()> {
     let lines = sqlx::query_as!(
         LineRecord,
@@ -62,8 +63,7 @@ pub async fn write_orders(
         scope.to,
     )
     .fetch(connection);
-    write_sheet(
-        writer,
+    file.write_sheet(
         Label("Order lines", "Líneas de pedido"),
         list_columns(),
         lines,
@@ -94,19 +94,19 @@ fn list_columns() -> Vec<Column> {
         }),
         Column::new(Label("Quantity", "Cantidad"), |line| line.qty),
         Column::new(Label("Unit price", "Precio unitario"), |line| {
-            Value::Amount(line.unit_price)
+            Amount(line.unit_price)
         }),
         Column::new(Label("Catalogue price", "Precio de catálogo"), |line| {
-            line.catalogue_price.map(Value::Amount)
+            line.catalogue_price.map(Amount)
         }),
         Column::new(Label("Line amount", "Importe de línea"), |line| {
-            Value::Amount(Decimal::from(line.qty) * line.unit_price)
+            Amount(Decimal::from(line.qty) * line.unit_price)
         }),
         Column::new(Label("Order total", "Total del pedido"), |line| {
-            line.is_first_line.then_some(Value::Amount(line.total))
+            line.is_first_line.then_some(Amount(line.total))
         }),
         Column::new(Label("Net sales", "Ventas netas"), |line| {
-            line.is_first_line.then_some(Value::Amount(line.net_amount))
+            line.is_first_line.then_some(Amount(line.net_amount))
         }),
         Column::new_wide(NOTE, |line| {
             line.note.clone().filter(|_| line.is_first_line)

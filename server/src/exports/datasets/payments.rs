@@ -5,9 +5,10 @@ use uuid::Uuid;
 
 use super::format_reference_number;
 use crate::error::ApiResult;
-use crate::exports::column::{self, Value};
+use crate::exports::column;
+use crate::exports::export_file::ExportFile;
 use crate::exports::labels::{CLIENT, CLIENT_CODE, DATE, EMPLOYEE, Label, STATUS};
-use crate::exports::writer::{FileWriter, write_sheet};
+use crate::exports::value::Amount;
 use crate::payments::{PaymentMethod, PaymentStatus};
 use crate::report_scope::ReportScope;
 
@@ -30,7 +31,7 @@ struct PaymentRecord {
 pub async fn write_payments(
     connection: &mut PgConnection,
     scope: &ReportScope,
-    writer: &mut dyn FileWriter,
+    file: &ExportFile,
 ) -> ApiResult<()> {
     let payments = sqlx::query_as!(
         PaymentRecord,
@@ -48,7 +49,8 @@ pub async fn write_payments(
         scope.to,
     )
     .fetch(connection);
-    write_sheet(writer, Label("Payments", "Pagos"), list_columns(), payments).await
+    file.write_sheet(Label("Payments", "Pagos"), list_columns(), payments)
+        .await
 }
 
 /// A voided amount has its own column, so that the sum of `Amount` is what was collected.
@@ -83,8 +85,8 @@ fn list_columns() -> Vec<Column> {
     ]
 }
 
-fn get_amount_with_status(payment: &PaymentRecord, status: PaymentStatus) -> Option<Value> {
-    (payment.status == status).then_some(Value::Amount(payment.amount))
+fn get_amount_with_status(payment: &PaymentRecord, status: PaymentStatus) -> Option<Amount> {
+    (payment.status == status).then_some(Amount(payment.amount))
 }
 
 fn get_method_label(method: PaymentMethod) -> Label {

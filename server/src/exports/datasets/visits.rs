@@ -1,10 +1,11 @@
 use chrono::{DateTime, NaiveDate, Utc};
+use rust_decimal::Decimal;
 use sqlx::PgConnection;
 
 use crate::error::ApiResult;
-use crate::exports::column::{self, Value};
+use crate::exports::column;
+use crate::exports::export_file::ExportFile;
 use crate::exports::labels::{CLIENT, CLIENT_CODE, DATE, EMPLOYEE, Label, NOTE};
-use crate::exports::writer::{FileWriter, write_sheet};
 use crate::report_scope::ReportScope;
 
 type Column = column::Column<VisitRecord>;
@@ -28,7 +29,7 @@ struct VisitRecord {
 pub async fn write_visits(
     connection: &mut PgConnection,
     scope: &ReportScope,
-    writer: &mut dyn FileWriter,
+    file: &ExportFile,
 ) -> ApiResult<()> {
     let visits = sqlx::query_as!(
         VisitRecord,
@@ -46,7 +47,8 @@ pub async fn write_visits(
         scope.to,
     )
     .fetch(connection);
-    write_sheet(writer, Label("Visits", "Visitas"), list_columns(), visits).await
+    file.write_sheet(Label("Visits", "Visitas"), list_columns(), visits)
+        .await
 }
 
 fn list_columns() -> Vec<Column> {
@@ -82,9 +84,7 @@ fn list_columns() -> Vec<Column> {
 }
 
 /// The real end of an auto-closed visit is unknown.
-fn get_duration_minutes(visit: &VisitRecord) -> Option<Value> {
+fn get_duration_minutes(visit: &VisitRecord) -> Option<Decimal> {
     let check_out_at = visit.check_out_at.filter(|_| !visit.auto_closed)?;
-    Some(Value::Number(
-        (check_out_at - visit.check_in_at).num_minutes().into(),
-    ))
+    Some((check_out_at - visit.check_in_at).num_minutes().into())
 }
