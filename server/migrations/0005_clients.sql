@@ -1,6 +1,8 @@
 CREATE TABLE clients (
     id uuid PRIMARY KEY,
     company_id uuid NOT NULL REFERENCES companies,
+    -- Numbers the company's clients in order of creation, from 0 and without gaps.
+    ordinal integer NOT NULL,
     name text NOT NULL,
     -- The company's own identifier, such as an account number. Imports match rows by it.
     code text,
@@ -16,6 +18,7 @@ CREATE TABLE clients (
     version bigint NOT NULL,
     updated_at timestamptz NOT NULL,
     UNIQUE (company_id, id),
+    UNIQUE (company_id, ordinal),
     CONSTRAINT clients_unique_code UNIQUE (company_id, code),
     CONSTRAINT clients_complete_pin CHECK ((lat IS NULL) = (lng IS NULL))
 );

@@ -68,12 +68,14 @@ FROM (
 JOIN clients ON clients.id = entries.client_id
 WHERE entries.date >= coalesce(clients.opening_balance_date, '-infinity');
 
--- The nonzero sums of ledger_entries. Every phone downloads all of them at Start Day, which would
+-- The sums of ledger_entries. Every phone downloads the changed ones at Start Day, which would
 -- otherwise read the company's whole history.
 CREATE TABLE client_balances (
     client_id uuid PRIMARY KEY,
     company_id uuid NOT NULL,
-    balance numeric NOT NULL
+    balance numeric NOT NULL,
+    -- The highest version of the records that changed the balance.
+    version bigint NOT NULL
 );
 
 CREATE INDEX client_balances_by_company ON client_balances (company_id);
@@ -85,10 +87,12 @@ CREATE FUNCTION refresh_client_balance() RETURNS trigger LANGUAGE plpgsql SET en
 DECLARE
     target_id uuid := to_jsonb(NEW) ->> TG_ARGV[0];
 BEGIN
-    DELETE FROM client_balances WHERE client_id = target_id;
-    INSERT INTO client_balances (client_id, company_id, balance)
-    SELECT client_id, company_id, sum(amount) FROM ledger_entries WHERE client_id = target_id
-    GROUP BY client_id, company_id HAVING sum(amount) <> 0;
+    INSERT INTO client_balances (client_id, company_id, balance, version)
+    SELECT target_id, NEW.company_id, coalesce(sum(amount), 0), NEW.version
+    FROM ledger_entries WHERE client_id = target_id
+    ON CONFLICT (client_id) DO UPDATE
+    SET balance = excluded.balance, version = greatest(client_balances.version, excluded.version)
+    WHERE client_balances.balance <> excluded.balance;
     RETURN NULL;
 END
 $$;

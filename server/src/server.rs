@@ -2,6 +2,7 @@
 
 use std::io;
 use std::net::{SocketAddr, TcpListener};
+use std::sync::Arc;
 use std::time::Duration;
 
 use anyhow::{Context, ensure};
@@ -9,6 +10,7 @@ use axum::Router;
 use axum_server::Handle;
 use axum_server::accept::NoDelayAcceptor;
 use axum_server::tls_rustls::{RustlsAcceptor, RustlsConfig};
+use rustls::server::ServerSessionMemoryCache;
 use tokio::signal::unix::{SignalKind, signal};
 
 use crate::config::Config;
@@ -20,6 +22,9 @@ const FIRST_REQUEST_TIMEOUT: Duration = Duration::from_secs(15);
 /// not pay for a TLS handshake with every point.
 const HEADER_READ_TIMEOUT: Duration = Duration::from_secs(150);
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(10);
+/// A resumed handshake omits the certificate. rustls stores two sessions per connection and by
+/// default keeps 256, which a few hundred phones replace before any of them returns.
+const MAX_TLS_SESSION_COUNT: usize = 20_000;
 
 pub fn bind_listener(config: &Config) -> anyhow::Result<TcpListener> {
     let address = config.listen_address;
@@ -70,7 +75,10 @@ pub async fn serve(state: &AppState, router: Router, listener: TcpListener) -> a
     server
         .http_builder()
         .http2()
-        .keep_alive_interval(HEADER_READ_TIMEOUT);
+        .keep_alive_interval(HEADER_READ_TIMEOUT)
+        // `Date` serves caches, which store no response. It is the one header that HPACK cannot
+        // reduce to a byte.
+        .auto_date_header(false);
 
     let service = router.into_make_service_with_connect_info::<SocketAddr>();
     if let Some(tls_config) = tls_config {
@@ -88,10 +96,12 @@ async fn load_tls_config(config: &Config) -> anyhow::Result<Option<RustlsConfig>
     let (Some(cert_path), Some(key_path)) = (&config.tls_cert_path, &config.tls_key_path) else {
         return Ok(None);
     };
-    RustlsConfig::from_pem_file(cert_path, key_path)
+    let default_config = RustlsConfig::from_pem_file(cert_path, key_path)
         .await
-        .context("cannot load TLS_CERT_PATH and TLS_KEY_PATH")
-        .map(Some)
+        .context("cannot load TLS_CERT_PATH and TLS_KEY_PATH")?;
+    let mut tls_config = Arc::unwrap_or_clone(default_config.get_inner());
+    tls_config.session_storage = ServerSessionMemoryCache::new(MAX_TLS_SESSION_COUNT);
+    Ok(Some(RustlsConfig::from_config(tls_config.into())))
 }
 
 fn create_shutdown_handle(state: &AppState) -> Handle<SocketAddr> {

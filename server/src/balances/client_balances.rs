@@ -56,7 +56,7 @@ pub async fn list_client_balances(
     let balances = sqlx::query_as!(
         ClientBalance,
         "SELECT client_id, balance FROM client_balances
-         WHERE company_id = $1 AND ($2::uuid IS NULL OR client_id = $2)
+         WHERE company_id = $1 AND balance <> 0 AND ($2::uuid IS NULL OR client_id = $2)
          ORDER BY balance DESC, client_id",
         actor.company_id,
         filter.client_id,

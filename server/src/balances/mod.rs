@@ -1,6 +1,7 @@
 //! What clients owe. The view `ledger_entries` defines the balance, and triggers keep its sums in
 //! `client_balances`.
 
+mod changes;
 mod client_balances;
 mod statement;
 
@@ -11,6 +12,7 @@ use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .routes(routes!(changes::list_balance_changes))
         .routes(routes!(client_balances::list_client_balances))
         .routes(routes!(statement::get_statement))
 }

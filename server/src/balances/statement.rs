@@ -87,7 +87,7 @@ pub async fn get_statement(
         .partition(|entry| {
             entry
                 .user_id
-                .is_none_or(|id| visible_user_ids.contains(&id))
+                .is_none_or(|id| visible_user_ids.binary_search(&id).is_ok())
         });
 
     let hidden_amount = sum_amounts(&hidden_entries);

@@ -5,7 +5,7 @@ use serde_with::rust::double_option;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{ClientFields, find_client};
+use super::{ClientFields, find_client, get_next_ordinal};
 use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult, ConstraintResultExt};
 use crate::geo::Coordinate;
@@ -88,12 +88,14 @@ async fn create_client(
     }
     .validate()?;
 
+    let ordinal = get_next_ordinal(transaction).await?;
     sqlx::query!(
-        "INSERT INTO clients (id, company_id, name, code, contact, address_line, lat, lng,
+        "INSERT INTO clients (id, company_id, ordinal, name, code, contact, address_line, lat, lng,
                               opening_balance, opening_balance_date, version, updated_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)",
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)",
         command.id,
         transaction.company_id(),
+        ordinal,
         fields.name,
         fields.code,
         fields.contact,

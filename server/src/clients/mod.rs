@@ -6,4 +6,4 @@ mod record;
 
 pub use commands::{ClientCommand, apply_command};
 pub use fields::ClientFields;
-pub use record::{Client, find_client, list_changes, require_clients};
+pub use record::{Client, find_client, get_next_ordinal, list_changes, require_clients};

@@ -9,12 +9,15 @@ use crate::auth::Actor;
 use crate::error::{ApiError, ApiResult};
 use crate::feed::FeedQuery;
 use crate::geo::{Coordinate, calculate_distance_m};
+use crate::transaction::CompanyTransaction;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Client {
     pub id: Uuid,
     pub company_id: Uuid,
+    /// Numbers the company's clients in order of creation, from 0. It never changes.
+    pub ordinal: i32,
     pub name: String,
     /// Unique within the company.
     pub code: Option<String>,
@@ -55,8 +58,8 @@ pub async fn find_client(
 ) -> ApiResult<Client> {
     sqlx::query_as!(
         Client,
-        "SELECT id, company_id, name, code, contact, address_line, lat, lng, opening_balance,
-                opening_balance_date, archived, version, updated_at
+        "SELECT id, company_id, ordinal, name, code, contact, address_line, lat, lng,
+                opening_balance, opening_balance_date, archived, version, updated_at
          FROM clients WHERE company_id = $1 AND id = $2",
         actor.company_id,
         id,
@@ -64,6 +67,16 @@ pub async fn find_client(
     .fetch_optional(connection)
     .await?
     .ok_or(ApiError::NotFound(field))
+}
+
+/// Returns the `ordinal` of the next client that `transaction` creates.
+pub async fn get_next_ordinal(transaction: &mut CompanyTransaction) -> sqlx::Result<i32> {
+    sqlx::query_scalar!(
+        r#"SELECT coalesce(max(ordinal) + 1, 0) AS "ordinal!" FROM clients WHERE company_id = $1"#,
+        transaction.company_id(),
+    )
+    .fetch_one(transaction.connection())
+    .await
 }
 
 /// Requires each of `ids` to name a client of the actor's company, archived or not.
@@ -91,8 +104,8 @@ pub async fn list_changes(
 ) -> sqlx::Result<Vec<Client>> {
     sqlx::query_as!(
         Client,
-        "SELECT id, company_id, name, code, contact, address_line, lat, lng, opening_balance,
-                opening_balance_date, archived, version, updated_at
+        "SELECT id, company_id, ordinal, name, code, contact, address_line, lat, lng,
+                opening_balance, opening_balance_date, archived, version, updated_at
          FROM clients WHERE company_id = $1 AND version > $2 ORDER BY version LIMIT $3",
         query.actor.company_id,
         query.after_version,

@@ -9,5 +9,5 @@ mod routes;
 
 pub use deletions::record_deletion;
 pub use entities::Entity;
-pub use page::FeedQuery;
+pub use page::{ChangePage, FeedQuery, read_page};
 pub use routes::create_router;

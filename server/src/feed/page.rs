@@ -10,7 +10,9 @@ use super::cursor::Cursor;
 use super::entities::Change;
 use crate::auth::Actor;
 use crate::companies::get_last_version;
+use crate::database::begin_snapshot;
 use crate::error::ApiResult;
+use crate::state::AppState;
 use crate::visibility::{hash_scope, list_visible_user_ids};
 
 const OWN_HISTORY: TimeDelta = TimeDelta::days(62);
@@ -43,29 +45,31 @@ pub struct ChangePage {
     requires_reset: bool,
 }
 
-/// `snapshot` must be a repeatable-read transaction, so that the page and its cursor agree.
+/// Returns the page after the cursor `since`. It reads one snapshot, so that the page and its
+/// cursor agree.
 pub async fn read_page(
-    snapshot: &mut PgConnection,
+    state: &AppState,
     actor: &Actor,
-    since: Option<Cursor>,
-    now: DateTime<Utc>,
-    page_bytes: usize,
+    since: Option<&str>,
 ) -> ApiResult<ChangePage> {
-    let last_version = get_last_version(snapshot, actor.company_id).await?;
-    let scope_hash = hash_scope(snapshot, actor).await?;
+    let page_bytes = state.config.feed_page_bytes;
+    let mut snapshot = begin_snapshot(&state.pool).await?;
+    let last_version = get_last_version(&mut snapshot, actor.company_id).await?;
+    // Half of the hash suffices, and every pull carries the cursor twice.
+    let (_, scope_hash) = hash_scope(&mut snapshot, actor).await?.as_u64_pair();
 
-    let since = since.filter(|cursor| {
+    let since = since.and_then(Cursor::parse).filter(|cursor| {
         cursor.scope_hash == scope_hash && (0..=last_version).contains(&cursor.version)
     });
     let start = since.unwrap_or(Cursor {
         version: 0,
         scope_hash,
-        download_started_at: Some(now),
+        download_started_at: Some(state.clock.now()),
     });
 
     let mut changes = if start.version < last_version {
-        let query = create_query(snapshot, actor, start).await?;
-        list_changes(snapshot, &query, page_bytes).await?
+        let query = create_query(&mut snapshot, actor, start).await?;
+        list_changes(&mut snapshot, &query, page_bytes).await?
     } else {
         Vec::new()
     };

@@ -4,10 +4,8 @@ use utoipa::IntoParams;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-use super::cursor::Cursor;
 use super::page::{ChangePage, read_page};
 use crate::auth::Actor;
-use crate::database::begin_snapshot;
 use crate::error::ApiResult;
 use crate::extract::{Json, Query};
 use crate::state::AppState;
@@ -35,9 +33,6 @@ async fn list_changes(
     actor: Actor,
     Query(filter): Query<ChangesFilter>,
 ) -> ApiResult<Json<ChangePage>> {
-    let since = filter.since.as_deref().and_then(Cursor::parse);
-    let mut snapshot = begin_snapshot(&state.pool).await?;
-    let (now, page_bytes) = (state.clock.now(), state.config.feed_page_bytes);
-    let page = read_page(&mut snapshot, &actor, since, now, page_bytes).await?;
+    let page = read_page(&state, &actor, filter.since.as_deref()).await?;
     Ok(Json(page))
 }

@@ -19,7 +19,11 @@ use crate::state::AppState;
 const CREDENTIALS_TIMEOUT: Duration = Duration::from_secs(10);
 const SEND_TIMEOUT: Duration = Duration::from_secs(10);
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(60);
-const IDLE_TIMEOUT: Duration = Duration::from_secs(150);
+/// Exceeds the 2-minute tracking interval, at which a phone in the background sends a keep-alive,
+/// so that no ping wakes its radio in between.
+const PING_DELAY: Duration = Duration::from_secs(150);
+/// Leaves at least 30 s to answer the first ping.
+const IDLE_TIMEOUT: Duration = Duration::from_secs(240);
 /// Also the size of the read buffer, whose default costs 128 KB per socket.
 const MAX_MESSAGE_BYTES: usize = 4096;
 const UNAUTHORIZED_CLOSE_CODE: u16 = 4401;
@@ -114,7 +118,7 @@ async fn probe_peer(socket: &mut WebSocket, idle_duration: Duration) -> Result<(
     if idle_duration >= IDLE_TIMEOUT {
         return Err(CloseReason::Disconnected);
     }
-    if idle_duration >= HEARTBEAT_INTERVAL / 2 {
+    if idle_duration >= PING_DELAY {
         send_frame(socket, Message::Ping(Bytes::new())).await?;
     }
     Ok(())

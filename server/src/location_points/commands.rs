@@ -28,6 +28,11 @@ pub struct CreateLocationPoint {
     source: Option<PointSource>,
 }
 
+/// `[id, workDayId, deviceId, lat, lng, accuracyM, recordedAt]`: short for the item that creates
+/// this point and has its id.
+#[derive(Deserialize, ToSchema)]
+pub struct PointTuple((Uuid, Uuid, String, f64, f64, f64, DateTime<Utc>));
+
 impl CreateLocationPoint {
     pub fn validate(&self, now: DateTime<Utc>) -> ApiResult<NewPoint> {
         Ok(NewPoint {
@@ -36,6 +41,23 @@ impl CreateLocationPoint {
             fix: Fix::validate("lat", self.lat, self.lng, self.accuracy_m, self.mocked)?,
             recorded_at: validate_event_time("recordedAt", self.recorded_at, now)?,
             source: self.source.unwrap_or_default(),
+        })
+    }
+}
+
+impl From<PointTuple> for LocationPointCommand {
+    fn from(PointTuple(fields): PointTuple) -> Self {
+        let (id, work_day_id, device_id, lat, lng, accuracy_m, recorded_at) = fields;
+        Self::Create(CreateLocationPoint {
+            id,
+            work_day_id,
+            device_id,
+            lat,
+            lng,
+            accuracy_m,
+            recorded_at,
+            mocked: None,
+            source: None,
         })
     }
 }

@@ -6,6 +6,6 @@ mod event_points;
 mod record;
 
 pub use batch::{NewPoint, PointBatch};
-pub use commands::LocationPointCommand;
+pub use commands::{LocationPointCommand, PointTuple};
 pub use event_points::add_event_point;
 pub use record::{PointSource, Position};

@@ -6,12 +6,20 @@ use uuid::Uuid;
 
 use super::command::Command;
 use crate::error::{ApiError, ApiResult, ErrorBody};
-use crate::location_points::LocationPointCommand;
+use crate::location_points::{LocationPointCommand, PointTuple};
 
 pub type Outcome = Result<(), ErrorBody>;
 
-// The serde attributes only shape the schema. `decode` reads the JSON, because an untagged enum
-// would discard the reason for an error.
+// The serde attributes only shape the schema. `SyncItem::decode` reads the JSON, because an
+// untagged enum would discard the reason for an error.
+#[derive(ToSchema)]
+#[serde(untagged)]
+#[expect(dead_code, reason = "only its schema is used")]
+pub enum RequestItem {
+    Object(SyncItem),
+    Tuple(PointTuple),
+}
+
 #[derive(Deserialize, ToSchema)]
 pub struct SyncItem {
     /// The idempotency key: an item that is sent again gets its first result.
@@ -63,6 +71,13 @@ enum SyncStatus {
 
 impl ItemHeader {
     pub fn decode(json: &RawValue) -> Self {
+        if is_tuple(json) {
+            let fields: Vec<&RawValue> = decode_json(json).unwrap_or_default();
+            return Self {
+                id: fields.first().and_then(|id| decode_json(id).ok()),
+                ..Self::default()
+            };
+        }
         decode_json(json).unwrap_or_default()
     }
 }
@@ -72,6 +87,10 @@ impl SyncItem {
         let id = header.id.as_deref().and_then(|id| id.parse().ok());
         let id = id.ok_or_else(|| ApiError::Malformed("id must be a UUID".to_owned()))?;
         let operation = match header.entity.as_str() {
+            _ if is_tuple(json) => {
+                let tuple: PointTuple = decode_json(json)?;
+                SyncOperation::Point(PointCommand::LocationPoint(tuple.into()))
+            }
             "locationPoint" => SyncOperation::Point(decode_json(json)?),
             _ => SyncOperation::Command(decode_json(json)?),
         };
@@ -92,6 +111,10 @@ impl SyncResult {
             error: outcome.err(),
         }
     }
+}
+
+fn is_tuple(json: &RawValue) -> bool {
+    json.get().starts_with('[')
 }
 
 fn decode_json<'a, T: Deserialize<'a>>(json: &'a RawValue) -> ApiResult<T> {

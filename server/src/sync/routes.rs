@@ -9,10 +9,11 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use super::batch::{Batch, BatchResult};
-use super::item::{ItemHeader, SyncItem, SyncResult};
+use super::item::{ItemHeader, RequestItem, SyncItem, SyncResult};
 use crate::auth::Actor;
 use crate::error::ApiResult;
 use crate::extract::Json;
+use crate::feed::{ChangePage, read_page};
 use crate::state::AppState;
 use crate::validation::validate_count;
 use crate::work_days;
@@ -25,8 +26,10 @@ struct SyncRequest {
     /// The phone's clock at the time of sending.
     sent_at: DateTime<Utc>,
     // Left undecoded, so that a malformed item is rejected alone.
-    #[schema(value_type = Vec<SyncItem>)]
+    #[schema(value_type = Vec<RequestItem>)]
     items: Vec<Box<RawValue>>,
+    /// A cursor of the feed. It asks for `changePage`.
+    since: Option<String>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -39,6 +42,9 @@ struct SyncResponse {
     /// may be tracking without knowing that. Omitted when false.
     #[serde(skip_serializing_if = "std::ops::Not::not")]
     requires_pull: bool,
+    /// The answer of `GET /changes` to `since`, read after the items. Omitted if that fails.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    change_page: Option<ChangePage>,
 }
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -72,6 +78,14 @@ async fn sync_items(
         work_days::flag_clock_skew(&state, &actor, &work_day_ids).await?;
     }
 
+    let change_page = match request.since {
+        // The phone needs its results regardless, and its own `GET /changes` reports the error.
+        Some(since) => Box::pin(read_change_page(&state, &actor, &since))
+            .await
+            .ok(),
+        None => None,
+    };
+
     let results = zip(headers, outcomes_by_index.into_values())
         .map(|(header, outcome)| SyncResult::new(header, outcome))
         .collect();
@@ -79,5 +93,12 @@ async fn sync_items(
         results,
         server_time,
         requires_pull,
+        change_page,
     }))
+}
+
+/// Reloads `actor`, who may have been demoted or deactivated while the items were applied.
+async fn read_change_page(state: &AppState, actor: &Actor, since: &str) -> ApiResult<ChangePage> {
+    let actor = actor.reload(&mut *state.pool.acquire().await?).await?;
+    read_page(state, &actor, Some(since)).await
 }

@@ -1,5 +1,8 @@
 use crate::support::*;
 
+const TERMINATE_LISTENER_SQL: &str = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+                                      WHERE datname = current_database() AND query LIKE 'LISTEN%'";
+
 async fn open_second_phone_socket(app: &TestApp, user: &TestUser) -> TestSocket {
     let second_phone = TestUser {
         token: app.create_token(user).await,
@@ -49,19 +52,24 @@ async fn dropped_point_is_not_published(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn start_notifies_other_phones_and_supervisors(pool: PgPool) {
+async fn start_notifies_owners_other_phones(pool: PgPool) {
     let (app, team, _) = start_team_on_duty(pool).await;
-    let mut owner_socket = open_second_phone_socket(&app, &team.peer).await;
-    let mut admin_socket = app.open_socket(&team.admin).await;
+    let mut socket = open_second_phone_socket(&app, &team.peer).await;
+
+    app.start_work_day(&team.peer, "03-10 09:00").await;
+
+    assert_eq!(socket.take_messages().await, [json!({"type": "changes"})]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn start_sends_change_and_position_to_supervisors(pool: PgPool) {
+    let (app, team, _) = start_team_on_duty(pool).await;
+    let mut socket = app.open_socket(&team.admin).await;
 
     app.start_work_day(&team.peer, "03-10 09:00").await;
 
     assert_eq!(
-        owner_socket.take_messages().await,
-        [json!({"type": "changes"})]
-    );
-    assert_eq!(
-        collect_field(&admin_socket.take_messages().await, "type"),
+        collect_field(&socket.take_messages().await, "type"),
         json!(["changes", "position"])
     );
 }
@@ -95,15 +103,25 @@ async fn positions_follow_manager_change(pool: PgPool) {
     let (app, team, id) = start_team_on_duty(pool).await;
     let mut old_socket = app.open_socket(&team.manager).await;
     let mut new_socket = app.open_socket(&team.other_manager).await;
-    let update =
-        json!({"action": "update", "id": team.employee.id, "managerId": team.other_manager.id});
+    let changes = json!({"managerId": team.other_manager.id});
 
-    app.apply(&team.admin, "user", update).await;
+    app.update_user(&team.admin, team.employee.id, changes)
+        .await;
     app.add_point(&team.employee, id, POINT_B, "03-10 09:02")
         .await;
 
     assert!(!old_socket.take_messages().await.iter().any(is_position));
     assert!(new_socket.take_messages().await.iter().any(is_position));
+}
+
+#[sqlx::test(migrations = false)]
+async fn keep_alive_leaves_socket_open(pool: PgPool) {
+    let (app, employee) = start_app_with_employee(pool).await;
+    let mut socket = app.open_socket(&employee).await;
+
+    socket.send_message(json!({})).await;
+
+    assert!(socket.take_messages().await.is_empty());
 }
 
 #[sqlx::test(migrations = false)]
@@ -160,19 +178,25 @@ async fn write_reaches_socket_on_another_instance(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn lost_listen_connection_prompts_pull_and_recovers(pool: PgPool) {
-    let (app, team, id) = start_team_on_duty(pool).await;
+async fn lost_listen_connection_prompts_pull(pool: PgPool) {
+    let (app, team, _) = start_team_on_duty(pool).await;
     let mut socket = app.open_socket(&team.manager).await;
-    let terminate_listener = sqlx::query(
-        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-         WHERE datname = current_database() AND query LIKE 'LISTEN%'",
-    );
 
-    terminate_listener.execute(&app.pool).await.unwrap();
+    app.execute_sql(TERMINATE_LISTENER_SQL).await;
 
     assert_eq!(socket.receive_message().await, json!({"type": "changes"}));
+}
+
+#[sqlx::test(migrations = false)]
+async fn events_resume_after_lost_listen_connection(pool: PgPool) {
+    let (app, team, id) = start_team_on_duty(pool).await;
+    let mut socket = app.open_socket(&team.manager).await;
+    app.execute_sql(TERMINATE_LISTENER_SQL).await;
+    socket.receive_message().await;
+
     app.add_point(&team.employee, id, POINT_B, "03-10 09:02")
         .await;
+
     assert_eq!(socket.receive_message().await["lat"], 48.01);
 }
 

@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::headers::CLIENT_VOCABULARY;
 use crate::auth::Actor;
-use crate::clients::ClientFields;
+use crate::clients::{ClientFields, get_next_ordinal};
 use crate::error::ApiResult;
 use crate::geo::{Coordinate, calculate_distance_m};
 use crate::imports::matching::{Identifiable, Identity, plan_matched_changes};
@@ -101,15 +101,17 @@ impl Importer for ClientImporter {
         transaction: &mut CompanyTransaction,
         changes: &[Change<ClientFields>],
     ) -> ApiResult<()> {
+        let first_ordinal = get_next_ordinal(transaction).await?;
         sqlx::query!(
             "INSERT INTO clients (id, name, code, contact, address_line, lat, lng, opening_balance,
-                                  opening_balance_date, company_id, version, updated_at)
+                                  opening_balance_date, company_id, version, updated_at, ordinal)
              SELECT id, name, code, contact, address_line, lat, lng, balance, balance_date,
-                    $10, $11::bigint + ordinal - 1, $12
+                    $10, $11::bigint + position - 1, $12,
+                    $13::integer + count(*) FILTER (WHERE is_new) OVER (ORDER BY position) - 1
              FROM unnest($1::uuid[], $2::text[], $3::text[], $4::text[], $5::text[], $6::float8[],
-                         $7::float8[], $8::numeric[], $9::date[]) WITH ORDINALITY
+                         $7::float8[], $8::numeric[], $9::date[], $14::bool[]) WITH ORDINALITY
                   AS imported (id, name, code, contact, address_line, lat, lng, balance,
-                               balance_date, ordinal)
+                               balance_date, is_new, position)
              ON CONFLICT (id) DO UPDATE
              SET name = excluded.name, code = excluded.code, contact = excluded.contact,
                  address_line = excluded.address_line, lat = excluded.lat, lng = excluded.lng,
@@ -128,6 +130,8 @@ impl Importer for ClientImporter {
             transaction.company_id(),
             transaction.allocate_versions(Audience::Company, changes.len()),
             transaction.now(),
+            first_ordinal,
+            &collect_column(changes, |change| change.old.is_none()),
         )
         .execute(transaction.connection())
         .await?;

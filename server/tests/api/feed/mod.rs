@@ -1,3 +1,4 @@
+mod after_push;
 mod paging;
 
 use std::iter::zip;
@@ -30,8 +31,8 @@ async fn invalid_cursor_restarts_download(pool: PgPool) {
 async fn cursor_ahead_of_server_requires_reset(pool: PgPool) {
     let (app, employee) = start_app_with_employee(pool).await;
     let first_page = app.get_json(&employee, "/changes").await;
-    let rewind_counter = sqlx::query("UPDATE companies SET last_version = last_version - 1");
-    rewind_counter.execute(&app.pool).await.unwrap();
+    app.execute_sql("UPDATE companies SET last_version = last_version - 1")
+        .await;
 
     let page = app.get_next_page(&employee, &first_page).await;
 
@@ -40,8 +41,7 @@ async fn cursor_ahead_of_server_requires_reset(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn another_users_cursor_requires_reset(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let peer_page = app.get_json(&team.peer, "/changes").await;
 
     let page = app.get_next_page(&team.employee, &peer_page).await;
@@ -51,8 +51,7 @@ async fn another_users_cursor_requires_reset(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn manager_change_resets_only_affected_replicas(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let users = [
         &team.employee,
         &team.manager,
@@ -61,10 +60,10 @@ async fn manager_change_resets_only_affected_replicas(pool: PgPool) {
         &team.admin,
     ];
     let first_pages = join_all(users.map(|user| app.get_json(user, "/changes"))).await;
-    let update =
-        json!({"action": "update", "id": team.employee.id, "managerId": team.other_manager.id});
+    let changes = json!({"managerId": team.other_manager.id});
 
-    app.apply(&team.admin, "user", update).await;
+    app.update_user(&team.admin, team.employee.id, changes)
+        .await;
 
     let requests = zip(users, &first_pages).map(|(user, page)| app.get_next_page(user, page));
     assert_eq!(
@@ -75,12 +74,12 @@ async fn manager_change_resets_only_affected_replicas(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn role_change_requires_reset(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let first_page = app.get_json(&team.employee, "/changes").await;
-    let update = json!({"action": "update", "id": team.employee.id, "role": "admin"});
+    let changes = json!({"role": "admin"});
 
-    app.apply(&team.admin, "user", update).await;
+    app.update_user(&team.admin, team.employee.id, changes)
+        .await;
 
     let page = app.get_next_page(&team.employee, &first_page).await;
     assert_eq!(page["requiresReset"], true);
@@ -138,8 +137,7 @@ async fn deletion_arrives_as_null_record(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn work_days_replicate_only_to_their_owner(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
 
     app.start_work_day(&team.employee, "03-10 09:00").await;
 

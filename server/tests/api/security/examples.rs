@@ -45,6 +45,7 @@ fn list_reads(SampleCompany { team, ids, .. }: &SampleCompany) -> Value {
         "GET /photos/{id}": {"id": ids.selfie, "size": "thumbnail"},
         "GET /attendance": {"date": TODAY},
         "GET /attendance?userId": {"month": "2027-03", "userId": owner_id},
+        "GET /balance-changes": {"since": 0},
         "GET /client-balances": {},
         "GET /client-balances?clientId": {"clientId": client_id},
         "GET /clients/{id}/statement": {"id": client_id, "month": "2027-03"},

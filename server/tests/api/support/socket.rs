@@ -43,6 +43,10 @@ impl TestApp {
 }
 
 impl TestSocket {
+    pub async fn send_message(&mut self, message: Value) {
+        self.connection.send_json(&message).await;
+    }
+
     pub async fn receive_message(&mut self) -> Value {
         await_with_timeout(self.connection.receive_json()).await
     }
@@ -57,7 +61,7 @@ impl TestSocket {
     /// The pong follows every event that was delivered before its ping.
     pub async fn take_messages_with_pong(&mut self) -> Vec<Value> {
         flush_events(&self.state).await;
-        self.connection.send_json(&json!({"type": "ping"})).await;
+        self.send_message(json!({"type": "ping"})).await;
         let mut messages = Vec::new();
         while messages.last() != Some(&json!({"type": "pong"})) {
             messages.push(self.receive_message().await);
