@@ -3,12 +3,12 @@ import {getSignedTotal, isOrderCounted} from './orders';
 import {isPaymentCounted} from './payments';
 
 /**
- * Balances as the server last computed them.
+ * A client's balance as the server last computed it.
  *
  * @typedef {object} BalanceSnapshot
  * @property {string} asOf
  * @property {number} version It includes exactly the changes up to this version.
- * @property {Record<string, number>} amountsByClientId Without the zeros.
+ * @property {number} amount
  */
 
 /**
@@ -44,7 +44,7 @@ function calculateChangeSince(version, ledgerRecord) {
 }
 
 /**
- * Returns what `client` owes: its amount in `snapshot`, adjusted for the changes
+ * Returns what `client` owes: the amount in `snapshot`, adjusted for the changes
  * to `ledgerRecords` that the snapshot lacks.
  *
  * @param {BalanceSnapshot} snapshot
@@ -56,10 +56,7 @@ export function calculateBalance(client, snapshot, ledgerRecords) {
     .map(ledgerRecord => calculateChangeSince(snapshot.version, ledgerRecord))
     .filter(change => change !== 0);
   return {
-    amount: sumAmounts([
-      snapshot.amountsByClientId[client.id] ?? 0,
-      ...changes,
-    ]),
+    amount: sumAmounts([snapshot.amount, ...changes]),
     asOf: snapshot.asOf,
     adjustmentCount: changes.length,
   };

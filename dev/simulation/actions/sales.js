@@ -19,6 +19,7 @@ import {
   voidPayment,
 } from '../../../src/store/commands/payment';
 import {recordsApi} from '../../../src/store/endpoints/records';
+import {salesApi} from '../../../src/store/endpoints/sales';
 import {
   isOwn,
   requireRecord,
@@ -46,7 +47,11 @@ const createListAction = entity =>
     recordsApi.endpoints.listRecords.initiate({entity, filters: {}}),
   );
 
+export const downloadBalances = () =>
+  salesApi.endpoints.downloadBalances.initiate({}, {forceRefetch: true});
+
 export const ORDER_ACTIONS = {
+  downloadBalances,
   listOrders: createListAction('order'),
 
   createOrder: context =>
@@ -89,6 +94,7 @@ export const ORDER_ACTIONS = {
 };
 
 export const PAYMENT_ACTIONS = {
+  downloadBalances,
   listPayments: createListAction('payment'),
 
   createPayment: ({capturePhoto, pickRecord, random}) =>

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {syncNow} from '../../../src/store/commands/queue';
+import {checkBalances} from './balances';
 import {loadServerState} from './loadServerState';
 import {checkQueues} from './queues';
 import {checkPhotos, checkRecords} from './records';
@@ -29,5 +30,6 @@ export async function checkInvariants(simulation) {
     await checkReplica(phone, records, simulation.getTime());
     checkTracker(phone, records.workDay);
   }
+  await checkBalances(simulation);
   assert.ifError(simulation.unexpectedErrors[0]);
 }

@@ -5,65 +5,131 @@ import {
   createClientRecord,
 } from '../../../dev/testing/sampleCommands';
 import {createPayment} from '../commands/payment';
+import {syncNow} from '../commands/queue';
 import {selectClientBalance} from '../selectors/balance';
 import {salesApi} from './sales';
 
-const createPaymentOf = amount =>
-  createPayment(uuidv7(), {clientId: CLIENT_ID, amount, method: 'cash'});
+let context;
 
-function downloadBalance(context, {clientId, asOf, balance}) {
-  const body = {asOf, version: 10, balances: [{clientId: CLIENT_ID, balance}]};
-  context.server.setRoute('GET /client-balances', () => ({body}));
+beforeEach(async () => {
+  context = await createTestContext({
+    records: {client: [createClientRecord({id: CLIENT_ID, ordinal: 1})]},
+  });
+});
+
+const recordPayment = amount =>
+  context.dispatch(
+    createPayment(uuidv7(), {clientId: CLIENT_ID, amount, method: 'cash'}),
+  );
+
+const getBalance = () => context.select(selectClientBalance, CLIENT_ID);
+
+const getLastRequestParams = () => context.server.requests.at(-1).params;
+
+function downloadBalances(amounts) {
+  const body = {asOf: '2027-03-10T09:00:00Z', version: 10, amounts};
+  context.server.setRoute('GET /balance-changes', () => ({body}));
   return context.dispatch(
-    salesApi.endpoints.downloadBalances.initiate({clientId}),
+    salesApi.endpoints.downloadBalances.initiate({}, {forceRefetch: true}),
   );
 }
 
-async function createContextWithBalance(balance) {
-  const context = await createTestContext({
-    records: {client: [createClientRecord({id: CLIENT_ID})]},
-  });
-  await downloadBalance(context, {asOf: '2027-03-10T09:00:00Z', balance});
-  return context;
+function downloadClientBalance(balances) {
+  const body = {asOf: '2027-03-10T10:00:00Z', version: 10, balances};
+  context.server.setRoute('GET /client-balances', () => ({body}));
+  return context.dispatch(
+    salesApi.endpoints.downloadClientBalance.initiate(CLIENT_ID),
+  );
 }
 
-it('adjusts the stored balance for an offline payment, after a restart', async () => {
-  const context = await createContextWithBalance(500);
-  await context.setOnline(false);
+describe('a downloaded balance of 500', () => {
+  beforeEach(() => downloadBalances([75, 500]));
 
-  await context.dispatch(createPaymentOf(120));
-  await context.restart();
+  it('is adjusted for an offline payment, after a restart', async () => {
+    await context.setOnline(false);
 
-  expect(context.select(selectClientBalance, CLIENT_ID)).toEqual({
-    amount: 380,
-    asOf: '2027-03-10T09:00:00Z',
-    adjustmentCount: 1,
+    await recordPayment(120);
+    await context.restart();
+
+    expect(getBalance()).toEqual({
+      amount: 380,
+      asOf: '2027-03-10T09:00:00Z',
+      adjustmentCount: 1,
+    });
+  });
+
+  it.each([
+    [650, 650],
+    [0, 0],
+    [null, 500],
+  ])('after a change to %s is %d', async (amount, expected) => {
+    await downloadBalances([null, amount]);
+
+    expect(getBalance().amount).toBe(expected);
+  });
+
+  it("is replaced by the client's own later download", async () => {
+    await downloadClientBalance([{clientId: CLIENT_ID, balance: 650}]);
+
+    expect(getBalance().amount).toBe(650);
+  });
+
+  it("is zero when the client's own download is empty", async () => {
+    await downloadClientBalance([]);
+
+    expect(getBalance().amount).toBe(0);
+  });
+
+  it('counts once a payment that the server applied without a response', async () => {
+    context.server.failRequests({path: '/sync', losesResponse: true});
+    context.server.failRequests({path: '/changes', status: 503});
+    await recordPayment(120);
+
+    await downloadBalances([null, 380]);
+
+    expect(getBalance().amount).toBe(380);
   });
 });
 
-it("prefers one client's later balance to the company's download", async () => {
-  const context = await createContextWithBalance(500);
+describe('a client that is newer than the download', () => {
+  beforeEach(() => downloadBalances([75]));
 
-  await downloadBalance(context, {
-    clientId: CLIENT_ID,
-    asOf: '2027-03-10T10:00:00Z',
-    balance: 650,
+  it('has a balance of zero', () => {
+    expect(getBalance().amount).toBe(0);
   });
 
-  expect(context.select(selectClientBalance, CLIENT_ID).amount).toBe(650);
+  it('keeps it while no change arrives', async () => {
+    await downloadBalances([null, null]);
+
+    expect(getBalance().amount).toBe(0);
+  });
 });
 
-it('does not count twice a payment that the server applied without an answer', async () => {
-  const context = await createContextWithBalance(500);
-  context.server.failRequests({path: '/sync', losesResponse: true});
-  context.server.failRequests({path: '/changes', status: 503});
-  await context.dispatch(createPaymentOf(120));
+describe('a second download', () => {
+  beforeEach(() => downloadBalances([75, 500]));
 
-  await downloadBalance(context, {
-    clientId: CLIENT_ID,
-    asOf: '2027-03-10T10:00:00Z',
-    balance: 380,
+  it('requests the changes since the first', async () => {
+    await downloadBalances([null, null]);
+
+    expect(getLastRequestParams()).toEqual({since: 10});
   });
 
-  expect(context.select(selectClientBalance, CLIENT_ID).amount).toBe(380);
+  it('requests all balances after a replica reset', async () => {
+    context.server.invalidateCursors();
+    await context.dispatch(syncNow());
+
+    await downloadBalances([75, 500]);
+
+    expect(getLastRequestParams()).toEqual({});
+  });
+
+  it('requests all balances after a revoked session', async () => {
+    context.server.revokeTokens(context.user.id);
+    await context.dispatch(syncNow());
+    await context.signIn();
+
+    await downloadBalances([75, 500]);
+
+    expect(getLastRequestParams()).toEqual({});
+  });
 });

@@ -12,12 +12,25 @@ import {
   selectRecordsById,
   selectUserValue,
 } from './records';
+import {selectSyncStatus} from './syncStatus';
 
 /** Names the user value with one client's snapshot or, without `clientId`, all clients'. */
 export const getSnapshotKey = clientId => `balances:${clientId ?? 'all'}`;
 
+/**
+ * All balances as last downloaded. `amounts` is indexed by a client's `ordinal`.
+ *
+ * @returns {{asOf: string, version: number, replicaId: string, amounts: number[]} | undefined}
+ */
 export const selectCompanySnapshot = state =>
   selectUserValue(state, getSnapshotKey());
+
+/** The company's snapshot, unless it predates a replica reset, after which its version may be reused. */
+export function selectUpdatableSnapshot(state) {
+  const snapshot = selectCompanySnapshot(state);
+  const {replicaId} = selectSyncStatus(state);
+  return snapshot?.replicaId === replicaId ? snapshot : undefined;
+}
 
 /** Whether the queue holds an order or a payment that the server may already have applied. */
 export const selectHasUnconfirmedSales = state =>
@@ -53,10 +66,19 @@ const selectLedgersByClientId = createSelector(
 
 const selectUserValuesByName = state => selectRecordsById(state, 'userValue');
 
+// A client that is newer than the snapshot has no amount in it.
+const extractClientSnapshot = ({asOf, version, amounts}, client) => ({
+  asOf,
+  version,
+  amount: amounts[client.ordinal] ?? 0,
+});
+
 function getBalance(client, userValuesByName, ledgersByClientId) {
-  const snapshots = [getSnapshotKey(), getSnapshotKey(client.id)]
-    .map(key => userValuesByName[key]?.value)
-    .filter(Boolean);
+  const companySnapshot = userValuesByName[getSnapshotKey()]?.value;
+  const snapshots = [
+    companySnapshot && extractClientSnapshot(companySnapshot, client),
+    userValuesByName[getSnapshotKey(client.id)]?.value,
+  ].filter(Boolean);
   const latestSnapshot = sortBy(snapshots, ({asOf}) => toTimeMs(asOf)).at(-1);
   return (
     latestSnapshot &&
