@@ -108,6 +108,25 @@ for (const [backendName, connect] of Object.entries(SYNC_BACKENDS)) {
       });
     });
 
+    test('answers a batch and a cursor with the page after the batch', async () => {
+      const {cursor} = (await client.getChanges()).data;
+
+      const {data} = await client.postItems([createClientItem()], cursor);
+
+      expect(findSchemaError('SyncResponse', data)).toBeNull();
+      expect(data.changePage).toEqual((await client.getChanges(cursor)).data);
+    });
+
+    test('rejects an incomplete point tuple under its id', async () => {
+      const pointId = createId();
+
+      const {data} = await client.postItems([[pointId, createId(), 'phone']]);
+
+      expect(data.results).toMatchObject([
+        {id: pointId, status: 'rejected', error: {code: 'malformed'}},
+      ]);
+    });
+
     test("announces a change on another session's socket", async () => {
       const {events} = client.connectSocket(await client.createToken());
       await expect.poll(() => events).toContain('ready');

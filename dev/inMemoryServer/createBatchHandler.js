@@ -10,6 +10,15 @@ function findDecodingError(item) {
   return message && {code: 'malformed', message};
 }
 
+function expandPointTuple(item) {
+  if (!Array.isArray(item)) {
+    return item;
+  }
+  const [id, workDayId, deviceId, lat, lng, accuracyM, recordedAt] = item;
+  const point = {id, workDayId, deviceId, lat, lng, accuracyM, recordedAt};
+  return {id, entity: 'locationPoint', payload: {action: 'create', ...point}};
+}
+
 /**
  * `POST /sync` without business rules: it stores what the app's own command
  * functions predict, and rejects only an item that violates the OpenAPI schema
@@ -21,6 +30,7 @@ export function createBatchHandler({clock, feed, onChange}) {
   const receivedItems = [];
   const appliedItems = [];
   let findItemError = () => undefined;
+  let getChangePage = feed.getPage;
 
   function applyItem(userId, {entity, payload}) {
     if (entity === 'locationPoint') {
@@ -39,10 +49,13 @@ export function createBatchHandler({clock, feed, onChange}) {
       {userId, savedAt, timeZone: schedule.timeZone, autoEndAt},
       feed.getRecord(entity, payload.id),
     );
+    const defaults = entity === 'client' && {
+      ordinal: feed.getRecords('client').length,
+    };
     feed.saveChange(
       entity,
       payload.id,
-      record && {...record, companyId, updatedAt: savedAt},
+      record && {...defaults, ...record, companyId, updatedAt: savedAt},
     );
   }
 
@@ -75,7 +88,8 @@ export function createBatchHandler({clock, feed, onChange}) {
     );
   }
 
-  function handleBatch({token, userId, body: {items}}) {
+  function handleBatch({token, userId, body}) {
+    const items = body.items.map(expandPointTuple);
     if (items.length > MAX_ITEM_COUNT) {
       const message = `items.length must be <= ${MAX_ITEM_COUNT}, got ${items.length}`;
       return {
@@ -90,7 +104,8 @@ export function createBatchHandler({clock, feed, onChange}) {
     }
     const serverTime = toTimestamp(clock.getTime());
     const requiresPull = items.some(isUntrackedPoint) || undefined;
-    return {body: {results, serverTime, requiresPull}};
+    const changePage = body.since && getChangePage(userId, body.since);
+    return {body: {results, serverTime, requiresPull, changePage}};
   }
 
   return {
@@ -101,6 +116,10 @@ export function createBatchHandler({clock, feed, onChange}) {
     /** @param {(item: object) => {code: string} | undefined} findError */
     rejectItems(findError) {
       findItemError = findError;
+    },
+    /** Answers as the server does when it fails to read the feed after a batch. */
+    omitChangePages() {
+      getChangePage = () => undefined;
     },
   };
 }

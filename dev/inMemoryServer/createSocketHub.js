@@ -5,10 +5,14 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 /** The in-memory server's side of `GET /ws`. */
 export function createSocketHub({isReachable, isTokenValid}) {
   const tokensByPeer = new Map();
+  const socketMessages = [];
 
   function handleMessage(peer, message) {
+    socketMessages.push(message);
     if (tokensByPeer.has(peer)) {
-      peer.send({type: 'pong'});
+      if (message.type === 'ping') {
+        peer.send({type: 'pong'});
+      }
     } else if (isTokenValid(message.token)) {
       tokensByPeer.set(peer, message.token);
       peer.send({type: 'ready'});
@@ -18,6 +22,8 @@ export function createSocketHub({isReachable, isTokenValid}) {
   }
 
   return {
+    /** What the phones have sent, in order. */
+    socketMessages,
     openSocket() {
       const {socket, peer} = createFakeSocket({
         isReachable,

@@ -62,6 +62,6 @@ export function enqueuePoint(overrides) {
   return enqueueCommand(
     'locationPoint',
     {action: 'create', ...record},
-    {localRecords: [{entity: 'locationPoint', record}]},
+    {itemId: record.id, localRecords: [{entity: 'locationPoint', record}]},
   );
 }

@@ -20,7 +20,8 @@ function createSyncClient({token, time, createToken, openSocket, axiosConfig}) {
   return {
     /** Resolves to the token of another session of the same admin. */
     createToken,
-    postItems: items => httpClient.post('/sync', {sentAt: time, items}),
+    postItems: (items, since) =>
+      httpClient.post('/sync', {sentAt: time, items, since}),
     getChanges: (since, config) =>
       httpClient.get('/changes', {params: {since}, ...config}),
 

@@ -45,10 +45,17 @@ describe('at start', () => {
     });
   });
 
-  it('stays signed in through an unreadable keychain', async () => {
+  it('is unavailable while the keychain is unreadable', async () => {
+    context.adapters.keychain.setReadable(false);
+
+    await context.restart();
+
+    expect(getState().status).toBe('unavailable');
+  });
+
+  it('restores the session once the keychain is readable again', async () => {
     context.adapters.keychain.setReadable(false);
     await context.restart();
-    expect(getState().status).toBe('unavailable');
 
     context.adapters.keychain.setReadable(true);
     await context.application.restoreSession();

@@ -8,8 +8,7 @@ import {recordsChanged, replicaReplaced} from '../store/slices/records';
 import {pullCompleted, syncStatusChanged} from '../store/slices/syncStatus';
 
 /**
- * Creates `pullChanges`, which reads the feed to its end. It must not run
- * concurrently with itself or with a push.
+ * Keeps the replica's position in the feed.
  *
  * @param {import('../storage/createUserStorage').ReplicaPointer | null} storedPointer
  */
@@ -83,20 +82,33 @@ export function createChangePuller(context, storedPointer) {
     }
   }
 
-  return async function pullChanges() {
+  async function savePage(page) {
+    if (page.requiresReset) {
+      await startDownload();
+    }
+    await (downloadedChanges
+      ? saveDownloadPage(page)
+      : saveIncrementalPage(page));
+  }
+
+  /**
+   * Reads the feed to its end. It must not run concurrently with itself or with
+   * a push.
+   *
+   * @param {object} [firstPage] The page after `getCursor()`, if the last push
+   *   has returned it.
+   */
+  async function pullChanges(firstPage) {
     await removeUnusedReplicas();
-    let page;
-    do {
+    let page = firstPage ?? (await fetchChanges(apiClient, cursor));
+    await savePage(page);
+    while (page.hasMore) {
       page = await fetchChanges(apiClient, cursor);
-      if (page.requiresReset) {
-        await startDownload();
-      }
-      const savePage = downloadedChanges
-        ? saveDownloadPage
-        : saveIncrementalPage;
       await savePage(page);
-    } while (page.hasMore);
+    }
     await confirmAppliedItems();
     store.dispatch(pullCompleted());
-  };
+  }
+
+  return {getCursor: () => cursor, pullChanges};
 }

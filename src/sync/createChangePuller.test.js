@@ -1,5 +1,6 @@
 import {createTestContext} from '../../dev/testing/createTestContext';
 import {enqueueClient, enqueuePoint} from '../../dev/testing/sampleCommands';
+import {SECOND_MS} from '../domain/time';
 import {syncNow} from '../store/commands/queue';
 import {selectQueueItems} from '../store/selectors/queue';
 import {selectRecordList} from '../store/selectors/records';
@@ -152,4 +153,57 @@ describe('a reset', () => {
       expect(await listStoredClientIds()).toEqual(expected);
     },
   );
+});
+
+describe('the pull after a command', () => {
+  const listRequestPaths = () => context.server.requests.map(({path}) => path);
+
+  beforeEach(() => {
+    context.server.requests.length = 0;
+  });
+
+  it("takes its first page from the push's response", async () => {
+    await context.dispatch(enqueueClient({id: 'e'}));
+
+    expect(listRequestPaths()).toEqual(['/sync']);
+    expect(await listStoredClientIds()).toEqual(['a', 'b', 'c', 'e']);
+  });
+
+  it('requests the remaining pages', async () => {
+    replaceClientAWithD();
+
+    await context.dispatch(enqueueClient({id: 'e'}));
+
+    expect(listRequestPaths()).toEqual(['/sync', '/changes']);
+    expect(await listStoredClientIds()).toEqual(['b', 'c', 'd', 'e']);
+  });
+
+  it("performs a reset that the push's response starts", async () => {
+    replaceClientAWithD();
+    context.server.invalidateCursors();
+
+    await context.dispatch(enqueueClient({id: 'e'}));
+
+    expect(await listStoredClientIds()).toEqual(['b', 'c', 'd', 'e']);
+  });
+
+  it("requests the first page when the push's response has none", async () => {
+    context.server.omitChangePages();
+
+    await context.dispatch(enqueueClient());
+
+    expect(listRequestPaths()).toEqual(['/sync', '/changes']);
+  });
+
+  it("is repeated for a change announced during the push's response", async () => {
+    context.adapters.appState.setActive(true);
+    await context.waitUntilIdle();
+    context.server.failRequests({path: '/sync', delayMs: SECOND_MS});
+    await context.dispatch(enqueueClient({id: 'e'}));
+    context.server.putRecord('client', {id: 'd'});
+
+    await context.clock.advance(SECOND_MS);
+
+    expect(listClientIds()).toEqual(['a', 'b', 'c', 'd', 'e']);
+  });
 });

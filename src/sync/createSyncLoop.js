@@ -1,7 +1,7 @@
 import {serializeError} from '../api/apiError';
-import {isApplied} from '../domain/syncItems';
+import {isApplied, isPending} from '../domain/syncItems';
 import {DAY_MS, MINUTE_MS} from '../domain/time';
-import {selectQueueItems} from '../store/selectors/queue';
+import {selectCommandItems} from '../store/selectors/records';
 import {
   selectIsSocketConnected,
   selectSyncStatus,
@@ -16,11 +16,15 @@ import {pushPendingItems} from './pushPendingItems';
 // its user next opens the app.
 const MAX_PULL_INTERVAL_MS = 10 * MINUTE_MS;
 
+const selectHasUnpulledResults = state =>
+  selectSyncStatus(state).isReplicaOutdated ||
+  selectCommandItems(state).some(isApplied);
+
 /** The one loop that pushes, pulls and prunes, in that order. */
 export function createSyncLoop(context, storedPointer) {
   const {adapters, store} = context;
   const {clock, crashReporter} = adapters;
-  const pullChanges = createChangePuller(context, storedPointer);
+  const {getCursor, pullChanges} = createChangePuller(context, storedPointer);
   const setStatus = changes => store.dispatch(syncStatusChanged(changes));
   let isPullRequested = true;
   let pulledAtMs = 0;
@@ -30,24 +34,32 @@ export function createSyncLoop(context, storedPointer) {
   const hasElapsed = (intervalMs, sinceMs) =>
     Math.abs(clock.getTime() - sinceMs) >= intervalMs;
 
-  // A pull after each location point would nearly double the monthly traffic.
-  function isPullDue() {
-    const state = store.getState();
-    return (
-      isPullRequested ||
-      selectSyncStatus(state).isReplicaOutdated ||
-      selectQueueItems(state).some(isApplied) ||
-      (!selectIsSocketConnected(state) &&
-        hasElapsed(MAX_PULL_INTERVAL_MS, pulledAtMs))
-    );
+  // A pull with each location point would multiply the server's work for it.
+  const isPullDue = () =>
+    isPullRequested ||
+    (!selectIsSocketConnected(store.getState()) &&
+      hasElapsed(MAX_PULL_INTERVAL_MS, pulledAtMs));
+
+  async function pushAndPull() {
+    const shouldPull = isPullDue();
+    isPullRequested = false;
+    const expectsPull =
+      shouldPull || selectCommandItems(store.getState()).some(isPending);
+    let firstPage;
+    try {
+      firstPage = await store.dispatch(
+        pushPendingItems(expectsPull ? getCursor() : undefined),
+      );
+    } finally {
+      if (shouldPull || selectHasUnpulledResults(store.getState())) {
+        await pullChanges(firstPage);
+        pulledAtMs = clock.getTime();
+      }
+      await pruneIfDue();
+    }
   }
 
-  async function updateReplica() {
-    if (isPullDue()) {
-      isPullRequested = false;
-      await pullChanges();
-      pulledAtMs = clock.getTime();
-    }
+  async function pruneIfDue() {
     if (hasElapsed(DAY_MS, prunedAtMs)) {
       await store.dispatch(pruneRecords());
       prunedAtMs = clock.getTime();
@@ -57,7 +69,7 @@ export function createSyncLoop(context, storedPointer) {
   async function runAttempt() {
     setStatus({isSyncing: true, nextAttemptAtMs: null});
     try {
-      await store.dispatch(pushPendingItems()).finally(updateReplica);
+      await pushAndPull();
       setStatus({
         isSyncing: false,
         lastError: null,

@@ -16,15 +16,23 @@ import {
 } from '../store/selectors/syncStatus';
 import {syncStatusChanged} from '../store/slices/syncStatus';
 
-/** Sends the pending items in order. Rejects when a batch must be resent. */
-export const pushPendingItems = () => async (dispatch, getState) => {
+/**
+ * Sends the pending items in order. Rejects when a batch must be resent.
+ *
+ * @param {string} [cursor] Asks for the feed's next page in the last response,
+ *   which saves the pull a request. Resolves to that page, if one arrives.
+ */
+export const pushPendingItems = cursor => async (dispatch, getState) => {
   const items = selectQueueItems(getState()).filter(isPending);
   if (items.length === 0 && needsClockCheck(getState())) {
     await dispatch(sendBatch([]));
   }
-  for (const batch of splitIntoBatches(items)) {
+  const batches = splitIntoBatches(items);
+  const lastBatch = batches.pop();
+  for (const batch of batches) {
     await dispatch(pushBatch(batch));
   }
+  return lastBatch && dispatch(pushBatch(lastBatch, cursor));
 };
 
 // An empty batch raises the clock warning before the first command of a
@@ -35,30 +43,29 @@ function needsClockCheck(state) {
   );
 }
 
-const pushBatch = items => async dispatch => {
-  let results;
+const pushBatch = (items, cursor) => async dispatch => {
+  let response;
   try {
-    results = await dispatch(sendBatch(items));
+    response = await dispatch(sendBatch(items, cursor));
   } catch (requestError) {
     const status = isRetryableError(requestError) ? 'pending' : 'rejected';
     const error = serializeError(requestError);
-    results = items.map(({id}) => ({id, status, error}));
+    response = {results: items.map(({id}) => ({id, status, error}))};
     if (status === 'pending') {
-      await dispatch(saveResults(items, results));
+      await dispatch(saveResults(items, response.results));
       throw requestError;
     }
   }
-  await dispatch(saveResults(items, results));
+  await dispatch(saveResults(items, response.results));
+  return response.changePage;
 };
 
 const sendBatch =
-  items =>
+  (items, cursor) =>
   async (dispatch, _getState, {apiClient, getCurrentInstant}) => {
     const sentAt = getCurrentInstant();
-    const {results, serverTime, requiresPull} = await postSyncBatch(apiClient, {
-      sentAt,
-      items,
-    });
+    const response = await postSyncBatch(apiClient, {sentAt, items, cursor});
+    const {results, serverTime, requiresPull} = response;
     const clockOffsetMs = calculateClockOffsetMs(
       toTimeMs(serverTime),
       toTimeMs(sentAt),
@@ -69,7 +76,7 @@ const sendBatch =
     if (requiresPull || results.some(isRejected)) {
       dispatch(syncStatusChanged({isReplicaOutdated: true}));
     }
-    return results;
+    return response;
   };
 
 // The server read its clock between sentAtMs and receivedAtMs, so only the

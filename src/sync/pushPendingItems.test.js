@@ -1,3 +1,5 @@
+import {findSchemaError} from '../../dev/api/findSchemaError';
+import {createOnDutyContext} from '../../dev/testing/createOnDutyContext';
 import {createTestContext} from '../../dev/testing/createTestContext';
 import {
   enqueueClient,
@@ -19,11 +21,19 @@ const listClientNames = ({server}) =>
   server.appliedItems.map(item => item.payload.name);
 
 describe('pushing', () => {
+  it('counts an offline command as pending', async () => {
+    const context = await createTestContext();
+    await context.setOnline(false);
+
+    await context.dispatch(enqueueClient());
+
+    expect(context.select(selectPendingCount)).toBe(1);
+  });
+
   it('sends an offline command on reconnection', async () => {
     const context = await createTestContext();
     await context.setOnline(false);
     await context.dispatch(enqueueClient({name: 'Aurora'}));
-    expect(context.select(selectPendingCount)).toBe(1);
 
     await context.setOnline(true);
 
@@ -96,7 +106,7 @@ describe('pushing', () => {
     },
   );
 
-  it.each([400, 413, 422])('fails an item after a %i', async status => {
+  it.each([400, 413, 422])('rejects an item after a %i', async status => {
     const context = await createTestContext();
     context.server.failRequests({path: '/sync', status});
 
@@ -139,6 +149,39 @@ describe('pushing', () => {
     await context.setOnline(true);
 
     expect(context.server.getRecords('locationPoint')).toHaveLength(501);
+  });
+
+  it('asks for a page of changes only with the last batch', async () => {
+    const context = await createTestContext();
+    await context.setOnline(false);
+    await Promise.all(
+      Array.from({length: 11}, () => context.dispatch(enqueueClient())),
+    );
+    context.server.requests.length = 0;
+
+    await context.setOnline(true);
+
+    const batches = context.server.requests.flatMap(({body}) => body ?? []);
+    expect(batches.map(batch => 'since' in batch)).toEqual([false, true]);
+  });
+
+  it('sends a tracked point as a tuple', async () => {
+    const context = await createOnDutyContext();
+
+    await context.clock.advance(2 * MINUTE_MS);
+
+    const [item] = context.server.requests.at(-1).body.items;
+    expect(findSchemaError('PointTuple', item)).toBeNull();
+  });
+
+  it("keeps a point's mocked flag, which a tuple lacks", async () => {
+    const context = await createTestContext();
+
+    await context.dispatch(enqueuePoint({mocked: true}));
+
+    expect(context.server.getRecords('locationPoint')).toMatchObject([
+      {mocked: true},
+    ]);
   });
 
   it('keeps a sent point on the phone, outside the queue', async () => {

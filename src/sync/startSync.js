@@ -1,7 +1,7 @@
 import {selectSyncStatus} from '../store/selectors/syncStatus';
-import {positionReceived, syncStatusChanged} from '../store/slices/syncStatus';
+import {syncStatusChanged} from '../store/slices/syncStatus';
+import {createLiveUpdates} from './createLiveUpdates';
 import {createPhotoLoop} from './createPhotoLoop';
-import {createSocketClient} from './createSocketClient';
 import {createSyncLoop} from './createSyncLoop';
 
 /** Starts the sync and photo loops and connects them to their triggers. */
@@ -9,7 +9,11 @@ export function startSync(context, {token, storedPointer}) {
   const {adapters, store} = context;
   const syncLoop = createSyncLoop(context, storedPointer);
   const photoLoop = createPhotoLoop(context);
-  let isAppActive = false;
+  const liveUpdates = createLiveUpdates(context, {
+    token,
+    requestPull: syncLoop.requestPull,
+    syncNow,
+  });
   let wasSocketConnected = false;
 
   function syncNow({requiresPull = true} = {}) {
@@ -17,50 +21,25 @@ export function startSync(context, {token, storedPointer}) {
     return syncLoop.syncNow({requiresPull});
   }
 
-  const socketClient = createSocketClient({
-    adapters,
-    token,
-    onMessage(message) {
-      if (message.type === 'changes') {
-        syncLoop.requestPull();
-      } else if (message.type === 'position') {
-        store.dispatch(positionReceived(message));
-      }
-    },
-    onConnectionChange(isSocketConnected) {
-      store.dispatch(syncStatusChanged({isSocketConnected}));
-      // No message announces the changes made while the socket was closed.
-      if (isSocketConnected) {
-        syncNow();
-      }
-    },
-    // The HTTP 401 carries the reason, which decides what the phone deletes.
-    onUnauthorized: syncNow,
-  });
-
   function handleConnectivityChange(isConnected) {
     const wasConnected = selectSyncStatus(store.getState()).isConnected;
     store.dispatch(syncStatusChanged({isConnected}));
     if (isConnected && !wasConnected) {
       syncNow();
     }
-    // A socket that outlived the outage is bound to the previous network.
-    if (isConnected && wasConnected === false && isAppActive) {
-      socketClient.reconnect();
+    if (isConnected && wasConnected === false) {
+      liveUpdates.handleOutageEnd();
     }
   }
 
-  // In the background no screen shows live data, and heartbeats would keep the
-  // radio awake for a whole shift.
   function handleAppStateChange(isActive) {
-    isAppActive = isActive;
     if (isActive) {
-      // The socket pulls once it is ready, unless this network blocks it.
+      // The socket pulls once it is connected, unless this network blocks it.
       syncNow({requiresPull: !wasSocketConnected});
-      socketClient.connect();
+      liveUpdates.handleForeground();
     } else {
       wasSocketConnected = selectSyncStatus(store.getState()).isSocketConnected;
-      socketClient.disconnect();
+      liveUpdates.handleBackground();
     }
   }
 
@@ -71,13 +50,17 @@ export function startSync(context, {token, storedPointer}) {
   syncNow();
 
   return {
-    requestSync: syncLoop.requestPush,
+    requestSync() {
+      // The push wakes the radio anyway.
+      liveUpdates.sendKeepAlive();
+      return syncLoop.requestPush();
+    },
     syncNow,
     dispose() {
       unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
       syncLoop.dispose();
       photoLoop.dispose();
-      socketClient.disconnect();
+      liveUpdates.dispose();
     },
   };
 }

@@ -12,16 +12,17 @@ import {recordsChanged} from '../slices/records';
  * @param {Schemas['SyncItem']['entity']} entity
  * @param {Schemas['SyncItem']['payload']} payload
  * @param {object} [options]
+ * @param {string} [options.itemId] A new id by default.
  * @param {object} [options.context] Values for the command function that the
  *   server computes itself, and that are therefore not sent.
  * @param {Array<{entity: string, record: object}>} [options.localRecords]
  *   Records of `LOCAL_ENTITIES` to save in the same transaction.
  */
 export const enqueueCommand =
-  (entity, payload, {context, localRecords = []} = {}) =>
+  (entity, payload, {itemId, context, localRecords = []} = {}) =>
   async (dispatch, getState, {userStorage, getCurrentInstant, requestSync}) => {
     const item = {
-      id: uuidv7(),
+      id: itemId ?? uuidv7(),
       sequence: userStorage.allocateSequence(),
       entity,
       // As a restart reads it: without undefined fields or shared references.

@@ -43,7 +43,8 @@ export const createLocationPoint = (workDay, fix) => (dispatch, getState) => {
     enqueueCommand(
       'locationPoint',
       {action: 'create', ...point},
-      {localRecords},
+      // An item with its point's id is sent in a shorter form.
+      {itemId: point.id, localRecords},
     ),
   );
 };

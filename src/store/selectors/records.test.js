@@ -51,6 +51,7 @@ it('applies a queued command over a newer confirmed record', async () => {
 
 it('keeps an applied command in effect until a pull completes', async () => {
   context.server.clearFaults();
+  context.server.omitChangePages();
   context.server.failRequests({path: '/changes'});
 
   await context.restart();
