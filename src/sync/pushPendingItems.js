@@ -5,6 +5,7 @@ import {
   isLocationPoint,
   isPending,
   isRejected,
+  listOffDutyPoints,
   splitIntoBatches,
 } from '../domain/syncItems';
 import {toTimeMs} from '../domain/time';
@@ -23,6 +24,7 @@ import {syncStatusChanged} from '../store/slices/syncStatus';
  *   which saves the pull a request. Resolves to that page, if one arrives.
  */
 export const pushPendingItems = cursor => async (dispatch, getState) => {
+  await dispatch(removeItems(listOffDutyPoints(selectQueueItems(getState()))));
   const items = selectQueueItems(getState()).filter(isPending);
   if (items.length === 0 && needsClockCheck(getState())) {
     await dispatch(sendBatch([]));

@@ -5,6 +5,7 @@ import {
   START_FIX,
 } from '../../../dev/testing/createOnDutyContext';
 import {createTestContext} from '../../../dev/testing/createTestContext';
+import {listPointTimes} from '../../../dev/testing/trackingSteps';
 import {MINUTE_MS, SECOND_MS} from '../../domain/time';
 import {selectOwnWorkDays, selectWorkDayPoints} from '../selectors/workDay';
 import {correctWorkDayEnd, endWorkDay, startWorkDay} from './workDay';
@@ -151,5 +152,18 @@ describe('correctWorkDayEnd', () => {
     expect(
       context.select(selectWorkDayPoints, context.workDayId),
     ).toMatchObject([{recordedAt: '2027-03-10T17:12:00.000Z'}]);
+  });
+
+  it('never sends the queued points after the stated end', async () => {
+    const context = await createOnDutyContext({time: '2027-03-10T17:10:00Z'});
+    await context.setOnline(false);
+    await context.clock.advance(30 * MINUTE_MS);
+    await context.dispatch(
+      correctWorkDayEnd(context.workDayId, parseTime('17:14')),
+    );
+
+    await context.setOnline(true);
+
+    expect(listPointTimes(context)).toEqual(['17:12:00', '17:14:00']);
   });
 });
