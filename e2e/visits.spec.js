@@ -139,29 +139,46 @@ test('a selfie shows as waiting until it is uploaded', async ({
   await expect(getPhoto(phone, 'Selfie').locator('img')).toBeAttached();
 });
 
-test('a refused selfie that the user discards shows as discarded to the manager', async ({
-  company,
-  openPhone,
-}) => {
-  const {name} = await createClient(company);
-  await company.startWorkDay(company.employee);
-  const phone = await openPhone({member: company.employee});
-  await phone.page.route('**/photos', route =>
-    route.fulfill({status: 422, json: {code: 'invalidPhoto'}}),
-  );
-  const visitPage = new CheckInPage(phone);
-  await visitPage.chooseClient(name);
-  await visitPage.checkInWithSelfie();
-  const managerPhone = await openPhone({
-    member: company.manager,
-    link: `timeline/${company.employee.id}`,
+test.describe('a refused selfie that the user discards', () => {
+  let phone;
+  let syncPage;
+
+  test.beforeEach(async ({company, openPhone}) => {
+    const {name} = await createClient(company);
+    await company.startWorkDay(company.employee);
+    phone = await openPhone({member: company.employee});
+    await phone.page.route('**/photos', route =>
+      route.fulfill({status: 422, json: {code: 'invalidPhoto'}}),
+    );
+    const visitPage = new CheckInPage(phone);
+    await visitPage.chooseClient(name);
+    await visitPage.checkInWithSelfie();
+    await phone.openLink('sync');
+    syncPage = new SyncPage(phone);
   });
-  await expect(getPhoto(managerPhone, 'Waiting for photo')).toBeVisible();
 
-  await phone.openLink('sync');
-  await new SyncPage(phone).discardFailedItem();
+  test("shows as discarded on the manager's open timeline", async ({
+    company,
+    openPhone,
+  }) => {
+    const managerPhone = await openPhone({
+      member: company.manager,
+      link: `timeline/${company.employee.id}`,
+    });
+    await expect(getPhoto(managerPhone, 'Waiting for photo')).toBeVisible();
 
-  await expect(getPhoto(managerPhone, 'Photo discarded')).toBeVisible();
+    await syncPage.discardFailedItem();
+
+    await expect(getPhoto(managerPhone, 'Photo discarded')).toBeVisible();
+  });
+
+  test("shows as discarded on the user's own Home", async () => {
+    await syncPage.discardFailedItem();
+
+    await phone.openLink('home');
+
+    await expect(getPhoto(phone, 'Photo discarded')).toBeVisible();
+  });
 });
 
 test('a denied camera is explained and stops the check-in', async ({

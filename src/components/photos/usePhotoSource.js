@@ -11,7 +11,6 @@ export const MISSING_PHOTO_ICONS = {
 
 const STATUSES_BY_ERROR_CODE = {
   photoNotUploaded: 'waiting',
-  photoDiscarded: 'discarded',
   network: 'offline',
 };
 
@@ -28,6 +27,10 @@ export function usePhotoSource({photoId, uri}, size) {
     {photoId, size},
     {skip: !photoId},
   );
+  // On the owner's phone, `data` can still be the URI of the deleted file.
+  if (error?.code === 'photoDiscarded') {
+    return {status: 'discarded'};
+  }
   if (uri ?? data) {
     return {status: 'ready', uri: uri ?? data};
   }
