@@ -27,6 +27,14 @@ export function useOpenVisit() {
   return useClockSelector(selectOpenVisit);
 }
 
+/** Returns the user's open visit if it has the owner and the client of `record`. */
+export function useOpenVisitFor(record) {
+  const visit = useOpenVisit();
+  const isMatch =
+    visit?.userId === record.userId && visit?.clientId === record.clientId;
+  return isMatch ? visit : undefined;
+}
+
 /** Returns the user's visits of today, or of an overnight shift that reaches into it. */
 export function useOwnVisitsToday() {
   const visits = useVisits();

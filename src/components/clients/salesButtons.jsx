@@ -4,15 +4,22 @@ import {ROUTES} from '../../constants/routes';
 import {Button} from '../buttons/Button';
 
 /** Opens a form with the client filled in. */
-function SalesButton({labelKey, routeName, clientId, isCompact}) {
+function SalesButton({
+  labelKey,
+  routeName,
+  clientId,
+  isCompact,
+  replacesScreen,
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const openScreen = replacesScreen ? navigation.replace : navigation.navigate;
   return (
     <Button
       variant="outline"
       isCompact={isCompact}
       label={t(labelKey)}
-      onPress={() => navigation.navigate(routeName, {clientId})}
+      onPress={() => openScreen(routeName, {clientId})}
     />
   );
 }

@@ -7,11 +7,13 @@ import {MAX_SECTION_ROW_COUNT} from '../../constants/limits';
 import {ROUTES} from '../../constants/routes';
 import {selectAssignedOrders} from '../../store/selectors/order';
 
-/** Home's list of allocations to submit. Each opens its prefilled form. */
-export function AssignedOrdersSection() {
+/** The allocations to submit, for all clients or for `clientId`. Each opens its prefilled form. */
+export function AssignedOrdersSection({clientId}) {
   const {t} = useTranslation('orders');
   const navigation = useNavigation();
-  const orders = useSelector(selectAssignedOrders);
+  const orders = useSelector(selectAssignedOrders).filter(
+    order => !clientId || order.clientId === clientId,
+  );
   const seeAllAction = orders.length > MAX_SECTION_ROW_COUNT && {
     label: t('common:actions.seeAll'),
     onPress: () =>

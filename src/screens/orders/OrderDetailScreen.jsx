@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {Button, Screen} from '../../components';
 import {RecordPlaceholder} from '../../components/feedback/RecordPlaceholder';
 import {ItemList} from '../../components/orders/ItemList';
+import {OpenVisitActions} from '../../components/visits/OpenVisitActions';
 import {ROUTES} from '../../constants/routes';
 import {toLines} from '../../domain/orderLines';
 import {
@@ -14,6 +15,7 @@ import {
   listItemsWithAssignment,
 } from '../../domain/orders';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
+import {useOpenVisitFor} from '../../hooks/useVisits';
 import {selectCurrentUser} from '../../store/selectors/session';
 import {AcknowledgeButton} from './AcknowledgeButton';
 import {CancelOrderButton} from './CancelOrderButton';
@@ -39,6 +41,7 @@ function OrderDetail({order}) {
   const {t} = useTranslation('orders');
   const navigation = useNavigation();
   const user = useSelector(selectCurrentUser);
+  const openVisit = useOpenVisitFor(order);
   const lines = useMemo(() => toLines(listItemsWithAssignment(order)), [order]);
   const isOwnDraft = order.status === 'draft' && order.userId === user.id;
 
@@ -51,13 +54,16 @@ function OrderDetail({order}) {
   const acknowledgeButton = canAcknowledgeOrder(order, user) && (
     <AcknowledgeButton orderIds={[order.id]} />
   );
+  const visitActions = openVisit && (
+    <OpenVisitActions visit={openVisit} replacesScreen />
+  );
 
   return (
     <Screen
       title={t(`typeTitles.${order.type}`)}
       layout="fill"
       headerAction={<ShareOrderButton order={order} />}
-      footer={editButton || acknowledgeButton}>
+      footer={editButton || acknowledgeButton || visitActions}>
       <ItemList
         lines={lines}
         renderLine={renderLine}

@@ -12,10 +12,12 @@ import {ClientLinkRow} from '../../components/clients/ClientLinkRow';
 import {RecordPlaceholder} from '../../components/feedback/RecordPlaceholder';
 import {PaymentStatusChip} from '../../components/payments/PaymentStatusChip';
 import {PhotoThumbnail} from '../../components/photos/PhotoThumbnail';
+import {OpenVisitActions} from '../../components/visits/OpenVisitActions';
 import {isPaymentCounted} from '../../domain/payments';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
 import {useShareContext} from '../../hooks/useShareContext';
+import {useOpenVisitFor} from '../../hooks/useVisits';
 import {formatReceiptText} from '../../i18n/shareTexts';
 import {PaymentActions} from './PaymentActions';
 import {PaymentHistory} from './PaymentHistory';
@@ -36,6 +38,7 @@ function PaymentDetail({payment}) {
   const {t} = useTranslation('payments');
   const {formatDateTime} = useFormatters();
   const shareContext = useShareContext(payment);
+  const openVisit = useOpenVisitFor(payment);
   const {method, recordedAt, reference, receiptPhotoId} = payment;
 
   return (
@@ -45,6 +48,9 @@ function PaymentDetail({payment}) {
         <ShareButton
           createContent={() => formatReceiptText(payment, shareContext)}
         />
+      }
+      footer={
+        openVisit && <OpenVisitActions visit={openVisit} replacesScreen />
       }>
       <AmountCard
         entity="payment"

@@ -23,6 +23,7 @@ import {useRecordQuery} from '../../hooks/useRecordQuery';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
 import {useVisit} from '../../hooks/useVisits';
 import {selectUserId} from '../../store/selectors/session';
+import {AssignedOrdersSection} from '../orders/AssignedOrdersSection';
 import {MissingPinNotice} from './MissingPinNotice';
 import {VisitFigures} from './VisitFigures';
 
@@ -58,6 +59,7 @@ export function VisitDetailScreen({navigation, route}) {
       <MissingPinNotice visit={visit} client={client} />
       <NoteCard label={t('outcome')} text={visit.outcomeNote} />
       <NoteCard label={t('common:fields.note')} text={visit.note} />
+      {isOwnOpenVisit && <AssignedOrdersSection clientId={visit.clientId} />}
       <ClientDistanceMap
         client={client}
         position={getCheckInPosition(visit)}
