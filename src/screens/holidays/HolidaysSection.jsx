@@ -32,16 +32,14 @@ export function HolidaysSection() {
         {nextHolidays.map(holiday => (
           <HolidayRow key={holiday.id} holiday={holiday} />
         ))}
-        {nextHolidays.length === 0 && (
-          <ListRow
-            icon="plus"
-            tone="info"
-            title={t('add')}
-            subtitle={t('empty.noUpcoming')}
-            hasChevron
-            onPress={() => navigation.navigate(ROUTES.holidayForm)}
-          />
-        )}
+        <ListRow
+          icon="plus"
+          tone="info"
+          title={t('add')}
+          subtitle={nextHolidays.length === 0 && t('empty.noUpcoming')}
+          hasChevron
+          onPress={() => navigation.navigate(ROUTES.holidayForm)}
+        />
       </ListCard>
     </>
   );
