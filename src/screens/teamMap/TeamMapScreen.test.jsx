@@ -80,6 +80,20 @@ it('renders no row at a clock tick that changes no age', async () => {
   expect(getRowProps(LUIS)).toBe(luisRowProps);
 });
 
+it('lists a user who has never signed in as invited', async () => {
+  await act(async () => {
+    context.server.putRecord(
+      'user',
+      createUser({name: 'Kari Nes', joinedOn: null}),
+    );
+    await context.waitUntilIdle();
+  });
+
+  expect(screen.getByRole('button', {name: /Kari Nes/})).toHaveTextContent(
+    /Invited/,
+  );
+});
+
 it("opens an on-duty member's timeline on the date of their shift", async () => {
   expect(await openTimeline(LUIS)).toBe('2027-03-09');
 });

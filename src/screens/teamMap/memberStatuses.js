@@ -5,5 +5,6 @@ export const MEMBER_STATUS_TONES = {
   onDuty: {tone: 'success', chipTone: 'success'},
   offDuty: {tone: 'neutral', chipTone: 'neutral'},
   onLeave: {tone: 'neutral', chipTone: 'accent'},
+  invited: {tone: 'neutral', chipTone: 'warning'},
   outdated: {tone: 'neutral', chipTone: 'neutral'},
 };
