@@ -90,6 +90,17 @@ test('ranks the employees by the chosen figure', async ({
   await expect(reportsPage.getRow('Maya Okafor')).toContainText('$45');
 });
 
+test('shows whose hours ended automatically', async ({company, openPhone}) => {
+  await company.startWorkDay(company.employee, {
+    startAt: '2027-03-16T09:00:00Z',
+  });
+  const reportsPage = await openReports(openPhone, company.manager);
+
+  await reportsPage.pressButton('By employee');
+
+  await expect(reportsPage.getRow('Maya Okafor')).toContainText('8 h 30 min');
+});
+
 test("opens an employee's report from the ranking", async ({
   company,
   openPhone,

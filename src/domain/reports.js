@@ -20,6 +20,9 @@ export const METRIC_GETTERS = {
       figures.plannedVisitCount,
     ),
   confirmedDurationMs: figures => figures.attendance.confirmedDurationMs,
+  autoEndedDurationMs: figures => figures.attendance.autoEndedDurationMs,
+  lateCount: figures => figures.attendance.lateCount,
+  absentCount: figures => figures.attendance.absentCount,
   distanceM: figures => figures.distanceM,
 };
 

@@ -61,7 +61,11 @@ export function ReportSections({queries, period, linkParams}) {
         />
         <VisitShares figures={totals} />
       </MetricCard>
-      <AttendanceCard attendance={totals.attendance} />
+      <AttendanceCard
+        attendance={totals.attendance}
+        isTeamReport={isTeamReport}
+        linkParams={linkParams}
+      />
       <MetricCard
         metric="distanceM"
         formatValue={formatDistance}

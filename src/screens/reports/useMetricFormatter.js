@@ -17,6 +17,9 @@ export function useMetricFormatter() {
     orderShare: formatPercent,
     planAdherence: formatPercent,
     confirmedDurationMs: formatDuration,
+    autoEndedDurationMs: formatDuration,
+    lateCount: formatNumber,
+    absentCount: formatNumber,
     distanceM: formatDistance,
   };
   return (metric, figures) => {
