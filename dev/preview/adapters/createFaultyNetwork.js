@@ -1,11 +1,19 @@
 import axios, {AxiosError} from 'axios';
 
 const SLOW_RESPONSE_DELAY_MS = 4000;
+const ABNORMAL_CLOSE_CODE = 1006;
 
 const sendRequest = axios.getAdapter('xhr');
 
 const createNetworkError = config =>
   new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+
+// Chromium logs a warning when a real socket is closed while it connects.
+function createRefusedSocket() {
+  const socket = {close() {}};
+  queueMicrotask(() => socket.onclose?.({code: ABNORMAL_CLOSE_CODE}));
+  return socket;
+}
 
 /**
  * The browser's HTTP and WebSocket clients, failing as the device's
@@ -52,13 +60,16 @@ export function createFaultyNetwork({clock, ioTracker, settings}) {
     },
   };
 
-  function closeUnreachableSockets() {
+  function isServerUnreachable() {
     const {isOffline, serverFault} = settings.getState();
-    if (isOffline || ['error', 'timeout'].includes(serverFault)) {
+    return isOffline || ['error', 'timeout'].includes(serverFault);
+  }
+
+  settings.subscribe(() => {
+    if (isServerUnreachable()) {
       sockets.forEach(socket => socket.close());
     }
-  }
-  settings.subscribe(closeUnreachableSockets);
+  });
 
   return {
     async httpTransport(config) {
@@ -71,10 +82,12 @@ export function createFaultyNetwork({clock, ioTracker, settings}) {
     },
 
     openSocket(url) {
+      if (isServerUnreachable()) {
+        return createRefusedSocket();
+      }
       const socket = new WebSocket(url);
       sockets.add(socket);
       socket.addEventListener('close', () => sockets.delete(socket));
-      closeUnreachableSockets();
       return socket;
     },
   };

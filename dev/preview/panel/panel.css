@@ -95,6 +95,7 @@ code {
 summary {
   cursor: pointer;
 
+  span,
   small {
     overflow: hidden;
     text-overflow: ellipsis;
