@@ -1,8 +1,12 @@
 import {toTimestamp} from '../../../src/domain/time';
 
+// These describe the present, and the Team tab shows the same people.
+const LIVE_KINDS = ['noLocation', 'notStarted'];
+
 async function listOldFlags({members}) {
   const {groups} = await members.daniel.get('/attention');
   return groups
+    .filter(group => !LIVE_KINDS.includes(group.kind))
     .flatMap(group => group.items.slice(1))
     .filter(item => item.isDismissible);
 }
