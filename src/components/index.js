@@ -9,6 +9,7 @@ export {Button} from './buttons/Button';
 export {ButtonRow} from './buttons/ButtonRow';
 export {IconButton} from './buttons/IconButton';
 export {LinkButton} from './buttons/LinkButton';
+export {RowButton} from './buttons/RowButton';
 export {ShareButton} from './buttons/ShareButton';
 export {Touchable} from './buttons/Touchable';
 export {Card} from './cards/Card';

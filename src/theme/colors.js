@@ -49,7 +49,7 @@ export const LIGHT_PALETTE = {
     warning: {foreground: '#8A4B00', background: '#FFEDD5'},
     error: {foreground: '#B42318', background: '#FEE4E2'},
     accent: {foreground: '#5B45C2', background: '#ECE8FD'},
-    neutral: {foreground: '#5E5E5E', background: '#EBECEF'},
+    neutral: {foreground: '#5E5E5E', background: '#E4E6EA'},
   }),
 };
 

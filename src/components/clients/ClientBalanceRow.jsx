@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useClientBalance} from '../../hooks/useBalances';
 import {useFormatters} from '../../hooks/useFormatters';
 import {Skeleton} from '../feedback/Skeleton';
+import {SkeletonGroup} from '../feedback/SkeletonGroup';
 import {ListRow} from '../lists/ListRow';
 import {AmountText} from '../text/AmountText';
 
@@ -24,7 +25,13 @@ export function ClientBalanceRow({clientId, ...rowProps}) {
         tone="neutral"
         title={t('balance')}
         subtitle={t(isLoading ? 'common:loading' : 'unavailable')}
-        trailing={isLoading && <Skeleton width={72} height={20} />}
+        trailing={
+          isLoading && (
+            <SkeletonGroup>
+              <Skeleton width={72} height={20} />
+            </SkeletonGroup>
+          )
+        }
       />
     );
   }

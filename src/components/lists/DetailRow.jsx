@@ -7,12 +7,14 @@ import {AppText} from '../text/AppText';
 export function DetailRow({label, value, onPress}) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <AppText color="textSecondary">{label}</AppText>
+      <AppText color="textSecondary" style={styles.text}>
+        {label}
+      </AppText>
       <AppText
         variant="label"
         color={onPress ? 'link' : 'text'}
         selectable={!onPress}
-        style={styles.value}>
+        style={styles.text}>
         {value}
       </AppText>
     </Touchable>
@@ -30,5 +32,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  value: {maxWidth: '100%'},
+  text: {maxWidth: '100%'},
 });

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {IconButton} from '../buttons/IconButton';
+import {RowButton} from '../buttons/RowButton';
 import {Row} from '../layout/Row';
 import {NumberedClientRow} from './NumberedClientRow';
 
@@ -26,11 +27,10 @@ export const EditableStopRow = memo(({client, index, onMove, onOpenMenu}) => {
               onPress={() => onMove(client, index - 1)}
             />
           )}
-          <IconButton
+          <RowButton
             icon="dots-vertical"
-            size={20}
-            color="textSecondary"
-            label={t('edit.menu', {name})}
+            label={t('edit.menuLabel')}
+            accessibilityLabel={t('edit.menu', {name})}
             onPress={() => onOpenMenu(client)}
           />
         </Row>

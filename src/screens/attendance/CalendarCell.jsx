@@ -51,6 +51,9 @@ export function CalendarCell({day, isToday, onPress}) {
           {Number(day.date.slice(-2))}
         </AppText>
         {icon && <Icon name={icon} size={14} color={tone} />}
+        {!icon && isToday && (
+          <Icon name="circle-medium" size={14} color="link" />
+        )}
       </View>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {IconButton} from '../../components';
+import {RowButton} from '../../components';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useSnackbar} from '../../hooks/useSnackbar';
 import {
@@ -23,13 +23,11 @@ export function DismissButton({item}) {
   });
 
   return (
-    <IconButton
+    <RowButton
       icon="close"
-      size={20}
-      color="textSecondary"
       label={t('dismiss')}
       onPress={dismissItem}
-      style={styles.button}
+      iconStyle={styles.button}
     />
   );
 }

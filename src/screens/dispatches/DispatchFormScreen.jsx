@@ -63,6 +63,7 @@ export function DispatchFormScreen({navigation, route}) {
               label={t('common:fields.note')}
               placeholder={t('form.notePlaceholder')}
               isOptional
+              isMultiline
             />
           </>
         }

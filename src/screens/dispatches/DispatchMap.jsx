@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../../components';
 import {STOP_STATE_STYLES} from '../../components/dispatches/dispatchStyles';
 import {StopsMap} from '../../components/stops/StopsMap';
@@ -15,6 +16,7 @@ import {useRecord} from '../../hooks/useRecord';
 import {useTrackPolylines} from '../../hooks/useTrackPolylines';
 import {useWorkDate} from '../../hooks/useWorkDate';
 import {useAdapters} from '../../providers/ApplicationProvider';
+import {spacing} from '../../theme/metrics';
 import {useTimeline} from '../timeline/useTimeline';
 
 function useRouteCaption({query, track, livePoint}) {
@@ -62,11 +64,12 @@ function TrackedMap({dispatch, ...mapProps}) {
           }
         }
       />
-      {!mapProps.isFullScreen && (
-        <AppText variant="detail" color="textSecondary">
-          {caption}
-        </AppText>
-      )}
+      <AppText
+        variant="detail"
+        color="textSecondary"
+        style={mapProps.isFullScreen && styles.paddedCaption}>
+        {caption}
+      </AppText>
     </>
   );
 }
@@ -92,3 +95,7 @@ export function DispatchMap({dispatch, ...mapProps}) {
     <StopsMap stops={stops} {...mapProps} />
   );
 }
+
+const styles = StyleSheet.create({
+  paddedCaption: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+});

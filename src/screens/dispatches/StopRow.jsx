@@ -27,10 +27,9 @@ export const StopRow = memo(({dispatchId, isNext, ...stop}) => {
   const flagChips = useStopFlagChips(stop);
   const markedAt = getLastMarkedAt(stop);
   const tone = isNext ? 'info' : STOP_STATE_STYLES[state].tone;
-  const details = [
-    markedAt && formatRecentTime(markedAt),
-    stop.skipReason ?? client?.addressLine,
-  ];
+  const details = markedAt
+    ? [formatRecentTime(markedAt), stop.skipReason]
+    : [client?.addressLine];
 
   return (
     <ListRow

@@ -70,7 +70,7 @@ const createStyles = ({colors, radii, spacing}) =>
       borderColor: colors.divider,
       borderRadius: radii.card,
     },
-    wideTile: {flexBasis: '45%'},
+    wideTile: {flexBasis: '100%', flexDirection: 'row', gap: spacing.md},
     selectedTile: {
       padding: spacing.sm,
       borderWidth: 2,

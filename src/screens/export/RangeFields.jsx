@@ -1,7 +1,6 @@
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {DateField, FieldFrame, FilterChips, Row} from '../../components';
+import {DateField, FieldFrame, FilterChips} from '../../components';
 import {getPresetRanges} from '../../domain/exports';
 import {useToday} from '../../hooks/useToday';
 
@@ -27,14 +26,8 @@ export function RangeFields() {
           onChange={name => setValues({...values, ...presets[name]})}
         />
       </FieldFrame>
-      <Row gap="md" align="flex-start" isWrapping>
-        <DateField name="from" label={t('from')} style={styles.date} />
-        <DateField name="to" label={t('to')} style={styles.date} />
-      </Row>
+      <DateField name="from" label={t('from')} />
+      <DateField name="to" label={t('to')} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  date: {flexGrow: 1, flexBasis: 160},
-});

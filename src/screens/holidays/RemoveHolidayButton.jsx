@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {ConfirmationSheet, IconButton} from '../../components';
+import {ConfirmationSheet, RowButton} from '../../components';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useSheet} from '../../hooks/useSheet';
 import {useSnackbar} from '../../hooks/useSnackbar';
@@ -20,10 +20,10 @@ export function RemoveHolidayButton({holiday: {id, name, date}}) {
 
   return (
     <>
-      <IconButton
+      <RowButton
         icon="delete-outline"
-        color="textSecondary"
-        label={t('remove.label', {name})}
+        label={t('common:actions.remove')}
+        accessibilityLabel={t('remove.label', {name})}
         onPress={sheet.open}
       />
       <ConfirmationSheet

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components';
 import {useStyles} from '../../hooks/useStyles';
 
-/** Illustrates a spreadsheet. The first of `rows` is its header. */
+/** A picture of a spreadsheet, whose text does not scale. The first of `rows` is its header. */
 export function ExampleTable({rows: [headers, ...rows]}) {
   const styles = useStyles(createStyles);
 
@@ -14,6 +14,7 @@ export function ExampleTable({rows: [headers, ...rows]}) {
             variant="chip"
             color="success"
             numberOfLines={1}
+            allowFontScaling={false}
             style={[styles.cell, styles.header]}>
             {header}
           </AppText>
@@ -22,6 +23,7 @@ export function ExampleTable({rows: [headers, ...rows]}) {
               key={row[0]}
               variant="detail"
               numberOfLines={1}
+              allowFontScaling={false}
               style={styles.cell}>
               {row[columnIndex]}
             </AppText>

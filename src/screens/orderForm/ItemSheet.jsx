@@ -27,7 +27,7 @@ export function ItemSheet({line, onSave, onRemove, onClose}) {
       <ItemFields productId={line.productId} />
       <Button
         variant="dangerOutline"
-        icon="trash-can-outline"
+        icon="delete-outline"
         isCompact
         label={t('item.remove')}
         onPress={removeAndClose}

@@ -8,6 +8,7 @@ import {
   QueryErrorState,
   Skeleton,
 } from '../../components';
+import {SkeletonGroup} from '../../components/feedback/SkeletonGroup';
 import {ROUTES} from '../../constants/routes';
 import {useDutyStatus} from '../../hooks/useWorkDay';
 import {radii, spacing} from '../../theme/metrics';
@@ -24,7 +25,9 @@ export function TimelinePlaceholder({query, isComplete, isOwnCurrentDate}) {
   }
   return (
     <Column style={styles.skeleton}>
-      <Skeleton width="100%" height={MAP_SKELETON_HEIGHT} radius={radii.card} />
+      <SkeletonGroup>
+        <Skeleton height={MAP_SKELETON_HEIGHT} radius={radii.card} />
+      </SkeletonGroup>
       <ListSkeleton />
     </Column>
   );

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ListRow, MapCard, Notice, Skeleton, StatusChip} from '../../components';
 import {createPositionMarker} from '../../components/clients/mapMarkers';
 import {LocationStatusNotice} from '../../components/feedback/LocationStatusNotice';
+import {SkeletonGroup} from '../../components/feedback/SkeletonGroup';
 import {isLowAccuracy} from '../../domain/geo';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -17,7 +18,9 @@ export function CurrentPosition({fix, status, retry}) {
   if (status === 'locating') {
     return (
       <>
-        <Skeleton width="100%" height={MAP_HEIGHT} radius={radii.card} />
+        <SkeletonGroup>
+          <Skeleton height={MAP_HEIGHT} radius={radii.card} />
+        </SkeletonGroup>
         <ListRow
           icon="crosshairs"
           tone="neutral"
