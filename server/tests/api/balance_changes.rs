@@ -71,7 +71,8 @@ async fn corrected_payment_changes_amount(pool: PgPool) {
         "reason": "Typo", "correctedAt": parse_time("03-10 10:00"),
     });
 
-    app.apply(&team.manager, "payment", correction).await;
+    app.apply_command(&team.manager, "payment", correction)
+        .await;
 
     let amounts = list_amounts_since(&app, &team.employee, version).await;
     assert_eq!(amounts, json!([-10.0]));

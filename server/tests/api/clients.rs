@@ -27,7 +27,7 @@ async fn employee_cannot_create_client(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
 
     let error = app
-        .reject(&team.employee, "client", create_client_payload(json!({})))
+        .reject_command(&team.employee, "client", create_client_payload(json!({})))
         .await;
 
     assert_eq!(error["code"], "forbidden");
@@ -51,7 +51,7 @@ async fn other_company_cannot_change_client(pool: PgPool) {
 
     for action in ["update", "archive", "restore"] {
         let error = app
-            .reject(
+            .reject_command(
                 &foreign.admin,
                 "client",
                 json!({"action": action, "id": id}),
@@ -67,7 +67,7 @@ async fn create_requires_pin(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     let payload = create_client_payload(json!({"lat": null, "lng": null}));
 
-    let error = app.reject(&team.manager, "client", payload).await;
+    let error = app.reject_command(&team.manager, "client", payload).await;
 
     assert_eq!(error["code"], "malformed");
 }
@@ -88,7 +88,7 @@ async fn create_names_invalid_field(pool: PgPool) {
         let payload = create_client_payload(json!({field: value}));
 
         assert_eq!(
-            app.reject(&team.manager, "client", payload).await["field"],
+            app.reject_command(&team.manager, "client", payload).await["field"],
             field
         );
     }
@@ -101,7 +101,7 @@ async fn code_is_unique_within_company(pool: PgPool) {
         .await;
 
     let payload = create_client_payload(json!({"code": " 0042 "}));
-    let error = app.reject(&team.manager, "client", payload).await;
+    let error = app.reject_command(&team.manager, "client", payload).await;
 
     assert_fields(&error, json!({"code": "clientCodeInUse", "field": "code"}));
 }
@@ -114,7 +114,7 @@ async fn update_keeps_omitted_fields(pool: PgPool) {
         .await;
 
     let payload = json!({"action": "update", "id": id, "name": "Harbor Deli"});
-    app.apply(&team.admin, "client", payload).await;
+    app.apply_command(&team.admin, "client", payload).await;
 
     assert_fields(
         &app.get_record(&team.employee, "client", id).await,
@@ -130,7 +130,7 @@ async fn update_clears_null_field(pool: PgPool) {
         .await;
 
     let payload = json!({"action": "update", "id": id, "contact": null});
-    app.apply(&team.manager, "client", payload).await;
+    app.apply_command(&team.manager, "client", payload).await;
 
     let client = app.get_record(&team.employee, "client", id).await;
     assert_eq!(client["contact"], Value::Null);
@@ -153,7 +153,7 @@ async fn restore_reverts_archive(pool: PgPool) {
     let id = app.create_client(&team.manager, json!({})).await;
     app.archive_client(&team.manager, id).await;
 
-    app.apply(
+    app.apply_command(
         &team.manager,
         "client",
         json!({"action": "restore", "id": id}),

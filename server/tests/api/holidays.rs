@@ -18,7 +18,7 @@ async fn manager_cannot_create_a_holiday(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.manager,
             "holiday",
             create_holiday_payload("2027-03-15"),
@@ -34,7 +34,7 @@ async fn create_rejects_a_second_holiday_on_one_date(pool: PgPool) {
     app.add_holiday(&team.admin, "2027-03-15").await;
 
     let error = app
-        .reject(&team.admin, "holiday", create_holiday_payload("2027-03-15"))
+        .reject_command(&team.admin, "holiday", create_holiday_payload("2027-03-15"))
         .await;
 
     assert_fields(&error, json!({"code": "duplicateHoliday", "field": "date"}));
@@ -46,7 +46,7 @@ async fn deletion_reaches_a_phone_that_has_the_holiday(pool: PgPool) {
     let id = app.add_holiday(&team.admin, "2027-03-15").await;
     let first_page = app.get_json(&team.employee, "/changes").await;
 
-    app.apply(
+    app.apply_command(
         &team.admin,
         "holiday",
         json!({"action": "delete", "id": id}),
@@ -67,7 +67,7 @@ async fn another_company_cannot_delete_the_holiday(pool: PgPool) {
     let foreign_admin = app.create_team().await.admin;
     let payload = json!({"action": "delete", "id": id});
 
-    let error = app.reject(&foreign_admin, "holiday", payload).await;
+    let error = app.reject_command(&foreign_admin, "holiday", payload).await;
 
     assert_eq!(error["code"], "notFound");
 }

@@ -20,7 +20,7 @@ async fn manager_receives_newest_point_of_batch(pool: PgPool) {
         create_point_payload(id, POINT_B, "03-10 10:02"),
     ];
 
-    app.sync(
+    app.sync_items(
         &team.employee,
         &payloads.map(|payload| create_item("locationPoint", payload)),
     )

@@ -9,7 +9,7 @@ async fn points_outside_open_day_are_applied_but_not_stored(pool: PgPool) {
     let times = ["03-10 08:59:59", "03-10 17:30", "03-10 17:30:01"];
 
     let results = app
-        .sync(&employee, &times.map(|time| create_point_item(id, time)))
+        .sync_items(&employee, &times.map(|time| create_point_item(id, time)))
         .await;
 
     assert_eq!(
@@ -41,7 +41,10 @@ async fn repeated_point_is_stored_once(pool: PgPool) {
     let (app, employee, id) = start_app_on_duty(pool).await;
     let items = vec![create_point_item(id, "03-10 09:02"); 2];
 
-    tokio::join!(app.sync(&employee, &items), app.sync(&employee, &items));
+    tokio::join!(
+        app.sync_items(&employee, &items),
+        app.sync_items(&employee, &items)
+    );
 
     assert_eq!(
         app.list_stored_points(id).await,
@@ -58,7 +61,7 @@ async fn batch_assigns_points_to_their_own_days(pool: PgPool) {
         create_point_item(today_id, "03-10 09:02"),
     ];
 
-    app.sync(&employee, &items).await;
+    app.sync_items(&employee, &items).await;
 
     assert_eq!(
         app.list_stored_points(yesterday_id).await[1],
@@ -74,7 +77,7 @@ async fn invalid_point_is_rejected_alone(pool: PgPool) {
         ["03-10 09:02", "03-10 09:04", "03-10 09:06"].map(|time| create_point_item(id, time));
     items[1]["payload"]["lng"] = json!(180.01);
 
-    let results = app.sync(&employee, &items).await;
+    let results = app.sync_items(&employee, &items).await;
 
     assert_fields(
         &results[1]["error"],
@@ -111,7 +114,9 @@ async fn negative_accuracy_is_rejected(pool: PgPool) {
         json!({"accuracyM": -1}),
     );
 
-    let error = app.reject(&employee, "locationPoint", payload).await;
+    let error = app
+        .reject_command(&employee, "locationPoint", payload)
+        .await;
 
     assert_fields(
         &error,
@@ -125,7 +130,9 @@ async fn point_for_another_users_day_is_rejected(pool: PgPool) {
     let id = app.start_work_day(&team.employee, "03-10 09:00").await;
     let payload = create_point_payload(id, POINT_B, "03-10 09:02");
 
-    let error = app.reject(&team.admin, "locationPoint", payload).await;
+    let error = app
+        .reject_command(&team.admin, "locationPoint", payload)
+        .await;
 
     assert_fields(&error, json!({"code": "notFound", "field": "workDayId"}));
     assert_eq!(app.list_stored_points(id).await, ["09:00 event"]);
@@ -175,7 +182,7 @@ async fn batch_racing_with_its_repeat_stores_its_other_points(pool: PgPool) {
     .await
     .unwrap();
 
-    app.race_with_commit(transaction, app.sync(&employee, &items))
+    app.race_with_commit(transaction, app.sync_items(&employee, &items))
         .await;
 
     assert_eq!(

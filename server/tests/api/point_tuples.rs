@@ -17,7 +17,7 @@ fn create_tuple(work_day_id: Uuid, lat: Value) -> Value {
 async fn tuple_creates_point(pool: PgPool) {
     let (app, team, id) = start_team_on_duty(pool).await;
 
-    app.sync(&team.employee, &[create_tuple(id, json!(48.5))])
+    app.sync_items(&team.employee, &[create_tuple(id, json!(48.5))])
         .await;
 
     let body = app.get_json(&team.manager, "/team/positions").await;
@@ -32,7 +32,7 @@ async fn tuple_result_has_id_of_point(pool: PgPool) {
     let (app, team, id) = start_team_on_duty(pool).await;
     let tuples = [create_tuple(id, json!(48.5))];
 
-    let results = app.sync(&team.employee, &tuples).await;
+    let results = app.sync_items(&team.employee, &tuples).await;
 
     assert_eq!(results, [json!({"id": tuples[0][0], "status": "applied"})]);
 }
@@ -42,7 +42,7 @@ async fn malformed_tuple_is_rejected_under_its_id(pool: PgPool) {
     let (app, team, id) = start_team_on_duty(pool).await;
     let tuples = [create_tuple(id, json!("north"))];
 
-    let results = app.sync(&team.employee, &tuples).await;
+    let results = app.sync_items(&team.employee, &tuples).await;
 
     assert_eq!(results[0]["id"], tuples[0][0]);
     assert_eq!(results[0]["error"]["code"], "malformed");

@@ -54,7 +54,7 @@ async fn offline_day_is_applied_in_order(pool: PgPool) {
         create_item("workDay", create_end_payload(id, "03-09 17:00")),
     ];
 
-    app.sync(&employee, &items).await;
+    app.sync_items(&employee, &items).await;
 
     assert_eq!(
         app.get_record(&employee, "workDay", id).await["status"],
@@ -72,7 +72,7 @@ async fn rejected_item_does_not_affect_its_neighbours(pool: PgPool) {
     let items = ["03-08 09:00", "03-09 03:00", "03-10 09:00"]
         .map(|start_at| create_start_item(&employee, start_at));
 
-    let results = app.sync(&employee, &items).await;
+    let results = app.sync_items(&employee, &items).await;
 
     assert_eq!(
         collect_field(&results, "status"),
@@ -85,8 +85,10 @@ async fn concurrent_repeats_take_effect_once(pool: PgPool) {
     let (app, employee) = start_app_with_employee(pool).await;
     let items = [create_start_item(&employee, "03-10 09:00")];
 
-    let (first_results, second_results) =
-        tokio::join!(app.sync(&employee, &items), app.sync(&employee, &items));
+    let (first_results, second_results) = tokio::join!(
+        app.sync_items(&employee, &items),
+        app.sync_items(&employee, &items)
+    );
 
     assert_eq!(first_results, second_results);
     let work_day_id = get_work_day_id(&employee, "03-10");
@@ -97,26 +99,25 @@ async fn concurrent_repeats_take_effect_once(pool: PgPool) {
 async fn repeat_gets_first_rejection_after_its_cause_has_passed(pool: PgPool) {
     let (app, employee) = start_app_with_employee(pool).await;
     let items = [create_start_item(&employee, "03-12 09:00")];
-    app.sync(&employee, &items).await;
+    app.sync_items(&employee, &items).await;
     app.set_time("03-12 09:00");
 
-    let results = app.sync(&employee, &items).await;
+    let results = app.sync_items(&employee, &items).await;
 
     assert_eq!(results[0]["error"]["code"], "eventInFuture");
 }
 
 #[sqlx::test(migrations = false)]
 async fn item_ids_are_scoped_to_their_user(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let item = create_start_item(&team.employee, "03-10 09:00");
     let peer_item = merge_json(
         create_start_item(&team.peer, "03-10 09:00"),
         json!({"id": item["id"]}),
     );
-    app.sync(&team.employee, &[item]).await;
+    app.sync_items(&team.employee, &[item]).await;
 
-    app.sync(&team.peer, &[peer_item]).await;
+    app.sync_items(&team.peer, &[peer_item]).await;
 
     assert_eq!(app.list_records(&team.peer, "workDay").await.len(), 1);
 }
@@ -128,7 +129,7 @@ async fn constraint_violation_rolls_back_items_earlier_writes(pool: PgPool) {
     refuse_points.execute(&app.pool).await.unwrap();
     let payload = create_start_payload(&employee, "03-10 09:00");
 
-    app.reject(&employee, "workDay", payload).await;
+    app.reject_command(&employee, "workDay", payload).await;
 
     assert!(app.list_records(&employee, "workDay").await.is_empty());
 }
@@ -143,7 +144,7 @@ async fn server_error_leaves_item_retryable(pool: PgPool) {
     app.execute_sql("ALTER TABLE unavailable RENAME TO location_points")
         .await;
 
-    let results = app.sync(&employee, &items).await;
+    let results = app.sync_items(&employee, &items).await;
 
     response.assert_json(&json!({"code": "internal", "message": "internal server error"}));
     assert_eq!(results[0]["status"], "applied");
@@ -168,7 +169,7 @@ async fn nul_in_text_is_rejected_with_its_field(pool: PgPool) {
         json!({"trackingDeviceId": "a\0b"}),
     );
 
-    let error = app.reject(&employee, "workDay", payload).await;
+    let error = app.reject_command(&employee, "workDay", payload).await;
 
     assert_fields(
         &error,

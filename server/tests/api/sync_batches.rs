@@ -27,7 +27,7 @@ fn create_role_item(user: &TestUser, role: &str) -> Value {
 async fn rejection_keeps_records_of_neighbouring_commands(pool: PgPool) {
     let (app, Team { admin, .. }) = start_app_with_team(pool).await;
 
-    app.sync(&admin, &["Alba", "", "Cruz"].map(create_client_item))
+    app.sync_items(&admin, &["Alba", "", "Cruz"].map(create_client_item))
         .await;
 
     let clients = app.list_records(&admin, "client").await;
@@ -41,7 +41,7 @@ async fn all_of_25_commands_are_applied(pool: PgPool) {
         .map(|index| create_client_item(&format!("Shop {index}")))
         .collect();
 
-    app.sync(&admin, &items).await;
+    app.sync_items(&admin, &items).await;
 
     assert_eq!(app.list_records(&admin, "client").await.len(), 25);
 }
@@ -51,7 +51,7 @@ async fn item_repeated_within_request_gets_its_first_result(pool: PgPool) {
     let (app, Team { admin, .. }) = start_app_with_team(pool).await;
     let item = create_client_item("Alba");
 
-    let results = app.sync(&admin, &[item.clone(), item]).await;
+    let results = app.sync_items(&admin, &[item.clone(), item]).await;
 
     assert_eq!(
         collect_field(&results, "status"),
@@ -69,7 +69,7 @@ async fn results_of_interleaved_points_and_commands_keep_request_order(pool: PgP
         create_point_item(work_day_id, "03-10 09:06"),
     ];
 
-    let results = app.sync(&employee, &items).await;
+    let results = app.sync_items(&employee, &items).await;
 
     assert_eq!(
         collect_field(&results, "status"),
@@ -87,7 +87,7 @@ async fn point_queued_between_two_transfers_is_dropped(pool: PgPool) {
         create_transfer_item(work_day_id, DEVICE_ID, "03-10 12:00"),
     ];
 
-    app.sync(&employee, &items).await;
+    app.sync_items(&employee, &items).await;
 
     assert_eq!(app.list_stored_points(work_day_id).await, ["09:00 event"]);
 }
@@ -101,7 +101,7 @@ async fn command_after_own_demotion_is_forbidden(pool: PgPool) {
         create_client_item("Alba"),
     ];
 
-    let results = app.sync(&team.admin, &items).await;
+    let results = app.sync_items(&team.admin, &items).await;
 
     assert_eq!(results[2]["error"]["code"], "forbidden");
 }

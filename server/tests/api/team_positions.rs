@@ -44,7 +44,8 @@ async fn mocked_and_inaccurate_point_is_kept_with_its_flags(pool: PgPool) {
         flags.clone(),
     );
 
-    app.apply(&team.employee, "locationPoint", payload).await;
+    app.apply_command(&team.employee, "locationPoint", payload)
+        .await;
 
     assert_fields(&list_positions(&app, &team.manager).await[0], flags);
 }

@@ -101,7 +101,7 @@ async fn update_reaches_every_user(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     let changes = json!({"name": "Acme Foods", "currency": "MXN"});
 
-    app.apply(
+    app.apply_command(
         &team.admin,
         "company",
         create_update_payload(team.company_id, changes.clone()),
@@ -123,7 +123,7 @@ async fn update_rejects_new_currency_once_locked(pool: PgPool) {
     transaction.commit().await.unwrap();
 
     let error = app
-        .reject(
+        .reject_command(
             &team.admin,
             "company",
             create_update_payload(team.company_id, json!({"currency": "MXN"})),
@@ -141,7 +141,7 @@ async fn manager_cannot_update_company(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.manager,
             "company",
             create_update_payload(team.company_id, json!({"name": "Acme Foods"})),
@@ -157,7 +157,7 @@ async fn admin_cannot_update_another_company(pool: PgPool) {
     let foreign = app.create_team().await;
 
     let error = app
-        .reject(
+        .reject_command(
             &foreign.admin,
             "company",
             create_update_payload(team.company_id, json!({"name": "Acme Foods"})),

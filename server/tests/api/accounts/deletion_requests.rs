@@ -23,7 +23,9 @@ async fn second_request_is_rejected(pool: PgPool) {
     let payload =
         json!({"action": "create", "id": Uuid::now_v7(), "requestedAt": parse_time("03-10 09:00")});
 
-    let error = app.reject(&team.employee, "deletionRequest", payload).await;
+    let error = app
+        .reject_command(&team.employee, "deletionRequest", payload)
+        .await;
 
     assert_eq!(error["code"], "deletionAlreadyRequested");
 }
@@ -50,7 +52,9 @@ async fn manager_cannot_complete_request(pool: PgPool) {
     let (app, team, request_id) = start_app_with_request(pool).await;
     let payload = create_completion_payload(request_id);
 
-    let error = app.reject(&team.manager, "deletionRequest", payload).await;
+    let error = app
+        .reject_command(&team.manager, "deletionRequest", payload)
+        .await;
 
     assert_eq!(error["code"], "forbidden");
 }
@@ -61,7 +65,9 @@ async fn admin_of_another_company_cannot_complete_request(pool: PgPool) {
     let foreign = app.create_team().await;
     let payload = create_completion_payload(request_id);
 
-    let error = app.reject(&foreign.admin, "deletionRequest", payload).await;
+    let error = app
+        .reject_command(&foreign.admin, "deletionRequest", payload)
+        .await;
 
     assert_eq!(error["code"], "notFound");
 }
@@ -71,7 +77,9 @@ async fn last_admin_cannot_be_erased_while_others_remain(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     let payload = create_completion_payload(app.request_deletion(&team.admin).await);
 
-    let error = app.reject(&team.admin, "deletionRequest", payload).await;
+    let error = app
+        .reject_command(&team.admin, "deletionRequest", payload)
+        .await;
 
     assert_eq!(error["code"], "lastAdmin");
 }

@@ -108,11 +108,13 @@ impl ErasureFixture {
         let end = create_end_payload(get_work_day_id(employee, "03-09"), "03-09 17:00");
         let selfie = json!({"startSelfieId": self.pending_photo_id});
 
-        self.apply("workDay", create_start("03-09 09:00")).await;
-        self.apply("workDay", add_position(end, "end")).await;
-        self.apply("workDay", merge_json(create_start("03-10 09:00"), selfie))
+        self.apply_command("workDay", create_start("03-09 09:00"))
             .await;
-        self.apply(
+        self.apply_command("workDay", add_position(end, "end"))
+            .await;
+        self.apply_command("workDay", merge_json(create_start("03-10 09:00"), selfie))
+            .await;
+        self.apply_command(
             "locationPoint",
             create_point_payload(self.work_day_id, POSITION, "03-10 09:02"),
         )
@@ -124,8 +126,8 @@ impl ErasureFixture {
         let check_out = create_check_out_payload(parse_json(&check_in["id"]), "03-10 10:20");
         let selfie_id = parse_json(&check_in["checkInSelfieId"]);
 
-        self.apply("visit", check_in).await;
-        self.apply("visit", add_position(check_out, "checkOut"))
+        self.apply_command("visit", check_in).await;
+        self.apply_command("visit", add_position(check_out, "checkOut"))
             .await;
         self.upload_photo(selfie_id, "selfie").await;
     }
@@ -135,7 +137,7 @@ impl ErasureFixture {
         let fields = json!({"amount": 19.99, "receiptPhotoId": receipt_id});
         let payment = create_payment_payload(self.client_id, fields);
 
-        self.apply("payment", payment).await;
+        self.apply_command("payment", payment).await;
         self.upload_photo(receipt_id, "receipt").await;
     }
 
@@ -160,13 +162,15 @@ impl ErasureFixture {
         });
 
         self.app
-            .apply(&self.team.manager, "dispatch", dispatch)
+            .apply_command(&self.team.manager, "dispatch", dispatch)
             .await;
-        self.apply("dispatch", arrival).await;
+        self.apply_command("dispatch", arrival).await;
     }
 
-    async fn apply(&self, entity: &str, payload: Value) {
-        self.app.apply(&self.team.employee, entity, payload).await;
+    async fn apply_command(&self, entity: &str, payload: Value) {
+        self.app
+            .apply_command(&self.team.employee, entity, payload)
+            .await;
     }
 
     async fn upload_photo(&self, id: Uuid, kind: &str) {

@@ -104,7 +104,8 @@ async fn concurrent_updates_cannot_form_cycle(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     let assign_manager = async |user: &TestUser, manager: &TestUser| {
         let payload = create_update_payload(user.id, json!({"managerId": manager.id}));
-        app.sync(&team.admin, &[create_item("user", payload)]).await
+        app.sync_items(&team.admin, &[create_item("user", payload)])
+            .await
     };
 
     let results = join_all([
@@ -163,7 +164,7 @@ async fn concurrent_self_demotions_leave_one_admin(pool: PgPool) {
         .await;
     let demote_self = async |admin: &TestUser| {
         let payload = create_update_payload(admin.id, json!({"role": "manager"}));
-        app.sync(admin, &[create_item("user", payload)]).await
+        app.sync_items(admin, &[create_item("user", payload)]).await
     };
 
     let results = join_all([demote_self(&team.admin), demote_self(&team.manager)]).await;

@@ -35,7 +35,7 @@ async fn mail_uses_requested_language(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn subject_stays_on_one_line(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
-    app.apply(
+    app.apply_command(
         &team.admin,
         "company",
         create_update_payload(team.company_id, json!({"name": "Acme\r\nFoods"})),

@@ -49,7 +49,7 @@ async fn invite_rejects_address_of_existing_user(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     let payload = create_invite_payload(json!({"email": team.employee.email.to_uppercase()}));
 
-    let error = app.reject(&team.admin, "user", payload).await;
+    let error = app.reject_command(&team.admin, "user", payload).await;
 
     assert_fields(&error, json!({"code": "duplicateEmail", "field": "email"}));
 }
@@ -59,7 +59,7 @@ async fn manager_cannot_invite(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
 
     let error = app
-        .reject(&team.manager, "user", create_invite_payload(json!({})))
+        .reject_command(&team.manager, "user", create_invite_payload(json!({})))
         .await;
 
     assert_eq!(error["code"], "forbidden");

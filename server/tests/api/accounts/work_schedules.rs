@@ -21,7 +21,7 @@ fn create_early_start_payload(user: &TestUser, schedule: &Value) -> Value {
 
 /// Returns the new schedule as an employee receives it.
 async fn create_schedule(app: &TestApp, team: &Team, overrides: Value) -> Value {
-    app.apply(
+    app.apply_command(
         &team.admin,
         "workSchedule",
         create_schedule_payload(overrides),
@@ -71,7 +71,7 @@ async fn offline_change_covers_day_that_its_author_then_started(pool: PgPool) {
     app.set_time("03-11 15:00");
     let schedule = create_schedule(&app, &team, json!({})).await;
 
-    app.apply(
+    app.apply_command(
         &team.admin,
         "workDay",
         create_early_start_payload(&team.admin, &schedule),
@@ -91,7 +91,7 @@ async fn change_does_not_cover_earlier_start_of_another_user(pool: PgPool) {
     let schedule = create_schedule(&app, &team, json!({})).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.employee,
             "workDay",
             create_early_start_payload(&team.employee, &schedule),
@@ -119,7 +119,7 @@ async fn impossible_time_is_rejected(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.admin,
             "workSchedule",
             create_schedule_payload(json!({"workEnd": "24:30"})),
@@ -134,7 +134,7 @@ async fn manager_cannot_change_schedule(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.manager,
             "workSchedule",
             create_schedule_payload(json!({})),

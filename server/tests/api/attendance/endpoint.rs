@@ -14,7 +14,7 @@ async fn set_working_days(app: &TestApp, admin: &TestUser, working_days: &[u8]) 
         "timeZone": "UTC",
         "workingDays": working_days,
     });
-    app.apply(admin, "workSchedule", payload).await;
+    app.apply_command(admin, "workSchedule", payload).await;
 }
 
 #[sqlx::test(migrations = false)]
@@ -74,7 +74,8 @@ async fn cancelled_leave_is_absent_again(pool: PgPool) {
     let cancelled_at = parse_time("03-10 09:30");
     let payload =
         json!({"action": "cancel", "id": id, "cancelledAt": cancelled_at, "reason": "Error"});
-    app.apply(&team.manager, "leaveRequest", payload).await;
+    app.apply_command(&team.manager, "leaveRequest", payload)
+        .await;
 
     let days = list_days(&app, &team.employee, "date=2027-03-09").await;
 

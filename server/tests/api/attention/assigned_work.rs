@@ -58,7 +58,7 @@ async fn cancelled_task_is_not_overdue(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     let id = assign_task(&app, &team, "2027-03-09").await;
 
-    app.apply(&team.manager, "task", create_cancellation(id))
+    app.apply_command(&team.manager, "task", create_cancellation(id))
         .await;
 
     assert_eq!(
@@ -71,10 +71,10 @@ async fn cancelled_task_is_not_overdue(pool: PgPool) {
 async fn task_started_after_cancellation_is_flagged(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     let id = assign_task(&app, &team, "2027-03-10").await;
-    app.apply(&team.manager, "task", create_cancellation(id))
+    app.apply_command(&team.manager, "task", create_cancellation(id))
         .await;
     let start = json!({"action": "start", "id": id, "startedAt": EVENT_TIME});
-    app.apply(&team.employee, "task", start).await;
+    app.apply_command(&team.employee, "task", start).await;
 
     let item = get_team_item(&app, &team, "taskAfterCancellation").await;
 
@@ -86,10 +86,11 @@ async fn task_started_after_cancellation_is_flagged(pool: PgPool) {
 async fn delivery_after_cancellation_is_flagged(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     let id = assign_dispatch(&app, &team).await;
-    app.apply(&team.manager, "dispatch", create_cancellation(id))
+    app.apply_command(&team.manager, "dispatch", create_cancellation(id))
         .await;
     let delivery = json!({"action": "deliver", "id": id, "seq": 1, "deliveredAt": EVENT_TIME});
-    app.apply(&team.employee, "dispatch", delivery).await;
+    app.apply_command(&team.employee, "dispatch", delivery)
+        .await;
 
     let item = get_team_item(&app, &team, "dispatchAfterCancellation").await;
 
@@ -103,7 +104,7 @@ async fn skipped_delivery_has_its_reason(pool: PgPool) {
     let id = assign_dispatch(&app, &team).await;
     let skip =
         json!({"action": "skip", "id": id, "seq": 1, "skippedAt": EVENT_TIME, "reason": "Closed"});
-    app.apply(&team.employee, "dispatch", skip).await;
+    app.apply_command(&team.employee, "dispatch", skip).await;
 
     let item = get_team_item(&app, &team, "skippedDelivery").await;
 

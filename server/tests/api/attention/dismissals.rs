@@ -18,7 +18,7 @@ fn create_dismissal(item: &Value) -> Value {
 }
 
 async fn dismiss_item(app: &TestApp, user: &TestUser, item: &Value) {
-    app.apply(user, "attentionItem", create_dismissal(item))
+    app.apply_command(user, "attentionItem", create_dismissal(item))
         .await;
 }
 
@@ -54,7 +54,8 @@ async fn restore_undoes_dismissal(pool: PgPool) {
     dismiss_item(&app, &team.manager, &item).await;
 
     let payload = json!({"action": "restore", "id": item["id"], "userId": item["userId"]});
-    app.apply(&team.manager, "attentionItem", payload).await;
+    app.apply_command(&team.manager, "attentionItem", payload)
+        .await;
 
     assert_eq!(find_item(&app, &team.manager, "lateStart").await, item);
 }
@@ -80,7 +81,7 @@ async fn dismissal_requires_supervisor(pool: PgPool) {
         (&foreign_admin, "notFound"),
     ] {
         let error = app
-            .reject(user, "attentionItem", create_dismissal(&item))
+            .reject_command(user, "attentionItem", create_dismissal(&item))
             .await;
 
         assert_eq!(error["code"], expected);

@@ -145,7 +145,7 @@ async fn mocked_point_flags_its_day(pool: PgPool) {
     let (app, team, day_id) = start_team_on_duty(pool).await;
     let point = create_point_payload(day_id, POINT_A, "03-10 09:02");
     let mocked_point = merge_json(point, json!({"mocked": true}));
-    app.apply(&team.employee, "locationPoint", mocked_point)
+    app.apply_command(&team.employee, "locationPoint", mocked_point)
         .await;
     app.run_jobs().await;
 

@@ -31,5 +31,5 @@ async fn explain_record(app: &TestApp, team: &Team, entity: &str, id: Uuid, expl
     let now = app.state.clock.now();
     let payload =
         json!({"action": "explain", "id": id, "explanation": explanation, "explainedAt": now});
-    app.apply(&team.employee, entity, payload).await;
+    app.apply_command(&team.employee, entity, payload).await;
 }

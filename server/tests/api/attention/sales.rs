@@ -102,7 +102,7 @@ async fn allocation_submitted_after_cancellation_is_flagged(pool: PgPool) {
     app.cancel_order(&team.manager, id).await;
     let submission =
         json!({"action": "submit", "id": id, "submittedAt": parse_time("03-10 12:30")});
-    app.apply(&team.employee, "order", submission).await;
+    app.apply_command(&team.employee, "order", submission).await;
 
     let item = get_team_item(&app, &team, "orderAfterCancellation").await;
 

@@ -5,7 +5,9 @@ async fn supervisor_cancels_with_a_reason(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
     let manager = &fixture.team.manager;
 
-    fixture.apply_as(manager, create_cancellation()).await;
+    fixture
+        .apply_command_as(manager, create_cancellation())
+        .await;
 
     assert_fields(
         &fixture.get_dispatch().await,
@@ -17,7 +19,7 @@ async fn supervisor_cancels_with_a_reason(pool: PgPool) {
 async fn assignee_cannot_cancel(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
 
-    let error = fixture.reject(create_cancellation()).await;
+    let error = fixture.reject_command(create_cancellation()).await;
 
     assert_eq!(error["code"], "forbidden");
 }
@@ -25,11 +27,15 @@ async fn assignee_cannot_cancel(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn cancel_rejects_a_completed_dispatch(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
-    fixture.apply(create_delivery(1, "03-10 09:10")).await;
-    fixture.apply(create_delivery(2, "03-10 09:20")).await;
+    fixture
+        .apply_command(create_delivery(1, "03-10 09:10"))
+        .await;
+    fixture
+        .apply_command(create_delivery(2, "03-10 09:20"))
+        .await;
 
     let error = fixture
-        .reject_as(&fixture.team.manager, create_cancellation())
+        .reject_command_as(&fixture.team.manager, create_cancellation())
         .await;
 
     assert_eq!(error["code"], "dispatchCompleted");
@@ -39,9 +45,11 @@ async fn cancel_rejects_a_completed_dispatch(pool: PgPool) {
 async fn first_cancellation_stands(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
     let Team { admin, manager, .. } = &fixture.team;
-    fixture.apply_as(manager, create_cancellation()).await;
+    fixture
+        .apply_command_as(manager, create_cancellation())
+        .await;
 
-    fixture.apply_as(admin, create_cancellation()).await;
+    fixture.apply_command_as(admin, create_cancellation()).await;
 
     assert_fields(
         &fixture.get_dispatch().await,
@@ -53,10 +61,12 @@ async fn first_cancellation_stands(pool: PgPool) {
 async fn late_mark_clears_the_cancellation_and_flags_the_dispatch(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
     fixture
-        .apply_as(&fixture.team.manager, create_cancellation())
+        .apply_command_as(&fixture.team.manager, create_cancellation())
         .await;
 
-    fixture.apply(create_delivery(1, "03-10 10:00")).await;
+    fixture
+        .apply_command(create_delivery(1, "03-10 10:00"))
+        .await;
 
     assert_fields(
         &fixture.get_dispatch().await,

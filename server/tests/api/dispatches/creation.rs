@@ -2,7 +2,9 @@ use super::*;
 
 async fn reject_creation(fixture: &DispatchFixture, overrides: Value) -> Value {
     let payload = fixture.create_dispatch_payload(overrides);
-    fixture.reject_as(&fixture.team.manager, payload).await
+    fixture
+        .reject_command_as(&fixture.team.manager, payload)
+        .await
 }
 
 #[sqlx::test(migrations = false)]
@@ -163,7 +165,7 @@ async fn employee_cannot_create_a_dispatch(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
 
     let error = fixture
-        .reject(fixture.create_dispatch_payload(json!({})))
+        .reject_command(fixture.create_dispatch_payload(json!({})))
         .await;
 
     assert_eq!(error["code"], "forbidden");

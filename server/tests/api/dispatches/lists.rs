@@ -144,7 +144,7 @@ async fn supervisors_download_omits_a_dispatch_cancelled_three_days_ago(pool: Pg
     let fixture = DispatchFixture::create(pool).await;
     let open_id = fixture.add_dispatch(json!({})).await;
     fixture
-        .apply_as(&fixture.team.manager, create_cancellation())
+        .apply_command_as(&fixture.team.manager, create_cancellation())
         .await;
     fixture.app.set_time("03-13 09:00");
 

@@ -4,7 +4,9 @@ use super::*;
 async fn arrival_records_its_time(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
 
-    fixture.apply(create_arrival(1, "03-10 10:00")).await;
+    fixture
+        .apply_command(create_arrival(1, "03-10 10:00"))
+        .await;
 
     assert_fields(
         &fixture.get_first_stop().await,
@@ -16,7 +18,9 @@ async fn arrival_records_its_time(pool: PgPool) {
 async fn delivery_needs_no_arrival(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
 
-    fixture.apply(create_delivery(1, "03-10 10:00")).await;
+    fixture
+        .apply_command(create_delivery(1, "03-10 10:00"))
+        .await;
 
     assert_fields(
         &fixture.get_first_stop().await,
@@ -27,9 +31,13 @@ async fn delivery_needs_no_arrival(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn delivery_is_clamped_to_the_arrival(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
-    fixture.apply(create_arrival(1, "03-10 10:00")).await;
+    fixture
+        .apply_command(create_arrival(1, "03-10 10:00"))
+        .await;
 
-    fixture.apply(create_delivery(1, "03-10 09:50")).await;
+    fixture
+        .apply_command(create_delivery(1, "03-10 09:50"))
+        .await;
 
     assert_eq!(
         fixture.get_first_stop().await["deliveredAt"],
@@ -41,7 +49,7 @@ async fn delivery_is_clamped_to_the_arrival(pool: PgPool) {
 async fn skip_records_its_reason(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
 
-    fixture.apply(create_skip(1, "03-10 10:00")).await;
+    fixture.apply_command(create_skip(1, "03-10 10:00")).await;
 
     assert_fields(
         &fixture.get_first_stop().await,
@@ -54,7 +62,7 @@ async fn skip_rejects_a_blank_reason(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
     let skip = merge_json(create_skip(1, "03-10 10:00"), json!({"reason": " "}));
 
-    let error = fixture.reject(skip).await;
+    let error = fixture.reject_command(skip).await;
 
     assert_fields(&error, json!({"code": "invalidValue", "field": "reason"}));
 }
@@ -63,7 +71,9 @@ async fn skip_rejects_a_blank_reason(pool: PgPool) {
 async fn mark_on_any_stop_starts_the_dispatch(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
 
-    fixture.apply(create_delivery(2, "03-10 10:00")).await;
+    fixture
+        .apply_command(create_delivery(2, "03-10 10:00"))
+        .await;
 
     assert_fields(
         &fixture.get_dispatch().await,
@@ -74,9 +84,11 @@ async fn mark_on_any_stop_starts_the_dispatch(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn dispatch_completes_when_every_stop_is_delivered_or_skipped(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
-    fixture.apply(create_delivery(2, "03-10 10:00")).await;
+    fixture
+        .apply_command(create_delivery(2, "03-10 10:00"))
+        .await;
 
-    fixture.apply(create_skip(1, "03-10 10:30")).await;
+    fixture.apply_command(create_skip(1, "03-10 10:30")).await;
 
     assert_fields(
         &fixture.get_dispatch().await,
@@ -87,9 +99,13 @@ async fn dispatch_completes_when_every_stop_is_delivered_or_skipped(pool: PgPool
 #[sqlx::test(migrations = false)]
 async fn arrived_stop_keeps_the_dispatch_in_progress(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
-    fixture.apply(create_delivery(1, "03-10 10:00")).await;
+    fixture
+        .apply_command(create_delivery(1, "03-10 10:00"))
+        .await;
 
-    fixture.apply(create_arrival(2, "03-10 10:30")).await;
+    fixture
+        .apply_command(create_arrival(2, "03-10 10:30"))
+        .await;
 
     assert_eq!(fixture.get_dispatch().await["status"], "inProgress");
 }
@@ -97,9 +113,13 @@ async fn arrived_stop_keeps_the_dispatch_in_progress(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn start_and_completion_follow_event_times_not_arrival_order(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
-    fixture.apply(create_delivery(2, "03-10 11:00")).await;
+    fixture
+        .apply_command(create_delivery(2, "03-10 11:00"))
+        .await;
 
-    fixture.apply(create_delivery(1, "03-10 10:00")).await;
+    fixture
+        .apply_command(create_delivery(1, "03-10 10:00"))
+        .await;
 
     assert_fields(
         &fixture.get_dispatch().await,
@@ -110,9 +130,13 @@ async fn start_and_completion_follow_event_times_not_arrival_order(pool: PgPool)
 #[sqlx::test(migrations = false)]
 async fn first_of_two_deliveries_stands(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
-    fixture.apply(create_delivery(1, "03-10 10:00")).await;
+    fixture
+        .apply_command(create_delivery(1, "03-10 10:00"))
+        .await;
 
-    fixture.apply(create_delivery(1, "03-10 10:05")).await;
+    fixture
+        .apply_command(create_delivery(1, "03-10 10:05"))
+        .await;
 
     assert_eq!(
         fixture.get_first_stop().await["deliveredAt"],
@@ -123,9 +147,11 @@ async fn first_of_two_deliveries_stands(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn skip_rejects_a_delivered_stop(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
-    fixture.apply(create_delivery(1, "03-10 10:00")).await;
+    fixture
+        .apply_command(create_delivery(1, "03-10 10:00"))
+        .await;
 
-    let error = fixture.reject(create_skip(1, "03-10 10:05")).await;
+    let error = fixture.reject_command(create_skip(1, "03-10 10:05")).await;
 
     assert_eq!(error["code"], "stopAlreadyDelivered");
 }
@@ -133,9 +159,11 @@ async fn skip_rejects_a_delivered_stop(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn delivery_rejects_a_skipped_stop(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
-    fixture.apply(create_skip(1, "03-10 10:00")).await;
+    fixture.apply_command(create_skip(1, "03-10 10:00")).await;
 
-    let error = fixture.reject(create_delivery(1, "03-10 10:05")).await;
+    let error = fixture
+        .reject_command(create_delivery(1, "03-10 10:05"))
+        .await;
 
     assert_eq!(error["code"], "stopSkipped");
 }
@@ -144,7 +172,9 @@ async fn delivery_rejects_a_skipped_stop(pool: PgPool) {
 async fn mark_rejects_an_unknown_seq(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
 
-    let error = fixture.reject(create_arrival(3, "03-10 10:00")).await;
+    let error = fixture
+        .reject_command(create_arrival(3, "03-10 10:00"))
+        .await;
 
     assert_fields(&error, json!({"code": "notFound", "field": "seq"}));
 }
@@ -154,7 +184,7 @@ async fn supervisor_cannot_mark_a_stop(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
 
     let error = fixture
-        .reject_as(&fixture.team.manager, create_delivery(1, "03-10 10:00"))
+        .reject_command_as(&fixture.team.manager, create_delivery(1, "03-10 10:00"))
         .await;
 
     assert_eq!(error["code"], "forbidden");
@@ -165,7 +195,7 @@ async fn peer_cannot_find_the_dispatch_to_mark_it(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
 
     let error = fixture
-        .reject_as(&fixture.team.peer, create_delivery(1, "03-10 10:00"))
+        .reject_command_as(&fixture.team.peer, create_delivery(1, "03-10 10:00"))
         .await;
 
     assert_eq!(error["code"], "notFound");
@@ -176,7 +206,9 @@ async fn mark_prompts_the_supervisor_to_pull(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
     let mut socket = fixture.app.open_socket(&fixture.team.manager).await;
 
-    fixture.apply(create_delivery(1, "03-10 10:00")).await;
+    fixture
+        .apply_command(create_delivery(1, "03-10 10:00"))
+        .await;
 
     assert_eq!(socket.take_messages().await, [json!({"type": "changes"})]);
 }

@@ -61,22 +61,22 @@ impl DispatchFixture {
     }
 
     /// Sends a command for the fixture's dispatch as its assignee.
-    async fn apply(&self, command: Value) {
-        self.apply_as(&self.team.employee, command).await;
+    async fn apply_command(&self, command: Value) {
+        self.apply_command_as(&self.team.employee, command).await;
     }
 
-    async fn apply_as(&self, user: &TestUser, command: Value) {
+    async fn apply_command_as(&self, user: &TestUser, command: Value) {
         let payload = merge_json(json!({"id": self.id}), command);
-        self.app.apply(user, "dispatch", payload).await;
+        self.app.apply_command(user, "dispatch", payload).await;
     }
 
-    async fn reject(&self, command: Value) -> Value {
-        self.reject_as(&self.team.employee, command).await
+    async fn reject_command(&self, command: Value) -> Value {
+        self.reject_command_as(&self.team.employee, command).await
     }
 
-    async fn reject_as(&self, user: &TestUser, command: Value) -> Value {
+    async fn reject_command_as(&self, user: &TestUser, command: Value) -> Value {
         let payload = merge_json(json!({"id": self.id}), command);
-        self.app.reject(user, "dispatch", payload).await
+        self.app.reject_command(user, "dispatch", payload).await
     }
 
     async fn get_dispatch(&self) -> Value {

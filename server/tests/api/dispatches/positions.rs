@@ -9,7 +9,7 @@ async fn start_duty(fixture: &DispatchFixture, start_at: &str) -> Uuid {
 
 async fn deliver_at_point_b(fixture: &DispatchFixture, time: &str) {
     fixture
-        .apply(add_position(create_delivery(1, time), POINT_B))
+        .apply_command(add_position(create_delivery(1, time), POINT_B))
         .await;
 }
 
@@ -33,7 +33,7 @@ async fn mocked_position_is_flagged(pool: PgPool) {
     let skip = add_position(create_skip(1, "03-10 10:00"), POINT_A);
 
     fixture
-        .apply(merge_json(skip, json!({"mocked": true})))
+        .apply_command(merge_json(skip, json!({"mocked": true})))
         .await;
 
     assert_eq!(fixture.get_first_stop().await["mocked"], true);
@@ -44,7 +44,7 @@ async fn stop_keeps_the_position_of_its_arrival(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
     start_duty(&fixture, "03-10 09:00").await;
     fixture
-        .apply(add_position(create_arrival(1, "03-10 10:00"), POINT_A))
+        .apply_command(add_position(create_arrival(1, "03-10 10:00"), POINT_A))
         .await;
 
     deliver_at_point_b(&fixture, "03-10 10:10").await;
@@ -57,7 +57,7 @@ async fn each_mark_adds_an_event_point(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
     let work_day_id = start_duty(&fixture, "03-10 09:00").await;
     fixture
-        .apply(add_position(create_arrival(1, "03-10 10:00"), POINT_A))
+        .apply_command(add_position(create_arrival(1, "03-10 10:00"), POINT_A))
         .await;
 
     deliver_at_point_b(&fixture, "03-10 10:10").await;

@@ -9,7 +9,9 @@ async fn list_events(fixture: &DispatchFixture, date: &str) -> Vec<Value> {
 #[sqlx::test(migrations = false)]
 async fn marked_stop_appears_on_a_date_without_a_work_day(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
-    fixture.apply(create_delivery(2, "03-10 10:00")).await;
+    fixture
+        .apply_command(create_delivery(2, "03-10 10:00"))
+        .await;
 
     let events = list_events(&fixture, "2027-03-10").await;
 
@@ -20,8 +22,12 @@ async fn marked_stop_appears_on_a_date_without_a_work_day(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn dispatch_appears_once_at_its_first_mark(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
-    fixture.apply(create_arrival(1, "03-10 10:00")).await;
-    fixture.apply(create_delivery(1, "03-10 10:10")).await;
+    fixture
+        .apply_command(create_arrival(1, "03-10 10:00"))
+        .await;
+    fixture
+        .apply_command(create_delivery(1, "03-10 10:10"))
+        .await;
 
     let events = list_events(&fixture, "2027-03-10").await;
 
@@ -34,8 +40,10 @@ async fn dispatch_appears_once_at_its_first_mark(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn dispatch_appears_on_each_date_with_a_mark(pool: PgPool) {
     let fixture = DispatchFixture::create(pool).await;
-    fixture.apply(create_delivery(1, "03-10 16:00")).await;
-    fixture.apply(create_skip(2, "03-11 08:00")).await;
+    fixture
+        .apply_command(create_delivery(1, "03-10 16:00"))
+        .await;
+    fixture.apply_command(create_skip(2, "03-11 08:00")).await;
 
     let events = list_events(&fixture, "2027-03-11").await;
 

@@ -45,8 +45,7 @@ async fn pages_deliver_every_record_once(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn page_ends_with_record_that_exceeds_its_size(pool: PgPool) {
-    let app = TestApp::start(pool).await;
-    let team = app.create_team().await;
+    let (app, team) = start_app_with_team(pool).await;
     let client_id = app.create_client(&team.manager, json!({})).await;
     // About 140 KB per order.
     let overrides = json!({"items": vec![create_order_item(&"x".repeat(200), 1, 1.0); 500]});

@@ -100,7 +100,7 @@ async fn client_pinned_since_the_import_is_not_duplicated(pool: PgPool) {
     let payload = json!({"action": "update", "id": id, "lat": 48.3, "lng": 11});
     fixture
         .app
-        .apply(&fixture.team.manager, "client", payload)
+        .apply_command(&fixture.team.manager, "client", payload)
         .await;
 
     fixture.import_file(CHAIN_FILE).await;

@@ -6,7 +6,7 @@ async fn owner_cancels_a_pending_request_after_its_dates(pool: PgPool) {
     app.set_time("03-20 09:00");
     let payload = create_cancellation_payload(id, "03-20 09:00", None);
 
-    app.apply(&team.employee, ENTITY, payload).await;
+    app.apply_command(&team.employee, ENTITY, payload).await;
 
     let request = app.get_record(&team.employee, ENTITY, id).await;
     assert_fields(
@@ -22,7 +22,7 @@ async fn cancellation_made_before_the_leave_began_applies_when_it_arrives_late(p
     app.set_time("03-16 09:00");
     let payload = create_cancellation_payload(id, "03-14 23:59", None);
 
-    app.apply(&team.employee, ENTITY, payload).await;
+    app.apply_command(&team.employee, ENTITY, payload).await;
 
     let request = app.get_record(&team.employee, ENTITY, id).await;
     assert_eq!(request["status"], "cancelled");
@@ -35,7 +35,7 @@ async fn owner_cannot_cancel_leave_that_has_begun(pool: PgPool) {
     app.set_time("03-15 00:00");
     let payload = create_cancellation_payload(id, "03-15 00:00", Some("Plans changed"));
 
-    let error = app.reject(&team.employee, ENTITY, payload).await;
+    let error = app.reject_command(&team.employee, ENTITY, payload).await;
 
     assert_eq!(error["code"], "leaveAlreadyBegun");
 }
@@ -47,7 +47,7 @@ async fn supervisor_cancels_past_leave_with_a_reason(pool: PgPool) {
     app.set_time("03-20 09:00");
     let payload = create_cancellation_payload(id, "03-20 09:00", Some("Wrong dates"));
 
-    app.apply(&team.manager, ENTITY, payload).await;
+    app.apply_command(&team.manager, ENTITY, payload).await;
 
     let request = app.get_record(&team.employee, ENTITY, id).await;
     assert_fields(
@@ -61,7 +61,7 @@ async fn supervisor_cannot_cancel_without_a_reason(pool: PgPool) {
     let (app, team, id) = start_app_with_request(pool).await;
     let payload = create_cancellation_payload(id, "03-10 09:30", None);
 
-    let error = app.reject(&team.manager, ENTITY, payload).await;
+    let error = app.reject_command(&team.manager, ENTITY, payload).await;
 
     assert_fields(&error, json!({"code": "invalidValue", "field": "reason"}));
 }
@@ -71,7 +71,7 @@ async fn peer_cannot_cancel(pool: PgPool) {
     let (app, team, id) = start_app_with_request(pool).await;
     let payload = create_cancellation_payload(id, "03-10 09:30", Some("Wrong dates"));
 
-    let error = app.reject(&team.peer, ENTITY, payload).await;
+    let error = app.reject_command(&team.peer, ENTITY, payload).await;
 
     assert_eq!(error["code"], "notFound");
 }
@@ -80,10 +80,10 @@ async fn peer_cannot_cancel(pool: PgPool) {
 async fn cancellation_does_not_replace_a_rejection(pool: PgPool) {
     let (app, team, id) = start_app_with_request(pool).await;
     let rejection = create_rejection_payload(id, "Stock count");
-    app.apply(&team.manager, ENTITY, rejection).await;
+    app.apply_command(&team.manager, ENTITY, rejection).await;
     let payload = create_cancellation_payload(id, "03-10 09:30", None);
 
-    app.apply(&team.employee, ENTITY, payload).await;
+    app.apply_command(&team.employee, ENTITY, payload).await;
 
     let request = app.get_record(&team.employee, ENTITY, id).await;
     assert_eq!(request["status"], "rejected");

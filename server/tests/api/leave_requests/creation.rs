@@ -10,7 +10,7 @@ async fn add_vector_request(app: &TestApp, team: &Team, request: &Value) {
         "cancelled" => create_cancellation_payload(id, "03-10 09:30", Some("Plans changed")),
         _ => return,
     };
-    app.apply(&team.manager, ENTITY, transition).await;
+    app.apply_command(&team.manager, ENTITY, transition).await;
 }
 
 fn create_vector_payload(vector: &Value) -> Value {
@@ -56,7 +56,7 @@ async fn create_rejects_to_date_before_from_date(pool: PgPool) {
     let (app, employee) = start_app_with_employee(pool).await;
     let payload = create_leave_payload("2027-03-16", "2027-03-15");
 
-    let error = app.reject(&employee, ENTITY, payload).await;
+    let error = app.reject_command(&employee, ENTITY, payload).await;
 
     assert_fields(&error, json!({"code": "invalidValue", "field": "toDate"}));
 }
@@ -78,7 +78,7 @@ async fn create_rejects_367_days(pool: PgPool) {
     let (app, employee) = start_app_with_employee(pool).await;
     let payload = create_leave_payload("2027-01-01", "2028-01-02");
 
-    let error = app.reject(&employee, ENTITY, payload).await;
+    let error = app.reject_command(&employee, ENTITY, payload).await;
 
     assert_fields(&error, json!({"code": "limitExceeded", "field": "toDate"}));
 }
@@ -89,7 +89,7 @@ async fn create_rejects_a_blank_reason(pool: PgPool) {
     let mut payload = create_leave_payload("2027-03-15", "2027-03-16");
     payload["reason"] = json!("  ");
 
-    let error = app.reject(&employee, ENTITY, payload).await;
+    let error = app.reject_command(&employee, ENTITY, payload).await;
 
     assert_fields(&error, json!({"code": "invalidValue", "field": "reason"}));
 }
@@ -106,7 +106,7 @@ async fn overlaps_match_leave_overlap_vectors(pool: PgPool) {
         }
         let item = create_item(ENTITY, create_vector_payload(case));
 
-        let results = app.sync(&team.employee, &[item]).await;
+        let results = app.sync_items(&team.employee, &[item]).await;
 
         assert_eq!(
             results[0]["error"]["code"], case["expectedCode"],
@@ -121,7 +121,7 @@ async fn overlap_error_has_the_dates_of_the_other_request(pool: PgPool) {
     let (app, team, _) = start_app_with_request(pool).await;
     let payload = create_leave_payload("2027-03-16", "2027-03-18");
 
-    let error = app.reject(&team.employee, ENTITY, payload).await;
+    let error = app.reject_command(&team.employee, ENTITY, payload).await;
 
     assert_eq!(
         error["details"],
@@ -154,8 +154,8 @@ async fn concurrent_overlapping_requests_store_one(pool: PgPool) {
     )];
 
     tokio::join!(
-        app.sync(&employee, &first_items),
-        app.sync(&employee, &second_items)
+        app.sync_items(&employee, &first_items),
+        app.sync_items(&employee, &second_items)
     );
 
     assert_eq!(app.list_records(&employee, ENTITY).await.len(), 1);

@@ -18,7 +18,7 @@ async fn rejection_stores_its_reason(pool: PgPool) {
     let (app, team, id) = start_app_with_request(pool).await;
     let payload = create_rejection_payload(id, "Stock count");
 
-    app.apply(&team.admin, ENTITY, payload).await;
+    app.apply_command(&team.admin, ENTITY, payload).await;
 
     let request = app.get_record(&team.employee, ENTITY, id).await;
     assert_fields(
@@ -32,7 +32,7 @@ async fn rejection_requires_a_reason(pool: PgPool) {
     let (app, team, id) = start_app_with_request(pool).await;
     let payload = create_rejection_payload(id, " ");
 
-    let error = app.reject(&team.manager, ENTITY, payload).await;
+    let error = app.reject_command(&team.manager, ENTITY, payload).await;
 
     assert_fields(
         &error,
@@ -46,7 +46,7 @@ async fn second_decision_is_rejected_and_names_who_decided(pool: PgPool) {
     app.approve_leave(&team.admin, id).await;
     let payload = create_rejection_payload(id, "Stock count");
 
-    let error = app.reject(&team.manager, ENTITY, payload).await;
+    let error = app.reject_command(&team.manager, ENTITY, payload).await;
 
     assert_fields(
         &error,
@@ -58,10 +58,11 @@ async fn second_decision_is_rejected_and_names_who_decided(pool: PgPool) {
 async fn cancelled_request_cannot_be_approved(pool: PgPool) {
     let (app, team, id) = start_app_with_request(pool).await;
     let cancellation = create_cancellation_payload(id, "03-10 09:05", None);
-    app.apply(&team.employee, ENTITY, cancellation).await;
+    app.apply_command(&team.employee, ENTITY, cancellation)
+        .await;
 
     let error = app
-        .reject(&team.manager, ENTITY, create_approval_payload(id))
+        .reject_command(&team.manager, ENTITY, create_approval_payload(id))
         .await;
 
     assert_eq!(error["code"], "leaveAlreadyCancelled");
@@ -72,7 +73,7 @@ async fn another_manager_cannot_decide(pool: PgPool) {
     let (app, team, id) = start_app_with_request(pool).await;
 
     let error = app
-        .reject(&team.other_manager, ENTITY, create_approval_payload(id))
+        .reject_command(&team.other_manager, ENTITY, create_approval_payload(id))
         .await;
 
     assert_eq!(error["code"], "notFound");
@@ -86,7 +87,7 @@ async fn manager_cannot_decide_their_own_request(pool: PgPool) {
         .await;
 
     let error = app
-        .reject(&team.manager, ENTITY, create_approval_payload(id))
+        .reject_command(&team.manager, ENTITY, create_approval_payload(id))
         .await;
 
     assert_eq!(error["code"], "forbidden");
@@ -115,7 +116,7 @@ async fn one_of_two_admins_cannot_decide_their_own_request(pool: PgPool) {
         .await;
 
     let error = app
-        .reject(&team.admin, ENTITY, create_approval_payload(id))
+        .reject_command(&team.admin, ENTITY, create_approval_payload(id))
         .await;
 
     assert_eq!(error["code"], "forbidden");
@@ -126,7 +127,7 @@ async fn decided_at_defaults_to_server_time(pool: PgPool) {
     let (app, team, id) = start_app_with_request(pool).await;
     app.set_time("03-10 11:00");
 
-    app.apply(
+    app.apply_command(
         &team.manager,
         ENTITY,
         json!({"action": "approve", "id": id}),

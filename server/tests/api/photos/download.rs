@@ -1,13 +1,17 @@
-use super::PhotoTest;
+use super::PhotoFixture;
 use crate::support::*;
 
 #[sqlx::test(migrations = false)]
 async fn owner_and_supervisors_download_photo(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
-    test.upload_selfie(create_jpeg(30, 40)).await;
+    let fixture = PhotoFixture::create(pool).await;
+    fixture.upload_selfie(create_jpeg(30, 40)).await;
 
-    for user in [&test.team.employee, &test.team.manager, &test.team.admin] {
-        let response = test.download_photo(user, "full").await;
+    for user in [
+        &fixture.team.employee,
+        &fixture.team.manager,
+        &fixture.team.admin,
+    ] {
+        let response = fixture.download_photo(user, "full").await;
 
         assert_eq!(response.content_type(), "image/jpeg");
     }
@@ -15,13 +19,17 @@ async fn owner_and_supervisors_download_photo(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn photo_is_hidden_from_everyone_else(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
-    let foreign = test.app.create_team().await;
-    test.upload_selfie(create_jpeg(30, 40)).await;
+    let fixture = PhotoFixture::create(pool).await;
+    let foreign = fixture.app.create_team().await;
+    fixture.upload_selfie(create_jpeg(30, 40)).await;
 
-    for user in [&test.team.peer, &test.team.other_manager, &foreign.admin] {
+    for user in [
+        &fixture.team.peer,
+        &fixture.team.other_manager,
+        &foreign.admin,
+    ] {
         for size in ["full", "thumbnail"] {
-            let error: Value = test.download_photo(user, size).await.json();
+            let error: Value = fixture.download_photo(user, size).await.json();
 
             assert_eq!(error["code"], "notFound");
         }
@@ -30,12 +38,12 @@ async fn photo_is_hidden_from_everyone_else(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn download_requires_token(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
+    let fixture = PhotoFixture::create(pool).await;
 
-    let response = test
+    let response = fixture
         .app
         .server
-        .get(&format!("/photos/{}", test.photo_id))
+        .get(&format!("/photos/{}", fixture.photo_id))
         .await;
 
     response.assert_status_unauthorized();
@@ -43,9 +51,9 @@ async fn download_requires_token(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn download_reports_photo_that_is_not_uploaded(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
+    let fixture = PhotoFixture::create(pool).await;
 
-    let response = test.download_photo(&test.team.manager, "full").await;
+    let response = fixture.download_photo(&fixture.team.manager, "full").await;
 
     let error: Value = response.assert_status_not_found().json();
     assert_eq!(error["code"], "photoNotUploaded");
@@ -53,9 +61,9 @@ async fn download_reports_photo_that_is_not_uploaded(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn thumbnail_fits_256_px(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
+    let fixture = PhotoFixture::create(pool).await;
 
-    test.upload_selfie(create_jpeg(300, 400)).await;
+    fixture.upload_selfie(create_jpeg(300, 400)).await;
 
-    assert_eq!(test.get_dimensions("thumbnail").await, (192, 256));
+    assert_eq!(fixture.get_dimensions("thumbnail").await, (192, 256));
 }

@@ -7,22 +7,21 @@ use axum_test::TestRequest;
 use crate::support::*;
 
 /// The employee's work day references the selfie `photo_id`, which is not uploaded.
-struct PhotoTest {
+struct PhotoFixture {
     app: TestApp,
     team: Team,
     photo_id: Uuid,
 }
 
-impl PhotoTest {
-    async fn start(pool: PgPool) -> Self {
-        let app = TestApp::start(pool).await;
-        let team = app.create_team().await;
+impl PhotoFixture {
+    async fn create(pool: PgPool) -> Self {
+        let (app, team) = start_app_with_team(pool).await;
         let photo_id = Uuid::now_v7();
         let payload = merge_json(
             create_start_payload(&team.employee, "03-10 09:00"),
             json!({"startSelfieId": photo_id}),
         );
-        app.apply(&team.employee, "workDay", payload).await;
+        app.apply_command(&team.employee, "workDay", payload).await;
         Self {
             app,
             team,

@@ -2,7 +2,7 @@ use std::fs;
 
 use axum_test::multipart::MultipartForm;
 
-use super::PhotoTest;
+use super::PhotoFixture;
 use crate::support::*;
 
 const MAX_FILE_BYTES: usize = 8 * 1024 * 1024;
@@ -25,72 +25,74 @@ fn create_jpeg_declaring(width: u16, height: u16) -> Vec<u8> {
 
 #[sqlx::test(migrations = false)]
 async fn upload_leaves_only_photo_and_thumbnail(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
+    let fixture = PhotoFixture::create(pool).await;
 
-    let response = test.upload_selfie(create_jpeg(30, 40)).await;
+    let response = fixture.upload_selfie(create_jpeg(30, 40)).await;
 
     response.assert_status(StatusCode::NO_CONTENT);
     assert_eq!(
-        test.app.list_photo_files(&test.team.employee),
-        ["jpg", "thumbnail.jpg"].map(|extension| format!("{}.{extension}", test.photo_id))
+        fixture.app.list_photo_files(&fixture.team.employee),
+        ["jpg", "thumbnail.jpg"].map(|extension| format!("{}.{extension}", fixture.photo_id))
     );
 }
 
 #[sqlx::test(migrations = false)]
 async fn upload_applies_exif_orientation(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
+    let fixture = PhotoFixture::create(pool).await;
 
-    test.upload_selfie(create_jpeg_with_exif(40, 30, EXIF))
+    fixture
+        .upload_selfie(create_jpeg_with_exif(40, 30, EXIF))
         .await;
 
-    assert_eq!(test.get_dimensions("full").await, (30, 40));
+    assert_eq!(fixture.get_dimensions("full").await, (30, 40));
 }
 
 #[sqlx::test(migrations = false)]
 async fn upload_strips_metadata(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
+    let fixture = PhotoFixture::create(pool).await;
 
-    test.upload_selfie(create_jpeg_with_exif(40, 30, EXIF))
+    fixture
+        .upload_selfie(create_jpeg_with_exif(40, 30, EXIF))
         .await;
 
-    let response = test.download_photo(&test.team.employee, "full").await;
+    let response = fixture.download_photo(&fixture.team.employee, "full").await;
     assert!(!response.assert_status_ok().text().contains("GPS 48N"));
 }
 
 #[sqlx::test(migrations = false)]
 async fn upload_accepts_greyscale_jpeg(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
+    let fixture = PhotoFixture::create(pool).await;
     let mut file = Vec::new();
     let encoder = image::codecs::jpeg::JpegEncoder::new(&mut file);
     image::GrayImage::new(30, 40)
         .write_with_encoder(encoder)
         .unwrap();
 
-    test.upload_selfie(file).await;
+    fixture.upload_selfie(file).await;
 
-    assert_eq!(test.get_dimensions("full").await, (30, 40));
+    assert_eq!(fixture.get_dimensions("full").await, (30, 40));
 }
 
 #[sqlx::test(migrations = false)]
 async fn repeated_upload_succeeds_and_keeps_first_file(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
-    test.upload_selfie(create_jpeg(30, 40)).await;
+    let fixture = PhotoFixture::create(pool).await;
+    fixture.upload_selfie(create_jpeg(30, 40)).await;
 
-    let response = test.upload_selfie(create_jpeg(8, 8)).await;
+    let response = fixture.upload_selfie(create_jpeg(8, 8)).await;
 
     response.assert_status(StatusCode::NO_CONTENT);
-    assert_eq!(test.get_dimensions("full").await, (30, 40));
+    assert_eq!(fixture.get_dimensions("full").await, (30, 40));
 }
 
 #[sqlx::test(migrations = false)]
 async fn upload_rejects_corrupt_file(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
+    let fixture = PhotoFixture::create(pool).await;
     let jpeg = create_jpeg(120, 160);
     let truncated_jpeg = jpeg[..jpeg.len() / 2].to_vec();
     let png = b"\x89PNG\r\n\x1a\n".to_vec();
 
     for file in [Vec::new(), png, truncated_jpeg, create_jpeg_declaring(8, 0)] {
-        let error: Value = test.upload_selfie(file).await.json();
+        let error: Value = fixture.upload_selfie(file).await.json();
 
         assert_fields(&error, json!({"code": "invalidPhoto", "field": "file"}));
     }
@@ -98,19 +100,21 @@ async fn upload_rejects_corrupt_file(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn rejected_file_does_not_block_next_upload(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
-    test.upload_selfie(b"not a photo".to_vec()).await;
+    let fixture = PhotoFixture::create(pool).await;
+    fixture.upload_selfie(b"not a photo".to_vec()).await;
 
-    test.upload_selfie(create_jpeg(30, 40)).await;
+    fixture.upload_selfie(create_jpeg(30, 40)).await;
 
-    assert_eq!(test.get_dimensions("full").await, (30, 40));
+    assert_eq!(fixture.get_dimensions("full").await, (30, 40));
 }
 
 #[sqlx::test(migrations = false)]
 async fn upload_names_pixel_limit(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
+    let fixture = PhotoFixture::create(pool).await;
 
-    let response = test.upload_selfie(create_jpeg_declaring(5001, 5000)).await;
+    let response = fixture
+        .upload_selfie(create_jpeg_declaring(5001, 5000))
+        .await;
 
     assert_eq!(
         response.json::<Value>()["message"],
@@ -120,11 +124,11 @@ async fn upload_names_pixel_limit(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn upload_names_size_limit(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
+    let fixture = PhotoFixture::create(pool).await;
 
     // The second size also exceeds the limit of the whole request body.
     for file_size in [MAX_FILE_BYTES + 1, MAX_FILE_BYTES + 16 * 1024] {
-        let error: Value = test.upload_selfie(vec![0; file_size]).await.json();
+        let error: Value = fixture.upload_selfie(vec![0; file_size]).await.json();
 
         assert_eq!(error["message"], "file must be <= 8388608 bytes (8 MB)");
     }
@@ -132,12 +136,12 @@ async fn upload_names_size_limit(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn upload_names_missing_part(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
-    let form = MultipartForm::new().add_text("id", test.photo_id);
+    let fixture = PhotoFixture::create(pool).await;
+    let form = MultipartForm::new().add_text("id", fixture.photo_id);
 
-    let response = test
+    let response = fixture
         .app
-        .post(&test.team.employee, "/photos")
+        .post(&fixture.team.employee, "/photos")
         .multipart(form)
         .await;
 
@@ -146,11 +150,11 @@ async fn upload_names_missing_part(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn upload_rejects_other_kind(pool: PgPool) {
-    let PhotoTest {
+    let PhotoFixture {
         app,
         team,
         photo_id,
-    } = PhotoTest::start(pool).await;
+    } = PhotoFixture::create(pool).await;
 
     let response = app
         .upload_photo(&team.employee, photo_id, "receipt", create_jpeg(8, 8))
@@ -161,7 +165,7 @@ async fn upload_rejects_other_kind(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn upload_rejects_unreferenced_id(pool: PgPool) {
-    let PhotoTest { app, team, .. } = PhotoTest::start(pool).await;
+    let PhotoFixture { app, team, .. } = PhotoFixture::create(pool).await;
 
     let response = app
         .upload_photo(&team.employee, Uuid::now_v7(), "selfie", create_jpeg(8, 8))
@@ -172,11 +176,11 @@ async fn upload_rejects_unreferenced_id(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn admin_cannot_upload_employees_photo(pool: PgPool) {
-    let PhotoTest {
+    let PhotoFixture {
         app,
         team,
         photo_id,
-    } = PhotoTest::start(pool).await;
+    } = PhotoFixture::create(pool).await;
 
     let response = app
         .upload_photo(&team.admin, photo_id, "selfie", create_jpeg(8, 8))
@@ -187,48 +191,53 @@ async fn admin_cannot_upload_employees_photo(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn upload_succeeds_after_photo_directory_failure(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
-    let photo_directory = &test.app.state.config.photo_directory;
-    let owner_directory = photo_directory.join(test.team.employee.id.to_string());
+    let fixture = PhotoFixture::create(pool).await;
+    let photo_directory = &fixture.app.state.config.photo_directory;
+    let owner_directory = photo_directory.join(fixture.team.employee.id.to_string());
     fs::write(&owner_directory, "a file in place of the directory").unwrap();
-    let response = test.upload_selfie(create_jpeg(30, 40)).await;
+    let response = fixture.upload_selfie(create_jpeg(30, 40)).await;
     response.assert_status_internal_server_error();
     fs::remove_file(&owner_directory).unwrap();
 
-    test.upload_selfie(create_jpeg(30, 40)).await;
+    fixture.upload_selfie(create_jpeg(30, 40)).await;
 
-    assert_eq!(test.get_dimensions("full").await, (30, 40));
+    assert_eq!(fixture.get_dimensions("full").await, (30, 40));
 }
 
 #[sqlx::test(migrations = false)]
 async fn upload_writes_no_file_for_concurrently_deleted_photo(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
-    let mut deletion = test.app.begin_transaction(test.team.company_id).await;
+    let fixture = PhotoFixture::create(pool).await;
+    let mut deletion = fixture.app.begin_transaction(fixture.team.company_id).await;
     let delete_photos = sqlx::query("DELETE FROM photos");
     delete_photos.execute(deletion.connection()).await.unwrap();
 
-    let upload = test.upload_selfie(create_jpeg(30, 40));
-    test.app.race_with_commit(deletion, upload).await;
+    let upload = fixture.upload_selfie(create_jpeg(30, 40));
+    fixture.app.race_with_commit(deletion, upload).await;
 
-    assert!(test.app.list_photo_files(&test.team.employee).is_empty());
+    assert!(
+        fixture
+            .app
+            .list_photo_files(&fixture.team.employee)
+            .is_empty()
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn upload_does_not_notify_its_own_session(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
-    let mut socket = test.app.open_socket(&test.team.employee).await;
+    let fixture = PhotoFixture::create(pool).await;
+    let mut socket = fixture.app.open_socket(&fixture.team.employee).await;
 
-    test.upload_selfie(create_jpeg(30, 40)).await;
+    fixture.upload_selfie(create_jpeg(30, 40)).await;
 
     assert!(socket.take_messages().await.is_empty());
 }
 
 #[sqlx::test(migrations = false)]
 async fn upload_notifies_manager(pool: PgPool) {
-    let test = PhotoTest::start(pool).await;
-    let mut socket = test.app.open_socket(&test.team.manager).await;
+    let fixture = PhotoFixture::create(pool).await;
+    let mut socket = fixture.app.open_socket(&fixture.team.manager).await;
 
-    test.upload_selfie(create_jpeg(30, 40)).await;
+    fixture.upload_selfie(create_jpeg(30, 40)).await;
 
     assert_eq!(socket.take_messages().await, [json!({"type": "changes"})]);
 }

@@ -32,7 +32,7 @@ async fn renamed_product_has_its_current_name(pool: PgPool) {
     let update = json!({"action": "update", "id": company.tea_id, "name": "Peach tea"});
     company
         .app
-        .apply(&company.team.admin, "product", update)
+        .apply_command(&company.team.admin, "product", update)
         .await;
 
     let ranking = company.get_report(&company.team.manager, "products").await;

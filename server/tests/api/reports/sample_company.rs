@@ -88,7 +88,7 @@ impl SampleCompany {
             .await;
         let review =
             json!({"action": "acknowledge", "id": id, "acknowledgedAt": app.state.clock.now()});
-        app.apply(&self.team.manager, "order", review).await;
+        app.apply_command(&self.team.manager, "order", review).await;
         self.collect_payment(employee, 60.0, "cash").await;
 
         // 00:30 on Saturday: the visit has the shift's date, and the order the calendar's.
@@ -116,7 +116,8 @@ impl SampleCompany {
             "reason": "Mistyped",
             "amount": 17.5,
         });
-        app.apply(&self.team.manager, "payment", correction).await;
+        app.apply_command(&self.team.manager, "payment", correction)
+            .await;
     }
 
     async fn record_saturday(&self) {
@@ -139,7 +140,7 @@ impl SampleCompany {
             create_order_cancel_payload(order_id),
             json!({"cancelledAt": app.state.clock.now()}),
         );
-        app.apply(employee, "order", cancellation).await;
+        app.apply_command(employee, "order", cancellation).await;
         let payment_id = self.collect_payment(employee, 45.0, "cash").await;
         app.void_payment(employee, payment_id, "03-27 21:30").await;
         app.end_work_day(employee, day_id, "03-28 04:00").await;
@@ -162,7 +163,7 @@ impl SampleCompany {
         // 00:30 on Monday in summer time; in winter time it would still be Sunday.
         let submission =
             json!({"action": "submit", "id": id, "submittedAt": parse_time("03-28 22:30")});
-        app.apply(peer, "order", submission).await;
+        app.apply_command(peer, "order", submission).await;
         let leave_id = app.request_leave(peer, "2027-03-28", "2027-03-29").await;
         app.approve_leave(manager, leave_id).await;
     }

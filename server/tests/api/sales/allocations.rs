@@ -24,7 +24,7 @@ async fn assign_requires_supervisor_of_assignee(pool: PgPool) {
         (&team.other_manager, &team.employee, "notFound"),
     ] {
         let error = app
-            .reject(actor, "order", create_assign_payload(client_id, assignee))
+            .reject_command(actor, "order", create_assign_payload(client_id, assignee))
             .await;
 
         assert_eq!(error["code"], expected);
@@ -37,7 +37,7 @@ async fn assign_rejects_deactivated_assignee(pool: PgPool) {
     app.deactivate_employee(&team).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.manager,
             "order",
             create_assign_payload(client_id, &team.employee),
@@ -54,7 +54,7 @@ async fn manager_sees_assigned_and_reduced_lines(pool: PgPool) {
 
     let changes =
         json!({"items": [create_order_item("Iced tea", 2, 2.5)], "submissionNote": "No room"});
-    app.apply(&team.employee, "order", create_submit_payload(id, changes))
+    app.apply_command(&team.employee, "order", create_submit_payload(id, changes))
         .await;
 
     let order = app.get_record(&team.manager, "order", id).await;
@@ -82,7 +82,7 @@ async fn submit_rejects_raised_repriced_added_or_repeated_line(pool: PgPool) {
     ] {
         let changes = json!({"items": [create_order_item("Iced tea", 3, 2.5), second_item]});
         let error = app
-            .reject(&team.employee, "order", create_submit_payload(id, changes))
+            .reject_command(&team.employee, "order", create_submit_payload(id, changes))
             .await;
 
         assert_fields(
@@ -98,7 +98,7 @@ async fn submit_rejects_removal_of_every_line(pool: PgPool) {
     let id = assign_order(&app, &team, client_id).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.employee,
             "order",
             create_submit_payload(id, json!({"items": []})),
@@ -120,7 +120,7 @@ async fn employee_cannot_change_anything_but_lines(pool: PgPool) {
         json!({"action": "update", "id": id}),
         create_order_cancel_payload(id),
     ] {
-        let error = app.reject(&team.employee, "order", payload).await;
+        let error = app.reject_command(&team.employee, "order", payload).await;
 
         assert_eq!(error["code"], "forbidden");
     }
@@ -132,7 +132,7 @@ async fn submission_clears_cancellation_and_is_flagged(pool: PgPool) {
     let id = assign_order(&app, &team, client_id).await;
     app.cancel_order(&team.manager, id).await;
 
-    app.apply(
+    app.apply_command(
         &team.employee,
         "order",
         create_submit_payload(id, json!({})),
@@ -150,7 +150,7 @@ async fn submission_clears_cancellation_and_is_flagged(pool: PgPool) {
 async fn cancellation_after_submission_is_final(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let id = assign_order(&app, &team, client_id).await;
-    app.apply(
+    app.apply_command(
         &team.employee,
         "order",
         create_submit_payload(id, json!({})),
@@ -159,7 +159,7 @@ async fn cancellation_after_submission_is_final(pool: PgPool) {
     app.cancel_order(&team.manager, id).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.employee,
             "order",
             create_submit_payload(id, json!({})),

@@ -9,7 +9,7 @@ async fn get_balance(app: &TestApp, user: &TestUser, client_id: Uuid) -> Value {
 
 async fn set_opening_balance(app: &TestApp, team: &Team, client_id: Uuid, date: &str) {
     let payload = json!({"action": "update", "id": client_id, "openingBalance": 500, "openingBalanceDate": date});
-    app.apply(&team.admin, "client", payload).await;
+    app.apply_command(&team.admin, "client", payload).await;
 }
 
 fn get_statement_path(client_id: Uuid, month: &str) -> String {
@@ -22,13 +22,13 @@ async fn balance_is_opening_balance_plus_net_sales_minus_payments(pool: PgPool) 
     set_opening_balance(&app, &team, client_id, "2027-03-01").await;
     app.create_order(&team.employee, client_id, json!({})).await;
     let allocation_id = assign_order(&app, &team, client_id).await;
-    app.apply(
+    app.apply_command(
         &team.employee,
         "order",
         create_submit_payload(allocation_id, json!({})),
     )
     .await;
-    app.apply(
+    app.apply_command(
         &team.manager,
         "order",
         create_acknowledge_payload(allocation_id),
@@ -57,7 +57,7 @@ async fn balance_omits_closing_unsubmitted_cancelled_and_voided_records(pool: Pg
         .await;
     assign_order(&app, &team, client_id).await;
     let order_id = app.create_order(&team.employee, client_id, json!({})).await;
-    app.apply(
+    app.apply_command(
         &team.employee,
         "order",
         create_order_cancel_payload(order_id),
@@ -66,7 +66,7 @@ async fn balance_omits_closing_unsubmitted_cancelled_and_voided_records(pool: Pg
     let payment_id = app
         .create_payment(&team.employee, client_id, json!({}))
         .await;
-    app.apply(
+    app.apply_command(
         &team.employee,
         "payment",
         create_payment_void_payload(payment_id, "03-10 10:00"),
@@ -123,7 +123,7 @@ async fn draft_submitted_for_another_client_counts_only_for_that_client(pool: Pg
         .await;
 
     let payload = create_submit_payload(draft_id, json!({"clientId": other_client_id}));
-    app.apply(&team.employee, "order", payload).await;
+    app.apply_command(&team.employee, "order", payload).await;
 
     let body = app.get_json(&team.employee, "/client-balances").await;
     assert_eq!(
@@ -164,7 +164,7 @@ async fn version_separates_included_from_later_records(pool: PgPool) {
         .await;
 
     let body = app.get_json(&team.employee, "/client-balances").await;
-    app.apply(
+    app.apply_command(
         &team.employee,
         "order",
         create_submit_payload(allocation_id, json!({})),

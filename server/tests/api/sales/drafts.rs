@@ -25,7 +25,7 @@ async fn update_replaces_lines_and_total(pool: PgPool) {
     let id = create_draft(&app, &team, client_id).await;
 
     let items = [create_order_item("Water", 2, 8.4)];
-    app.apply(
+    app.apply_command(
         &team.employee,
         "order",
         json!({"action": "update", "id": id, "items": items}),
@@ -43,7 +43,7 @@ async fn update_cannot_make_allocation(pool: PgPool) {
     let id = create_draft(&app, &team, client_id).await;
 
     let payload = json!({"action": "update", "id": id, "type": "allocation"});
-    let error = app.reject(&team.employee, "order", payload).await;
+    let error = app.reject_command(&team.employee, "order", payload).await;
 
     assert_eq!(error["code"], "forbidden");
 }
@@ -57,7 +57,7 @@ async fn only_owner_updates_or_submits_draft(pool: PgPool) {
         json!({"action": "update", "id": id}),
         create_submit_payload(id, json!({})),
     ] {
-        let error = app.reject(&team.manager, "order", payload).await;
+        let error = app.reject_command(&team.manager, "order", payload).await;
 
         assert_eq!(error["code"], "forbidden");
     }
@@ -72,7 +72,7 @@ async fn submitted_order_cannot_be_updated_or_submitted(pool: PgPool) {
         json!({"action": "update", "id": id}),
         create_submit_payload(id, json!({})),
     ] {
-        let error = app.reject(&team.employee, "order", payload).await;
+        let error = app.reject_command(&team.employee, "order", payload).await;
 
         assert_eq!(error["code"], "orderAlreadySubmitted");
     }
@@ -84,7 +84,7 @@ async fn order_counts_on_date_of_submission(pool: PgPool) {
     let id = create_draft(&app, &team, client_id).await;
 
     let changes = json!({"submittedAt": parse_time("03-11 08:00")});
-    app.apply(&team.employee, "order", create_submit_payload(id, changes))
+    app.apply_command(&team.employee, "order", create_submit_payload(id, changes))
         .await;
 
     let order = app.get_record(&team.employee, "order", id).await;
@@ -101,7 +101,7 @@ async fn submit_applies_last_changes(pool: PgPool) {
     let other_client_id = app.create_client(&team.admin, json!({})).await;
     let changes = json!({"clientId": other_client_id, "type": "breakage", "note": "Dropped crate"});
 
-    app.apply(
+    app.apply_command(
         &team.employee,
         "order",
         create_submit_payload(id, changes.clone()),
@@ -117,7 +117,7 @@ async fn submit_rejects_breakage_without_note(pool: PgPool) {
     let id = create_draft(&app, &team, client_id).await;
 
     let payload = create_submit_payload(id, json!({"type": "breakage"}));
-    let error = app.reject(&team.employee, "order", payload).await;
+    let error = app.reject_command(&team.employee, "order", payload).await;
 
     assert_eq!(error["code"], "breakageNoteRequired");
 }
@@ -127,10 +127,10 @@ async fn draft_discarded_without_reason_cannot_be_submitted(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let id = create_draft(&app, &team, client_id).await;
     let payload = merge_json(create_order_cancel_payload(id), json!({"reason": null}));
-    app.apply(&team.employee, "order", payload).await;
+    app.apply_command(&team.employee, "order", payload).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.employee,
             "order",
             create_submit_payload(id, json!({})),

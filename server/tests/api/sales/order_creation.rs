@@ -56,7 +56,7 @@ async fn request_cannot_set_other_statuses(pool: PgPool) {
 
     for status in ["assigned", "acknowledged", "cancelled"] {
         let payload = create_order_payload(client_id, json!({"status": status}));
-        let error = app.reject(&team.employee, "order", payload).await;
+        let error = app.reject_command(&team.employee, "order", payload).await;
 
         assert_eq!(error["field"], "status", "{status}");
     }
@@ -67,7 +67,7 @@ async fn create_rejects_allocation(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let payload = create_order_payload(client_id, json!({"type": "allocation"}));
 
-    let error = app.reject(&team.employee, "order", payload).await;
+    let error = app.reject_command(&team.employee, "order", payload).await;
 
     assert_eq!(error["code"], "forbidden");
 }
@@ -77,7 +77,7 @@ async fn create_rejects_breakage_without_note(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let payload = create_order_payload(client_id, json!({"type": "breakage", "note": " "}));
 
-    let error = app.reject(&team.employee, "order", payload).await;
+    let error = app.reject_command(&team.employee, "order", payload).await;
 
     assert_fields(
         &error,
@@ -102,7 +102,7 @@ async fn invalid_line_is_rejected_with_its_field(pool: PgPool) {
     ] {
         let mut payload = create_order_payload(client_id, json!({}));
         payload["items"][1][field] = value;
-        let error = app.reject(&team.employee, "order", payload).await;
+        let error = app.reject_command(&team.employee, "order", payload).await;
 
         assert_fields(
             &error,
@@ -133,7 +133,7 @@ async fn create_rejects_line_count_out_of_range(pool: PgPool) {
     for (line_count, code) in [(0, "invalidValue"), (501, "limitExceeded")] {
         let items = vec![create_order_item("Juice", 1, 1.0); line_count];
         let payload = create_order_payload(client_id, json!({"items": items}));
-        let error = app.reject(&team.employee, "order", payload).await;
+        let error = app.reject_command(&team.employee, "order", payload).await;
 
         assert_fields(&error, json!({"code": code, "field": "items"}));
     }
@@ -145,7 +145,7 @@ async fn create_rejects_total_over_limit(pool: PgPool) {
     let items = vec![create_order_item("Yacht", 1_000_000, 1e10); 500];
     let payload = create_order_payload(client_id, json!({"items": items}));
 
-    let error = app.reject(&team.employee, "order", payload).await;
+    let error = app.reject_command(&team.employee, "order", payload).await;
 
     assert_fields(&error, json!({"code": "limitExceeded", "field": "total"}));
 }
@@ -173,9 +173,10 @@ async fn date_follows_company_zone(pool: PgPool) {
 async fn same_order_in_two_items_is_stored_once(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let payload = create_order_payload(client_id, json!({}));
-    app.apply(&team.employee, "order", payload.clone()).await;
+    app.apply_command(&team.employee, "order", payload.clone())
+        .await;
 
-    app.reject(&team.employee, "order", payload).await;
+    app.reject_command(&team.employee, "order", payload).await;
 
     assert_eq!(app.list_records(&team.employee, "order").await.len(), 1);
 }
@@ -185,7 +186,7 @@ async fn create_accepts_archived_client_and_product(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
     let product_id = app.create_product(&team.manager, json!({})).await;
     app.archive_client(&team.manager, client_id).await;
-    app.apply(
+    app.apply_command(
         &team.manager,
         "product",
         json!({"action": "archive", "id": product_id}),
@@ -216,7 +217,7 @@ async fn create_rejects_ids_of_another_company(pool: PgPool) {
         ),
     ] {
         let error = app
-            .reject(
+            .reject_command(
                 &team.employee,
                 "order",
                 create_order_payload(client_id, overrides),
@@ -236,7 +237,7 @@ async fn line_stores_catalogue_price_at_order_time(pool: PgPool) {
     for (time, price) in [("03-10 11:00", 3), ("03-10 13:00", 4)] {
         app.set_time(time);
         let payload = json!({"action": "update", "id": product_id, "price": price});
-        app.apply(&team.manager, "product", payload).await;
+        app.apply_command(&team.manager, "product", payload).await;
     }
 
     for (time, expected) in [
@@ -259,7 +260,7 @@ async fn first_order_locks_currency(pool: PgPool) {
     app.create_order(&team.employee, client_id, json!({})).await;
 
     let payload = json!({"action": "update", "id": team.company_id, "currency": "EUR"});
-    let error = app.reject(&team.admin, "company", payload).await;
+    let error = app.reject_command(&team.admin, "company", payload).await;
 
     assert_eq!(error["code"], "currencyLocked");
 }

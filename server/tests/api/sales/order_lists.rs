@@ -64,7 +64,7 @@ async fn list_sorts_by_submission_time(pool: PgPool) {
     let allocation_id = assign_order(&app, &team, client_id).await;
     let overrides = json!({"createdAt": parse_time("03-10 09:30")});
     let adhoc_id = app.create_order(&team.employee, client_id, overrides).await;
-    app.apply(
+    app.apply_command(
         &team.employee,
         "order",
         create_submit_payload(allocation_id, json!({})),
@@ -85,7 +85,7 @@ async fn cursor_continues_among_orders_of_equal_time(pool: PgPool) {
     let first_id = app.create_order(&team.employee, client_id, json!({})).await;
     let items: [Value; 50] =
         std::array::from_fn(|_| create_item("order", create_order_payload(client_id, json!({}))));
-    app.sync(&team.employee, &items).await;
+    app.sync_items(&team.employee, &items).await;
 
     let first_page = app.get_json(&team.manager, "/orders").await;
     let cursor = first_page["nextCursor"].as_str().unwrap();

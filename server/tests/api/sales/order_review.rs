@@ -11,7 +11,7 @@ async fn start_app_with_order(pool: PgPool) -> (TestApp, Team, Uuid) {
 async fn acknowledgement_reaches_owner(pool: PgPool) {
     let (app, team, id) = start_app_with_order(pool).await;
 
-    app.apply(&team.manager, "order", create_acknowledge_payload(id))
+    app.apply_command(&team.manager, "order", create_acknowledge_payload(id))
         .await;
 
     let order = app.get_record(&team.employee, "order", id).await;
@@ -30,7 +30,7 @@ async fn acknowledge_requires_supervisor(pool: PgPool) {
         (&team.other_manager, "notFound"),
     ] {
         let error = app
-            .reject(actor, "order", create_acknowledge_payload(id))
+            .reject_command(actor, "order", create_acknowledge_payload(id))
             .await;
 
         assert_eq!(error["code"], expected);
@@ -40,10 +40,10 @@ async fn acknowledge_requires_supervisor(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn first_acknowledgement_stands(pool: PgPool) {
     let (app, team, id) = start_app_with_order(pool).await;
-    app.apply(&team.manager, "order", create_acknowledge_payload(id))
+    app.apply_command(&team.manager, "order", create_acknowledge_payload(id))
         .await;
 
-    app.apply(&team.admin, "order", create_acknowledge_payload(id))
+    app.apply_command(&team.admin, "order", create_acknowledge_payload(id))
         .await;
 
     let order = app.get_record(&team.employee, "order", id).await;
@@ -56,7 +56,7 @@ async fn acknowledge_rejects_unsubmitted_order(pool: PgPool) {
     let id = assign_order(&app, &team, client_id).await;
 
     let error = app
-        .reject(&team.manager, "order", create_acknowledge_payload(id))
+        .reject_command(&team.manager, "order", create_acknowledge_payload(id))
         .await;
 
     assert_eq!(error["code"], "orderNotSubmitted");
@@ -68,7 +68,7 @@ async fn acknowledge_rejects_cancelled_order(pool: PgPool) {
     app.cancel_order(&team.employee, id).await;
 
     let error = app
-        .reject(&team.manager, "order", create_acknowledge_payload(id))
+        .reject_command(&team.manager, "order", create_acknowledge_payload(id))
         .await;
 
     assert_eq!(error["code"], "orderCancelled");
@@ -79,7 +79,7 @@ async fn cancel_requires_reason(pool: PgPool) {
     let (app, team, id) = start_app_with_order(pool).await;
 
     let payload = merge_json(create_order_cancel_payload(id), json!({"reason": " "}));
-    let error = app.reject(&team.employee, "order", payload).await;
+    let error = app.reject_command(&team.employee, "order", payload).await;
 
     assert_eq!(error["field"], "reason");
 }
@@ -87,11 +87,11 @@ async fn cancel_requires_reason(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn owner_cannot_cancel_acknowledged_order(pool: PgPool) {
     let (app, team, id) = start_app_with_order(pool).await;
-    app.apply(&team.manager, "order", create_acknowledge_payload(id))
+    app.apply_command(&team.manager, "order", create_acknowledge_payload(id))
         .await;
 
     let error = app
-        .reject(&team.employee, "order", create_order_cancel_payload(id))
+        .reject_command(&team.employee, "order", create_order_cancel_payload(id))
         .await;
 
     assert_eq!(error["code"], "orderAcknowledged");
@@ -100,7 +100,7 @@ async fn owner_cannot_cancel_acknowledged_order(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn supervisor_cancels_acknowledged_order(pool: PgPool) {
     let (app, team, id) = start_app_with_order(pool).await;
-    app.apply(&team.manager, "order", create_acknowledge_payload(id))
+    app.apply_command(&team.manager, "order", create_acknowledge_payload(id))
         .await;
 
     app.cancel_order(&team.manager, id).await;

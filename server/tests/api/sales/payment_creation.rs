@@ -18,7 +18,7 @@ async fn invalid_amount_is_rejected_with_its_field(pool: PgPool) {
 
     for amount in [0.0, -5.0, 19.999, 1e13] {
         let payload = create_payment_payload(client_id, json!({"amount": amount}));
-        let error = app.reject(&team.employee, "payment", payload).await;
+        let error = app.reject_command(&team.employee, "payment", payload).await;
 
         assert_eq!(error["field"], "amount", "{amount}");
     }
@@ -47,7 +47,7 @@ async fn create_rejects_client_of_another_company(pool: PgPool) {
     let foreign_client_id = app.create_client(&foreign.admin, json!({})).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.employee,
             "payment",
             create_payment_payload(foreign_client_id, json!({})),
@@ -64,13 +64,13 @@ async fn resent_payment_is_stored_once(pool: PgPool) {
         "payment",
         create_payment_payload(client_id, json!({})),
     )];
-    app.sync(&team.employee, &items).await;
+    app.sync_items(&team.employee, &items).await;
 
     tokio::join!(
-        app.sync(&team.employee, &items),
-        app.sync(&team.employee, &items)
+        app.sync_items(&team.employee, &items),
+        app.sync_items(&team.employee, &items)
     );
-    let results = app.sync(&team.employee, &items).await;
+    let results = app.sync_items(&team.employee, &items).await;
 
     assert_eq!(results[0]["status"], "applied");
     assert_eq!(app.list_records(&team.employee, "payment").await.len(), 1);
@@ -94,7 +94,7 @@ async fn rejected_order_does_not_block_payments_in_its_batch(pool: PgPool) {
         ),
     ];
 
-    let results = app.sync(&team.employee, &items).await;
+    let results = app.sync_items(&team.employee, &items).await;
 
     assert_eq!(
         collect_field(&results, "status"),

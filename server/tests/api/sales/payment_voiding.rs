@@ -40,7 +40,7 @@ async fn owner_cannot_void_on_later_date(pool: PgPool) {
     let (app, team, id) = start_app_with_payment(pool).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.employee,
             "payment",
             create_payment_void_payload(id, "03-11 00:00"),
@@ -67,7 +67,7 @@ async fn other_manager_cannot_void(pool: PgPool) {
     let (app, team, id) = start_app_with_payment(pool).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.other_manager,
             "payment",
             create_payment_void_payload(id, "03-10 10:00"),
@@ -85,7 +85,7 @@ async fn void_requires_reason(pool: PgPool) {
         create_payment_void_payload(id, "03-10 10:00"),
         json!({"reason": " "}),
     );
-    let error = app.reject(&team.employee, "payment", payload).await;
+    let error = app.reject_command(&team.employee, "payment", payload).await;
 
     assert_eq!(error["field"], "reason");
 }
@@ -106,7 +106,8 @@ async fn correction_voids_original(pool: PgPool) {
     let (app, team, id) = start_app_with_payment(pool).await;
     let payload = create_correct_payload(id, json!({}));
 
-    app.apply(&team.manager, "payment", payload.clone()).await;
+    app.apply_command(&team.manager, "payment", payload.clone())
+        .await;
 
     let original = app.get_record(&team.employee, "payment", id).await;
     assert_fields(
@@ -129,7 +130,7 @@ async fn replacement_keeps_owner_time_and_receipt(pool: PgPool) {
     let replacement_id = Uuid::now_v7();
 
     let payload = create_correct_payload(id, json!({"replacementId": replacement_id}));
-    app.apply(&team.manager, "payment", payload).await;
+    app.apply_command(&team.manager, "payment", payload).await;
 
     assert_fields(
         &app.get_record(&team.employee, "payment", replacement_id)
@@ -151,7 +152,7 @@ async fn owner_cannot_correct(pool: PgPool) {
     let (app, team, id) = start_app_with_payment(pool).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.employee,
             "payment",
             create_correct_payload(id, json!({})),
@@ -166,7 +167,7 @@ async fn correct_rejects_invalid_amount(pool: PgPool) {
     let (app, team, id) = start_app_with_payment(pool).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.manager,
             "payment",
             create_correct_payload(id, json!({"amount": 19.999})),
@@ -179,7 +180,7 @@ async fn correct_rejects_invalid_amount(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn corrected_payment_cannot_be_corrected_or_voided(pool: PgPool) {
     let (app, team, id) = start_app_with_payment(pool).await;
-    app.apply(
+    app.apply_command(
         &team.manager,
         "payment",
         create_correct_payload(id, json!({})),
@@ -190,7 +191,7 @@ async fn corrected_payment_cannot_be_corrected_or_voided(pool: PgPool) {
         create_correct_payload(id, json!({})),
         create_payment_void_payload(id, "03-11 08:30"),
     ] {
-        let error = app.reject(&team.admin, "payment", payload).await;
+        let error = app.reject_command(&team.admin, "payment", payload).await;
 
         assert_eq!(error["code"], "paymentAlreadyVoided");
     }

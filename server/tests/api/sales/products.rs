@@ -18,7 +18,7 @@ async fn employee_cannot_create_product(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
 
     let error = app
-        .reject(&team.employee, "product", create_product_payload(json!({})))
+        .reject_command(&team.employee, "product", create_product_payload(json!({})))
         .await;
 
     assert_eq!(error["code"], "forbidden");
@@ -42,7 +42,7 @@ async fn other_company_cannot_change_product(pool: PgPool) {
 
     for action in ["update", "archive", "restore"] {
         let error = app
-            .reject(
+            .reject_command(
                 &foreign.admin,
                 "product",
                 json!({"action": action, "id": id}),
@@ -61,7 +61,7 @@ async fn update_changes_only_given_fields(pool: PgPool) {
         .await;
 
     let payload = json!({"action": "update", "id": id, "price": 2.75, "unit": null});
-    app.apply(&team.manager, "product", payload).await;
+    app.apply_command(&team.manager, "product", payload).await;
 
     let product = app.get_record(&team.employee, "product", id).await;
     assert_fields(
@@ -77,7 +77,7 @@ async fn create_rejects_code_in_use(pool: PgPool) {
         .await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.manager,
             "product",
             create_product_payload(json!({"code": " T1 "})),
@@ -92,7 +92,7 @@ async fn create_rejects_negative_price(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.manager,
             "product",
             create_product_payload(json!({"price": -1})),
@@ -108,7 +108,7 @@ async fn archived_product_stays_in_feed(pool: PgPool) {
     let id = app.create_product(&team.manager, json!({})).await;
     let archival = json!({"action": "archive", "id": id});
 
-    app.apply(&team.manager, "product", archival).await;
+    app.apply_command(&team.manager, "product", archival).await;
 
     let product = app.get_record(&team.employee, "product", id).await;
     assert_eq!(product["archived"], true);
@@ -120,9 +120,10 @@ async fn restore_reverts_archive(pool: PgPool) {
     let id = app.create_product(&team.manager, json!({})).await;
     let archival = json!({"action": "archive", "id": id});
     let restoration = json!({"action": "restore", "id": id});
-    app.apply(&team.manager, "product", archival).await;
+    app.apply_command(&team.manager, "product", archival).await;
 
-    app.apply(&team.manager, "product", restoration).await;
+    app.apply_command(&team.manager, "product", restoration)
+        .await;
 
     let product = app.get_record(&team.employee, "product", id).await;
     assert_eq!(product["archived"], false);

@@ -14,7 +14,7 @@ macro_rules! define_column_tests {
 }
 
 define_column_tests! {
-    anonymous, newcomer, invitee, owner, peer, manager, other_manager, admin, foreign_admin, deactivated
+    anonymous, nonmember, invitee, owner, peer, manager, other_manager, admin, foreign_admin, deactivated
 }
 
 async fn assert_column(pool: PgPool, caller: &str) {

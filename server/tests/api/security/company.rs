@@ -68,7 +68,7 @@ impl<'a> SampleCompany<'a> {
     pub async fn get_token(&self, caller: &str) -> Option<String> {
         Some(match caller {
             "anonymous" => return None,
-            "newcomer" => self.create_session_without_company(Uuid::now_v7()).await,
+            "nonmember" => self.create_session_without_company(Uuid::now_v7()).await,
             "invitee" => {
                 self.create_session_without_company(self.ids.invitation)
                     .await

@@ -14,7 +14,7 @@ impl Row {
     pub fn get_permitted_caller(&self) -> &'static str {
         let is_permitted =
             |caller: &&str| matches!(self.cells_by_caller[caller], "ok" | "shared" | "private");
-        let mut callers = ["owner", "admin", "invitee", "newcomer"].into_iter();
+        let mut callers = ["owner", "admin", "invitee", "nonmember"].into_iter();
         callers.find(is_permitted).unwrap()
     }
 }

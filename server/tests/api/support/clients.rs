@@ -23,6 +23,6 @@ impl TestApp {
 
     pub async fn archive_client(&self, manager: &TestUser, id: Uuid) {
         let payload = json!({"action": "archive", "id": id});
-        self.apply(manager, "client", payload).await;
+        self.apply_command(manager, "client", payload).await;
     }
 }

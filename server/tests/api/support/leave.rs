@@ -31,7 +31,7 @@ impl TestApp {
     }
 
     pub async fn approve_leave(&self, supervisor: &TestUser, id: Uuid) {
-        self.apply(supervisor, "leaveRequest", create_approval_payload(id))
+        self.apply_command(supervisor, "leaveRequest", create_approval_payload(id))
             .await;
     }
 

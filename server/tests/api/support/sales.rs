@@ -56,7 +56,7 @@ impl TestApp {
 
     pub async fn cancel_order(&self, user: &TestUser, id: Uuid) {
         let payload = create_order_cancel_payload(id);
-        self.apply(user, "order", payload).await;
+        self.apply_command(user, "order", payload).await;
     }
 
     pub async fn create_payment(&self, user: &TestUser, client_id: Uuid, overrides: Value) -> Uuid {
@@ -70,7 +70,7 @@ impl TestApp {
 
     pub async fn void_payment(&self, user: &TestUser, id: Uuid, voided_at: &str) {
         let payload = create_payment_void_payload(id, voided_at);
-        self.apply(user, "payment", payload).await;
+        self.apply_command(user, "payment", payload).await;
     }
 
     pub async fn create_product(&self, manager: &TestUser, overrides: Value) -> Uuid {

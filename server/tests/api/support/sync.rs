@@ -20,27 +20,27 @@ impl TestApp {
     }
 
     /// Returns one result per item.
-    pub async fn sync(&self, user: &TestUser, items: &[Value]) -> Vec<Value> {
+    pub async fn sync_items(&self, user: &TestUser, items: &[Value]) -> Vec<Value> {
         let body: Value = self.post_items(user, items).await.assert_status_ok().json();
         body["results"].as_array().unwrap().clone()
     }
 
     /// Sends one command and asserts that it is applied.
-    pub async fn apply(&self, user: &TestUser, entity: &str, payload: Value) {
-        let result = &self.sync(user, &[create_item(entity, payload)]).await[0];
+    pub async fn apply_command(&self, user: &TestUser, entity: &str, payload: Value) {
+        let result = &self.sync_items(user, &[create_item(entity, payload)]).await[0];
         assert_eq!(result["status"], "applied", "{result}");
     }
 
     /// Applies a command that creates a record, and returns the record's id.
     pub async fn create_record(&self, user: &TestUser, entity: &str, payload: Value) -> Uuid {
         let id = parse_json(&payload["id"]);
-        self.apply(user, entity, payload).await;
+        self.apply_command(user, entity, payload).await;
         id
     }
 
     /// Sends one command, asserts that it is rejected, and returns the error.
-    pub async fn reject(&self, user: &TestUser, entity: &str, payload: Value) -> Value {
-        let result = &self.sync(user, &[create_item(entity, payload)]).await[0];
+    pub async fn reject_command(&self, user: &TestUser, entity: &str, payload: Value) -> Value {
+        let result = &self.sync_items(user, &[create_item(entity, payload)]).await[0];
         assert_eq!(result["status"], "rejected", "{result}");
         result["error"].clone()
     }

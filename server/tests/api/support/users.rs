@@ -29,22 +29,22 @@ impl TestApp {
 
     pub async fn update_user(&self, admin: &TestUser, id: Uuid, changes: Value) {
         let payload = create_update_payload(id, changes);
-        self.apply(admin, "user", payload).await;
+        self.apply_command(admin, "user", payload).await;
     }
 
     pub async fn reject_user_update(&self, actor: &TestUser, id: Uuid, changes: Value) -> Value {
         let payload = create_update_payload(id, changes);
-        self.reject(actor, "user", payload).await
+        self.reject_command(actor, "user", payload).await
     }
 
     /// Applies a `user` command that has no fields besides the id.
     pub async fn apply_user_action(&self, admin: &TestUser, action: &str, id: Uuid) {
-        self.apply(admin, "user", json!({"action": action, "id": id}))
+        self.apply_command(admin, "user", json!({"action": action, "id": id}))
             .await;
     }
 
     pub async fn reject_user_action(&self, admin: &TestUser, action: &str, id: Uuid) -> Value {
-        self.reject(admin, "user", json!({"action": action, "id": id}))
+        self.reject_command(admin, "user", json!({"action": action, "id": id}))
             .await
     }
 
@@ -71,7 +71,7 @@ impl TestApp {
 
     pub async fn complete_deletion(&self, admin: &TestUser, request_id: Uuid) {
         let payload = create_completion_payload(request_id);
-        self.apply(admin, "deletionRequest", payload).await;
+        self.apply_command(admin, "deletionRequest", payload).await;
     }
 
     pub async fn erase_user(&self, admin: &TestUser, user: &TestUser) {

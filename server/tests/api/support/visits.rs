@@ -47,7 +47,7 @@ impl TestApp {
 
     pub async fn check_out(&self, user: &TestUser, visit_id: Uuid, check_out_at: &str) {
         let payload = create_check_out_payload(visit_id, check_out_at);
-        self.apply(user, "visit", payload).await;
+        self.apply_command(user, "visit", payload).await;
     }
 
     pub async fn set_visit_plan(
@@ -58,6 +58,6 @@ impl TestApp {
         client_ids: &[Uuid],
     ) {
         let payload = create_visit_plan_payload(user, weekday, client_ids);
-        self.apply(supervisor, "visitPlan", payload).await;
+        self.apply_command(supervisor, "visitPlan", payload).await;
     }
 }

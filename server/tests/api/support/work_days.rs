@@ -59,7 +59,7 @@ impl TestApp {
     }
 
     pub async fn end_work_day(&self, user: &TestUser, work_day_id: Uuid, end_at: &str) {
-        self.apply(user, "workDay", create_end_payload(work_day_id, end_at))
+        self.apply_command(user, "workDay", create_end_payload(work_day_id, end_at))
             .await;
     }
 
@@ -76,7 +76,7 @@ impl TestApp {
             "trackingDeviceId": device_id,
             "transferredAt": parse_time(transferred_at),
         });
-        self.apply(user, "workDay", payload).await;
+        self.apply_command(user, "workDay", payload).await;
     }
 
     pub async fn report_interruption(
@@ -92,7 +92,7 @@ impl TestApp {
             "cause": cause,
             "occurredAt": parse_time(occurred_at),
         });
-        self.apply(user, "workDay", payload).await;
+        self.apply_command(user, "workDay", payload).await;
     }
 
     pub async fn add_point(
@@ -103,7 +103,7 @@ impl TestApp {
         recorded_at: &str,
     ) {
         let payload = create_point_payload(work_day_id, coordinate, recorded_at);
-        self.apply(user, "locationPoint", payload).await;
+        self.apply_command(user, "locationPoint", payload).await;
     }
 
     /// Returns each stored point as `HH:mm <source>`, oldest first.

@@ -4,7 +4,7 @@ use super::*;
 async fn supervisor_cancels_with_a_reason(pool: PgPool) {
     let (app, team, id) = start_app_with_task(pool).await;
 
-    app.apply(&team.manager, "task", create_task_cancel_payload(id))
+    app.apply_command(&team.manager, "task", create_task_cancel_payload(id))
         .await;
 
     let task = app.get_record(&team.employee, "task", id).await;
@@ -23,7 +23,7 @@ async fn assignee_cancels_a_self_created_task(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     let id = add_task(&app, &team.employee, &team.employee).await;
 
-    app.apply(&team.employee, "task", create_task_cancel_payload(id))
+    app.apply_command(&team.employee, "task", create_task_cancel_payload(id))
         .await;
 
     let task = app.get_record(&team.employee, "task", id).await;
@@ -35,7 +35,7 @@ async fn assignee_cannot_cancel_an_assigned_task(pool: PgPool) {
     let (app, team, id) = start_app_with_task(pool).await;
 
     let error = app
-        .reject(&team.employee, "task", create_task_cancel_payload(id))
+        .reject_command(&team.employee, "task", create_task_cancel_payload(id))
         .await;
 
     assert_eq!(error["code"], "forbidden");
@@ -47,7 +47,7 @@ async fn cancel_rejects_a_done_task(pool: PgPool) {
     finish_task(&app, &team.employee, id, "03-10 10:30").await;
 
     let error = app
-        .reject(&team.manager, "task", create_task_cancel_payload(id))
+        .reject_command(&team.manager, "task", create_task_cancel_payload(id))
         .await;
 
     assert_eq!(error["code"], "taskAlreadyDone");
@@ -56,10 +56,10 @@ async fn cancel_rejects_a_done_task(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn first_cancellation_stands(pool: PgPool) {
     let (app, team, id) = start_app_with_task(pool).await;
-    app.apply(&team.manager, "task", create_task_cancel_payload(id))
+    app.apply_command(&team.manager, "task", create_task_cancel_payload(id))
         .await;
 
-    app.apply(&team.admin, "task", create_task_cancel_payload(id))
+    app.apply_command(&team.admin, "task", create_task_cancel_payload(id))
         .await;
 
     let task = app.get_record(&team.employee, "task", id).await;
@@ -69,10 +69,10 @@ async fn first_cancellation_stands(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn late_start_clears_the_cancellation_and_flags_the_task(pool: PgPool) {
     let (app, team, id) = start_app_with_task(pool).await;
-    app.apply(&team.manager, "task", create_task_cancel_payload(id))
+    app.apply_command(&team.manager, "task", create_task_cancel_payload(id))
         .await;
 
-    app.apply(&team.employee, "task", create_task_start_payload(id))
+    app.apply_command(&team.employee, "task", create_task_start_payload(id))
         .await;
 
     let task = app.get_record(&team.employee, "task", id).await;
@@ -90,12 +90,12 @@ async fn late_start_clears_the_cancellation_and_flags_the_task(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn late_end_clears_the_cancellation_and_flags_the_task(pool: PgPool) {
     let (app, team, id) = start_app_with_task(pool).await;
-    app.apply(&team.employee, "task", create_task_start_payload(id))
+    app.apply_command(&team.employee, "task", create_task_start_payload(id))
         .await;
-    app.apply(&team.manager, "task", create_task_cancel_payload(id))
+    app.apply_command(&team.manager, "task", create_task_cancel_payload(id))
         .await;
 
-    app.apply(
+    app.apply_command(
         &team.employee,
         "task",
         create_task_end_payload(id, "03-10 10:30"),

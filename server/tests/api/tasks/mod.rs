@@ -42,8 +42,8 @@ async fn start_app_with_task(pool: PgPool) -> (TestApp, Team, Uuid) {
 }
 
 async fn finish_task(app: &TestApp, assignee: &TestUser, id: Uuid, end_time: &str) {
-    app.apply(assignee, "task", create_task_start_payload(id))
+    app.apply_command(assignee, "task", create_task_start_payload(id))
         .await;
-    app.apply(assignee, "task", create_task_end_payload(id, end_time))
+    app.apply_command(assignee, "task", create_task_end_payload(id, end_time))
         .await;
 }

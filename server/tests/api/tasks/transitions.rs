@@ -4,7 +4,7 @@ use super::*;
 async fn start_sets_the_task_in_progress(pool: PgPool) {
     let (app, team, id) = start_app_with_task(pool).await;
 
-    app.apply(&team.employee, "task", create_task_start_payload(id))
+    app.apply_command(&team.employee, "task", create_task_start_payload(id))
         .await;
 
     let task = app.get_record(&team.employee, "task", id).await;
@@ -46,7 +46,7 @@ async fn end_rejects_a_task_that_has_not_started(pool: PgPool) {
     let (app, team, id) = start_app_with_task(pool).await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.employee,
             "task",
             create_task_end_payload(id, "03-10 10:30"),
@@ -62,7 +62,7 @@ async fn end_rejects_a_done_task(pool: PgPool) {
     finish_task(&app, &team.employee, id, "03-10 10:30").await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.employee,
             "task",
             create_task_end_payload(id, "03-10 10:30"),
@@ -75,11 +75,11 @@ async fn end_rejects_a_done_task(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn start_rejects_a_task_in_progress(pool: PgPool) {
     let (app, team, id) = start_app_with_task(pool).await;
-    app.apply(&team.employee, "task", create_task_start_payload(id))
+    app.apply_command(&team.employee, "task", create_task_start_payload(id))
         .await;
 
     let error = app
-        .reject(&team.employee, "task", create_task_start_payload(id))
+        .reject_command(&team.employee, "task", create_task_start_payload(id))
         .await;
 
     assert_eq!(error["code"], "taskAlreadyStarted");
@@ -90,7 +90,7 @@ async fn supervisor_cannot_start_a_reports_task(pool: PgPool) {
     let (app, team, id) = start_app_with_task(pool).await;
 
     let error = app
-        .reject(&team.manager, "task", create_task_start_payload(id))
+        .reject_command(&team.manager, "task", create_task_start_payload(id))
         .await;
 
     assert_eq!(error["code"], "forbidden");
@@ -99,11 +99,11 @@ async fn supervisor_cannot_start_a_reports_task(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn supervisor_cannot_end_a_reports_task(pool: PgPool) {
     let (app, team, id) = start_app_with_task(pool).await;
-    app.apply(&team.employee, "task", create_task_start_payload(id))
+    app.apply_command(&team.employee, "task", create_task_start_payload(id))
         .await;
 
     let error = app
-        .reject(
+        .reject_command(
             &team.manager,
             "task",
             create_task_end_payload(id, "03-10 10:30"),
@@ -118,7 +118,7 @@ async fn peer_cannot_start_the_task(pool: PgPool) {
     let (app, team, id) = start_app_with_task(pool).await;
 
     let error = app
-        .reject(&team.peer, "task", create_task_start_payload(id))
+        .reject_command(&team.peer, "task", create_task_start_payload(id))
         .await;
 
     assert_eq!(error["code"], "notFound");

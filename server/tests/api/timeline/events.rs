@@ -39,7 +39,7 @@ async fn add_done_task(app: &TestApp, user: &TestUser, start_time: &str, end_tim
         json!({"action": "start", "id": id, "startedAt": started_at}),
         json!({"action": "end", "id": id, "endedAt": parse_time(end_time), "note": "Counted"}),
     ] {
-        app.apply(user, "task", payload).await;
+        app.apply_command(user, "task", payload).await;
     }
 }
 

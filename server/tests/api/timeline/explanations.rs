@@ -14,7 +14,7 @@ async fn day_explanation_reaches_the_managers_timeline(pool: PgPool) {
     let (app, team, work_day_id) = start_team_on_duty(pool).await;
     let payload = create_explain_payload(work_day_id, " Flat tyre ", "03-10 10:00");
 
-    app.apply(&team.employee, "workDay", payload).await;
+    app.apply_command(&team.employee, "workDay", payload).await;
 
     let timeline = app
         .get_json(
@@ -37,13 +37,13 @@ async fn latest_explanation_stands_whatever_the_order_of_arrival(pool: PgPool) {
         .await;
 
     for (entity, id) in [("workDay", work_day_id), ("visit", visit_id)] {
-        app.apply(
+        app.apply_command(
             &team.employee,
             entity,
             create_explain_payload(id, "Later", "03-10 10:00"),
         )
         .await;
-        app.apply(
+        app.apply_command(
             &team.employee,
             entity,
             create_explain_payload(id, "Earlier", "03-10 09:45"),
@@ -69,7 +69,7 @@ async fn manager_cannot_explain_a_reports_record(pool: PgPool) {
         let payload = create_explain_payload(id, "Overslept", "03-10 10:00");
 
         assert_eq!(
-            app.reject(&team.manager, entity, payload).await["code"],
+            app.reject_command(&team.manager, entity, payload).await["code"],
             "forbidden"
         );
     }
@@ -78,14 +78,14 @@ async fn manager_cannot_explain_a_reports_record(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn blank_explanation_removes_the_previous_one(pool: PgPool) {
     let (app, employee, id) = start_app_on_duty(pool).await;
-    app.apply(
+    app.apply_command(
         &employee,
         "workDay",
         create_explain_payload(id, "Flat tyre", "03-10 09:00"),
     )
     .await;
 
-    app.apply(
+    app.apply_command(
         &employee,
         "workDay",
         create_explain_payload(id, " ", "03-10 09:00"),
@@ -103,7 +103,7 @@ async fn explanation_over_2000_characters_is_rejected(pool: PgPool) {
     let (app, employee, id) = start_app_on_duty(pool).await;
     let payload = create_explain_payload(id, &"a".repeat(2001), "03-10 09:00");
 
-    let error = app.reject(&employee, "workDay", payload).await;
+    let error = app.reject_command(&employee, "workDay", payload).await;
 
     assert_fields(
         &error,

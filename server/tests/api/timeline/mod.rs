@@ -26,5 +26,5 @@ async fn add_stop(app: &TestApp, user: &TestUser, work_day_id: Uuid, coordinate:
         })
         .map(|payload| create_item("locationPoint", payload))
         .collect();
-    app.sync(user, &items).await;
+    app.sync_items(user, &items).await;
 }

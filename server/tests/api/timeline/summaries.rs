@@ -55,7 +55,7 @@ async fn late_mocked_point_is_counted(pool: PgPool) {
     let (app, team, work_day_id) = start_app_with_summary(pool).await;
     let payload = create_point_payload(work_day_id, POINT_C, "03-10 10:22");
 
-    app.apply(
+    app.apply_command(
         &team.employee,
         "locationPoint",
         merge_json(payload, json!({"mocked": true})),

@@ -25,7 +25,7 @@ async fn unreliable_points_are_kept_and_flagged(pool: PgPool) {
         ("03-10 09:06", json!({"lat": 52})),
     ] {
         let payload = merge_json(create_point_payload(work_day_id, POINT_B, time), overrides);
-        app.apply(&employee, "locationPoint", payload).await;
+        app.apply_command(&employee, "locationPoint", payload).await;
     }
 
     let timeline = get_own_timeline(&app, &employee, "03-10").await;

@@ -3,7 +3,7 @@ use super::*;
 async fn reject_plan(fixture: &PlanFixture, user: &TestUser, overrides: Value) -> Value {
     let defaults = create_visit_plan_payload(&fixture.team.employee, WEDNESDAY, &[]);
     let payload = merge_json(defaults, overrides);
-    fixture.app.reject(user, "visitPlan", payload).await
+    fixture.app.reject_command(user, "visitPlan", payload).await
 }
 
 #[sqlx::test(migrations = false)]

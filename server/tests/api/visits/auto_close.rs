@@ -151,7 +151,7 @@ async fn visit_left_open_offline_does_not_block_next_day(pool: PgPool) {
     };
     app.set_time("03-11 10:05");
 
-    app.sync(
+    app.sync_items(
         &team.peer,
         &["03-10", "03-11"].map(create_day_items).concat(),
     )

@@ -7,7 +7,7 @@ async fn check_in_opens_visit(pool: PgPool) {
 
     let overrides = json!({"note": " Monthly order ", "mocked": true});
     let visit = fixture
-        .apply(fixture.create_check_in("03-10 10:00", overrides))
+        .apply_command(fixture.create_check_in("03-10 10:00", overrides))
         .await;
 
     assert_fields(
@@ -28,7 +28,7 @@ async fn check_in_at_200_m_is_not_flagged(pool: PgPool) {
     let fixture = VisitFixture::create(pool).await;
 
     let payload = fixture.create_check_in("03-10 10:00", json!({"checkInLat": 48.001799}));
-    let visit = fixture.apply(payload).await;
+    let visit = fixture.apply_command(payload).await;
 
     assert_fields(&visit, json!({"distanceM": 200, "awayFromClient": false}));
 }
@@ -38,7 +38,7 @@ async fn check_in_above_200_m_is_flagged(pool: PgPool) {
     let fixture = VisitFixture::create(pool).await;
 
     let payload = fixture.create_check_in("03-10 10:00", json!({"checkInLat": 48.001808}));
-    let visit = fixture.apply(payload).await;
+    let visit = fixture.apply_command(payload).await;
 
     assert_fields(&visit, json!({"distanceM": 201, "awayFromClient": true}));
 }
@@ -49,7 +49,7 @@ async fn check_in_ignores_distance_in_payload(pool: PgPool) {
 
     let overrides = json!({"checkInLat": POINT_B.lat, "distanceM": 0});
     let visit = fixture
-        .apply(fixture.create_check_in("03-10 10:00", overrides))
+        .apply_command(fixture.create_check_in("03-10 10:00", overrides))
         .await;
 
     assert_eq!(visit["distanceM"], 1112);
@@ -75,7 +75,7 @@ async fn moving_pin_keeps_distance(pool: PgPool) {
     let payload = json!({"action": "update", "id": fixture.client_id, "lat": 49, "lng": 11});
     fixture
         .app
-        .apply(&fixture.team.manager, "client", payload)
+        .apply_command(&fixture.team.manager, "client", payload)
         .await;
 
     assert_eq!(fixture.get_visit(visit_id).await["distanceM"], 0);
@@ -100,7 +100,7 @@ async fn check_in_rejects_second_open_visit(pool: PgPool) {
     fixture.check_in("03-10 10:00").await;
 
     let error = fixture
-        .reject(fixture.create_check_in("03-10 10:30", json!({})))
+        .reject_command(fixture.create_check_in("03-10 10:30", json!({})))
         .await;
 
     assert_eq!(error["code"], "visitAlreadyOpen");
@@ -113,7 +113,7 @@ async fn check_in_rejects_time_outside_work_day(pool: PgPool) {
 
     for check_in_at in ["03-10 08:59", "03-10 11:01"] {
         let error = fixture
-            .reject(fixture.create_check_in(check_in_at, json!({})))
+            .reject_command(fixture.create_check_in(check_in_at, json!({})))
             .await;
 
         assert_eq!(error["code"], "checkInOffDuty", "{check_in_at}");
@@ -126,7 +126,7 @@ async fn check_in_requires_selfie(pool: PgPool) {
 
     let payload = fixture.create_check_in("03-10 10:00", json!({"checkInSelfieId": null}));
 
-    assert_eq!(fixture.reject(payload).await["code"], "malformed");
+    assert_eq!(fixture.reject_command(payload).await["code"], "malformed");
 }
 
 #[sqlx::test(migrations = false)]
@@ -138,7 +138,10 @@ async fn check_in_rejects_reused_selfie(pool: PgPool) {
 
     let payload = fixture.create_check_in("03-10 11:00", json!({"checkInSelfieId": selfie_id}));
 
-    assert_eq!(fixture.reject(payload).await["code"], "photoAlreadyUsed");
+    assert_eq!(
+        fixture.reject_command(payload).await["code"],
+        "photoAlreadyUsed"
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -147,7 +150,7 @@ async fn check_in_rejects_zero_coordinate(pool: PgPool) {
 
     let payload = fixture.create_check_in("03-10 10:00", json!({"checkInLat": 0, "checkInLng": 0}));
 
-    assert_eq!(fixture.reject(payload).await["field"], "checkInLat");
+    assert_eq!(fixture.reject_command(payload).await["field"], "checkInLat");
 }
 
 #[sqlx::test(migrations = false)]
@@ -157,7 +160,7 @@ async fn check_in_rejects_other_companys_client(pool: PgPool) {
     let client_id = fixture.app.create_client(&foreign.admin, json!({})).await;
 
     let payload = fixture.create_check_in("03-10 10:00", json!({"clientId": client_id}));
-    let error = fixture.reject(payload).await;
+    let error = fixture.reject_command(payload).await;
 
     assert_fields(&error, json!({"code": "notFound", "field": "clientId"}));
 }
@@ -169,7 +172,7 @@ async fn check_in_rejects_peers_work_day(pool: PgPool) {
     let payload = fixture.create_check_in("03-10 10:00", json!({}));
     let error = fixture
         .app
-        .reject(&fixture.team.peer, "visit", payload)
+        .reject_command(&fixture.team.peer, "visit", payload)
         .await;
 
     assert_fields(&error, json!({"code": "notFound", "field": "workDayId"}));

@@ -17,7 +17,7 @@ async fn check_out_closes_visit_with_outcome(pool: PgPool) {
     let visit_id = fixture.check_in("03-10 10:00").await;
 
     let visit = fixture
-        .apply(create_detailed_check_out(visit_id, "03-10 10:20"))
+        .apply_command(create_detailed_check_out(visit_id, "03-10 10:20"))
         .await;
 
     assert_fields(
@@ -38,7 +38,7 @@ async fn check_in_and_check_out_add_event_points(pool: PgPool) {
     let visit_id = fixture.check_in("03-10 10:00").await;
 
     fixture
-        .apply(create_detailed_check_out(visit_id, "03-10 10:20"))
+        .apply_command(create_detailed_check_out(visit_id, "03-10 10:20"))
         .await;
 
     assert_eq!(
@@ -65,7 +65,7 @@ async fn second_check_out_is_rejected(pool: PgPool) {
     fixture.check_out(visit_id, "03-10 10:20").await;
 
     let error = fixture
-        .reject(create_check_out_payload(visit_id, "03-10 10:10"))
+        .reject_command(create_check_out_payload(visit_id, "03-10 10:10"))
         .await;
 
     assert_eq!(error["code"], "visitAlreadyClosed");
@@ -81,7 +81,7 @@ async fn only_owner_checks_out(pool: PgPool) {
         (&fixture.team.peer, "notFound"),
     ] {
         let payload = create_check_out_payload(visit_id, "03-10 10:20");
-        let error = fixture.app.reject(user, "visit", payload).await;
+        let error = fixture.app.reject_command(user, "visit", payload).await;
 
         assert_eq!(error["code"], expected_code);
     }
@@ -94,7 +94,7 @@ async fn check_out_after_day_end_adds_only_outcome(pool: PgPool) {
     fixture.end_work_day("03-10 11:00").await;
 
     let visit = fixture
-        .apply(create_detailed_check_out(visit_id, "03-10 11:30"))
+        .apply_command(create_detailed_check_out(visit_id, "03-10 11:30"))
         .await;
 
     assert_fields(

@@ -32,14 +32,18 @@ impl VisitFixture {
     }
 
     /// Sends the employee's visit command and returns the resulting visit.
-    async fn apply(&self, payload: Value) -> Value {
+    async fn apply_command(&self, payload: Value) -> Value {
         let visit_id = parse_json(&payload["id"]);
-        self.app.apply(&self.team.employee, "visit", payload).await;
+        self.app
+            .apply_command(&self.team.employee, "visit", payload)
+            .await;
         self.get_visit(visit_id).await
     }
 
-    async fn reject(&self, payload: Value) -> Value {
-        self.app.reject(&self.team.employee, "visit", payload).await
+    async fn reject_command(&self, payload: Value) -> Value {
+        self.app
+            .reject_command(&self.team.employee, "visit", payload)
+            .await
     }
 
     async fn check_in(&self, check_in_at: &str) -> Uuid {

@@ -68,7 +68,10 @@ async fn next_page_continues_among_equal_check_in_times(pool: PgPool) {
     let create_check_in =
         || create_item("visit", fixture.create_check_in("03-10 10:00", json!({})));
     let full_page: Vec<_> = std::iter::repeat_with(create_check_in).take(50).collect();
-    fixture.app.sync(&fixture.team.employee, &full_page).await;
+    fixture
+        .app
+        .sync_items(&fixture.team.employee, &full_page)
+        .await;
 
     let first_page = fixture.app.get_json(&fixture.team.manager, "/visits").await;
     let query = format!("cursor={}", first_page["nextCursor"].as_str().unwrap());
@@ -133,7 +136,7 @@ async fn date_filter_includes_end_of_overnight_shift_in_western_zone(pool: PgPoo
     let work_day_id = get_work_day_id(&team.employee, "03-10");
     let start = create_start_payload(&team.employee, "03-11 10:00");
     let start = merge_json(start, json!({"id": work_day_id, "date": "2027-03-10"}));
-    app.apply(&team.employee, "workDay", start).await;
+    app.apply_command(&team.employee, "workDay", start).await;
     let visit_id = app
         .check_in(&team.employee, work_day_id, client_id, "03-12 09:00")
         .await;

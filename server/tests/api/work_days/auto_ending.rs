@@ -75,7 +75,7 @@ async fn rejected_command_still_auto_ends_overdue_day(pool: PgPool) {
     app.set_time("03-11 06:00");
     let payload = create_start_payload(&employee, "03-11 06:00");
 
-    app.reject(&employee, "workDay", payload).await;
+    app.reject_command(&employee, "workDay", payload).await;
 
     assert_eq!(
         app.get_record(&employee, "workDay", id).await["status"],

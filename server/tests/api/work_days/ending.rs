@@ -24,7 +24,7 @@ async fn end_stores_its_position(pool: PgPool) {
     let (app, employee, id) = start_app_on_duty(pool).await;
     let payload = create_end_payload_with_fix(id, "03-10 17:00");
 
-    app.apply(&employee, "workDay", payload).await;
+    app.apply_command(&employee, "workDay", payload).await;
 
     let work_day = app.get_record(&employee, "workDay", id).await;
     assert_fields(&work_day, json!({"endLat": 48.02, "endLng": 11.0}));
@@ -35,7 +35,7 @@ async fn end_adds_event_point(pool: PgPool) {
     let (app, employee, id) = start_app_on_duty(pool).await;
     let payload = create_end_payload_with_fix(id, "03-10 17:00");
 
-    app.apply(&employee, "workDay", payload).await;
+    app.apply_command(&employee, "workDay", payload).await;
 
     assert_eq!(
         app.list_stored_points(id).await,
@@ -58,7 +58,7 @@ async fn end_after_auto_end_time_is_clamped_and_loses_its_position(pool: PgPool)
     let (app, employee, id) = start_app_on_duty(pool).await;
     let payload = create_end_payload_with_fix(id, "03-10 19:00");
 
-    app.apply(&employee, "workDay", payload).await;
+    app.apply_command(&employee, "workDay", payload).await;
 
     assert_fields(
         &app.get_record(&employee, "workDay", id).await,
@@ -124,7 +124,7 @@ async fn only_owner_can_end_day(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     let foreign_admin = app.create_team().await.admin;
     let id = app.start_work_day(&team.employee, "03-10 09:00").await;
-    let end_as = |user| app.reject(user, "workDay", create_end_payload(id, "03-10 12:00"));
+    let end_as = |user| app.reject_command(user, "workDay", create_end_payload(id, "03-10 12:00"));
 
     assert_eq!(end_as(&team.manager).await["code"], "forbidden");
     assert_eq!(end_as(&team.peer).await["code"], "notFound");

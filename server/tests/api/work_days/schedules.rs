@@ -21,7 +21,7 @@ async fn day_is_dated_in_company_zone(pool: PgPool) {
         json!({"id": id, "date": "2027-03-10"}),
     );
 
-    app.apply(&employee, "workDay", payload).await;
+    app.apply_command(&employee, "workDay", payload).await;
 
     assert_fields(
         &app.get_record(&employee, "workDay", id).await,
@@ -113,7 +113,7 @@ async fn schedule_replaced_over_7_days_before_start_is_rejected(pool: PgPool) {
     app.set_time("03-17 09:01");
     let payload = create_start_payload(&employee, "03-17 09:01");
 
-    let error = app.reject(&employee, "workDay", payload).await;
+    let error = app.reject_command(&employee, "workDay", payload).await;
 
     assert_eq!(error["code"], "scheduleOutdated");
 }
@@ -124,7 +124,7 @@ async fn schedule_created_after_start_is_rejected(pool: PgPool) {
     employee.work_schedule_id = app.insert_schedule(employee.company_id, LATE_SHIFT).await;
     let payload = create_start_payload(&employee, "03-09 09:00");
 
-    let error = app.reject(&employee, "workDay", payload).await;
+    let error = app.reject_command(&employee, "workDay", payload).await;
 
     assert_eq!(error["code"], "scheduleOutdated");
 }
@@ -147,7 +147,7 @@ async fn schedule_of_another_company_is_not_found(pool: PgPool) {
     employee.work_schedule_id = app.create_team().await.work_schedule_id;
     let payload = create_start_payload(&employee, "03-10 09:00");
 
-    let error = app.reject(&employee, "workDay", payload).await;
+    let error = app.reject_command(&employee, "workDay", payload).await;
 
     assert_fields(
         &error,

@@ -49,7 +49,7 @@ async fn start_before_window_is_rejected(pool: PgPool) {
     let (app, employee) = start_app_with_employee(pool).await;
     let payload = create_start_payload(&employee, "03-10 08:44:59");
 
-    let error = app.reject(&employee, "workDay", payload).await;
+    let error = app.reject_command(&employee, "workDay", payload).await;
 
     assert_fields(
         &error,
@@ -62,7 +62,7 @@ async fn start_more_than_24_hours_ahead_is_rejected(pool: PgPool) {
     let (app, employee) = start_app_with_employee(pool).await;
     let payload = create_start_payload(&employee, "03-11 09:00:01");
 
-    let error = app.reject(&employee, "workDay", payload).await;
+    let error = app.reject_command(&employee, "workDay", payload).await;
 
     assert_fields(&error, json!({"code": "eventInFuture", "field": "startAt"}));
 }
@@ -72,7 +72,7 @@ async fn start_with_another_users_day_id_is_rejected(pool: PgPool) {
     let (app, team) = start_app_with_team(pool).await;
     let payload = create_start_payload(&team.peer, "03-10 09:00");
 
-    let error = app.reject(&team.employee, "workDay", payload).await;
+    let error = app.reject_command(&team.employee, "workDay", payload).await;
 
     assert_fields(&error, json!({"code": "invalidValue", "field": "id"}));
 }
@@ -85,7 +85,7 @@ async fn start_at_zero_coordinate_is_rejected(pool: PgPool) {
         json!({"startLat": 0, "startLng": 0}),
     );
 
-    let error = app.reject(&employee, "workDay", payload).await;
+    let error = app.reject_command(&employee, "workDay", payload).await;
 
     assert_fields(&error, json!({"code": "invalidValue", "field": "startLat"}));
 }
@@ -99,7 +99,7 @@ async fn later_second_start_changes_nothing(pool: PgPool) {
         json!({"trackingDeviceId": "second-phone"}),
     );
 
-    app.apply(&employee, "workDay", payload).await;
+    app.apply_command(&employee, "workDay", payload).await;
 
     assert_eq!(app.list_records(&employee, "workDay").await, [expected]);
 }
@@ -112,7 +112,7 @@ async fn earlier_second_start_replaces_start(pool: PgPool) {
         json!({"trackingDeviceId": "second-phone", "startLat": 48.01}),
     );
 
-    app.apply(&employee, "workDay", payload).await;
+    app.apply_command(&employee, "workDay", payload).await;
 
     assert_fields(
         &app.get_record(&employee, "workDay", id).await,
@@ -126,7 +126,7 @@ async fn second_start_after_end_is_rejected(pool: PgPool) {
     app.end_work_day(&employee, id, "03-10 12:00").await;
     let payload = create_start_payload(&employee, "03-10 12:01");
 
-    let error = app.reject(&employee, "workDay", payload).await;
+    let error = app.reject_command(&employee, "workDay", payload).await;
 
     assert_eq!(error["code"], "workDayEnded");
 }
@@ -140,7 +140,7 @@ async fn later_start_adds_missing_selfie(pool: PgPool) {
         selfie.clone(),
     );
 
-    app.apply(&employee, "workDay", payload).await;
+    app.apply_command(&employee, "workDay", payload).await;
 
     assert_fields(&app.get_record(&employee, "workDay", id).await, selfie);
 }

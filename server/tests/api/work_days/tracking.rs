@@ -33,7 +33,7 @@ async fn new_phones_points_after_transfer_are_stored(pool: PgPool) {
         json!({"deviceId": "second-phone"}),
     );
 
-    app.apply(&employee, "locationPoint", payload).await;
+    app.apply_command(&employee, "locationPoint", payload).await;
 
     assert_eq!(
         app.list_stored_points(id).await,
