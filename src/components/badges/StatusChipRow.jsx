@@ -11,13 +11,13 @@ import {StatusChip} from './StatusChip';
  * @param {Array<object | false>} [props.chips] The props of StatusChips.
  * @param {boolean} [props.isPending] Marks the record as not synced.
  */
-export function StatusChipRow({chips = [], isPending = false}) {
+export function StatusChipRow({chips = [], isPending = false, style}) {
   const visibleChips = chips.filter(Boolean);
   if (visibleChips.length === 0 && !isPending) {
     return null;
   }
   return (
-    <Row rowGap="xs" isWrapping style={styles.row}>
+    <Row rowGap="xs" isWrapping style={[styles.row, style]}>
       {visibleChips.map(chip => (
         <StatusChip key={chip.label} {...chip} />
       ))}

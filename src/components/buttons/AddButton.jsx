@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {useHasLargeText} from '../../hooks/useHasLargeText';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useStyles} from '../../hooks/useStyles';
 import {Icon} from '../text/Icon';
 import {Button} from './Button';
@@ -8,8 +8,8 @@ import {Touchable} from './Touchable';
 /** A list's main action, for the `floatingAction` of a Screen. */
 export function AddButton({label, onPress, icon = 'plus'}) {
   const styles = useStyles(createStyles);
-  // With large text, the label would cover most of a row.
-  const isIconOnly = useHasLargeText();
+  // On a narrow screen, the label would cover most of a row.
+  const isIconOnly = useIsNarrowScreen();
   return (
     <View style={styles.shadow}>
       {isIconOnly ? (

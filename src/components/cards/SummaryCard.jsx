@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {radii, spacing} from '../../theme/metrics';
 import {Touchable} from '../buttons/Touchable';
@@ -7,7 +8,9 @@ import {Card} from './Card';
 
 /** @param {{items: Array<{value: string, label: string, onPress?: () => void}>}} props */
 export function SummaryCard({items}) {
-  const hasTwoColumns = useIsNarrowScreen() && items.length > 3;
+  const isNarrowScreen = useIsNarrowScreen();
+  const hasTwoColumns =
+    useHasLargeText() || (isNarrowScreen && items.length > 3);
   return (
     <Card style={styles.card}>
       {items.map(({value, label, onPress}) => (

@@ -5,19 +5,18 @@ import {
 import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useIsTabScreen} from '../../hooks/useIsTabScreen';
 import {useStyles} from '../../hooks/useStyles';
 import {IconButton} from '../buttons/IconButton';
 import {Row} from '../layout/Row';
 import {AppText} from '../text/AppText';
 
-// The header doesn't scroll, so its growth is capped to leave room for content.
-const MAX_FONT_SCALE = 1.4;
-
 export function ScreenHeader({title, action}) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const isTabScreen = useIsTabScreen();
+  const stackTitleVariant = useHasLargeText() && action ? 'section' : 'header';
   // Both are undefined on the screens that are shown outside a navigator.
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
@@ -36,9 +35,9 @@ export function ScreenHeader({title, action}) {
       )}
       <AppText
         role={title ? 'heading' : undefined}
-        variant={isTabScreen ? 'title' : 'header'}
+        variant={isTabScreen ? 'title' : stackTitleVariant}
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+
         style={styles.title}>
         {title}
       </AppText>

@@ -1,13 +1,17 @@
+import {useContext} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useStyles} from '../../hooks/useStyles';
+import {MaxFontScaleContext} from '../text/AppText';
 
 /** A themed TextInput that fills the box its parent draws. */
 export function BaseInput({style, ...inputProps}) {
   const {colors, isDark} = useAppTheme();
   const styles = useStyles(createStyles);
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <TextInput
+      maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.link}
       keyboardAppearance={isDark ? 'dark' : 'light'}

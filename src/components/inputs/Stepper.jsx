@@ -78,7 +78,6 @@ const createStyles = ({colors, radii, sizes, typography}) =>
     stepper: {
       flexDirection: 'row',
       alignItems: 'center',
-      alignSelf: 'flex-start',
       borderWidth: 1,
       borderColor: colors.divider,
       borderRadius: radii.control,

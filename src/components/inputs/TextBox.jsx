@@ -1,10 +1,12 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {spacing} from '../../theme/metrics';
 import {AppText} from '../text/AppText';
 import {BaseInput} from './BaseInput';
 import {FieldFrame} from './FieldFrame';
 import {InputBox} from './InputBox';
+
+const MULTILINE_HEIGHT = 76;
 
 /** A labelled text input. Also accepts the props of TextInput. */
 export function TextBox({
@@ -20,6 +22,7 @@ export function TextBox({
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  const {fontScale} = useWindowDimensions();
 
   function handleBlur() {
     setIsFocused(false);
@@ -45,7 +48,12 @@ export function TextBox({
           readOnly={isReadOnly}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={isMultiline && styles.multiline}
+          style={
+            isMultiline && [
+              styles.multiline,
+              {minHeight: MULTILINE_HEIGHT * fontScale},
+            ]
+          }
           {...inputProps}
         />
         {Boolean(unit) && (
@@ -59,6 +67,6 @@ export function TextBox({
 }
 
 const styles = StyleSheet.create({
-  multiline: {minHeight: 76, maxHeight: 160, textAlignVertical: 'top'},
+  multiline: {maxHeight: 160, textAlignVertical: 'top'},
   unit: {paddingRight: spacing.lg},
 });

@@ -6,6 +6,7 @@ import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {useStyles} from '../../hooks/useStyles';
 import {ScreenHeader} from '../headers/ScreenHeader';
 import {FieldScrollView} from './FieldScrollView';
+import {PinnedBar} from './PinnedBar';
 import {BackgroundContext, ScreenBannerContext} from './screenContexts';
 import {ScreenOverlay} from './ScreenOverlay';
 
@@ -45,9 +46,11 @@ export function Screen({
     <BackgroundContext value={background}>
       <View style={[styles.fill, styles[background], {paddingTop: topInset}]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          {header}
-          {!isEdgeToEdge && banner}
-          {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+          <PinnedBar>
+            {header}
+            {!isEdgeToEdge && banner}
+            {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+          </PinnedBar>
           <View style={styles.fill}>
             {layout === 'fill' ? (
               children
@@ -60,8 +63,12 @@ export function Screen({
             )}
             <ScreenOverlay floatingAction={floatingAction} />
           </View>
-          {isEdgeToEdge && banner}
-          {footer && <View style={[styles.card, styles.footer]}>{footer}</View>}
+          <PinnedBar>
+            {isEdgeToEdge && banner}
+            {footer && (
+              <View style={[styles.card, styles.footer]}>{footer}</View>
+            )}
+          </PinnedBar>
         </KeyboardAvoidingView>
         <View style={[footer && styles.card, {height: bottomInset}]} />
       </View>

@@ -4,7 +4,6 @@ import {spacing} from '../../theme/metrics';
 import {IconDisc} from '../badges/IconDisc';
 import {StatusChipRow} from '../badges/StatusChipRow';
 import {Touchable} from '../buttons/Touchable';
-import {Column} from '../layout/Column';
 import {Row} from '../layout/Row';
 import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
@@ -25,11 +24,12 @@ function RowContent({
   ...touchableProps
 }) {
   const hasValue = value !== null;
+  const hasValueBelow = useHasLargeText() && hasValue;
   return (
     <Touchable style={[styles.content, style]} {...touchableProps}>
       {leading}
-      <Row rowGap="xs" isWrapping style={styles.fill}>
-        <View style={styles.text}>
+      <Row rowGap="none" isWrapping style={styles.fill}>
+        <View style={hasValueBelow ? styles.fullWidth : styles.text}>
           <AppText variant="label">{title}</AppText>
           {Boolean(subtitle) && (
             <AppText variant="detail" color="textSecondary">
@@ -37,14 +37,18 @@ function RowContent({
             </AppText>
           )}
           {children}
-          <StatusChipRow chips={chips} isPending={isPending} />
         </View>
         {(hasValue || Boolean(trailing)) && (
-          <Column gap="xs" align="flex-end" style={styles.trailing}>
+          <View style={hasValueBelow ? styles.trailingBelow : styles.trailing}>
             {hasValue && <AppText variant="label">{value}</AppText>}
             {trailing}
-          </Column>
+          </View>
         )}
+        <StatusChipRow
+          chips={chips}
+          isPending={isPending}
+          style={styles.fullWidth}
+        />
       </Row>
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </Touchable>
@@ -73,7 +77,7 @@ function RowWithControl({control, ...contentProps}) {
 /**
  * @param {object} props Also accepts the props of Touchable.
  * @param {React.ReactNode} [props.leading] Defaults to a disc of `icon` and `tone`.
- * @param {React.ReactNode} [props.value] Text at the right edge.
+ * @param {React.ReactNode} [props.value] Text at the right edge, or below with large text.
  * @param {React.ReactNode} [props.trailing] A status at the right edge, pressed with the row.
  * @param {React.ReactNode} [props.control] A button at the right edge, pressed by itself.
  * @param {Array<object | false>} [props.chips] The props of StatusChips under the subtitle.
@@ -101,7 +105,15 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   // A wider trailing element wraps under the text instead of squeezing it.
   text: {flexGrow: 1, flexBasis: '48%'},
-  trailing: {maxWidth: '100%'},
+  fullWidth: {width: '100%'},
+  trailing: {alignItems: 'flex-end', gap: spacing.xs, maxWidth: '100%'},
+  trailingBelow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    width: '100%',
+  },
   controlBelow: {
     width: '100%',
     alignItems: 'flex-end',

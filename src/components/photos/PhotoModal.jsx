@@ -7,7 +7,7 @@ import {useAppTheme} from '../../hooks/useAppTheme';
 import {createTheme} from '../../theme/createTheme';
 import {sizes, spacing} from '../../theme/metrics';
 import {IconButton} from '../buttons/IconButton';
-import {Row} from '../layout/Row';
+import {PinnedBar} from '../layout/PinnedBar';
 import {AppText} from '../text/AppText';
 
 /**
@@ -40,7 +40,7 @@ export function PhotoModal({title, headerAction, onClose, children}) {
       <StatusBar barStyle="light-content" />
       <ThemeProvider theme={theme}>
         <View style={[styles.fill, frameStyle]}>
-          <Row gap="xs" style={styles.header}>
+          <PinnedBar style={styles.header}>
             <IconButton
               icon="close"
               label={t('actions.close')}
@@ -54,7 +54,7 @@ export function PhotoModal({title, headerAction, onClose, children}) {
               {title}
             </AppText>
             {headerAction}
-          </Row>
+          </PinnedBar>
           {children}
         </View>
       </ThemeProvider>
@@ -64,5 +64,11 @@ export function PhotoModal({title, headerAction, onClose, children}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  header: {minHeight: sizes.control, padding: spacing.xs},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.control,
+    padding: spacing.xs,
+  },
 });

@@ -6,11 +6,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useStyles} from '../../hooks/useStyles';
 import {IconButton} from '../buttons/IconButton';
-import {Column} from '../layout/Column';
 import {FieldScrollView} from '../layout/FieldScrollView';
-import {Row} from '../layout/Row';
+import {PinnedBar} from '../layout/PinnedBar';
 import {BackgroundContext} from '../layout/screenContexts';
-import {AppText} from '../text/AppText';
+import {AppText, MaxFontScaleContext} from '../text/AppText';
 
 const SLIDE_DISTANCE = 120;
 const SLIDE_DURATION_MS = 220;
@@ -80,7 +79,7 @@ function OpenSheet({
         draggableIcon: styles.handle,
       }}>
       <BackgroundContext value="card">
-        <Row style={styles.header}>
+        <PinnedBar style={styles.header}>
           <AppText role="heading" variant="header" style={styles.title}>
             {title}
           </AppText>
@@ -90,26 +89,25 @@ function OpenSheet({
             label={t('actions.close')}
             onPress={onClose}
           />
-        </Row>
-        {layout === 'fill' ? (
-          children
-        ) : (
-          <FieldScrollView
-            contentContainerStyle={styles.content}
-            alwaysBounceVertical={false}>
-            {Boolean(message) && (
-              <AppText variant="input" color="textSecondary">
-                {message}
-              </AppText>
-            )}
-            {children}
-          </FieldScrollView>
-        )}
-        {footer && (
-          <Column gap="sm" style={styles.footer}>
-            {footer}
-          </Column>
-        )}
+        </PinnedBar>
+        {/* A sheet that opens from a pinned bar must not inherit its limit. */}
+        <MaxFontScaleContext value={undefined}>
+          {layout === 'fill' ? (
+            children
+          ) : (
+            <FieldScrollView
+              contentContainerStyle={styles.content}
+              alwaysBounceVertical={false}>
+              {Boolean(message) && (
+                <AppText variant="input" color="textSecondary">
+                  {message}
+                </AppText>
+              )}
+              {children}
+            </FieldScrollView>
+          )}
+        </MaxFontScaleContext>
+        {footer && <PinnedBar style={styles.footer}>{footer}</PinnedBar>}
       </BackgroundContext>
     </RBSheet>
   );
@@ -143,11 +141,14 @@ const createStyles = ({colors, radii, spacing}) =>
       opacity: 0.5,
     },
     header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
       paddingLeft: spacing.lg,
       paddingRight: spacing.sm,
       paddingBottom: spacing.xs,
     },
     title: {flex: 1},
     content: {gap: spacing.md, padding: spacing.lg, paddingTop: 0},
-    footer: {padding: spacing.lg, paddingTop: spacing.xs},
+    footer: {gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs},
   });

@@ -2,9 +2,6 @@ import {StyleSheet} from 'react-native';
 import {useFormatters} from '../../hooks/useFormatters';
 import {AppText} from './AppText';
 
-// These variants are already large, and at 200% an amount would break across lines.
-const MAX_FONT_SCALES = {display: 1.2, title: 1.5};
-
 /** An amount of money, struck through when `isVoid`. Also accepts the props of AppText. */
 export function AmountText({
   amount,
@@ -16,7 +13,7 @@ export function AmountText({
   return (
     <AppText
       variant={variant}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+
       color={isVoid ? 'textSecondary' : 'text'}
       style={isVoid && styles.void}
       {...textProps}>

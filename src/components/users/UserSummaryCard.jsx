@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {Avatar} from '../badges/Avatar';
 import {StatusChip} from '../badges/StatusChip';
@@ -14,18 +15,25 @@ const ROLE_TONES = {employee: 'neutral', manager: 'info', admin: 'accent'};
 export function UserSummaryCard({user, children}) {
   const {t} = useTranslation();
   const isNarrow = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
   return (
     <Card>
       <Row gap="md">
-        <Avatar
-          name={user.name}
-          size={isNarrow ? 40 : 64}
-          tone={user.active ? undefined : 'neutral'}
-        />
+        {!hasLargeText && (
+          <Avatar
+            name={user.name}
+            size={isNarrow ? 40 : 64}
+            tone={user.active ? undefined : 'neutral'}
+          />
+        )}
         <Column gap="xs" style={styles.details}>
           <AppText variant="header">{user.name}</AppText>
           {user.email && (
-            <AppText color="textSecondary" selectable>
+            <AppText
+              color="textSecondary"
+              selectable
+              numberOfLines={1}
+              adjustsFontSizeToFit>
               {user.email}
             </AppText>
           )}

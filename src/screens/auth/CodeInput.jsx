@@ -8,8 +8,6 @@ export const CODE_LENGTH = 6;
 
 // Leaves room for a pasted code with spaces around or inside it.
 const MAX_INPUT_LENGTH = 20;
-// Six cells must fit on one line.
-const MAX_FONT_SCALE = 1.4;
 
 export function CodeInput({value, onChange, hasError}) {
   const {t} = useTranslation('auth');
@@ -24,9 +22,7 @@ export function CodeInput({value, onChange, hasError}) {
         hasError && styles.invalid,
         isFocused && styles.focused,
       ]}>
-      <AppText variant="headline" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {symbol}
-      </AppText>
+      <AppText variant="headline">{symbol}</AppText>
     </View>
   );
 

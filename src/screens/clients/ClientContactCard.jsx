@@ -10,6 +10,7 @@ import {
   Row,
 } from '../../components';
 import {findPhoneNumber} from '../../domain/client';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useIsRecordPending} from '../../hooks/useIsRecordPending';
 import {useSnackbar} from '../../hooks/useSnackbar';
 import {sizes} from '../../theme/metrics';
@@ -17,10 +18,13 @@ import {sizes} from '../../theme/metrics';
 export function ClientContactCard({client}) {
   const {t} = useTranslation('clients');
   const isPending = useIsRecordPending('client', client.id);
+  const hasLargeText = useHasLargeText();
   return (
     <ListCard>
       <Row gap="md">
-        <IconDisc icon="storefront-outline" tone="info" size={sizes.control} />
+        {!hasLargeText && (
+          <IconDisc icon="storefront-outline" size={sizes.control} />
+        )}
         <View style={styles.heading}>
           <AppText role="heading" variant="header">
             {client.name}

@@ -30,7 +30,7 @@ export function HomeHeader() {
         )}
         <AppText
           role="heading"
-          variant={hasLargeText ? 'section' : 'title'}
+          variant={hasLargeText ? 'header' : 'title'}
           numberOfLines={1}
           adjustsFontSizeToFit>
           {t('home.greeting', {name: firstName})}

@@ -9,8 +9,6 @@ import {ShiftProgress} from './ShiftProgress';
 import {TrackingStatusLink} from './TrackingStatusLink';
 import {useNextStartText} from './useNextStartText';
 
-const MAX_DURATION_FONT_SCALE = 1.5;
-
 const CARDS = {
   notStarted: NotStartedCard,
   outsideWorkHours: OutsideWorkHoursCard,
@@ -124,11 +122,7 @@ function DutyDuration({workDay, timeMs, color}) {
   const {formatDuration} = useFormatters();
   const variant = useIsNarrowScreen() ? 'headline' : 'display';
   return (
-    <AppText
-      maxFontSizeMultiplier={MAX_DURATION_FONT_SCALE}
-      variant={variant}
-      color={color}
-      style={styles.wrappingText}>
+    <AppText variant={variant} color={color} style={styles.wrappingText}>
       {formatDuration(getDutyDurationMs(workDay, timeMs))}
     </AppText>
   );
