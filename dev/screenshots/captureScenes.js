@@ -24,7 +24,12 @@ function watchConsole(context, reportFault) {
   context.on('console', message => {
     // A message without arguments is Chromium's log of a request that a scene fails.
     const isFromApp = message.args().length > 0;
-    if (isFromApp && ['error', 'warning'].includes(message.type())) {
+    const isSimulated = message.text().includes('deviceFault is');
+    if (
+      isFromApp &&
+      !isSimulated &&
+      ['error', 'warning'].includes(message.type())
+    ) {
       reportFault(`console ${message.type()}: ${message.text()}`);
     }
   });

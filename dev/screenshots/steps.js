@@ -84,7 +84,7 @@ export const corruptSelfie =
 export const revokeSession =
   code =>
   async ({phone}) => {
-    await phone.page.route('**/api/**', route =>
+    await phone.page.route(/\/api\/(changes|sync)/, route =>
       route.fulfill({status: 401, json: {code, message: code}}),
     );
     await phone.restart();

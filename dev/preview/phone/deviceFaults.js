@@ -32,7 +32,9 @@ export const ADAPTERS_BY_DEVICE_FAULT = {
   mapCrash: {MapView: FailingMapView},
   keychainError: {
     keychain: createKeychain(() =>
-      Promise.reject(new Error('The keychain is locked')),
+      Promise.reject(
+        new Error('The keychain is locked: deviceFault is "keychainError"'),
+      ),
     ),
   },
   keychainTimeout: {keychain: createKeychain(() => new Promise(() => {}))},
