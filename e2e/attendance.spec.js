@@ -24,7 +24,7 @@ test("shows a day's times, hours and late mark offline", async ({
   await attendance.getDay('17 March').click();
 
   await expect(attendance.sheet).toContainText(
-    /Present.*Late.*09:20.*09:55.*35 min/,
+    /Present.*Late.*09:20.*09:55.*35\smin/,
   );
 });
 

@@ -41,7 +41,7 @@ test('a manager moves a pin to their own position', async ({
 
   await clients.pressButton('Edit');
   await clients.pressButton('Use my position');
-  await expect(clients.getField('Pin')).toHaveValue('48.020000, 11.000000');
+  await expect(clients.getField('Map pin')).toHaveValue('48.020000, 11.000000');
   await clients.pressButton('Save client');
 
   await expect

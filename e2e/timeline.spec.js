@@ -118,7 +118,7 @@ test('the distance lists what was not counted, and why', async ({
   await timelinePage.pressButton('Est. distance: 1.1 km');
 
   await expect(timelinePage.sheet).toContainText(
-    /Not counted.*Over 30 minutes.*4\.4 km.*Low accuracy.*1 point/,
+    /Not counted.*Over 30 minutes.*4\.4\skm.*Low accuracy.*1 point/,
   );
 });
 

@@ -36,5 +36,6 @@ export function useFilteredRecords(
   if (isReplicated && records.length === 0 && paging.isOffline) {
     return {records, paging: {...paging, isOffline: false, error: undefined}};
   }
-  return {records, paging};
+  const mayLackRecentRecords = !isReplicated && Boolean(paging.error);
+  return {records, paging: {...paging, mayLackRecentRecords}};
 }

@@ -32,7 +32,7 @@ export const clientScreens = {
       filled: {},
       manager: {user: 'manager'},
       map: {steps: [openTab('Map')]},
-      noMap: {...NO_MAP, steps: [openTab('Map')]},
+      noMap: NO_MAP,
       archived: {user: 'manager', steps: [openTab('Archived')]},
       noResults: {steps: [fillField('Search clients', 'zzz')]},
       empty: {user: 'newAdmin'},

@@ -12,6 +12,7 @@ export function ClientLinkRow({clientId, ...rowProps}) {
     client && (
       <ClientRow
         client={client}
+        trailing={null}
         hasChevron
         onPress={openClient}
         {...rowProps}

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import {ConfirmationSheet, ListRow, StatusChip} from '../../components';
+import {ConfirmationSheet, ListRow} from '../../components';
 import {ErasureSummary} from '../../components/users/ErasureSummary';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useIsRecordPending} from '../../hooks/useIsRecordPending';
@@ -22,13 +22,9 @@ function RequestStatusRow({request}) {
       subtitle={t('request.statusMessage', {
         time: formatDateTime(request.requestedAt),
       })}
-      trailing={
-        <StatusChip
-          label={t('statuses.open')}
-          tone="warning"
-          icon="clock-outline"
-        />
-      }
+      chips={[
+        {label: t('statuses.open'), tone: 'warning', icon: 'clock-outline'},
+      ]}
       isPending={isPending}
     />
   );

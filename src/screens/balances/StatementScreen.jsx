@@ -53,7 +53,8 @@ export function StatementScreen({route}) {
           <EmptyState
             icon="file-document-outline"
             badgeIcon={null}
-            title={t('statement.empty')}
+            title={t('statement.emptyTitle')}
+            message={t('statement.emptyMessage')}
           />
         }
       />

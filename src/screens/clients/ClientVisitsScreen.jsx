@@ -27,6 +27,7 @@ export function ClientVisitsScreen({route}) {
           <EmptyState
             icon="store-marker-outline"
             title={t('detail.noVisits')}
+            message={t('detail.noVisitsMessage')}
           />
         }
       />

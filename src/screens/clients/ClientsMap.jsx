@@ -1,11 +1,12 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ListCard, MapSurface, Notice} from '../../components';
+import {ListCard, MapSurface} from '../../components';
 import {
   createClientMarker,
   createPositionMarker,
 } from '../../components/clients/mapMarkers';
+import {Banner} from '../../components/feedback/Banner';
 import {hasPin} from '../../domain/client';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useBoundingCorners} from '../../hooks/useBoundingCorners';
@@ -41,6 +42,13 @@ export function ClientsMap({clients, position, renderClient}) {
 
   return (
     <>
+      {unpinnedCount > 0 && (
+        <Banner
+          tone="info"
+          icon="map-marker-off-outline"
+          message={t('map.unpinned', {count: unpinnedCount})}
+        />
+      )}
       <MapSurface
         isClustered
         markers={markers}
@@ -52,14 +60,6 @@ export function ClientsMap({clients, position, renderClient}) {
       {selectedClient && (
         <View style={styles.overlay}>
           <ListCard>{renderClient(selectedClient)}</ListCard>
-        </View>
-      )}
-      {!selectedClient && unpinnedCount > 0 && (
-        <View style={styles.overlay}>
-          <Notice
-            icon="map-marker-off-outline"
-            message={t('map.unpinned', {count: unpinnedCount})}
-          />
         </View>
       )}
     </>

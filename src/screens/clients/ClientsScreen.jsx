@@ -17,17 +17,16 @@ import {useClientSearch} from '../../hooks/useClientSearch';
 import {useImportActions} from '../../hooks/useImportActions';
 import {useIsSupervisor} from '../../hooks/useIsSupervisor';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
+import {useAdapters} from '../../providers/ApplicationProvider';
 import {
   selectActiveClients,
   selectArchivedClients,
 } from '../../store/selectors/client';
 import {ClientsMap} from './ClientsMap';
 
-const EMPLOYEE_VIEWS = ['list', 'map'];
-const SUPERVISOR_VIEWS = [...EMPLOYEE_VIEWS, 'archived'];
-
 export function ClientsScreen({navigation}) {
   const {t} = useTranslation('clients');
+  const {MapView} = useAdapters();
   const isSupervisor = useIsSupervisor();
   const [view, setView] = useState('list');
   const [query, setQuery] = useState('');
@@ -38,15 +37,14 @@ export function ClientsScreen({navigation}) {
   const {refresh} = useSyncRefresh();
   const {headerAction} = useImportActions(ROUTES.clientImport);
 
-  const viewOptions = (isSupervisor ? SUPERVISOR_VIEWS : EMPLOYEE_VIEWS).map(
-    value => ({
-      value,
-      label: t(`views.${value}`),
-    }),
-  );
+  const viewOptions = ['list', MapView && 'map', isSupervisor && 'archived']
+    .filter(Boolean)
+    .map(value => ({value, label: t(`views.${value}`)}));
   const toolbar = (
     <>
-      <UnderlineTabs options={viewOptions} value={view} onChange={setView} />
+      {viewOptions.length > 1 && (
+        <UnderlineTabs options={viewOptions} value={view} onChange={setView} />
+      )}
       {clients.length > 0 && (
         <SearchField
           value={query}

@@ -23,16 +23,21 @@ export function RecentRecords({
   onSeeAll,
 }) {
   const {t} = useTranslation();
-  const hasMore = records.length > MAX_SECTION_ROW_COUNT;
+  const seeAllAction = records.length > MAX_SECTION_ROW_COUNT && {
+    label: t('actions.seeAll'),
+    onPress: onSeeAll,
+  };
+  const hasServerError = Boolean(query.error) && !query.isOffline;
+  const retryAction = hasServerError && {
+    label: t('actions.retry'),
+    onPress: query.refresh,
+  };
   if (records.length === 0 && !emptyMessage && !query.error) {
     return null;
   }
   return (
     <>
-      <SectionHeader
-        title={title}
-        action={hasMore && {label: t('actions.seeAll'), onPress: onSeeAll}}
-      />
+      <SectionHeader title={title} action={seeAllAction || retryAction} />
       {records.length > 0 ? (
         <ListCard>
           {records.slice(0, MAX_SECTION_ROW_COUNT).map(renderRow)}

@@ -12,6 +12,7 @@ import {
   EmployeeDutySection,
   SupervisorDutySection,
 } from '../workDay/DutySection';
+import {EmptyDayState} from './EmptyDayState';
 import {HomeStats} from './HomeStats';
 
 // Home's content, in order. A section renders nothing when it doesn't apply.
@@ -32,6 +33,7 @@ export const EMPLOYEE_SECTIONS = [
   HomeStats,
   HomeVisitSection,
   ...OTHER_WORK_SECTIONS,
+  EmptyDayState,
 ];
 
 /** Keeps Check in and Check out in view without scrolling. */
@@ -41,6 +43,7 @@ export const NARROW_EMPLOYEE_SECTIONS = [
   HomeVisitSection,
   HomeStats,
   ...OTHER_WORK_SECTIONS,
+  EmptyDayState,
 ];
 
 export const SUPERVISOR_SECTIONS = [

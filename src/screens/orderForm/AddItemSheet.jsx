@@ -11,8 +11,8 @@ import {
   toItemFormValues,
 } from '../../domain/validation/order';
 import {useFormField} from '../../hooks/useFormField';
+import {useStyles} from '../../hooks/useStyles';
 import {selectActiveProducts} from '../../store/selectors/product';
-import {spacing} from '../../theme/metrics';
 import {ItemFields} from './ItemFields';
 import {OrderTotal} from './OrderTotal';
 import {ProductPicker} from './ProductPicker';
@@ -23,6 +23,7 @@ import {ProductPicker} from './ProductPicker';
  */
 export function AddItemSheet({previousOrders, onClose}) {
   const {t} = useTranslation('orders');
+  const styles = useStyles(createStyles);
   const {value: lines, setValue: setLines} = useFormField('lines');
   const hasCatalogue = useSelector(selectActiveProducts).length > 0;
   const [showsCatalogue, setShowsCatalogue] = useState(hasCatalogue);
@@ -82,7 +83,12 @@ function CatalogueStep({onLeave, ...pickerProps}) {
   return <ProductPicker onTypeItem={startFreeTextItem} {...pickerProps} />;
 }
 
-const styles = StyleSheet.create({
-  footer: {paddingTop: spacing.sm},
-  doneButton: {flexGrow: 1, minWidth: '40%'},
-});
+const createStyles = ({colors, spacing}) =>
+  StyleSheet.create({
+    footer: {
+      paddingTop: spacing.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.divider,
+    },
+    doneButton: {flexGrow: 1, minWidth: '40%'},
+  });

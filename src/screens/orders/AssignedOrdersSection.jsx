@@ -33,7 +33,7 @@ export function AssignedOrdersSection({clientId}) {
               key={order.id}
               order={order}
               trailing={null}
-              hasChevron
+
               onPress={() =>
                 navigation.navigate(ROUTES.orderEdit, {orderId: order.id})
               }

@@ -30,7 +30,7 @@ export function DiscardDraftButton({order}) {
         title={t('discard.title')}
         message={t('discard.message')}
         cancelLabel={t('cancel.dismiss')}
-        confirmLabel={t('discard.action')}
+        confirmLabel={t('common:actions.discard')}
         isDestructive
         onConfirm={discardDraft}
       />

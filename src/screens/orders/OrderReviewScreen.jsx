@@ -1,30 +1,27 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
   EmptyState,
   Icon,
-  IconButton,
   LinkButton,
   PagedRecordList,
   Screen,
 } from '../../components';
 import {OrderRow} from '../../components/orders/OrderRow';
-import {ROUTES} from '../../constants/routes';
 import {canAcknowledgeOrder, listOrderFlags} from '../../domain/orders';
 import {useFilteredRecords} from '../../hooks/useFilteredRecords';
 import {selectOrders} from '../../store/selectors/order';
 import {selectCurrentUser} from '../../store/selectors/session';
-import {spacing} from '../../theme/metrics';
 import {AcknowledgeButton} from './AcknowledgeButton';
+import {OpenOrderButton} from './OpenOrderButton';
 
 const FILTERS = {status: 'submitted'};
 
 const getDate = order => order.date;
 
 /** Lets a supervisor acknowledge many submitted orders at once. */
-export function OrderReviewScreen({navigation}) {
+export function OrderReviewScreen() {
   const {t} = useTranslation('orders');
   const user = useSelector(selectCurrentUser);
   const allOrders = useSelector(selectOrders);
@@ -62,17 +59,7 @@ export function OrderReviewScreen({navigation}) {
         onPress={() =>
           setCheckedIds(isChecked ? otherIds : [...otherIds, order.id])
         }
-        control={
-          <IconButton
-            icon="chevron-right"
-            color="textSecondary"
-            label={t('review.open')}
-            style={styles.openButton}
-            onPress={() =>
-              navigation.navigate(ROUTES.orderDetail, {orderId: order.id})
-            }
-          />
-        }
+        control={<OpenOrderButton orderId={order.id} />}
       />
     );
   }
@@ -85,9 +72,7 @@ export function OrderReviewScreen({navigation}) {
       headerAction={
         hasOrders && (
           <LinkButton
-            label={t(
-              isAllSelected ? 'common:actions.clear' : 'review.selectAll',
-            )}
+            label={t(isAllSelected ? 'review.deselectAll' : 'review.selectAll')}
             onPress={() => setCheckedIds(isAllSelected ? [] : orderIds)}
           />
         )
@@ -111,5 +96,3 @@ export function OrderReviewScreen({navigation}) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({openButton: {marginHorizontal: -spacing.md}});

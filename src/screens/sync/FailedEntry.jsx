@@ -21,6 +21,9 @@ import {
 import {describeFailure, listTypedContent} from './itemDescriptions';
 import {SyncEntryRow} from './SyncEntryRow';
 
+// Sending the same file again cannot succeed.
+const PERMANENT_ERROR_CODES = ['invalidPhoto', 'photoFileMissing'];
+
 /** A rejected entry with its content, the reason, and Discard and Try again. */
 export function FailedEntry({entry}) {
   const {t} = useTranslation('sync');
@@ -32,6 +35,7 @@ export function FailedEntry({entry}) {
   const itemIds = items.map(item => item.id);
   const content = items.flatMap(item => listTypedContent(item.payload));
 
+  const canRetry = !PERMANENT_ERROR_CODES.includes(entry.lastError.code);
   const retry = useAsyncAction(async () => {
     await dispatch(photo ? retryPhoto(photo) : retryItems(itemIds));
     showSnackbar(t('retrying'));
@@ -60,12 +64,14 @@ export function FailedEntry({entry}) {
             isDisabled={retry.isRunning}
             onPress={discardSheet.open}
           />
-          <Button
-            isCompact
-            label={t('common:actions.retry')}
-            isLoading={retry.isRunning}
-            onPress={retry.run}
-          />
+          {canRetry && (
+            <Button
+              isCompact
+              label={t('common:actions.retry')}
+              isLoading={retry.isRunning}
+              onPress={retry.run}
+            />
+          )}
         </ButtonRow>
       </Column>
       <ConfirmationSheet

@@ -11,7 +11,7 @@ export function CancelTaskButton({task}) {
     <>
       <Button
         variant="dangerOutline"
-        isCompact
+
         label={t('cancel.label')}
         onPress={sheet.open}
       />

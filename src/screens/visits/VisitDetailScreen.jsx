@@ -48,7 +48,7 @@ export function VisitDetailScreen({navigation, route}) {
       footer={isOwnOpenVisit && <OpenVisitActions visit={visit} />}
       onRefresh={refresh}>
       <ListCard>
-        {client && <ClientLinkRow clientId={client.id} trailing={null} />}
+        {client && <ClientLinkRow clientId={client.id} />}
         <VisitorRow visit={visit} />
       </ListCard>
       <VisitFigures visit={visit} />

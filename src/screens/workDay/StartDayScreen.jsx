@@ -33,14 +33,14 @@ export function StartDayScreen({navigation}) {
         icon="calendar-clock-outline"
         badgeIcon={DUTY_STATUS_STYLES[status].icon}
         badgeTone={DUTY_STATUS_STYLES[status].tone}
-        title={t(`status.${status}`)}
+        title={t(`startDay.blockedTitles.${status}`)}
         message={
           status === 'outsideWorkHours'
             ? nextStartText
             : t('errors.workDayExists')
         }
         action={{
-          label: t('startDay.goHome'),
+          label: t('common:actions.goHome'),
           onPress: () => navigation.popTo(ROUTES.tabs, {screen: ROUTES.home}),
         }}
       />
