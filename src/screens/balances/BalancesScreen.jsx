@@ -63,6 +63,7 @@ export function BalancesScreen({navigation}) {
         )
       }>
       <RecordList
+        searchText={query}
         records={matches}
         renderRow={renderClient}
         header={
