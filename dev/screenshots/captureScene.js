@@ -7,7 +7,7 @@ export const OUTPUT_DIRECTORY = 'build/screenshots';
 
 const [DEFAULT_VARIANT] = VARIANTS;
 
-/** Keeps ages constant, and a loading screen's request from timing out. */
+/** Keeps ages constant, and a snackbar or a pending request from timing out. */
 function resetClock(phone, {frozenTimeMs}) {
   return phone.evaluate(
     ({adapters}, timeMs) => adapters.clock.jumpToOffset(timeMs - Date.now()),
@@ -79,6 +79,7 @@ export async function captureScene(
       await scrollToEnd(phone);
     }
     await phone.page.screenshot({path: path.join(OUTPUT_DIRECTORY, fileName)});
+    await resetClock(phone, sceneData);
     const messages = await auditTouchTargets(phone.page);
     if (!auditedThemes.has(appearance.theme)) {
       auditedThemes.add(appearance.theme);

@@ -126,15 +126,6 @@ export class Phone {
     await this.page.emulateMedia({colorScheme: theme});
   }
 
-  /** `appearance` stays in effect afterwards. */
-  async takeScreenshot(path, appearance = {}) {
-    await this.setAppearance(appearance);
-    // A phone has no hover state.
-    await this.page.mouse.move(0, 0);
-    await this.waitUntilSettled();
-    await this.page.screenshot({path});
-  }
-
   #updateSettings(changes) {
     return this.evaluate(
       ({settings}, values) => settings.updateState(values),

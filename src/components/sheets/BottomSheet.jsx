@@ -96,7 +96,10 @@ function OpenSheet({
             children
           ) : (
             <FieldScrollView
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[
+                styles.content,
+                footer && styles.aboveFooter,
+              ]}
               alwaysBounceVertical={false}>
               {Boolean(message) && (
                 <AppText variant="input" color="textSecondary">
@@ -150,5 +153,6 @@ const createStyles = ({colors, radii, spacing}) =>
     },
     title: {flex: 1},
     content: {gap: spacing.md, padding: spacing.lg, paddingTop: 0},
-    footer: {gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs},
+    aboveFooter: {paddingBottom: spacing.sm},
+    footer: {gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md},
   });

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {
   AppText,
   Card,

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Touchable} from '../../components';
+import {PinnedBar} from '../../components/layout/PinnedBar';
 import {useStyles} from '../../hooks/useStyles';
 import {usePanelHeight} from './usePanelHeight';
 
@@ -25,14 +26,14 @@ export function MapPanelLayout({map, toolbar, panelHeader, children}) {
     <View
       style={styles.fill}
       onLayout={event => setTotalHeight(event.nativeEvent.layout.height)}>
-      <View
+      <PinnedBar
         style={[styles.toolbar, {top: insets.top}]}
         onLayout={event => setToolbarHeight(event.nativeEvent.layout.height)}>
         {toolbar}
-      </View>
+      </PinnedBar>
       <View style={styles.map}>{map}</View>
       <Animated.View style={[styles.panel, {height}]}>
-        <View style={styles.panelHeader} {...panHandlers}>
+        <PinnedBar style={styles.panelHeader} {...panHandlers}>
           <Touchable
             accessibilityLabel={t(isExpanded ? 'collapseList' : 'expandList')}
             onPress={togglePanel}
@@ -40,7 +41,7 @@ export function MapPanelLayout({map, toolbar, panelHeader, children}) {
             <View style={styles.handle} />
           </Touchable>
           {panelHeader}
-        </View>
+        </PinnedBar>
         {children}
       </Animated.View>
     </View>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {AppText, EmptyState} from '../../components';
+import {AppText, Column, EmptyState, IconDisc} from '../../components';
 import {ListPlaceholder} from '../../components/lists/listStates';
 import {VirtualList} from '../../components/lists/VirtualList';
 import {ROLES} from '../../constants/roles';
@@ -31,9 +31,12 @@ export function TeamList({members, query, hasTeam, onMemberPress}) {
   }
 
   const placeholder = hasTeam ? (
-    <AppText color="textSecondary" align="center">
-      {t('noMatches')}
-    </AppText>
+    <Column align="center" style={styles.noMatches}>
+      <IconDisc icon="account-search-outline" size={56} />
+      <AppText color="textSecondary" align="center">
+        {t('noMatches')}
+      </AppText>
+    </Column>
   ) : (
     <ListPlaceholder
       {...query}
@@ -76,5 +79,6 @@ function NoTeamState() {
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1},
+  noMatches: {flexGrow: 1, justifyContent: 'center'},
   placeholder: {flex: 1, padding: spacing.lg},
 });
