@@ -1,12 +1,11 @@
 import {toTimestamp} from '../../../src/domain/time';
 
-// These describe the present, and the Team tab shows the same people.
-const LIVE_KINDS = ['noLocation', 'notStarted'];
-
+// After a slow seed every position is stale, and the oldest `noLocation` item is
+// the one that the sample company must keep.
 async function listOldFlags({members}) {
   const {groups} = await members.daniel.get('/attention');
   return groups
-    .filter(group => !LIVE_KINDS.includes(group.kind))
+    .filter(group => group.kind !== 'noLocation')
     .flatMap(group => group.items.slice(1))
     .filter(item => item.isDismissible);
 }
