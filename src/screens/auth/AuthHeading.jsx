@@ -18,15 +18,25 @@ export function AuthHeading({title, message, email}) {
         </AppText>
         <AppText variant="input" color="textSecondary" align="center">
           {message}
-          {email && <AppText variant="strong">{`\n${email}`}</AppText>}
         </AppText>
+        {email && (
+          <AppText
+            variant="input"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.email}>
+            {email}
+          </AppText>
+        )}
       </Column>
     </Column>
   );
 }
 
-const createStyles = ({spacing}) =>
+const createStyles = ({spacing, typography}) =>
   StyleSheet.create({
     heading: {paddingTop: spacing.sm, paddingBottom: spacing.lg},
     text: {alignSelf: 'stretch'},
+    email: {...typography.strong, marginTop: -spacing.sm},
   });
