@@ -157,6 +157,11 @@ test.describe('a refused selfie that the user discards', () => {
     syncPage = new SyncPage(phone);
   });
 
+  test('offers no retry', async () => {
+    await expect(syncPage.getButton('Discard')).toBeVisible();
+    await expect(syncPage.getButton('Try again')).toBeHidden();
+  });
+
   test("shows as discarded on the manager's open timeline", async ({
     company,
     openPhone,

@@ -62,7 +62,7 @@ export const systemScreens = {
           pressButton('Take photo'),
           corruptSelfie(),
           pressButton('Confirm and start'),
-          pressButton(/wasn't accepted/),
+          pressButton(/^Sync status/),
         ],
       },
       largeText: {...TASK_FORM, ...LARGE_TEXT, steps: ADD_REJECTED_TASK},
