@@ -7,7 +7,7 @@ export function applyTextSizeLimits(fontScale) {
   function findTextProps(element) {
     const key = Object.keys(element).find(name => /^__reactFiber/.test(name));
     let fiber = element[key];
-    while (fiber && fiber.type?.displayName !== 'Text') {
+    while (fiber && !['Text', 'TextInput'].includes(fiber.type?.displayName)) {
       fiber = fiber.return;
     }
     return fiber?.memoizedProps ?? {};

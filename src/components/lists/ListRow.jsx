@@ -24,12 +24,13 @@ function RowContent({
   ...touchableProps
 }) {
   const hasValue = value !== null;
-  const hasValueBelow = useHasLargeText() && hasValue;
+  const hasLargeText = useHasLargeText();
+  const hasValueBelow = hasLargeText && hasValue;
   return (
     <Touchable style={[styles.content, style]} {...touchableProps}>
       {leading}
       <Row rowGap="none" isWrapping style={styles.fill}>
-        <View style={hasValueBelow ? styles.fullWidth : styles.text}>
+        <View style={hasLargeText ? styles.largeText : styles.text}>
           <AppText variant="label">{title}</AppText>
           {Boolean(subtitle) && (
             <AppText variant="detail" color="textSecondary">
@@ -105,6 +106,8 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   // A wider trailing element wraps under the text instead of squeezing it.
   text: {flexGrow: 1, flexBasis: '48%'},
+  // Leaves room for a trailing icon, but not for a chip.
+  largeText: {flexGrow: 1, flexBasis: '80%'},
   fullWidth: {width: '100%'},
   trailing: {alignItems: 'flex-end', gap: spacing.xs, maxWidth: '100%'},
   trailingBelow: {
