@@ -104,8 +104,10 @@ impl PointBatch {
                      AND point.recorded_at BETWEEN day.start_at AND day.end_bound
                      AND (point.device_id = day.tracking_device_id
                           OR point.recorded_at <= coalesce(day.tracking_transferred_at, 'infinity'))
-                     -- ON CONFLICT would cost a quarter more per row.
-                     AND point.id NOT IN (SELECT id FROM location_points WHERE id = ANY($4))
+                     -- ON CONFLICT would cost more per row. `SELECT $4` hides the array's length,
+                     -- for which PostgreSQL would otherwise plan each request again.
+                     AND point.id <> ALL(ARRAY(
+                         SELECT id FROM location_points WHERE id = ANY((SELECT $4)::uuid[])))
                    RETURNING id, recorded_at
                ), summary_refresh AS (
                    INSERT INTO track_summary_queue (work_day_id)
