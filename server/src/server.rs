@@ -75,10 +75,7 @@ pub async fn serve(state: &AppState, router: Router, listener: TcpListener) -> a
     server
         .http_builder()
         .http2()
-        .keep_alive_interval(HEADER_READ_TIMEOUT)
-        // `Date` serves caches, which store no response. It is the one header that HPACK cannot
-        // reduce to a byte.
-        .auto_date_header(false);
+        .keep_alive_interval(HEADER_READ_TIMEOUT);
 
     let service = router.into_make_service_with_connect_info::<SocketAddr>();
     if let Some(tls_config) = tls_config {
