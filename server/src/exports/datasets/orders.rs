@@ -1,3 +1,5 @@
+use std::collections::HashMap;
+
 use chrono::{DateTime, NaiveDate, Utc};
 use rust_decimal::Decimal;
 use sqlx::PgConnection;
@@ -24,7 +26,7 @@ struct LineRecord {
     order_type: OrderType,
     status: OrderStatus,
     product: String,
-    product_code: Option<String>,
+    product_id: Option<Uuid>,
     qty: i32,
     unit_price: Decimal,
     catalogue_price: Option<Decimal>,
@@ -40,20 +42,23 @@ pub async fn write_orders(
     scope: &ReportScope,
     file: &ExportFile,
 ) -> ApiResult<()> {
+    let product_codes = load_product_codes(connection, scope.company_id).await?;
     let lines = sqlx::query_as!(
         LineRecord,
         r#"SELECT order_id AS "order_id!", date AS "date!", ordered_at AS "ordered_at!",
                   users.name AS "user_name!", clients.name AS "client_name!",
                   clients.code AS "client_code?", type AS "order_type!: _", status AS "status!: _",
-                  product AS "product!", products.code AS "product_code?", qty AS "qty!",
+                  product AS "product!", product_id AS "product_id?", qty AS "qty!",
                   unit_price AS "unit_price!", catalogue_price AS "catalogue_price?",
                   line_number = 1 AS "is_first_line!", total AS "total!",
                   net_amount AS "net_amount!", note AS "note?"
            FROM orders
            JOIN users ON users.id = user_id
            JOIN clients ON clients.id = client_id
-           JOIN order_lines ON order_id = orders.id
-           LEFT JOIN products ON products.id = product_id
+           -- With a plain join, PostgreSQL would sort all lines before it sends the first.
+           CROSS JOIN LATERAL (
+               SELECT * FROM order_lines WHERE order_id = orders.id ORDER BY line_number
+           ) AS lines
            WHERE orders.company_id = $1 AND user_id = ANY($2) AND date BETWEEN $3 AND $4
              AND submitted_at IS NOT NULL
            ORDER BY ordered_at, orders.id, line_number"#,
@@ -65,14 +70,28 @@ pub async fn write_orders(
     .fetch(connection);
     file.write_sheet(
         Label("Order lines", "Líneas de pedido"),
-        list_columns(),
+        list_columns(product_codes),
         lines,
     )
     .await
 }
 
+/// In the query of the lines, PostgreSQL would scan `products` once for each order.
+async fn load_product_codes(
+    connection: &mut PgConnection,
+    company_id: Uuid,
+) -> sqlx::Result<HashMap<Uuid, String>> {
+    let products = sqlx::query!(
+        r#"SELECT id, code AS "code!" FROM products WHERE company_id = $1 AND code IS NOT NULL"#,
+        company_id,
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(products.into_iter().map(|row| (row.id, row.code)).collect())
+}
+
 /// An order's totals are on its first line only, so that the sum of each column is correct.
-fn list_columns() -> Vec<Column> {
+fn list_columns(product_codes: HashMap<Uuid, String>) -> Vec<Column> {
     vec![
         Column::new(DATE, |line| line.date),
         Column::new(Label("Order", "Pedido"), |line| {
@@ -89,8 +108,8 @@ fn list_columns() -> Vec<Column> {
         }),
         Column::new(STATUS, |line| get_status_label(line.status)),
         Column::new_wide(Label("Product", "Producto"), |line| line.product.clone()),
-        Column::new(Label("Product code", "Código de producto"), |line| {
-            line.product_code.clone()
+        Column::new(Label("Product code", "Código de producto"), move |line| {
+            product_codes.get(&line.product_id?).cloned()
         }),
         Column::new(Label("Quantity", "Cantidad"), |line| line.qty),
         Column::new(Label("Unit price", "Precio unitario"), |line| {
