@@ -1,4 +1,5 @@
 use std::collections::BTreeMap;
+use std::sync::Arc;
 
 use axum::http::StatusCode;
 use axum::http::header::{HeaderValue, RETRY_AFTER, WWW_AUTHENTICATE};
@@ -45,7 +46,7 @@ pub enum ApiError {
         details: BTreeMap<String, String>,
     },
     #[error("the database is unavailable")]
-    Unavailable(#[source] sqlx::Error),
+    Unavailable(#[source] Arc<sqlx::Error>),
     #[error("internal server error")]
     Internal(#[from] anyhow::Error),
 }
@@ -195,10 +196,10 @@ impl From<sqlx::Error> for ApiError {
                 Self::rejected("invalidValue", cause.message())
             }
             sqlx::Error::Database(cause) if has_sql_state(&**cause, UNAVAILABLE_STATES) => {
-                Self::Unavailable(error)
+                Self::Unavailable(error.into())
             }
             sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => {
-                Self::Unavailable(error)
+                Self::Unavailable(error.into())
             }
             // The message already quotes its source, which an error chain would repeat.
             _ => Self::Internal(anyhow::anyhow!("{error}")),

@@ -6,6 +6,7 @@ mod balances;
 mod blocking;
 mod capacity;
 mod clients;
+mod coalescer;
 mod dashboard;
 mod dispatches;
 mod explanations;

@@ -1,3 +1,4 @@
+use std::ops::Deref;
 use std::sync::Arc;
 
 use sqlx::PgPool;
@@ -5,14 +6,23 @@ use tokio::sync::watch;
 use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
+use crate::auth::SessionQuery;
 use crate::capacity::Capacity;
 use crate::clock::Clock;
+use crate::coalescer::Coalescer;
 use crate::config::Config;
 use crate::live::EventBus;
+use crate::location_points::PointInsert;
 use crate::mail::Mailer;
 
+const SESSION_WORKER_COUNT: usize = 2;
+const POINT_WORKER_COUNT: usize = 5;
+
+/// axum clones the state several times per request, so it is a single pointer.
 #[derive(Clone)]
-pub struct AppState {
+pub struct AppState(Arc<Services>);
+
+pub struct Services {
     pub config: Arc<Config>,
     pub pool: PgPool,
     pub clock: Arc<dyn Clock>,
@@ -23,6 +33,16 @@ pub struct AppState {
     pub tasks: TaskTracker,
     pub shutdown: CancellationToken,
     pub(crate) job_requests: watch::Sender<()>,
+    pub(crate) session_query: Coalescer<SessionQuery>,
+    pub(crate) point_insert: Coalescer<PointInsert>,
+}
+
+impl Deref for AppState {
+    type Target = Services;
+
+    fn deref(&self) -> &Services {
+        &self.0
+    }
 }
 
 impl AppState {
@@ -32,8 +52,10 @@ impl AppState {
         clock: Arc<dyn Clock>,
         mailer: Arc<dyn Mailer>,
     ) -> Self {
-        Self {
+        Self(Arc::new(Services {
             config: Arc::new(config),
+            session_query: Coalescer::start(&pool, SESSION_WORKER_COUNT),
+            point_insert: Coalescer::start(&pool, POINT_WORKER_COUNT),
             pool,
             clock,
             mailer,
@@ -42,7 +64,7 @@ impl AppState {
             tasks: TaskTracker::new(),
             shutdown: CancellationToken::new(),
             job_requests: watch::Sender::new(()),
-        }
+        }))
     }
 
     /// Runs `task` in the background and cancels it when the server shuts down.

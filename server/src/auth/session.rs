@@ -10,7 +10,6 @@ use super::actor::{Actor, require_active_account};
 use super::token::Token;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
-use crate::users::Role;
 
 const IDLE_TIMEOUT: TimeDelta = TimeDelta::days(30);
 /// `last_used_at` is written at most this often, so that most location points, which arrive two
@@ -63,20 +62,12 @@ pub async fn create_session(
 /// Reads the session on every call, so that a revocation applies at once on all instances.
 pub async fn authenticate(state: &AppState, bearer_token: &str) -> ApiResult<Session> {
     let token = Token::parse(bearer_token).ok_or(ApiError::Unauthorized)?;
-    let row = sqlx::query!(
-        r#"SELECT sessions.secret_hash AS "secret_hash!", sessions.email AS "email?",
-                  sessions.last_used_at AS "last_used_at!", sessions.revoked_at AS "revoked_at?",
-                  users.id AS "user_id?", users.company_id AS "company_id?",
-                  users.role AS "role?: Role", users.manager_id AS "manager_id?",
-                  users.active AS "active?", users.erased_at AS "erased_at?"
-           FROM sessions LEFT JOIN users ON users.id = sessions.user_id
-           WHERE sessions.id = $1"#,
-        token.session_id,
-    )
-    .fetch_optional(&state.pool)
-    .await?
-    .filter(|row| token.matches_hash(&row.secret_hash))
-    .ok_or(ApiError::Unauthorized)?;
+    let row = state
+        .session_query
+        .submit_input(token.session_id)
+        .await?
+        .filter(|row| token.matches_hash(&row.secret_hash))
+        .ok_or(ApiError::Unauthorized)?;
 
     // Deactivation and erasure also revoke the session; the more specific error comes first.
     if let Some(active) = row.active {

@@ -12,6 +12,6 @@ mod transitions;
 
 pub use commands::{DispatchCommand, apply_command};
 pub use positions::{clear_all_stop_positions, clear_off_duty_stop_positions};
-pub use queries::{list_changes, list_worked_dispatches};
+pub use queries::{list_changes, load_dispatches};
 pub use record::Dispatch;
 pub use routes::create_router;

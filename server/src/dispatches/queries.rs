@@ -1,6 +1,3 @@
-use std::ops::Range;
-
-use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use sqlx::types::Json;
 use uuid::Uuid;
@@ -15,7 +12,7 @@ use crate::transaction::CompanyTransaction;
 use crate::visibility::{Access, require_visible};
 
 /// Returns the company's dispatches in the order of `ids`. It checks no visibility.
-async fn load_dispatches(
+pub async fn load_dispatches(
     connection: &mut PgConnection,
     company_id: Uuid,
     ids: &[Uuid],
@@ -91,26 +88,6 @@ pub async fn list_dispatches(
     .fetch_all(&mut *snapshot)
     .await?;
     load_dispatches(snapshot, query.company_id, &ids).await
-}
-
-/// Returns the assignee's dispatches that can have a mark within `period`.
-pub async fn list_worked_dispatches(
-    snapshot: &mut PgConnection,
-    company_id: Uuid,
-    assignee_id: Uuid,
-    period: &Range<DateTime<Utc>>,
-) -> sqlx::Result<Vec<Dispatch>> {
-    let ids = sqlx::query_scalar!(
-        "SELECT id FROM dispatches
-         WHERE assignee_id = $1 AND coalesce(completed_at, 'infinity') >= $2 AND started_at < $3
-         ORDER BY id",
-        assignee_id,
-        period.start,
-        period.end,
-    )
-    .fetch_all(&mut *snapshot)
-    .await?;
-    load_dispatches(snapshot, company_id, &ids).await
 }
 
 /// A user replicates their own dispatches and those of everyone they supervise.

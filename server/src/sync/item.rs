@@ -71,10 +71,10 @@ enum SyncStatus {
 
 impl ItemHeader {
     pub fn decode(json: &RawValue) -> Self {
-        if is_tuple(json) {
-            let fields: Vec<&RawValue> = decode_json(json).unwrap_or_default();
+        if let Some(tuple_fields) = json.get().strip_prefix('[') {
+            let mut deserializer = serde_json::Deserializer::from_str(tuple_fields);
             return Self {
-                id: fields.first().and_then(|id| decode_json(id).ok()),
+                id: String::deserialize(&mut deserializer).ok(),
                 ..Self::default()
             };
         }

@@ -8,6 +8,6 @@ mod routes;
 mod transitions;
 
 pub use commands::{TaskCommand, apply_command};
-pub use queries::{list_changes, list_worked_tasks};
+pub use queries::{list_changes, load_tasks};
 pub use record::Task;
 pub use routes::create_router;

@@ -1,6 +1,3 @@
-use std::ops::Range;
-
-use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -12,7 +9,7 @@ use crate::paging::ListQuery;
 use crate::visibility::{Access, require_visible};
 
 /// Returns the company's tasks in the order of `ids`. It checks no visibility.
-async fn load_tasks(
+pub async fn load_tasks(
     connection: &mut PgConnection,
     company_id: Uuid,
     ids: &[Uuid],
@@ -63,27 +60,6 @@ pub async fn list_tasks(snapshot: &mut PgConnection, query: &ListQuery) -> sqlx:
     .fetch_all(&mut *snapshot)
     .await?;
     load_tasks(snapshot, query.company_id, &ids).await
-}
-
-/// Lists the tasks that the assignee started or ended in `period`. The caller checks visibility.
-pub async fn list_worked_tasks(
-    snapshot: &mut PgConnection,
-    company_id: Uuid,
-    assignee_id: Uuid,
-    period: &Range<DateTime<Utc>>,
-) -> sqlx::Result<Vec<Task>> {
-    let ids = sqlx::query_scalar!(
-        "SELECT id FROM tasks
-         WHERE assignee_id = $1
-           AND ((started_at >= $2 AND started_at < $3) OR (ended_at >= $2 AND ended_at < $3))
-         ORDER BY started_at, id",
-        assignee_id,
-        period.start,
-        period.end,
-    )
-    .fetch_all(&mut *snapshot)
-    .await?;
-    load_tasks(snapshot, company_id, &ids).await
 }
 
 /// A user replicates their own tasks and those of everyone they supervise.

@@ -22,6 +22,7 @@ mod process;
 mod reports;
 mod sales;
 mod security;
+mod shared_statements;
 mod support;
 mod sync;
 mod sync_batches;
