@@ -169,6 +169,28 @@ async fn opening_balance_date_applies_to_changed_balances_only(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn each_imported_client_owes_its_opening_balance(pool: PgPool) {
+    let fixture = ImportFixture::create(pool, "clients").await;
+    let options = json!({"openingBalanceDate": "2027-03-01"});
+    fixture
+        .post_file("Name,Balance\nKiosk,20\n", options.clone())
+        .await;
+
+    fixture
+        .post_file("Name,Balance\nKiosk,45\nDeli,30\nBar,-5\n", options)
+        .await;
+
+    let body = fixture
+        .app
+        .get_json(&fixture.team.admin, "/client-balances")
+        .await;
+    assert_eq!(
+        collect_field(body["balances"].as_array().unwrap(), "balance"),
+        json!([45.0, 30.0, -5.0])
+    );
+}
+
+#[sqlx::test(migrations = false)]
 async fn accounting_dash_is_an_empty_balance(pool: PgPool) {
     let fixture = ImportFixture::create(pool, "clients").await;
 
