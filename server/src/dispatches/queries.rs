@@ -97,7 +97,7 @@ pub async fn list_changes(
 ) -> sqlx::Result<Vec<Dispatch>> {
     let ids = sqlx::query_scalar!(
         "SELECT id FROM dispatches
-         WHERE company_id = $1 AND assignee_id = ANY($2) AND version > $3
+         WHERE company_id = $1 AND assignee_id = ANY($2) AND version > $3 AND version < $8
            AND (status IN ('planned', 'inProgress')
                 OR updated_at >= CASE WHEN assignee_id = $4 THEN $5::timestamptz ELSE $6 END)
          ORDER BY version LIMIT $7",
@@ -108,6 +108,7 @@ pub async fn list_changes(
         query.own_cutoff,
         query.others_cutoff,
         query.limit,
+        query.before_version,
     )
     .fetch_all(&mut *snapshot)
     .await?;

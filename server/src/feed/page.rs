@@ -25,6 +25,9 @@ pub struct FeedQuery {
     pub actor: Actor,
     pub visible_user_ids: Vec<Uuid>,
     pub after_version: i64,
+    /// The page is full below this version, so an entity may stop there. Each page of a download
+    /// would otherwise scan its history again.
+    pub before_version: i64,
     pub limit: i64,
     /// The actor's records in a final status are left out if last updated before this. It is the
     /// epoch except during an initial download.
@@ -110,6 +113,7 @@ async fn create_query(
         actor: *actor,
         visible_user_ids: list_visible_user_ids(snapshot, actor).await?,
         after_version: start.version,
+        before_version: i64::MAX,
         limit: MAX_PAGE_LENGTH as i64 + 1,
         own_cutoff: get_cutoff(OWN_HISTORY),
         others_cutoff: get_cutoff(OTHERS_HISTORY),

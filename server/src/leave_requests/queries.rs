@@ -73,7 +73,7 @@ pub async fn list_changes(
 ) -> sqlx::Result<Vec<LeaveRequest>> {
     let ids = sqlx::query_scalar!(
         "SELECT id FROM leave_requests
-         WHERE company_id = $1 AND user_id = ANY($2) AND version > $3
+         WHERE company_id = $1 AND user_id = ANY($2) AND version > $3 AND version < $8
            AND (user_id = $4 OR status = 'pending' OR updated_at >= $5
                 OR (status = 'approved' AND to_date > $6))
          ORDER BY version
@@ -85,6 +85,7 @@ pub async fn list_changes(
         query.others_cutoff,
         query.others_cutoff.date_naive(),
         query.limit,
+        query.before_version,
     )
     .fetch_all(&mut *snapshot)
     .await?;

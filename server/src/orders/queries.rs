@@ -97,7 +97,7 @@ pub async fn list_changes(
 ) -> sqlx::Result<Vec<Order>> {
     let ids = sqlx::query_scalar!(
         "SELECT id FROM orders
-         WHERE company_id = $1 AND version > $4
+         WHERE company_id = $1 AND version > $4 AND version < $8
            AND (user_id = $2 OR (type = 'allocation' AND user_id = ANY($3)))
            AND (status IN ('draft', 'assigned')
                 OR updated_at >= CASE WHEN user_id = $2 THEN $5::timestamptz ELSE $6 END)
@@ -109,6 +109,7 @@ pub async fn list_changes(
         query.own_cutoff,
         query.others_cutoff,
         query.limit,
+        query.before_version,
     )
     .fetch_all(&mut *snapshot)
     .await?;

@@ -105,12 +105,14 @@ pub async fn list_changes(
     query: &FeedQuery,
 ) -> sqlx::Result<Vec<Payment>> {
     let ids = sqlx::query_scalar!(
-        "SELECT id FROM payments WHERE user_id = $1 AND version > $2 AND updated_at >= $3
+        "SELECT id FROM payments
+         WHERE user_id = $1 AND version > $2 AND version < $5 AND updated_at >= $3
          ORDER BY version LIMIT $4",
         query.actor.user_id,
         query.after_version,
         query.own_cutoff,
         query.limit,
+        query.before_version,
     )
     .fetch_all(&mut *snapshot)
     .await?;

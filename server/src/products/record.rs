@@ -69,10 +69,12 @@ pub async fn list_changes(
     sqlx::query_as!(
         Product,
         "SELECT id, name, code, unit, price, archived, version, updated_at
-         FROM products WHERE company_id = $1 AND version > $2 ORDER BY version LIMIT $3",
+         FROM products WHERE company_id = $1 AND version > $2 AND version < $4
+         ORDER BY version LIMIT $3",
         query.actor.company_id,
         query.after_version,
         query.limit,
+        query.before_version,
     )
     .fetch_all(connection)
     .await

@@ -88,13 +88,14 @@ pub async fn list_changes(
                   left_on, inactive_periods AS "inactive_periods: _", attendance_required,
                   erased_at, version, updated_at
            FROM users
-           WHERE company_id = $1 AND (id = ANY($2) OR id = $3) AND version > $4
+           WHERE company_id = $1 AND (id = ANY($2) OR id = $3) AND version > $4 AND version < $6
            ORDER BY version LIMIT $5"#,
         query.actor.company_id,
         &query.visible_user_ids,
         query.actor.manager_id,
         query.after_version,
         query.limit,
+        query.before_version,
     )
     .fetch_all(connection)
     .await

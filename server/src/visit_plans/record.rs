@@ -39,12 +39,13 @@ pub async fn list_changes(
                         WHERE visit_plan_id = visit_plans.id AND valid_dates @> effective_from - 1
                         ORDER BY seq) AS "previous_client_ids!"
            FROM visit_plans
-           WHERE company_id = $1 AND user_id = ANY($2) AND version > $3
+           WHERE company_id = $1 AND user_id = ANY($2) AND version > $3 AND version < $5
            ORDER BY version LIMIT $4"#,
         query.actor.company_id,
         &query.visible_user_ids,
         query.after_version,
         query.limit,
+        query.before_version,
     )
     .fetch_all(connection)
     .await

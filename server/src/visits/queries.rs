@@ -90,12 +90,14 @@ pub async fn list_changes(
 ) -> sqlx::Result<Vec<Visit>> {
     let ids = sqlx::query_scalar!(
         "SELECT id FROM visits
-         WHERE user_id = $1 AND version > $2 AND (status = 'open' OR updated_at >= $3)
+         WHERE user_id = $1 AND version > $2 AND version < $5
+           AND (status = 'open' OR updated_at >= $3)
          ORDER BY version LIMIT $4",
         query.actor.user_id,
         query.after_version,
         query.own_cutoff,
         query.limit,
+        query.before_version,
     )
     .fetch_all(&mut *snapshot)
     .await?;

@@ -124,13 +124,15 @@ pub async fn list_changes(
                   status AS "status: _", has_clock_skew, explanation, explained_at, version,
                   updated_at
            FROM work_days
-           WHERE user_id = $1 AND version > $2 AND (status = 'onDuty' OR updated_at >= $3)
+           WHERE user_id = $1 AND version > $2 AND version < $5
+             AND (status = 'onDuty' OR updated_at >= $3)
            ORDER BY version
            LIMIT $4"#,
         query.actor.user_id,
         query.after_version,
         query.own_cutoff,
         query.limit,
+        query.before_version,
     )
     .fetch_all(connection)
     .await

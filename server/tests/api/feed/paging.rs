@@ -83,3 +83,21 @@ async fn pages_ended_by_size_skip_no_record_before_another_entity(pool: PgPool) 
 
     assert_eq!(records.len(), 301);
 }
+
+#[sqlx::test(migrations = false)]
+async fn pages_deliver_interleaved_entities_once(pool: PgPool) {
+    let app = TestApp::start_with(pool, |config| config.feed_page_bytes = 1000).await;
+    let team = app.create_team().await;
+    let mut payment_ids = Vec::new();
+    for _ in 0..10 {
+        let client_id = app.create_client(&team.manager, json!({})).await;
+        payment_ids.push(
+            app.create_payment(&team.employee, client_id, json!({}))
+                .await,
+        );
+    }
+
+    let payments = app.list_records(&team.employee, "payment").await;
+
+    assert_eq!(collect_field(&payments, "id"), json!(payment_ids));
+}
