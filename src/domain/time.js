@@ -19,6 +19,9 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 const MONTH_FORMAT = 'YYYY-MM';
 const TIME_FORMAT = 'HH:mm';
 
+// Creating a format is slow, and toLocaleDateString does so at every call.
+const dateFormats = new Map();
+
 export function toTimeMs(instant) {
   return new Date(instant).getTime();
 }
@@ -26,6 +29,9 @@ export function toTimeMs(instant) {
 export function toTimestamp(instant) {
   return new Date(instant).toISOString();
 }
+
+// Moment's own parser takes several times as long as that of Date.
+const toUtcMoment = text => moment.utc(toTimeMs(text));
 
 export function getLocalDate(instant, timeZone) {
   return moment.tz(toTimeMs(instant), timeZone).format(DATE_FORMAT);
@@ -40,7 +46,8 @@ export function getLocalTime(instant, timeZone) {
  * gap; an ambiguous one takes its first occurrence.
  */
 export function resolveLocalTime(date, time, timeZone) {
-  return moment.tz(`${date}T${time}`, timeZone).valueOf();
+  const fields = toUtcMoment(`${date}T${time}Z`).toArray();
+  return moment.tz(fields, timeZone).valueOf();
 }
 
 export function isDate(text) {
@@ -48,12 +55,12 @@ export function isDate(text) {
 }
 
 export function addDays(date, dayCount) {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+  return toUtcMoment(date).add(dayCount, 'days').format(DATE_FORMAT);
 }
 
 /** Is 0 for equal dates and negative when `toDate` precedes `fromDate`. */
 export function countDaysBetween(fromDate, toDate) {
-  return moment.utc(toDate).diff(moment.utc(fromDate), 'days');
+  return toUtcMoment(toDate).diff(toUtcMoment(fromDate), 'days');
 }
 
 /** Includes both bounds. */
@@ -64,21 +71,21 @@ export function listDates(fromDate, toDate) {
 
 /** Monday is 1 and Sunday is 7. */
 export function getIsoWeekday(date) {
-  return moment.utc(date).isoWeekday();
+  return toUtcMoment(date).isoWeekday();
 }
 
 export function getMonth(date) {
-  return moment.utc(date).format(MONTH_FORMAT);
+  return toUtcMoment(date).format(MONTH_FORMAT);
 }
 
 export function addMonths(month, monthCount) {
-  return moment.utc(month).add(monthCount, 'months').format(MONTH_FORMAT);
+  return toUtcMoment(month).add(monthCount, 'months').format(MONTH_FORMAT);
 }
 
 export function getMonthRange(month) {
   return {
-    from: moment.utc(month).format(DATE_FORMAT),
-    to: moment.utc(month).endOf('month').format(DATE_FORMAT),
+    from: toUtcMoment(month).format(DATE_FORMAT),
+    to: toUtcMoment(month).endOf('month').format(DATE_FORMAT),
   };
 }
 
@@ -104,8 +111,10 @@ export function formatUtcOffset(timeZone, instant) {
  * @param {Intl.DateTimeFormatOptions} options
  */
 export function formatDate(date, languageTag, options) {
-  return new Date(date).toLocaleDateString(languageTag, {
-    ...options,
-    timeZone: 'UTC',
-  });
+  const key = JSON.stringify([languageTag, options]);
+  if (!dateFormats.has(key)) {
+    const utcOptions = {...options, timeZone: 'UTC'};
+    dateFormats.set(key, new Intl.DateTimeFormat(languageTag, utcOptions));
+  }
+  return dateFormats.get(key).format(toTimeMs(date));
 }
