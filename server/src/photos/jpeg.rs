@@ -4,9 +4,9 @@ use std::fmt::Display;
 
 use anyhow::Context;
 use axum::body::Bytes;
-use image::codecs::jpeg::JpegEncoder;
 use image::metadata::Orientation;
 use image::{DynamicImage, RgbImage};
+use jpeg_encoder::{ColorType, Encoder};
 use tokio::sync::Semaphore;
 use zune_jpeg::JpegDecoder;
 use zune_jpeg::zune_core::bytestream::ZCursor;
@@ -85,9 +85,16 @@ fn create_thumbnail(image: &DynamicImage) -> DynamicImage {
     )
 }
 
+/// Uses jpeg-encoder, which is three times as fast as the image crate's encoder. `image` is RGB.
 fn encode_jpeg(image: &DynamicImage) -> anyhow::Result<Vec<u8>> {
     let mut file = Vec::new();
-    image.write_with_encoder(JpegEncoder::new_with_quality(&mut file, JPEG_QUALITY))?;
+    let (width, height) = (image.width().try_into()?, image.height().try_into()?);
+    Encoder::new(&mut file, JPEG_QUALITY).encode(
+        image.as_bytes(),
+        width,
+        height,
+        ColorType::Rgb,
+    )?;
     Ok(file)
 }
 
