@@ -15,7 +15,7 @@ use crate::error::{ApiError, ApiResult};
 
 /// A statement takes no further input once it has this many rows.
 const TARGET_ROW_COUNT: usize = 128;
-/// Bounds a call's wait and a statement's execution.
+/// Bounds the wait of a call and of a worker. PostgreSQL may still complete their statement.
 const TIMEOUT: Duration = Duration::from_secs(15);
 /// A busy worker keeps its connection, because each return to the pool costs a ping.
 const CONNECTION_IDLE_TIMEOUT: Duration = Duration::from_millis(10);

@@ -51,7 +51,7 @@ pub fn calculate_page_length(changes: &[SerializedChange], page_bytes: usize) ->
 }
 
 /// Returns the version of the first of `changes` that does not fit a page, or else `i64::MAX`.
-fn find_page_end(changes: &[SerializedChange], page_bytes: usize) -> i64 {
+fn find_first_excluded_version(changes: &[SerializedChange], page_bytes: usize) -> i64 {
     let first_excluded = changes.get(calculate_page_length(changes, page_bytes));
     first_excluded.map_or(i64::MAX, |change| change.version)
 }
@@ -65,7 +65,7 @@ async fn merge_entity_changes(
     changes: &mut Vec<SerializedChange>,
 ) -> ApiResult<()> {
     let mut chunk_query = FeedQuery {
-        before_version: find_page_end(changes, page_bytes),
+        before_version: find_first_excluded_version(changes, page_bytes),
         limit: CHUNK_LENGTH as i64,
         ..query.clone()
     };
@@ -78,7 +78,8 @@ async fn merge_entity_changes(
         changes.extend(chunk);
         changes.sort_by_key(|change| change.version);
 
-        let is_past_page = find_page_end(changes, page_bytes) <= chunk_query.after_version;
+        let is_past_page =
+            find_first_excluded_version(changes, page_bytes) <= chunk_query.after_version;
         if is_last_chunk || is_past_page {
             return Ok(());
         }

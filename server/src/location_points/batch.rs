@@ -1,6 +1,7 @@
 use std::sync::Arc;
 
 use chrono::{DateTime, Utc};
+use itertools::Itertools;
 use sqlx::PgPool;
 use uuid::Uuid;
 
@@ -19,12 +20,12 @@ pub struct NewPoint {
     pub(super) source: PointSource,
 }
 
-/// A request's points of one work day.
+/// A request's points of one work day, with distinct ids.
 pub struct PointBatch {
-    pub actor: Actor,
-    pub work_day_id: Uuid,
-    pub received_at: DateTime<Utc>,
-    pub points: Vec<NewPoint>,
+    pub(super) actor: Actor,
+    pub(super) work_day_id: Uuid,
+    pub(super) received_at: DateTime<Utc>,
+    pub(super) points: Vec<NewPoint>,
 }
 
 pub struct PointBatchResult {
@@ -33,6 +34,20 @@ pub struct PointBatchResult {
 }
 
 impl PointBatch {
+    pub fn new(
+        actor: Actor,
+        work_day_id: Uuid,
+        received_at: DateTime<Utc>,
+        points: Vec<NewPoint>,
+    ) -> Self {
+        Self {
+            actor,
+            work_day_id,
+            received_at,
+            points: points.into_iter().unique_by(|point| point.id).collect(),
+        }
+    }
+
     /// Stores the points and publishes the newest. It silently drops a stored id, a point outside
     /// the day, and one from a phone that no longer tracks.
     pub async fn insert(self, state: &AppState) -> ApiResult<PointBatchResult> {

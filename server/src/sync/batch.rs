@@ -112,12 +112,7 @@ impl ItemGroup {
     ) -> ApiResult<()> {
         for (work_day_id, indexed_points) in self.points_by_work_day_id {
             let (indexes, points): (Vec<_>, _) = indexed_points.into_iter().unzip();
-            let batch = PointBatch {
-                actor: *actor,
-                work_day_id,
-                received_at: state.clock.now(),
-                points,
-            };
+            let batch = PointBatch::new(*actor, work_day_id, state.clock.now(), points);
             let insertion = batch.insert(state).await;
             result.requires_pull |=
                 matches!(&insertion, Ok(insertion) if insertion.has_tracking_stopped);

@@ -62,6 +62,18 @@ async fn start_notifies_owners_other_phones(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn dropped_point_is_not_published_under_a_reused_id(pool: PgPool) {
+    let (app, team, id) = start_team_on_duty(pool).await;
+    let mut socket = app.open_socket(&team.manager).await;
+    let mut items = ["03-10 08:30", "03-10 10:02"].map(|time| create_point_item(id, time));
+    items[1]["payload"]["id"] = items[0]["payload"]["id"].clone();
+
+    app.sync_items(&team.employee, &items).await;
+
+    assert!(socket.take_messages().await.is_empty());
+}
+
+#[sqlx::test(migrations = false)]
 async fn start_sends_change_and_position_to_supervisors(pool: PgPool) {
     let (app, team, _) = start_team_on_duty(pool).await;
     let mut socket = app.open_socket(&team.admin).await;

@@ -1,12 +1,13 @@
-//! Concurrent requests share their session query and their point insert. Each test sends more
-//! requests than there are workers, while a table lock makes them queue.
+//! Concurrent requests share their session query and their point insert. They do so when there are
+//! more of them than workers, and a table lock makes them queue.
 
+use std::iter::zip;
 use std::time::Duration;
 
 use axum_test::{TestRequest, TestResponse};
 use fieldstride_server::database::MAX_CONNECTIONS;
 use futures_util::future::join_all;
-use itertools::Itertools;
+use itertools::{Itertools, chain};
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 use sqlx::{AssertSqlSafe, Executor};
 
@@ -76,7 +77,7 @@ async fn each_request_gets_its_own_session(_: PgPoolOptions, options: PgConnectO
 }
 
 #[sqlx::test(migrations = false)]
-async fn unknown_session_is_refused_alone(_: PgPoolOptions, options: PgConnectOptions) {
+async fn unknown_session_is_rejected_alone(_: PgPoolOptions, options: PgConnectOptions) {
     let (app, team, ..) = start_two_days(options).await;
     let unknown_user = TestUser {
         token: format!("{}.secret", Uuid::new_v4()),
@@ -146,6 +147,32 @@ async fn point_for_another_users_day_is_rejected_alone(
         json!([["rejected", "applied"]])
     );
     assert_eq!(count_uploaded_points(&app, day_id).await, PAIR_COUNT);
+}
+
+#[sqlx::test(migrations = false)]
+async fn each_user_gets_a_live_position(_: PgPoolOptions, options: PgConnectOptions) {
+    let (app, team, day_id, peer_day_id) = start_two_days(options).await;
+    let other_day_id = app
+        .start_work_day(&team.other_employee, "03-10 09:00")
+        .await;
+    let mut socket = app.open_socket(&team.manager).await;
+    let hidden_senders = [(&team.other_employee, other_day_id); PAIR_COUNT];
+    let senders = chain(
+        hidden_senders,
+        [(&team.employee, day_id), (&team.peer, peer_day_id)],
+    );
+
+    // One at a time, so that each worker has taken a hidden point before the last two arrive.
+    let requests = join_all(zip(0.., senders).map(async |(index, (user, id))| {
+        tokio::time::sleep(Duration::from_millis(30 * index)).await;
+        post_point(&app, user, id).await
+    }));
+    queue_behind_lock(&app, "location_points", requests).await;
+
+    assert_eq!(
+        collect_field(&socket.take_messages().await, "type"),
+        json!(["position", "position"])
+    );
 }
 
 #[sqlx::test(migrations = false)]
