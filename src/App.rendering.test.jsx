@@ -124,3 +124,37 @@ it('renders no other timeline row when one is selected', async () => {
 
   expect(getTextProps('Visit client')).toBe(props);
 });
+
+describe('a search keystroke', () => {
+  const client = Array.from({length: 9}, (_, index) =>
+    createClientRecord({name: `Kiosk ${index}`}),
+  );
+
+  async function openWithClients(path) {
+    context = await createOnDutyContext({records: {client}});
+    const {openLink} = await renderApp(context);
+    await openLink(`fieldstride://${path}`);
+  }
+
+  const searchClients = text =>
+    act(async () =>
+      fireEvent.changeText(screen.getByPlaceholderText(/Search/), text),
+    );
+
+  it('renders six rows of a screen', async () => {
+    await openWithClients('clients');
+
+    await searchClients('k');
+
+    expect(screen.getAllByText(/Kiosk/)).toHaveLength(6);
+  });
+
+  it('renders six rows of a sheet', async () => {
+    await openWithClients('new-payment');
+    fireEvent.press(screen.getByText('Choose a client'));
+
+    await searchClients('k');
+
+    expect(screen.getAllByText(/Kiosk/)).toHaveLength(6);
+  });
+});

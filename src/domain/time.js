@@ -106,7 +106,8 @@ export function formatUtcOffset(timeZone, instant) {
 }
 
 /**
- * Formats a calendar date independently of the phone's zone.
+ * Formats a calendar date independently of the phone's zone. Throws a
+ * `RangeError` for an invalid `date`.
  *
  * @param {Intl.DateTimeFormatOptions} options
  */

@@ -7,6 +7,7 @@ import {SectionHeader} from '../headers/SectionHeader';
 import {createListItems} from './createListItems';
 import {ListCell} from './ListCell';
 import {ListFooter, ListPlaceholder} from './listStates';
+import {useSearchPreview} from './useSearchPreview';
 import {VirtualList} from './VirtualList';
 
 const FLOATING_ACTION_CLEARANCE = 84;
@@ -43,7 +44,7 @@ const RecordCell = memo(function RecordCell({
  * @param {(record: object) => string} [props.getDate] Groups by company date.
  * @param {(record: object) => string} [props.getGroupTitle] Groups by any text.
  * @param {(groupRecords: object[]) => string} [props.getGroupDetail] Text beside a group's title.
- * @param {string} [props.searchText] See VirtualList.
+ * @param {string} [props.searchText] The text of a search field outside the list.
  */
 export function RecordList({
   records,
@@ -54,6 +55,7 @@ export function RecordList({
   getGroupDetail,
   searchText,
   header,
+  initialNumToRender,
   onRefresh,
   onEndReached,
   renderScrollComponent,
@@ -63,9 +65,10 @@ export function RecordList({
   const {formatRelativeDate} = useFormatters();
   const refreshControl = useRefreshControl(onRefresh);
   const getGroupKey = getDate ?? getGroupTitle;
+  const {visibleResults, listProps} = useSearchPreview(records, searchText);
   const items = useMemo(
-    () => createListItems(records, {getKey, getGroupKey}),
-    [records, getKey, getGroupKey],
+    () => createListItems(visibleResults, {getKey, getGroupKey}),
+    [visibleResults, getKey, getGroupKey],
   );
 
   function renderItem({item, index}) {
@@ -91,9 +94,10 @@ export function RecordList({
   const hasRecords = records.length > 0;
   return (
     <VirtualList
-      searchText={searchText}
+      {...listProps}
       data={items}
       renderItem={renderItem}
+      initialNumToRender={initialNumToRender}
       renderScrollComponent={renderScrollComponent}
       ListHeaderComponent={header || null}
       ListHeaderComponentStyle={styles.header}

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme/metrics';
 import {SearchField} from '../filters/SearchField';
+import {useSearchPreview} from '../lists/useSearchPreview';
 import {VirtualList} from '../lists/VirtualList';
 
 /** A search field above a list, in a sheet with `layout="fill"`. Also accepts the props of FlatList. */
@@ -9,8 +10,11 @@ export function SheetList({
   onQueryChange,
   searchPlaceholder,
   isSearchable = true,
+  data,
+  ListFooterComponent,
   ...listProps
 }) {
+  const preview = useSearchPreview(data, query);
   return (
     <>
       {isSearchable && (
@@ -23,7 +27,9 @@ export function SheetList({
         </View>
       )}
       <VirtualList
-        searchText={query}
+        {...preview.listProps}
+        data={preview.visibleResults}
+        ListFooterComponent={preview.isTruncated ? null : ListFooterComponent}
         contentContainerStyle={styles.content}
         {...listProps}
       />
