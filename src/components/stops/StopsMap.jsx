@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -11,6 +12,11 @@ import {MapSurface} from '../maps/MapSurface';
 const MARKER_SIZE = 28;
 const EDGE_PADDING = {top: 28, right: 28, bottom: 28, left: 28};
 const EMPTY_LIST = [];
+
+// Marking one stop recreates the markers of up to 200, and `t` is their main cost.
+const getStopLabel = weakMapMemoize((t, number, name) =>
+  t('numberedStop', {number, name}),
+);
 
 function useStopMarkers(stops) {
   const {t} = useTranslation('stops');
@@ -32,7 +38,7 @@ function useStopMarkers(stops) {
           lng,
           color: tones[tone].fill,
           size: MARKER_SIZE,
-          accessibilityLabel: t('numberedStop', {number, name}),
+          accessibilityLabel: getStopLabel(t, number, name),
         })),
     [stops, clientsById, tones, t],
   );

@@ -23,6 +23,8 @@ import {NextStopCard} from './NextStopCard';
 import {StopRow} from './StopRow';
 import {SupervisorAction} from './SupervisorAction';
 
+const ROW_COUNT_UNDER_HEADER = 4;
+
 const getStopKey = stop => String(stop.seq);
 
 export function DispatchDetailScreen({navigation, route}) {
@@ -79,6 +81,7 @@ export function DispatchDetailScreen({navigation, route}) {
         records={dispatch.stops}
         getKey={getStopKey}
         renderRow={renderStop}
+        initialNumToRender={ROW_COUNT_UNDER_HEADER}
         onRefresh={refresh}
         header={
           <>

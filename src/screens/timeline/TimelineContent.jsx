@@ -1,11 +1,14 @@
 import {memo, useCallback, useRef, useState} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {VirtualList} from '../../components/lists/VirtualList';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {ROW_COMPONENTS} from './rows';
 import {TimelineFooter} from './TimelineFooter';
 import {TimelineHeader} from './TimelineHeader';
 import {TimelineMap} from './TimelineMap';
 import {TimelinePlaceholder} from './TimelinePlaceholder';
+
+const ROW_COUNT_UNDER_MAP = 5;
 
 /** Memoized, so that selecting a row or starting a refetch renders no other row. */
 const TimelineCell = memo(function TimelineCell({
@@ -89,10 +92,11 @@ export function TimelineContent({
           onSelect={selectMarkerRow}
         />
       )}
-      <FlatList
+      <VirtualList
         ref={listRef}
         data={rows}
         renderItem={renderRow}
+        initialNumToRender={hasMap ? ROW_COUNT_UNDER_MAP : undefined}
         ListHeaderComponent={
           <TimelineHeader user={user} timeline={timeline} query={query} />
         }
@@ -100,8 +104,6 @@ export function TimelineContent({
           <TimelineFooter isLocalOnly={!query.data} timeline={timeline} />
         }
         refreshControl={refreshControl}
-        // The explanation sheets are children of this list.
-        keyboardShouldPersistTaps="handled"
         removeClippedSubviews={false}
         onScrollToIndexFailed={({index, averageItemLength}) =>
           listRef.current.scrollToOffset({offset: index * averageItemLength})

@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MapSurface} from '../../components';
@@ -22,7 +23,10 @@ export function TimelineMap({
   const {t} = useTranslation('timeline');
   const {tones} = useAppTheme();
   const polylines = useTrackPolylines(points);
-  const markers = createTimelineMarkers(rows, {selectedId, user, tones, t});
+  const markers = useMemo(
+    () => createTimelineMarkers(rows, {selectedId, user, tones, t}),
+    [rows, selectedId, user, tones, t],
+  );
   const selectedMarkers = markers.filter(marker => marker.rowId === selectedId);
   const fitCoordinates = useBoundingCorners(
     selectedMarkers.length > 0
