@@ -101,6 +101,35 @@ test("a visit's marker selects its row, which opens the visit", async ({
   await expect(timelinePage.getText('Distance at check-in')).toBeVisible();
 });
 
+test('a marker scrolls to a row that is not rendered yet', async ({
+  company,
+  openPhone,
+}) => {
+  const earlierClient = await createClient(company, {name: 'Earlier client'});
+  const lastClient = await createClient(company, {name: 'Last client'});
+  const workDayId = await company.startWorkDay(company.employee, {
+    startAt: toInstant('09:00'),
+  });
+  for (let minute = 10; minute < 60; minute += 1) {
+    const {id, checkInAt} = await checkIn(company.employee, {
+      workDayId,
+      clientId: minute < 59 ? earlierClient.id : lastClient.id,
+      checkInAt: toInstant(`09:${minute}`),
+    });
+    await company.employee.sendCommand('visit', {
+      action: 'checkOut',
+      id,
+      checkOutAt: checkInAt,
+    });
+  }
+  const timelinePage = await openEmployeeTimeline(openPhone, company);
+
+  // The visits share a position, so their markers cover each other.
+  await timelinePage.getMarker('Visit 50').dispatchEvent('click');
+
+  await expect(timelinePage.getRow(lastClient.name)).toBeInViewport();
+});
+
 test('the distance lists what was not counted, and why', async ({
   company,
   openPhone,

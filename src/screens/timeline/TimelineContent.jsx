@@ -1,4 +1,4 @@
-import {memo, useCallback, useRef, useState} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {VirtualList} from '../../components/lists/VirtualList';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
@@ -7,8 +7,7 @@ import {TimelineFooter} from './TimelineFooter';
 import {TimelineHeader} from './TimelineHeader';
 import {TimelineMap} from './TimelineMap';
 import {TimelinePlaceholder} from './TimelinePlaceholder';
-
-const ROW_COUNT_UNDER_MAP = 5;
+import {useRowScroll} from './useRowScroll';
 
 /** Memoized, so that selecting a row or starting a refetch renders no other row. */
 const TimelineCell = memo(function TimelineCell({
@@ -41,15 +40,10 @@ export function TimelineContent({
   hasMap,
   isMapExpanded,
 }) {
-  const listRef = useRef(null);
   const [selectedId, setSelectedId] = useState(null);
   const refreshControl = useRefreshControl(query.refresh);
   const {rows, plan} = timeline;
-
-  const scrollToRow = useCallback(
-    index => listRef.current?.scrollToIndex({index}),
-    [],
-  );
+  const {scrollToRow, listProps} = useRowScroll(rows.length);
 
   function selectMarkerRow(rowId) {
     setSelectedId(rowId);
@@ -93,10 +87,9 @@ export function TimelineContent({
         />
       )}
       <VirtualList
-        ref={listRef}
+        {...listProps}
         data={rows}
         renderItem={renderRow}
-        initialNumToRender={hasMap ? ROW_COUNT_UNDER_MAP : undefined}
         ListHeaderComponent={
           <TimelineHeader user={user} timeline={timeline} query={query} />
         }
@@ -105,9 +98,6 @@ export function TimelineContent({
         }
         refreshControl={refreshControl}
         removeClippedSubviews={false}
-        onScrollToIndexFailed={({index, averageItemLength}) =>
-          listRef.current.scrollToOffset({offset: index * averageItemLength})
-        }
         style={styles.list}
       />
     </>
