@@ -5,7 +5,6 @@ use std::iter::zip;
 use std::time::Duration;
 
 use axum_test::{TestRequest, TestResponse};
-use fieldstride_server::database::MAX_CONNECTIONS;
 use futures_util::future::join_all;
 use itertools::{Itertools, chain};
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
@@ -17,8 +16,7 @@ const PAIR_COUNT: usize = 8;
 
 /// Returns the ids of the days of `team.employee` and `team.peer` too.
 async fn start_two_days(options: PgConnectOptions) -> (TestApp, Team, Uuid, Uuid) {
-    let pool = PgPoolOptions::new().max_connections(MAX_CONNECTIONS);
-    let (app, team, day_id) = start_team_on_duty(pool.connect_lazy_with(options)).await;
+    let (app, team, day_id) = start_team_on_duty(create_full_size_pool(options)).await;
     let peer_day_id = app.start_work_day(&team.peer, "03-10 09:00").await;
     (app, team, day_id, peer_day_id)
 }
@@ -48,6 +46,25 @@ async fn send_pairs(create_pair: impl Fn() -> [TestRequest; 2]) -> Vec<[TestResp
         tokio::join!(first, second).into()
     };
     join_all((0..PAIR_COUNT).map(send_pair)).await
+}
+
+/// Ends the peer's day, then sends pairs of points: the employee's, and a late one of the peer.
+async fn send_to_open_and_ended_day(
+    app: &TestApp,
+    team: &Team,
+    day_id: Uuid,
+    peer_day_id: Uuid,
+) -> Vec<[TestResponse; 2]> {
+    app.end_work_day(&team.peer, peer_day_id, "03-10 10:00")
+        .await;
+
+    let requests = send_pairs(|| {
+        [
+            post_point(app, &team.employee, day_id),
+            post_point(app, &team.peer, peer_day_id),
+        ]
+    });
+    queue_behind_lock(app, "location_points", requests).await
 }
 
 /// Returns the distinct pairs of values at the JSON `pointer`.
@@ -96,16 +113,8 @@ async fn unknown_session_is_rejected_alone(_: PgPoolOptions, options: PgConnectO
 #[sqlx::test(migrations = false)]
 async fn each_point_is_checked_against_its_own_day(_: PgPoolOptions, options: PgConnectOptions) {
     let (app, team, day_id, peer_day_id) = start_two_days(options).await;
-    app.end_work_day(&team.peer, peer_day_id, "03-10 10:00")
-        .await;
 
-    let requests = send_pairs(|| {
-        [
-            post_point(&app, &team.employee, day_id),
-            post_point(&app, &team.peer, peer_day_id),
-        ]
-    });
-    queue_behind_lock(&app, "location_points", requests).await;
+    send_to_open_and_ended_day(&app, &team, day_id, peer_day_id).await;
 
     assert_eq!(count_uploaded_points(&app, day_id).await, PAIR_COUNT);
     assert_eq!(count_uploaded_points(&app, peer_day_id).await, 0);
@@ -114,16 +123,8 @@ async fn each_point_is_checked_against_its_own_day(_: PgPoolOptions, options: Pg
 #[sqlx::test(migrations = false)]
 async fn only_ended_day_requires_pull(_: PgPoolOptions, options: PgConnectOptions) {
     let (app, team, day_id, peer_day_id) = start_two_days(options).await;
-    app.end_work_day(&team.peer, peer_day_id, "03-10 10:00")
-        .await;
 
-    let requests = send_pairs(|| {
-        [
-            post_point(&app, &team.employee, day_id),
-            post_point(&app, &team.peer, peer_day_id),
-        ]
-    });
-    let pairs = queue_behind_lock(&app, "location_points", requests).await;
+    let pairs = send_to_open_and_ended_day(&app, &team, day_id, peer_day_id).await;
 
     assert_eq!(
         list_distinct_values(&pairs, "/requiresPull"),

@@ -3,7 +3,6 @@
 use std::time::Duration;
 
 use axum_test::TestRequest;
-use fieldstride_server::database::MAX_CONNECTIONS;
 use futures_util::future::join_all;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 
@@ -72,9 +71,7 @@ async fn hanging_photo_writes_do_not_delay_commands(pool: PgPool) {
 
 #[sqlx::test(migrations = false)]
 async fn slow_reports_do_not_delay_commands(_: PgPoolOptions, options: PgConnectOptions) {
-    let pool = PgPoolOptions::new()
-        .max_connections(MAX_CONNECTIONS)
-        .connect_lazy_with(options);
+    let pool = create_full_size_pool(options);
     let (app, employee) = start_app_with_employee(pool).await;
     let mut table_lock = app.pool.begin().await.unwrap();
     sqlx::query("LOCK TABLE orders")

@@ -2,13 +2,23 @@ use std::time::Duration;
 
 use axum::http::StatusCode;
 use axum_test::{TestRequest, TestResponse};
+use fieldstride_server::database::MAX_CONNECTIONS;
 use fieldstride_server::transaction::CompanyTransaction;
 use futures_util::future::join_all;
+use sqlx::PgPool;
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 
 use super::{TestApp, TestUser};
 
 pub const HANG_TIMEOUT: Duration = Duration::from_secs(60);
 const POLL_INTERVAL: Duration = Duration::from_millis(10);
+
+/// Has as many connections as the server's pool. The pool of `sqlx::test` has five.
+pub fn create_full_size_pool(options: PgConnectOptions) -> PgPool {
+    PgPoolOptions::new()
+        .max_connections(MAX_CONNECTIONS)
+        .connect_lazy_with(options)
+}
 
 /// Fails a test that would otherwise hang.
 pub async fn await_with_timeout<T>(future: impl Future<Output = T>) -> T {
