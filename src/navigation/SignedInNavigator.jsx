@@ -48,8 +48,10 @@ export function SignedInNavigator() {
             <Stack.Screen
               key={route.name}
               name={route.name}
-              component={
-                canOpenRoute(route, role) ? route.component : AccessDeniedScreen
+              getComponent={() =>
+                canOpenRoute(route, role)
+                  ? route.getComponent()
+                  : AccessDeniedScreen
               }
             />
           ))}

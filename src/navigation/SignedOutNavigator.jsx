@@ -7,8 +7,8 @@ export function SignedOutNavigator({routes, initialState}) {
   const linking = useMemo(() => createSignedOutLinking(routes), [routes]);
   return (
     <StackContainer linking={linking} initialState={initialState}>
-      {routes.map(({name, component}) => (
-        <Stack.Screen key={name} name={name} component={component} />
+      {routes.map(({name, getComponent}) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </StackContainer>
   );

@@ -13,11 +13,11 @@ export function TabNavigator({routes, role}) {
       <Tabs.Navigator
         tabBar={renderTabBar}
         screenOptions={{headerShown: false}}>
-        {getTabRoutes(routes, role).map(({name, component, tab}) => (
+        {getTabRoutes(routes, role).map(({name, getComponent, tab}) => (
           <Tabs.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={{tab}}
           />
         ))}

@@ -3,6 +3,10 @@ import {PrivacyScreen} from '../../screens/account/PrivacyScreen';
 import {ProfileScreen} from '../../screens/account/ProfileScreen';
 
 export const accountRoutes = [
-  {name: ROUTES.profile, component: ProfileScreen, path: 'profile'},
-  {name: ROUTES.privacy, component: PrivacyScreen, path: 'profile/privacy'},
+  {name: ROUTES.profile, getComponent: () => ProfileScreen, path: 'profile'},
+  {
+    name: ROUTES.privacy,
+    getComponent: () => PrivacyScreen,
+    path: 'profile/privacy',
+  },
 ];

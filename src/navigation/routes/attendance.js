@@ -15,7 +15,7 @@ import {LeaveFormScreen} from '../../screens/leave/LeaveFormScreen';
 export const attendanceRoutes = [
   {
     name: ROUTES.attendance,
-    component: AttendanceScreen,
+    getComponent: () => AttendanceScreen,
     path: 'attendance',
     tile: {
       labelKey: 'attendance:title',
@@ -26,19 +26,23 @@ export const attendanceRoutes = [
   },
   {
     name: ROUTES.userAttendance,
-    component: UserAttendanceScreen,
+    getComponent: () => UserAttendanceScreen,
     path: 'attendance/:userId/:date?',
     roles: SUPERVISOR_ROLES,
   },
-  {name: ROUTES.leaveForm, component: LeaveFormScreen, path: 'leave/new'},
+  {
+    name: ROUTES.leaveForm,
+    getComponent: () => LeaveFormScreen,
+    path: 'leave/new',
+  },
   {
     name: ROUTES.leaveDetail,
-    component: LeaveDetailScreen,
+    getComponent: () => LeaveDetailScreen,
     path: 'leave/:requestId',
   },
   {
     name: ROUTES.approvals,
-    component: ApprovalsScreen,
+    getComponent: () => ApprovalsScreen,
     path: 'approvals',
     roles: SUPERVISOR_ROLES,
     tab: {
@@ -50,13 +54,13 @@ export const attendanceRoutes = [
   },
   {
     name: ROUTES.holidays,
-    component: HolidaysScreen,
+    getComponent: () => HolidaysScreen,
     path: 'company/holidays',
     roles: ADMIN_ROLES,
   },
   {
     name: ROUTES.holidayForm,
-    component: HolidayFormScreen,
+    getComponent: () => HolidayFormScreen,
     path: 'company/holidays/new',
     roles: ADMIN_ROLES,
   },

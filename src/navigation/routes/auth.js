@@ -6,12 +6,16 @@ import {VerifyCodeScreen} from '../../screens/auth/VerifyCodeScreen';
 import {WelcomeScreen} from '../../screens/auth/WelcomeScreen';
 
 export const authRoutes = [
-  {name: ROUTES.welcome, component: WelcomeScreen, path: 'welcome'},
-  {name: ROUTES.signIn, component: SignInScreen, path: 'sign-in'},
-  {name: ROUTES.verifyCode, component: VerifyCodeScreen},
+  {name: ROUTES.welcome, getComponent: () => WelcomeScreen, path: 'welcome'},
+  {name: ROUTES.signIn, getComponent: () => SignInScreen, path: 'sign-in'},
+  {name: ROUTES.verifyCode, getComponent: () => VerifyCodeScreen},
 ];
 
 export const onboardingRoutes = [
-  {name: ROUTES.companySetup, component: CompanySetupScreen, path: 'setup'},
-  {name: ROUTES.createCompany, component: CreateCompanyScreen},
+  {
+    name: ROUTES.companySetup,
+    getComponent: () => CompanySetupScreen,
+    path: 'setup',
+  },
+  {name: ROUTES.createCompany, getComponent: () => CreateCompanyScreen},
 ];

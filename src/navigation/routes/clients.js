@@ -11,7 +11,7 @@ import {ClientVisitsScreen} from '../../screens/clients/ClientVisitsScreen';
 export const clientRoutes = [
   {
     name: ROUTES.clients,
-    component: ClientsScreen,
+    getComponent: () => ClientsScreen,
     path: 'clients',
     tab: {
       labelKey: 'clients:title',
@@ -27,18 +27,18 @@ export const clientRoutes = [
   },
   {
     name: ROUTES.clientForm,
-    component: ClientFormScreen,
+    getComponent: () => ClientFormScreen,
     path: 'client-form/:clientId?',
     roles: SUPERVISOR_ROLES,
   },
   {
     name: ROUTES.clientDetail,
-    component: ClientDetailScreen,
+    getComponent: () => ClientDetailScreen,
     path: 'clients/:clientId',
   },
   {
     name: ROUTES.clientVisits,
-    component: ClientVisitsScreen,
+    getComponent: () => ClientVisitsScreen,
     path: 'clients/:clientId/visits',
   },
 ];

@@ -10,7 +10,7 @@ import {WorkScheduleScreen} from '../../screens/company/WorkScheduleScreen';
 export const companyRoutes = [
   {
     name: ROUTES.company,
-    component: CompanyScreen,
+    getComponent: () => CompanyScreen,
     path: 'company',
     roles: ADMIN_ROLES,
     tile: {
@@ -22,13 +22,13 @@ export const companyRoutes = [
   },
   {
     name: ROUTES.companyForm,
-    component: CompanyFormScreen,
+    getComponent: () => CompanyFormScreen,
     path: 'company/edit',
     roles: ADMIN_ROLES,
   },
   {
     name: ROUTES.workSchedule,
-    component: WorkScheduleScreen,
+    getComponent: () => WorkScheduleScreen,
     path: 'company/schedule',
     roles: ADMIN_ROLES,
   },

@@ -12,7 +12,7 @@ import {StopScreen} from '../../screens/dispatches/StopScreen';
 export const dispatchRoutes = [
   {
     name: ROUTES.dispatches,
-    component: DispatchesScreen,
+    getComponent: () => DispatchesScreen,
     path: 'dispatches',
     tile: {
       labelKey: 'dispatches:title',
@@ -23,23 +23,23 @@ export const dispatchRoutes = [
   },
   {
     name: ROUTES.dispatchForm,
-    component: DispatchFormScreen,
+    getComponent: () => DispatchFormScreen,
     path: 'dispatches/new',
     roles: SUPERVISOR_ROLES,
   },
   {
     name: ROUTES.dispatchDetail,
-    component: DispatchDetailScreen,
+    getComponent: () => DispatchDetailScreen,
     path: 'dispatches/:dispatchId',
   },
   {
     name: ROUTES.dispatchMap,
-    component: DispatchMapScreen,
+    getComponent: () => DispatchMapScreen,
     path: 'dispatches/:dispatchId/map',
   },
   {
     name: ROUTES.dispatchStop,
-    component: StopScreen,
+    getComponent: () => StopScreen,
     path: 'dispatches/:dispatchId/stops/:seq',
   },
 ];

@@ -5,7 +5,7 @@ import {MoreScreen} from '../../screens/more/MoreScreen';
 export const homeRoutes = [
   {
     name: ROUTES.home,
-    component: HomeScreen,
+    getComponent: () => HomeScreen,
     path: 'home',
     tab: {
       labelKey: 'common:home.title',
@@ -15,7 +15,7 @@ export const homeRoutes = [
   },
   {
     name: ROUTES.more,
-    component: MoreScreen,
+    getComponent: () => MoreScreen,
     path: 'more',
     tab: {
       labelKey: 'common:more.title',

@@ -8,13 +8,13 @@ import {ReportsScreen} from '../../screens/reports/ReportsScreen';
 export const reportRoutes = [
   {
     name: ROUTES.attention,
-    component: AttentionScreen,
+    getComponent: () => AttentionScreen,
     path: 'attention',
     roles: SUPERVISOR_ROLES,
   },
   {
     name: ROUTES.reports,
-    component: ReportsScreen,
+    getComponent: () => ReportsScreen,
     path: 'reports',
     tile: {
       labelKey: 'reports:title',
@@ -25,19 +25,19 @@ export const reportRoutes = [
   },
   {
     name: ROUTES.employeeRanking,
-    component: EmployeeRankingScreen,
+    getComponent: () => EmployeeRankingScreen,
     path: 'reports/employees',
     roles: SUPERVISOR_ROLES,
   },
   {
     name: ROUTES.userReport,
-    component: ReportsScreen,
+    getComponent: () => ReportsScreen,
     path: 'reports/employees/:userId',
     roles: SUPERVISOR_ROLES,
   },
   {
     name: ROUTES.ranking,
-    component: RankingScreen,
+    getComponent: () => RankingScreen,
     path: 'reports/rankings/:name',
   },
 ];

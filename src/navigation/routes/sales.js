@@ -24,7 +24,7 @@ import {
 const orderRoutes = [
   {
     name: ROUTES.orders,
-    component: OrdersScreen,
+    getComponent: () => OrdersScreen,
     path: 'orders',
     tab: {
       labelKey: 'orders:title',
@@ -33,20 +33,24 @@ const orderRoutes = [
       useBadgeCount: useAssignedOrderCount,
     },
   },
-  {name: ROUTES.orderForm, component: NewOrderScreen, path: 'new-order'},
+  {
+    name: ROUTES.orderForm,
+    getComponent: () => NewOrderScreen,
+    path: 'new-order',
+  },
   {
     name: ROUTES.orderDetail,
-    component: OrderDetailScreen,
+    getComponent: () => OrderDetailScreen,
     path: 'orders/:orderId',
   },
   {
     name: ROUTES.orderEdit,
-    component: EditOrderScreen,
+    getComponent: () => EditOrderScreen,
     path: 'orders/:orderId/edit',
   },
   {
     name: ROUTES.orderReview,
-    component: OrderReviewScreen,
+    getComponent: () => OrderReviewScreen,
     path: 'order-review',
     roles: SUPERVISOR_ROLES,
   },
@@ -55,7 +59,7 @@ const orderRoutes = [
 const paymentRoutes = [
   {
     name: ROUTES.payments,
-    component: PaymentsScreen,
+    getComponent: () => PaymentsScreen,
     path: 'payments',
     tile: {
       labelKey: 'payments:title',
@@ -64,15 +68,19 @@ const paymentRoutes = [
       useCaption: usePaymentsCaption,
     },
   },
-  {name: ROUTES.paymentForm, component: PaymentFormScreen, path: 'new-payment'},
+  {
+    name: ROUTES.paymentForm,
+    getComponent: () => PaymentFormScreen,
+    path: 'new-payment',
+  },
   {
     name: ROUTES.paymentDetail,
-    component: PaymentDetailScreen,
+    getComponent: () => PaymentDetailScreen,
     path: 'payments/:paymentId',
   },
   {
     name: ROUTES.paymentCorrection,
-    component: PaymentCorrectionScreen,
+    getComponent: () => PaymentCorrectionScreen,
     path: 'payments/:paymentId/correct',
     roles: SUPERVISOR_ROLES,
   },
@@ -81,7 +89,7 @@ const paymentRoutes = [
 const productRoutes = [
   {
     name: ROUTES.products,
-    component: ProductsScreen,
+    getComponent: () => ProductsScreen,
     path: 'products',
     roles: SUPERVISOR_ROLES,
     tile: {
@@ -93,7 +101,7 @@ const productRoutes = [
   },
   {
     name: ROUTES.productForm,
-    component: ProductFormScreen,
+    getComponent: () => ProductFormScreen,
     path: 'product-form/:productId?',
     roles: SUPERVISOR_ROLES,
   },
@@ -102,7 +110,7 @@ const productRoutes = [
 const balanceRoutes = [
   {
     name: ROUTES.balances,
-    component: BalancesScreen,
+    getComponent: () => BalancesScreen,
     path: 'balances',
     roles: SUPERVISOR_ROLES,
     tile: {
@@ -114,7 +122,7 @@ const balanceRoutes = [
   },
   {
     name: ROUTES.statement,
-    component: StatementScreen,
+    getComponent: () => StatementScreen,
     path: 'clients/:clientId/statement',
     roles: SUPERVISOR_ROLES,
   },

@@ -10,21 +10,21 @@ import {
 export const spreadsheetRoutes = [
   {
     name: ROUTES.clientImport,
-    component: ClientImportScreen,
+    getComponent: () => ClientImportScreen,
     path: 'import/clients',
     roles: SUPERVISOR_ROLES,
   },
   {
     name: ROUTES.productImport,
-    component: ProductImportScreen,
+    getComponent: () => ProductImportScreen,
     path: 'import/products',
     roles: SUPERVISOR_ROLES,
   },
   {
     name: ROUTES.userImport,
-    component: UserImportScreen,
+    getComponent: () => UserImportScreen,
     path: 'import/users',
     roles: ADMIN_ROLES,
   },
-  {name: ROUTES.export, component: ExportScreen, path: 'export'},
+  {name: ROUTES.export, getComponent: () => ExportScreen, path: 'export'},
 ];

@@ -4,7 +4,7 @@ import {SyncScreen, useSyncCaption} from '../../screens/sync/SyncScreen';
 export const syncRoutes = [
   {
     name: ROUTES.sync,
-    component: SyncScreen,
+    getComponent: () => SyncScreen,
     path: 'sync',
     tile: {
       labelKey: 'sync:title',

@@ -12,7 +12,7 @@ const MENU_ENTRY = {labelKey: 'tasks:title', icon: 'clipboard-check-outline'};
 export const taskRoutes = [
   {
     name: ROUTES.tasks,
-    component: TasksScreen,
+    getComponent: () => TasksScreen,
     path: 'tasks',
     tab: {
       ...MENU_ENTRY,
@@ -21,6 +21,14 @@ export const taskRoutes = [
     },
     tile: {...MENU_ENTRY, tone: 'accent', useCaption: useTasksCaption},
   },
-  {name: ROUTES.taskForm, component: TaskFormScreen, path: 'tasks/new'},
-  {name: ROUTES.taskDetail, component: TaskDetailScreen, path: 'tasks/:taskId'},
+  {
+    name: ROUTES.taskForm,
+    getComponent: () => TaskFormScreen,
+    path: 'tasks/new',
+  },
+  {
+    name: ROUTES.taskDetail,
+    getComponent: () => TaskDetailScreen,
+    path: 'tasks/:taskId',
+  },
 ];

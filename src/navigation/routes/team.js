@@ -5,7 +5,7 @@ import {TeamMapScreen} from '../../screens/teamMap/TeamMapScreen';
 export const teamRoutes = [
   {
     name: ROUTES.team,
-    component: TeamMapScreen,
+    getComponent: () => TeamMapScreen,
     path: 'team',
     roles: SUPERVISOR_ROLES,
     tab: {

@@ -6,7 +6,7 @@ import {TimelineViewsScreen} from '../../screens/timeline/TimelineViewsScreen';
 export const timelineRoutes = [
   {
     name: ROUTES.myDay,
-    component: TimelineScreen,
+    getComponent: () => TimelineScreen,
     path: 'my-day/:date?',
     tile: {
       labelKey: 'timeline:myDay',
@@ -17,13 +17,13 @@ export const timelineRoutes = [
   },
   {
     name: ROUTES.dayTimeline,
-    component: TimelineScreen,
+    getComponent: () => TimelineScreen,
     path: 'timeline/:userId/:date?',
     roles: SUPERVISOR_ROLES,
   },
   {
     name: ROUTES.timelineViews,
-    component: TimelineViewsScreen,
+    getComponent: () => TimelineViewsScreen,
     path: 'profile/timeline-views',
   },
 ];

@@ -11,7 +11,7 @@ import {UsersScreen, useUsersCaption} from '../../screens/users/UsersScreen';
 export const userRoutes = [
   {
     name: ROUTES.users,
-    component: UsersScreen,
+    getComponent: () => UsersScreen,
     path: 'users',
     roles: ADMIN_ROLES,
     tile: {
@@ -23,19 +23,19 @@ export const userRoutes = [
   },
   {
     name: ROUTES.userForm,
-    component: UserFormScreen,
+    getComponent: () => UserFormScreen,
     path: 'users/edit/:userId?',
     roles: ADMIN_ROLES,
   },
   {
     name: ROUTES.userDetail,
-    component: UserDetailScreen,
+    getComponent: () => UserDetailScreen,
     path: 'users/:userId',
     roles: ADMIN_ROLES,
   },
   {
     name: ROUTES.deletionRequests,
-    component: DeletionRequestsScreen,
+    getComponent: () => DeletionRequestsScreen,
     path: 'deletion-requests',
     roles: ADMIN_ROLES,
     tile: {

@@ -7,7 +7,7 @@ import {WeekPlanScreen} from '../../screens/visitPlans/WeekPlanScreen';
 export const visitPlanRoutes = [
   {
     name: ROUTES.visitPlans,
-    component: VisitPlansScreen,
+    getComponent: () => VisitPlansScreen,
     path: 'visit-plans',
     tile: {
       labelKey: 'visitPlans:title',
@@ -18,13 +18,17 @@ export const visitPlanRoutes = [
   },
   {
     name: ROUTES.visitPlan,
-    component: WeekPlanScreen,
+    getComponent: () => WeekPlanScreen,
     path: 'visit-plans/:userId',
   },
   {
     name: ROUTES.weekdayPlan,
-    component: WeekdayPlanScreen,
+    getComponent: () => WeekdayPlanScreen,
     path: 'visit-plans/:userId/:weekday',
   },
-  {name: ROUTES.todayRoute, component: TodayRouteScreen, path: 'route'},
+  {
+    name: ROUTES.todayRoute,
+    getComponent: () => TodayRouteScreen,
+    path: 'route',
+  },
 ];

@@ -7,7 +7,7 @@ import {VisitsScreen} from '../../screens/visits/VisitsScreen';
 export const visitRoutes = [
   {
     name: ROUTES.visits,
-    component: VisitsScreen,
+    getComponent: () => VisitsScreen,
     path: 'visits',
     tile: {
       labelKey: 'visits:title',
@@ -18,13 +18,17 @@ export const visitRoutes = [
   },
   {
     name: ROUTES.visitDetail,
-    component: VisitDetailScreen,
+    getComponent: () => VisitDetailScreen,
     path: 'visits/:visitId',
   },
-  {name: ROUTES.checkIn, component: CheckInScreen, path: 'check-in/:clientId?'},
+  {
+    name: ROUTES.checkIn,
+    getComponent: () => CheckInScreen,
+    path: 'check-in/:clientId?',
+  },
   {
     name: ROUTES.checkOut,
-    component: CheckOutScreen,
+    getComponent: () => CheckOutScreen,
     path: 'visits/:visitId/check-out',
   },
 ];

@@ -4,15 +4,19 @@ import {StartDayScreen} from '../../screens/workDay/StartDayScreen';
 import {TransferTrackingScreen} from '../../screens/workDay/TransferTrackingScreen';
 
 export const workDayRoutes = [
-  {name: ROUTES.startDay, component: StartDayScreen, path: 'start-day'},
+  {
+    name: ROUTES.startDay,
+    getComponent: () => StartDayScreen,
+    path: 'start-day',
+  },
   {
     name: ROUTES.transferTracking,
-    component: TransferTrackingScreen,
+    getComponent: () => TransferTrackingScreen,
     path: 'transfer-tracking',
   },
   {
     name: ROUTES.correctDayEnd,
-    component: CorrectDayEndScreen,
+    getComponent: () => CorrectDayEndScreen,
     path: 'end-time/:date',
   },
 ];
