@@ -38,7 +38,7 @@ export function normalizeText(text) {
  * query, ignoring case and accents. It preserves the order of the items.
  *
  * Call it once, at module level: the filter caches each item's normalized text
- * and each array's last result by identity, so both must be immutable.
+ * and each array's results by identity, so both must be immutable.
  *
  * @template {object} Item
  * @param {(item: Item) => Array<string | null | undefined>} getFields
@@ -46,7 +46,8 @@ export function normalizeText(text) {
  */
 export function createSearch(getFields) {
   const textByItem = new WeakMap();
-  const lastSearchByItems = new WeakMap();
+  // A stack of the last query and its prefixes, so that deleting rescans nothing.
+  const searchesByItems = new WeakMap();
 
   function getSearchText(item) {
     let text = textByItem.get(item);
@@ -60,17 +61,24 @@ export function createSearch(getFields) {
   const filterByWord = (items, word) =>
     items.filter(item => getSearchText(item).includes(word));
 
+  // A query can only narrow the matches of its prefix.
+  function narrowSearch(prefixSearch, text) {
+    const newWords = text
+      .split(/\s+/)
+      .filter(word => !prefixSearch.text.includes(word));
+    return {text, matches: newWords.reduce(filterByWord, prefixSearch.matches)};
+  }
+
   return function searchItems(items, query) {
     const text = normalizeText(query);
-    const lastSearch = lastSearchByItems.get(items);
-    // A longer query can only narrow the last result.
-    const candidates =
-      lastSearch && text.startsWith(lastSearch.text)
-        ? lastSearch.matches
-        : items;
-    const words = text.split(/\s+/).filter(Boolean);
-    const matches = words.reduce(filterByWord, candidates);
-    lastSearchByItems.set(items, {text, matches});
-    return matches;
+    const searches = searchesByItems.get(items) ?? [{text: '', matches: items}];
+    while (!text.startsWith(searches.at(-1).text)) {
+      searches.pop();
+    }
+    if (text !== searches.at(-1).text) {
+      searches.push(narrowSearch(searches.at(-1), text));
+    }
+    searchesByItems.set(items, searches);
+    return searches.at(-1).matches;
   };
 }

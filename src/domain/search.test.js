@@ -62,6 +62,26 @@ describe('createSearch', () => {
     expect(searchShops(shops, 'a')).toEqual([cafe, market]);
   });
 
+  it('reuses the earlier result when a character is deleted', () => {
+    const shops = [cafe, market];
+    const matches = searchShops(shops, 'a');
+    searchShops(shops, 'au');
+
+    expect(searchShops(shops, 'a')).toBe(matches);
+  });
+
+  it('returns the same result after any earlier queries', () => {
+    const shops = [cafe, market];
+    const queries = ['', 'a', 'a ', 'a u', 'a k', 'au', 'au a', 'ar', 'ar k'];
+    const sequence = queries.flatMap(first =>
+      queries.flatMap(second => [first, second]),
+    );
+
+    expect(sequence.map(query => searchShops(shops, query))).toEqual(
+      sequence.map(query => searchShops([...shops], query)),
+    );
+  });
+
   it('finds an item that was added since the last query', () => {
     searchShops([market], 'a');
 
