@@ -16,7 +16,9 @@ export function useSearchPreview(results, searchText) {
   const listRef = useRef(null);
   // A search can be cleared with the keyboard closed, where six rows leave a gap.
   const delayMs = searchText ? DEBOUNCE_DELAY_MS : 0;
-  const isTyping = useDebouncedValue(searchText, delayMs) !== searchText;
+  // Compared by identity, because deleting a character can restore the debounced text.
+  const edit = useMemo(() => ({searchText}), [searchText]);
+  const isTyping = useDebouncedValue(edit, delayMs) !== edit;
   const isTruncated = isTyping && results.length > PREVIEW_ROW_COUNT;
   const visibleResults = useMemo(
     () => (isTruncated ? results.slice(0, PREVIEW_ROW_COUNT) : results),

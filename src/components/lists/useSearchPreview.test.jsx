@@ -54,6 +54,17 @@ it('restarts the pause at each keystroke', async () => {
   expect(result.current.isTruncated).toBe(true);
 });
 
+it('restarts the pause when a keystroke restores the earlier text', async () => {
+  const {result, setSearchText, advanceClock} = await renderSearchPreview();
+  setSearchText('a');
+  await advanceClock(300);
+  setSearchText('ab');
+
+  setSearchText('a');
+
+  expect(result.current.isTruncated).toBe(true);
+});
+
 it('shows all results without a pause once the search is cleared', async () => {
   const {result, setSearchText, advanceClock} = await renderSearchPreview();
   setSearchText('a');
