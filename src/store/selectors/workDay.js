@@ -1,10 +1,19 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {TRACKING_CHECKPOINT_KEY} from '../../constants/entities';
 import {sortBy} from '../../domain/sorting';
-import {toTimeMs} from '../../domain/time';
+import {getLocalDate, toTimeMs} from '../../domain/time';
 import {getDutyState, getEarliestEndMs, isOnDuty} from '../../domain/workDay';
+import {findWorkDate} from '../../domain/workWindow';
 import {selectRecordList, selectUserValue} from './records';
-import {selectDeviceId, selectScheduleAt, selectUserId} from './session';
+import {
+  selectCurrentSchedule,
+  selectDeviceId,
+  selectScheduleAt,
+  selectUserId,
+} from './session';
+
+// The default would keep the result for every timeMs.
+const TIME_SELECTOR_OPTIONS = {memoize: lruMemoize};
 
 /** Returns the user's days, newest first, without the derived auto-end. */
 export const selectOwnWorkDays = createSelector(
@@ -29,8 +38,14 @@ export const selectDutyState = createSelector(
     ...getDutyState(workDays, schedule, timeMs),
     timeMs,
   }),
-  // The default would keep the result for every timeMs.
-  {memoize: lruMemoize},
+  TIME_SELECTOR_OPTIONS,
+);
+
+export const selectWorkDate = createSelector(
+  [selectCurrentSchedule, (_state, timeMs) => timeMs],
+  (schedule, timeMs) =>
+    findWorkDate(schedule, timeMs) ?? getLocalDate(timeMs, schedule.timeZone),
+  TIME_SELECTOR_OPTIONS,
 );
 
 /** Returns the active day when this phone is its tracking device. */
