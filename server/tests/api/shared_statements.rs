@@ -4,6 +4,7 @@
 use std::iter::zip;
 use std::time::Duration;
 
+use axum::http::StatusCode;
 use axum_test::{TestRequest, TestResponse};
 use futures_util::future::join_all;
 use itertools::{Itertools, chain};
@@ -27,9 +28,17 @@ fn post_point(app: &TestApp, user: &TestUser, work_day_id: Uuid) -> TestRequest 
 
 /// Runs `requests`, with `table` locked until they have queued.
 async fn queue_behind_lock<T>(app: &TestApp, table: &str, requests: impl Future<Output = T>) -> T {
+    queue_behind_statement(app, &format!("LOCK TABLE {table}"), requests).await
+}
+
+/// Runs `requests`, with `sql` uncommitted until they have queued.
+async fn queue_behind_statement<T>(
+    app: &TestApp,
+    sql: &str,
+    requests: impl Future<Output = T>,
+) -> T {
     let mut transaction = app.pool.begin().await.unwrap();
-    let statement = AssertSqlSafe(format!("LOCK TABLE {table}"));
-    transaction.execute(statement).await.unwrap();
+    transaction.execute(AssertSqlSafe(sql)).await.unwrap();
     let release_lock = async {
         app.wait_for_blocked_query().await;
         // The requests that wait inside the server are not observable.
@@ -37,6 +46,15 @@ async fn queue_behind_lock<T>(app: &TestApp, table: &str, requests: impl Future<
         transaction.commit().await.unwrap();
     };
     tokio::join!(await_with_timeout(requests), release_lock).0
+}
+
+/// Delays each request, so that an idle worker takes it alone.
+async fn send_staggered(requests: impl IntoIterator<Item = TestRequest>) -> Vec<TestResponse> {
+    join_all(zip(0.., requests).map(async |(index, request)| {
+        tokio::time::sleep(Duration::from_millis(30 * index)).await;
+        request.await
+    }))
+    .await
 }
 
 /// Sends `PAIR_COUNT` pairs at once, and returns the responses in pairs.
@@ -163,11 +181,8 @@ async fn each_user_gets_a_live_position(_: PgPoolOptions, options: PgConnectOpti
         [(&team.employee, day_id), (&team.peer, peer_day_id)],
     );
 
-    // One at a time, so that each worker has taken a hidden point before the last two arrive.
-    let requests = join_all(zip(0.., senders).map(async |(index, (user, id))| {
-        tokio::time::sleep(Duration::from_millis(30 * index)).await;
-        post_point(&app, user, id).await
-    }));
+    // Each worker has taken a hidden point before the last two arrive.
+    let requests = send_staggered(senders.map(|(user, id)| post_point(&app, user, id)));
     queue_behind_lock(&app, "location_points", requests).await;
 
     assert_eq!(
@@ -187,6 +202,41 @@ async fn concurrently_resent_point_is_stored_once(_: PgPoolOptions, options: PgC
     queue_behind_lock(&app, "location_points", requests).await;
 
     assert_eq!(count_uploaded_points(&app, day_id).await, PAIR_COUNT);
+}
+
+#[sqlx::test(migrations = false)]
+async fn points_resent_in_reverse_order_do_not_deadlock(
+    _: PgPoolOptions,
+    options: PgConnectOptions,
+) {
+    let (app, team, day_id, _) = start_two_days(options).await;
+    let [first, middle, last] = [(); 3].map(|()| create_point_item(day_id, "03-10 10:02"));
+    let ascending_items = [first.clone(), middle.clone(), last.clone()];
+    let descending_items = [last, middle.clone(), first];
+    app.post_items(&team.employee, &[middle]).await;
+
+    let requests =
+        [ascending_items, descending_items].map(|items| app.post_items(&team.employee, &items));
+    // The uncommitted deletion stops each statement at the middle point.
+    let lock_sql = "DELETE FROM location_points";
+    let responses = queue_behind_statement(&app, lock_sql, send_staggered(requests)).await;
+
+    assert_eq!(count_status(&responses, StatusCode::OK), 2);
+}
+
+#[sqlx::test(migrations = false)]
+async fn blocked_statement_times_out_with_503(pool: PgPool) {
+    let (app, team, day_id) = start_team_on_duty(pool).await;
+    let mut transaction = app.pool.begin().await.unwrap();
+    transaction
+        .execute("LOCK TABLE location_points")
+        .await
+        .unwrap();
+
+    let request = post_point(&app, &team.employee, day_id);
+    let response = await_with_timeout(request.into_future()).await;
+
+    assert_error(&response, 503, "unavailable");
 }
 
 #[sqlx::test(migrations = false)]
