@@ -133,6 +133,20 @@ async fn draft_submitted_for_another_client_counts_only_for_that_client(pool: Pg
 }
 
 #[sqlx::test(migrations = false)]
+async fn records_that_share_an_id_each_count_once(pool: PgPool) {
+    let (app, team, client_id) = start_app_with_client(pool).await;
+    set_opening_balance(&app, &team, client_id, "2027-03-01").await;
+
+    app.create_order(&team.employee, client_id, json!({"id": client_id}))
+        .await;
+    app.create_payment(&team.employee, client_id, json!({"id": client_id}))
+        .await;
+
+    // 500 + 17.50 - 100
+    assert_eq!(get_balance(&app, &team.employee, client_id).await, 417.5);
+}
+
+#[sqlx::test(migrations = false)]
 async fn balance_includes_records_that_caller_cannot_see(pool: PgPool) {
     let (app, team, client_id) = start_app_with_client(pool).await;
 
