@@ -41,16 +41,13 @@ SELECT 'voidedPayment', user_id, id, client_id, voided_at, void_reason,
 FROM payments
 WHERE company_id = $1 AND user_id = ANY($2) AND voided_at >= $4 AND voided_by_id <> $6
 
--- Only an ad-hoc order is a sale that the employee prices. The subquery for its note lets the join
--- read two indexes and no table.
+-- Only an ad-hoc order is a sale that the employee prices.
 UNION ALL
-SELECT 'lowPrice', user_id, id, client_id, ordered_at, (SELECT note FROM orders WHERE id = sales.id),
-       jsonb_build_object('amount', amount)
-FROM orders AS sales
-JOIN (SELECT order_id, sum(qty * (catalogue_price - unit_price)) AS amount
-      FROM order_lines WHERE company_id = $1 AND unit_price < catalogue_price
-      GROUP BY order_id) AS discounts ON order_id = id
-WHERE company_id = $1 AND user_id = ANY($2) AND date >= $3
+SELECT 'lowPrice', user_id, id, client_id, ordered_at, note, jsonb_build_object('amount', amount)
+FROM orders,
+     LATERAL (SELECT sum(qty * (catalogue_price - unit_price)) AS amount
+              FROM order_lines WHERE order_id = orders.id AND unit_price < catalogue_price) AS discounts
+WHERE company_id = $1 AND user_id = ANY($2) AND date >= $3 AND has_discount IS NOT FALSE AND amount > 0
   AND type = 'adhoc' AND status IN ('submitted', 'acknowledged')
 
 UNION ALL

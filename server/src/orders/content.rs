@@ -19,6 +19,10 @@ impl OrderContent {
         validate_amount("total", calculate_total(lines))
     }
 
+    pub fn has_discount(&self) -> bool {
+        self.items.iter().any(OrderItem::is_below_catalogue_price)
+    }
+
     /// Only a draft may be incomplete.
     pub fn require_complete(&self) -> ApiResult<()> {
         if self.items.is_empty() {

@@ -118,8 +118,8 @@ async fn insert_order(
     sqlx::query!(
         "INSERT INTO orders (id, company_id, user_id, created_by_id, client_id, type, status, total,
                              note, assigned_items, date, created_at, submitted_at, posted_version,
-                             version, updated_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)",
+                             version, updated_at, has_discount)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17)",
         fields.id,
         actor.company_id,
         owner_id,
@@ -136,6 +136,7 @@ async fn insert_order(
         is_submitted.then_some(version),
         version,
         transaction.now(),
+        content.has_discount(),
     )
     .execute(transaction.connection())
     .await?;

@@ -39,6 +39,11 @@ pub struct OrderItem {
 }
 
 impl OrderItem {
+    pub fn is_below_catalogue_price(&self) -> bool {
+        self.catalogue_price
+            .is_some_and(|price| self.unit_price < price)
+    }
+
     fn is_reduction_of(&self, assigned: &Self) -> bool {
         self.product == assigned.product
             && self

@@ -152,12 +152,15 @@ async fn save_content(
     content: &OrderContent,
 ) -> ApiResult<()> {
     sqlx::query!(
-        "UPDATE orders SET client_id = $2, type = $3, total = $4, note = $5, version = $6, updated_at = $7
+        "UPDATE orders
+         SET client_id = $2, type = $3, total = $4, has_discount = $5, note = $6, version = $7,
+             updated_at = $8
          WHERE id = $1",
         id,
         content.client_id,
         content.order_type as OrderType,
         content.calculate_total()?,
+        content.has_discount(),
         content.note,
         transaction.allocate_version(Audience::Owner(owner.user_id)),
         transaction.now(),

@@ -1,11 +1,14 @@
 use super::*;
 
-/// `team.employee` orders 10 units of a product whose catalogue price is 2.50.
+/// Returns an item of 10 units of a new product whose catalogue price is 2.50.
+async fn create_item_at_price(app: &TestApp, team: &Team, unit_price: f64) -> Value {
+    let product_id = app.create_product(&team.manager, json!({})).await;
+    json!({"productId": product_id, "product": "Tea", "qty": 10, "unitPrice": unit_price})
+}
+
 async fn order_at_price(app: &TestApp, team: &Team, unit_price: f64) -> Uuid {
     let client_id = app.create_client(&team.manager, json!({})).await;
-    let product_id = app.create_product(&team.manager, json!({})).await;
-    let item =
-        json!({"productId": product_id, "product": "Tea", "qty": 10, "unitPrice": unit_price});
+    let item = create_item_at_price(app, team, unit_price).await;
     let order = json!({"items": [item], "note": "Matched a rival"});
     app.create_order(&team.employee, client_id, order).await
 }
@@ -54,6 +57,38 @@ async fn price_below_catalogue_has_difference_and_note(pool: PgPool) {
     let expected =
         json!({"recordId": id, "explanation": "Matched a rival", "details": {"amount": 2.5}});
     assert_fields(&item, expected);
+}
+
+#[sqlx::test(migrations = false)]
+async fn price_lowered_at_submission_is_flagged(pool: PgPool) {
+    let (app, team) = start_app_with_team(pool).await;
+    let client_id = app.create_client(&team.manager, json!({})).await;
+    let draft = json!({"status": "draft"});
+    let id = app.create_order(&team.employee, client_id, draft).await;
+    let item = create_item_at_price(&app, &team, 2.25).await;
+
+    let submitted_at = parse_time("03-10 09:00");
+    let payload =
+        json!({"action": "submit", "id": id, "submittedAt": submitted_at, "items": [item]});
+    app.apply_command(&team.employee, "order", payload).await;
+
+    assert_fields(
+        &get_team_item(&app, &team, "lowPrice").await,
+        json!({"recordId": id}),
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn order_with_null_has_discount_is_flagged_by_its_lines(pool: PgPool) {
+    let (app, team) = start_app_with_team(pool).await;
+    let id = order_at_price(&app, &team, 2.25).await;
+    order_at_price(&app, &team, 2.5).await;
+
+    app.execute_sql("UPDATE orders SET has_discount = NULL")
+        .await;
+
+    let group = find_group(&app, &team.manager, "lowPrice").await;
+    assert_eq!(collect_item_field(&group, "recordId"), json!([id]));
 }
 
 #[sqlx::test(migrations = false)]

@@ -1,0 +1,6 @@
+-- Whether a line is priced below the catalogue. NULL in an order older than this column.
+ALTER TABLE orders ADD COLUMN has_discount boolean;
+
+-- Unlike an index of the lines, it lets the attention list skip the discounts of earlier dates.
+CREATE INDEX orders_discounted ON orders (company_id, date) WHERE has_discount IS NOT FALSE;
+DROP INDEX order_lines_below_catalogue;
