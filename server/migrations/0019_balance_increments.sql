@@ -5,7 +5,7 @@ CREATE FUNCTION add_entry_to_balance() RETURNS trigger LANGUAGE plpgsql SET enab
 BEGIN
     INSERT INTO client_balances (client_id, company_id, balance, version)
     SELECT client_id, company_id, amount, NEW.version
-    FROM ledger_entries WHERE id = NEW.id AND kind::text = ANY(TG_ARGV)
+    FROM ledger_entries WHERE client_id = NEW.client_id AND id = NEW.id AND kind::text = ANY(TG_ARGV)
     ON CONFLICT (client_id) DO UPDATE
     SET balance = client_balances.balance + excluded.balance,
         version = greatest(client_balances.version, excluded.version);
