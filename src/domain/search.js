@@ -61,7 +61,8 @@ export function createSearch(getFields) {
   const filterByWord = (items, word) =>
     items.filter(item => getSearchText(item).includes(word));
 
-  // A query can only narrow the matches of its prefix.
+  // A query can only narrow the matches of its prefix, and those already
+  // contain every word that `prefixSearch.text` contains.
   function narrowSearch(prefixSearch, text) {
     const newWords = text
       .split(/\s+/)
