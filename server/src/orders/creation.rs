@@ -136,7 +136,7 @@ async fn insert_order(
         is_submitted.then_some(version),
         version,
         transaction.now(),
-        content.has_discount(),
+        is_submitted.then_some(content.has_discount()),
     )
     .execute(transaction.connection())
     .await?;

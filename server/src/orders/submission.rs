@@ -88,12 +88,13 @@ pub async fn submit_order(
         "UPDATE orders
          SET status = 'submitted', submitted_at = $2, date = $3, submission_note = $4,
              posted_version = version, submitted_after_cancellation = (status = 'cancelled'),
-             cancelled_at = NULL, cancelled_by_id = NULL, cancel_reason = NULL
+             cancelled_at = NULL, cancelled_by_id = NULL, cancel_reason = NULL, has_discount = $5
          WHERE id = $1",
         command.id,
         submitted_at,
         date,
         submission_note,
+        content.has_discount(),
     )
     .execute(transaction.connection())
     .await?;
@@ -152,15 +153,12 @@ async fn save_content(
     content: &OrderContent,
 ) -> ApiResult<()> {
     sqlx::query!(
-        "UPDATE orders
-         SET client_id = $2, type = $3, total = $4, has_discount = $5, note = $6, version = $7,
-             updated_at = $8
+        "UPDATE orders SET client_id = $2, type = $3, total = $4, note = $5, version = $6, updated_at = $7
          WHERE id = $1",
         id,
         content.client_id,
         content.order_type as OrderType,
         content.calculate_total()?,
-        content.has_discount(),
         content.note,
         transaction.allocate_version(Audience::Owner(owner.user_id)),
         transaction.now(),
