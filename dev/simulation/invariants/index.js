@@ -30,6 +30,6 @@ export async function checkInvariants(simulation) {
     await checkReplica(phone, records, simulation.getTime());
     checkTracker(phone, records.workDay);
   }
-  await checkBalances(simulation);
+  await checkBalances(simulation, records.client);
   assert.ifError(simulation.unexpectedErrors[0]);
 }
