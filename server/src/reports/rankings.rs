@@ -82,10 +82,9 @@ pub async fn list_product_sales(
            ), totals AS (
                SELECT product_id, CASE WHEN product_id IS NULL THEN product END AS free_text,
                       sum(sign * qty) AS qty, sum(sign * qty * unit_price) AS net_sales
-               -- OFFSET 0 prevents a hash join, which would read the lines of all dates.
-               FROM sales, LATERAL (
-                   SELECT * FROM order_lines WHERE order_id = sales.order_id OFFSET 0
-               ) AS lines
+               -- ANY prevents a hash join, which would read the lines of all dates. LATERAL would
+               -- prevent a parallel plan too.
+               FROM sales JOIN order_lines ON order_lines.order_id = ANY(ARRAY[sales.order_id])
                GROUP BY product_id, free_text
            )
            SELECT product_id AS "product_id?", coalesce(name, free_text) AS "name!", qty AS "qty!",
