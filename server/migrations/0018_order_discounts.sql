@@ -1,5 +1,5 @@
--- Whether a line is priced below the catalogue. NULL until the order is submitted, and if that
--- predates this column.
+-- Whether a line is priced below the catalogue. NULL means unknown: the order is unsubmitted, or was
+-- submitted before this column existed.
 ALTER TABLE orders ADD COLUMN has_discount boolean;
 
 -- Unlike an index of the lines, it lets the attention list skip the discounts of earlier dates.

@@ -46,7 +46,7 @@ export function normalizeText(text) {
  */
 export function createSearch(getFields) {
   const textByItem = new WeakMap();
-  // A stack of the last query and its prefixes, so that deleting rescans nothing.
+  // A stack of searches, each a prefix of the next, for reuse after a deletion.
   const searchesByItems = new WeakMap();
 
   function getSearchText(item) {

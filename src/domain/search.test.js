@@ -76,9 +76,10 @@ describe('createSearch', () => {
     const sequence = queries.flatMap(first =>
       queries.flatMap(second => [first, second]),
     );
+    const searchWithoutCache = query => searchShops([...shops], query);
 
     expect(sequence.map(query => searchShops(shops, query))).toEqual(
-      sequence.map(query => searchShops([...shops], query)),
+      sequence.map(searchWithoutCache),
     );
   });
 

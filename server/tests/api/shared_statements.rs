@@ -217,7 +217,7 @@ async fn points_resent_in_reverse_order_do_not_deadlock(
 
     let requests =
         [ascending_items, descending_items].map(|items| app.post_items(&team.employee, &items));
-    // The uncommitted deletion stops each statement at the middle point.
+    // The uncommitted deletion blocks each statement at the middle point.
     let lock_sql = "DELETE FROM location_points";
     let responses = queue_behind_statement(&app, lock_sql, send_staggered(requests)).await;
 

@@ -20,7 +20,8 @@ import {workDayRoutes} from './workDay';
  * @typedef {object} Route
  * @property {string} name A value of `ROUTES`.
  * @property {() => React.ComponentType} getComponent Metro evaluates a module at
- *   its first use, which this function defers. The hooks below get no such delay.
+ *   its first use, which this function defers until the screen opens. A module
+ *   that exports a hook of `tab` or `tile` is evaluated at launch.
  * @property {string} path The deep link, after `fieldstride://`.
  * @property {string[]} [roles] Other roles see "Access denied".
  * @property {{labelKey: string, icon: string, activeIcon?: string, useBadgeCount?: () => number}} [tab]
